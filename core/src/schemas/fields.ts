@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { isTimeZone } from "../time/zones";
+
+// PostgreSQL stores neither NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Trimmed text. Its length counts code points, so an emoji is one character. */
+export function textField(maxLength: number): z.ZodString {
+  return z
+    .string("Enter some text")
+    .trim()
+    .refine((value) => !UNSTORABLE.test(value), "Remove the character that cannot be saved")
+    .refine((value) => [...value].length <= maxLength, `Use at most ${maxLength} characters`)
+    .meta({ maxLength });
+}
+
+export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
+  return textField(maxLength).min(1, whenEmpty);
+}
+
+/** A field that may be left out; it reads back as null. */
+export function optional<Field extends z.ZodType>(field: Field): z.ZodDefault<z.ZodNullable<Field>> {
+  return field.nullable().default(null);
+}
+
+const isInRange = (text: string): boolean => text >= "1900" && text < "3000";
+
+export const idField = z.uuid("Use a UUID").toLowerCase();
+
+export const dateField = z.iso.date("Choose a date").refine(isInRange, "Choose a year from 1900 to 2999");
+
+export const wallTimeField = z.string("Choose a time").regex(/^([01]\d|2[0-3]):[0-5]\d$/, "Choose a time");
+
+/** Any ISO 8601 offset goes in; UTC with milliseconds comes out, so instants sort as text. */
+export const instantField = z.iso
+  .datetime({ offset: true, abort: true, error: "Use an ISO 8601 date and time" })
+  .refine(isInRange, { abort: true, error: "Choose a year from 1900 to 2999" })
+  .overwrite((text) => new Date(text).toISOString());
+
+export const timeZoneField = z.string().max(64, { abort: true }).refine(isTimeZone, "Use an IANA time zone name");

@@ -1,0 +1,28 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import globals from "globals";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.*", "**/*.spec.*", "**/testing/**", "e2e/**"];
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.expo", "**/test-results", "client/android", "client/ios", "client/*.d.ts", ".data"]),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    rules: {
+      eqeqeq: "error",
+      "@typescript-eslint/consistent-type-imports": "error",
+      "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
+  },
+  { files: ["client/src/**"], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
+  { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
+  { files: ["client/*.js", ...TESTS], rules: { "@typescript-eslint/no-require-imports": "off" } },
+);
