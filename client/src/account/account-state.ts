@@ -1,0 +1,35 @@
+import { idField, optional, serverInfoSchema, userSchema } from "@senior-pet-care/core";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { DeviceMemory } from "@/platform/device-memory";
+
+const KEY = "account";
+
+/** What the device remembers, so that the app opens offline. It holds no token. */
+const stateSchema = z.object({
+  /** Whose data and alarms are on this device. They stay when the server ends the sign-in. */
+  resident: optional(z.object({ user: userSchema, email: z.string() })),
+  signedIn: z.boolean().default(false),
+  /** The last resident's account was deleted, which Sign-in confirms. */
+  deleted: z.boolean().default(false),
+  serverInfo: optional(serverInfoSchema),
+  /** A sign-out that the server has not heard of yet. */
+  mustRevoke: z.boolean().default(false),
+  /** Clean-up is recorded before it starts, so that it finishes even if the app is killed half way. */
+  mustCancelAlarms: z.boolean().default(false),
+  mustErase: z.array(idField).default([]),
+});
+
+export type AccountState = z.output<typeof stateSchema>;
+
+export function signedInUser({ resident, signedIn }: AccountState): z.output<typeof userSchema> | null {
+  return signedIn && resident ? resident.user : null;
+}
+
+export function createAccountState(memory: DeviceMemory): StoreApi<AccountState> {
+  const load = (): AccountState => stateSchema.parse(JSON.parse(memory.read(KEY) ?? "{}"));
+  const state = createStore(load);
+  state.subscribe((next) => memory.write(KEY, JSON.stringify(stateSchema.parse(next))));
+  memory.onOutsideChange?.(() => state.setState(load()));
+  return state;
+}

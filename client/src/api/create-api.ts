@@ -1,0 +1,126 @@
+import { Refusal, type ServerInfo, serverInfoSchema, signInSchema, type User } from "@senior-pet-care/core";
+import axios, { type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+import { createHttp, withinDeadline } from "./http";
+import type { TokenVault } from "./token-vault";
+
+/** One stretch of being signed in. A request belongs to the one it began in, and never goes out as the next user. */
+interface Session {
+  userId: string;
+  refreshing?: Promise<string>;
+}
+
+export type SignInEvent = { type: "refreshed"; user: User } | { type: "refused"; accountDeleted: boolean };
+
+export interface Api {
+  /** Sends the access token, and on its expiry refreshes and retries once. Throws `Refusal` or `Unreachable`. */
+  http: AxiosInstance;
+  accessToken(): Promise<string>;
+  /** Callers that ask together share one request. */
+  refreshAccessToken(): Promise<string>;
+  serverInfo(): Promise<ServerInfo>;
+  requestCode(email: string): Promise<void>;
+  verify(email: string, code: string): Promise<User>;
+  /** Says whose tokens the device holds; with null, they are no longer used. */
+  actAs(userId: string | null): void;
+  /** Ends the sign-in on the server, then drops its tokens. */
+  revoke(): Promise<void>;
+  onSignInEvent(listener: (event: SignInEvent) => void): void;
+}
+
+const signedOut = (): Refusal => new Refusal("unauthenticated", "Sign in again to continue.");
+const isRefusal = (error: unknown, code: Refusal["code"]): boolean => error instanceof Refusal && error.code === code;
+
+export function createApi({ serverUrl, vault }: { serverUrl: string; vault: TokenVault }): Api {
+  const open = createHttp(serverUrl);
+  const listeners: ((event: SignInEvent) => void)[] = [];
+  let session: Session | null = null;
+
+  async function post(path: string, body: object): Promise<unknown> {
+    return (await withinDeadline((signal) => open.post<unknown>(path, body, { signal }))).data;
+  }
+
+  function refuse(refused: Session, accountDeleted: boolean): void {
+    if (session !== refused) return;
+    session = null;
+    for (const listener of listeners) listener({ type: "refused", accountDeleted });
+  }
+
+  async function refresh(owner: Session): Promise<string> {
+    try {
+      const reply = await post("/auth/refresh", { refreshToken: (await vault.read())?.refreshToken });
+      const { user, ...tokens } = signInSchema.parse(reply);
+      // Tabs share the cookie, so another tab may have put a different account in it.
+      if (session !== owner || user.id !== owner.userId) throw signedOut();
+      await vault.write(tokens);
+      if (session === owner) for (const listener of listeners) listener({ type: "refreshed", user });
+      return tokens.accessToken;
+    } catch (error) {
+      if (isRefusal(error, "unauthenticated")) refuse(owner, false);
+      if (isRefusal(error, "account-deleted")) refuse(owner, true);
+      throw error;
+    } finally {
+      owner.refreshing = undefined;
+    }
+  }
+
+  /** The held token, or a new one if there is none or it is the `expired` one. */
+  async function tokenFor(owner: Session | null, expired?: string): Promise<string> {
+    const held = (await vault.read())?.accessToken;
+    if (!owner || owner !== session) throw signedOut();
+    if (held && held !== expired && !owner.refreshing) return held;
+    return (owner.refreshing ??= refresh(owner));
+  }
+
+  async function sendSignedIn(config: InternalAxiosRequestConfig, signal: AbortSignal): Promise<AxiosResponse> {
+    const owner = session;
+    const { method, url, params, data } = config;
+    const send = (token: string): Promise<AxiosResponse> =>
+      open.request({ method, url, params, data, signal, headers: { Authorization: `Bearer ${token}` } });
+    try {
+      const token = await tokenFor(owner);
+      return await send(token).catch(async (error: unknown) => {
+        if (!isRefusal(error, "unauthenticated")) throw error;
+        return send(await tokenFor(owner, token));
+      });
+    } catch (error) {
+      if (owner && isRefusal(error, "account-deleted")) refuse(owner, true);
+      throw error;
+    }
+  }
+
+  return {
+    // Bodies pass through as they are: `open` encodes and decodes them.
+    http: axios.create({
+      adapter: (config) => withinDeadline((signal) => sendSignedIn(config, signal)),
+      transformRequest: [],
+      transformResponse: [],
+    }),
+    accessToken: () => tokenFor(session),
+    refreshAccessToken: async () => tokenFor(session, (await vault.read())?.accessToken),
+    serverInfo: async () => {
+      const { data } = await withinDeadline((signal) => open.get<unknown>("/info", { signal }));
+      return serverInfoSchema.parse(data);
+    },
+    requestCode: async (email) => {
+      await post("/auth/request-code", { email });
+    },
+    verify: async (email, code) => {
+      const reply = await post("/auth/verify", { email, code, refreshCookie: vault.usesCookie });
+      const { user, ...tokens } = signInSchema.parse(reply);
+      session = null;
+      await vault.write(tokens);
+      session = { userId: user.id };
+      return user;
+    },
+    actAs: (userId) => {
+      if (userId !== session?.userId) session = userId ? { userId } : null;
+    },
+    revoke: async () => {
+      await post("/auth/sign-out", { refreshToken: (await vault.read())?.refreshToken });
+      await vault.write(null);
+    },
+    onSignInEvent: (listener) => {
+      listeners.push(listener);
+    },
+  };
+}

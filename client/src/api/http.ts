@@ -1,0 +1,27 @@
+import axios, { type AxiosInstance, isAxiosError } from "axios";
+import { errorOf, TimedOut } from "./errors";
+
+export const DEADLINE_MS = 15_000;
+
+/** An axios instance that fails with `Refusal` or `Unreachable`, and knows nothing of sign-in. */
+export function createHttp(serverUrl: string): AxiosInstance {
+  const http = axios.create({ baseURL: serverUrl, proxy: false });
+  http.interceptors.response.use(undefined, (error: unknown) => {
+    throw isAxiosError(error) ? errorOf(error.response) : error;
+  });
+  return http;
+}
+
+/** axios's own timeout is an idle limit on iOS, and would start again for a refresh and a retry. */
+export function withinDeadline<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+  const controller = new AbortController();
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => {
+      reject(new TimedOut());
+      controller.abort();
+    }, DEADLINE_MS);
+    work(controller.signal)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}

@@ -1,0 +1,13 @@
+import { secureStorage } from "@/platform/secure-storage";
+import { serverUrl } from "@/platform/server-url";
+import { createApi } from "./create-api";
+import { createMemoryVault, createSecureVault } from "./token-vault";
+
+export const server = createApi({
+  serverUrl,
+  vault: secureStorage ? createSecureVault(secureStorage) : createMemoryVault({ usesCookie: true }),
+});
+
+export const { http: api, accessToken, refreshAccessToken } = server;
+export { describeError, Unreachable } from "./errors";
+export { queryClient } from "./query-client";

@@ -1,0 +1,2 @@
+/** Any script on the page could read what a browser stores. */
+export const secureStorage = null;
