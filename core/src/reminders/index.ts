@@ -1,1 +1,4 @@
-export {};
+export * from "./doses";
+export * from "./occurrences";
+export * from "./rule";
+export * from "./wording";

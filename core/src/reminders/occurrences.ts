@@ -1,0 +1,55 @@
+import { Temporal } from "temporal-polyfill";
+import { addCalendarDays, DAY_MS, type CalendarDate } from "../time/calendar";
+import { instantOf } from "../time/zones";
+import { LAST_DATE, plannedDateFrom, type RepeatRule } from "./rule";
+
+export interface Occurrence {
+  /** The planned date, on the calendar of the reminder's zone. With the reminder's id, it identifies a dose. */
+  date: CalendarDate;
+  at: Date;
+}
+
+const EARLIEST_MS = Date.parse("1900-01-01");
+const LATEST_MS = Date.parse(LAST_DATE) + 2 * DAY_MS;
+
+/** Every dose at or after `fromMs`, lazily and in order. `deviceZone` serves a rule that has no zone of its own. */
+export function* occurrencesFrom(rule: RepeatRule, fromMs: number, deviceZone: string): Generator<Occurrence, void> {
+  if (rule.enabled === false || fromMs > LATEST_MS) return;
+  // No zone's calendar is more than a day behind UTC's.
+  const dayBefore = new Date(Math.max(fromMs - DAY_MS, EARLIEST_MS)).toISOString().slice(0, 10);
+  let date = plannedDateFrom(rule, dayBefore);
+  while (date !== null) {
+    const atMs = instantOf(date, rule.time, rule.timeZone ?? deviceZone);
+    if (atMs >= fromMs) yield { date, at: new Date(atMs) };
+    date = plannedDateFrom(rule, addCalendarDays(date, 1));
+  }
+}
+
+/** The doses due from `from` up to, but not including, `to`, in order. A reminder that is switched off has none. */
+export function occurrences(
+  rule: RepeatRule,
+  from: Date,
+  to: Date,
+  deviceZone: string = Temporal.Now.timeZoneId(),
+): Occurrence[] {
+  if (Number.isNaN(from.getTime()) || Number.isNaN(to.getTime())) throw new RangeError("Give two valid dates");
+  const due: Occurrence[] = [];
+  for (const occurrence of occurrencesFrom(rule, from.getTime(), deviceZone)) {
+    if (occurrence.at >= to) break;
+    due.push(occurrence);
+  }
+  return due;
+}
+
+/** The first dose after `nowMs`, passing over the planned dates that `isSettled` names. */
+export function nextOccurrence(
+  rule: RepeatRule,
+  nowMs: number,
+  deviceZone: string,
+  isSettled: (date: CalendarDate) => boolean = () => false,
+): Occurrence | null {
+  for (const occurrence of occurrencesFrom(rule, nowMs + 1, deviceZone)) {
+    if (!isSettled(occurrence.date)) return occurrence;
+  }
+  return null;
+}
