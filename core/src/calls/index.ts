@@ -1,1 +1,6 @@
-export {};
+export * from "../schemas/consultations";
+export * from "../schemas/frames";
+export * from "../schemas/signals";
+export * from "./deadlines";
+export * from "./link-health";
+export * from "./transitions";

@@ -1,0 +1,68 @@
+import { z } from "zod";
+import { consultationSchema, queueEntrySchema } from "./consultations";
+import { errorBodySchema } from "./errors";
+import { idField } from "./fields";
+import { iceConfigSchema, signalSchema } from "./signals";
+
+/** Why the server closed a socket. */
+export const CLOSE_CODES = { unauthenticated: 4401, tooMany: 4429, unavailable: 1013 } as const;
+
+const tokenField = z.string().max(2048);
+
+export const clientFrameSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("auth"), token: tokenField }),
+  z.object({ type: z.literal("presence"), available: z.boolean() }),
+  z.object({ type: z.literal("ping") }),
+  /** Starts or stops `vets:update`. */
+  z.object({ type: z.literal("vets:watch"), on: z.boolean() }),
+  /** `seat` names this run of the app. Only `takeOver` displaces another. */
+  z.object({
+    type: z.literal("room:join"),
+    token: tokenField,
+    seat: z.string().regex(/^[\w-]{1,64}$/),
+    takeOver: z.boolean(),
+  }),
+  z.object({ type: z.literal("room:signal"), signal: signalSchema }),
+  /** Whether the other side's media arrives, which the server cannot see. */
+  z.object({ type: z.literal("room:report"), hearing: z.boolean() }),
+  /** This app is out of the call, without ending it. */
+  z.object({ type: z.literal("room:leave") }),
+]);
+
+const CONSULTATION_EVENTS = [
+  "request:waiting",
+  "request:accepted",
+  "request:expired",
+  "call:started",
+  "call:ended",
+  "call:note",
+] as const;
+
+export const serverFrameSchema = z.discriminatedUnion("type", [
+  /** The reply to `auth`, with the user's open consultation and the server's clock in epoch milliseconds. */
+  z.object({ type: z.literal("ready"), now: z.number(), open: consultationSchema.nullable() }),
+  /** The reply to `ping`. Sides of a call also get it unasked, so that they keep going with frozen timers. */
+  z.object({ type: z.literal("pong"), now: z.number() }),
+  /** `lapsed`: the vet was silent for so long that owners stopped counting them. */
+  z.object({ type: z.literal("presence"), available: z.boolean(), verified: z.boolean(), lapsed: z.boolean() }),
+  z.object({ type: z.literal("vets:update"), online: z.number(), busy: z.number() }),
+  z.object({ type: z.literal("queue:update"), requests: z.array(queueEntrySchema) }),
+  z.object({ type: z.literal("queue:place"), consultationId: idField, place: z.number() }),
+  z.object({ type: z.enum(CONSULTATION_EVENTS), consultation: consultationSchema }),
+  z.object({
+    type: z.literal("room:token"),
+    consultationId: idField,
+    roomName: z.string(),
+    token: z.string(),
+    ice: iceConfigSchema,
+  }),
+  z.object({ type: z.literal("room:joined"), consultationId: idField }),
+  /** Another device has this user's seat. */
+  z.object({ type: z.literal("room:replaced"), consultationId: idField }),
+  z.object({ type: z.literal("room:signal"), consultationId: idField, signal: signalSchema }),
+  errorBodySchema.extend({ type: z.literal("error") }),
+]);
+
+export type ClientFrame = z.output<typeof clientFrameSchema>;
+export type ServerFrame = z.output<typeof serverFrameSchema>;
+export type ConsultationEvent = (typeof CONSULTATION_EVENTS)[number];
