@@ -5,6 +5,7 @@ export * from "./schemas/account";
 export * from "./schemas/errors";
 export * from "./schemas/fields";
 export * from "./schemas/records";
+export * from "./schemas/sync";
 export * from "./time/calendar";
 export * from "./time/zones";
 export * from "./trends";

@@ -14,7 +14,7 @@ export const SPECIES = ["dog", "cat", "other"] as const;
 export const REMINDER_TYPES = ["medication", "treatment", "appointment"] as const;
 export const REPEAT_KINDS = ["once", "daily", "weekly", "everyN"] as const;
 
-const weightKgField = z
+export const weightKgField = z
   .number("Enter a weight")
   .positive("Enter a weight above zero")
   .max(1500, "Check the weight: it is too high");

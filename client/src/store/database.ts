@@ -1,0 +1,61 @@
+import type { RecordKind } from "@senior-pet-care/core";
+import { Mutex } from "async-mutex";
+import type { SqlDriver } from "@/platform/sql-driver";
+
+/** What a write can touch: a kind of record, or the queue and cursor of `sync`. */
+export type Topic = RecordKind | "sync";
+
+export interface StoreChange {
+  topics: ReadonlySet<Topic>;
+  /** "device" for the user's own edits, "server" for what sync brought. */
+  origin: "device" | "server";
+}
+
+export type Sql = Pick<SqlDriver, "exec" | "run" | "all">;
+
+export interface Transaction extends Sql {
+  /** Names what has changed; subscribers hear of it after the commit. */
+  touch(...topics: Topic[]): void;
+}
+
+export interface Database {
+  read<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (tx: Transaction) => Promise<Result>, origin?: StoreChange["origin"]): Promise<Result>;
+  subscribe(listener: (change: StoreChange) => void): () => void;
+  close(): Promise<void>;
+}
+
+/** Gives callers the connection in turn, since expo-sqlite lets a transaction absorb any query that overlaps it. */
+export function createDatabase(driver: SqlDriver): Database {
+  const turn = new Mutex();
+  const listeners = new Set<(change: StoreChange) => void>();
+
+  async function transact<Result>(work: () => Promise<Result>): Promise<Result> {
+    await driver.exec("BEGIN");
+    try {
+      const result = await work();
+      await driver.exec("COMMIT");
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and the complaint about doing it twice would hide the cause.
+      await Promise.allSettled([driver.exec("ROLLBACK")]);
+      throw error;
+    }
+  }
+
+  return {
+    read: (work) => turn.runExclusive(() => work(driver)),
+    async write(work, origin = "device") {
+      const topics = new Set<Topic>();
+      const touch = (...touched: Topic[]): void => touched.forEach((topic) => topics.add(topic));
+      const result = await turn.runExclusive(() => transact(() => work({ ...driver, touch })));
+      if (topics.size > 0) listeners.forEach((listener) => listener({ topics, origin }));
+      return result;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => turn.runExclusive(() => driver.close()),
+  };
+}

@@ -1,0 +1,61 @@
+import type { CalendarDate, DoseRecord, HealthLog, Pet, Reminder, WeightUnit } from "@senior-pet-care/core";
+import type { UseQueryResult } from "@tanstack/react-query";
+import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useStore } from "zustand";
+import { currentStore, storeState, type StoreState } from "./current-store";
+import { decodePreference, weightUnitPreference, type Preference } from "./preferences";
+import type { DayRange } from "./reads";
+import { useStoreQuery } from "./use-store-query";
+
+export function useStoreStatus(): StoreState["status"] {
+  return useStore(storeState, (state) => state.status);
+}
+
+export function usePets(): UseQueryResult<Pet[]> {
+  return useStoreQuery(["pets"], ["pets"], (store) => store.pets());
+}
+
+export function usePet(id: string): UseQueryResult<Pet | null> {
+  return useStoreQuery(["pets"], ["pet", id], (store) => store.pet(id));
+}
+
+export function useReminders(petId?: string): UseQueryResult<Reminder[]> {
+  return useStoreQuery(["reminders", "pets"], ["reminders", petId], (store) => store.reminders(petId));
+}
+
+export function useReminder(id: string): UseQueryResult<Reminder | null> {
+  return useStoreQuery(["reminders"], ["reminder", id], (store) => store.reminder(id));
+}
+
+export function useLogs(range: DayRange): UseQueryResult<HealthLog[]> {
+  return useStoreQuery(["logs"], ["logs", range], (store) => store.logs(range));
+}
+
+export function useLog(petId: string, date: CalendarDate): UseQueryResult<HealthLog | null> {
+  return useStoreQuery(["logs"], ["log", petId, date], (store) => store.log(petId, date));
+}
+
+export function useLatestLog(petId: string): UseQueryResult<HealthLog | null> {
+  return useStoreQuery(["logs"], ["latest-log", petId], (store) => store.latestLog(petId));
+}
+
+export function useDoses(range: DayRange): UseQueryResult<DoseRecord[]> {
+  return useStoreQuery(["doses"], ["doses", range], (store) => store.doses(range));
+}
+
+export function useUnsentCount(): number {
+  return useStoreQuery(["sync"], ["unsent"], (store) => store.unsentCount()).data ?? 0;
+}
+
+export function usePreference<Value>(preference: Preference<Value>): [Value, (value: Value) => Promise<void>] {
+  const texts = useStore(storeState, (state) => (state.status === "open" ? state.store.preferenceTexts : null));
+  const subscribe = useCallback((notify: () => void) => texts?.subscribe(notify) ?? (() => undefined), [texts]);
+  const text = useSyncExternalStore(subscribe, () => texts?.getState()[preference.key]);
+  const value = useMemo(() => decodePreference(preference, text), [preference, text]);
+  const setValue = useCallback((next: Value) => currentStore().setPreference(preference, next), [preference]);
+  return [value, setValue];
+}
+
+export function useWeightUnit(): WeightUnit {
+  return usePreference(weightUnitPreference)[0];
+}

@@ -1,0 +1,7 @@
+import type { SqlDriver } from "@/platform/sql-driver";
+import { openNodeDriver } from "./node-driver";
+
+/** Stands in for `@/platform/sqlite` under jest. */
+export async function openSqlite(): Promise<SqlDriver> {
+  return openNodeDriver();
+}

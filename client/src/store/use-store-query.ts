@@ -1,0 +1,37 @@
+import { QueryClient, skipToken, useQuery, type Query, type UseQueryResult } from "@tanstack/react-query";
+import { useStore } from "zustand";
+import type { Store } from "./create-store";
+import { storeState } from "./current-store";
+import type { StoreChange, Topic } from "./database";
+
+// Apart from the server's queries: these never wait for the network, and only a change makes them stale.
+const queries = new QueryClient({
+  defaultOptions: { queries: { networkMode: "always", staleTime: Infinity, gcTime: Infinity, retry: false } },
+});
+
+async function refresh({ topics }: StoreChange): Promise<void> {
+  const predicate = (query: Query): boolean => (query.queryKey[0] as Topic[]).some((topic) => topics.has(topic));
+  // What no screen shows is dropped, so that a form never opens on values from before the change.
+  queries.removeQueries({ predicate, type: "inactive" });
+  await queries.cancelQueries({ predicate });
+  await queries.invalidateQueries({ predicate });
+}
+
+storeState.subscribe((state) => {
+  queries.clear();
+  if (state.status === "open") state.store.subscribe((change) => void refresh(change));
+});
+
+/** Reads the current store, and again whenever one of `topics` changes. `key` must hold all that `read` depends on. */
+export function useStoreQuery<Data>(
+  topics: Topic[],
+  key: unknown[],
+  read: (store: Store) => Promise<Data>,
+): UseQueryResult<Data> {
+  const state = useStore(storeState);
+  const open = state.status === "open" ? state : null;
+  return useQuery(
+    { queryKey: [topics, open?.userId, ...key], queryFn: open ? () => read(open.store) : skipToken },
+    queries,
+  );
+}

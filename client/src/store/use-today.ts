@@ -1,0 +1,40 @@
+import { MINUTE_MS, wallClockAt, type CalendarDate } from "@senior-pet-care/core";
+import { useSyncExternalStore } from "react";
+import { onForeground } from "@/platform/foreground";
+import { deviceTimeZone } from "@/platform/time-zone";
+
+let lastReading = { minute: NaN, timeZone: "", date: "" };
+
+/** The day on the owner's calendar. Every render asks, so the conversion is done once a minute. */
+export function today(): CalendarDate {
+  const minute = Math.floor(Date.now() / MINUTE_MS);
+  const timeZone = deviceTimeZone();
+  if (minute !== lastReading.minute || timeZone !== lastReading.timeZone) {
+    lastReading = { minute, timeZone, date: wallClockAt(minute * MINUTE_MS, timeZone).date };
+  }
+  return lastReading.date;
+}
+
+// Waking on each minute, and not once at midnight, also catches a changed clock or zone.
+function subscribe(notify: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  function wakeOnNextMinute(): void {
+    timer = setTimeout(
+      () => {
+        notify();
+        wakeOnNextMinute();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  }
+  wakeOnNextMinute();
+  const stopListening = onForeground(notify);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
+export function useToday(): CalendarDate {
+  return useSyncExternalStore(subscribe, today);
+}
