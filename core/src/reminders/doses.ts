@@ -2,6 +2,7 @@ import type { DoseRecord, Reminder } from "../schemas/records";
 import { addCalendarDays, type CalendarDate } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { occurrences } from "./occurrences";
+import { quickInstantOf } from "./offsets";
 
 export interface DoseRef {
   reminderId: string;
@@ -39,7 +40,7 @@ export function doseState(dose: Dose, nowMs: number): DoseState {
 }
 
 export function plannedInstant(reminder: Reminder, date: CalendarDate, deviceZone: string): number {
-  return instantOf(date, reminder.time, reminder.timeZone ?? deviceZone);
+  return quickInstantOf(date, reminder.time, reminder.timeZone ?? deviceZone);
 }
 
 /**

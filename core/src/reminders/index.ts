@@ -1,4 +1,12 @@
+export * from "./alert";
+export { testAlert } from "./alert-text";
+export * from "./courses";
+export type { Reach } from "./dated-alerts";
 export * from "./doses";
+export * from "./memory";
 export * from "./occurrences";
+export { clocksAgree } from "./offsets";
+export * from "./plan";
 export * from "./rule";
+export * from "./travel";
 export * from "./wording";

@@ -1,5 +1,6 @@
 import { calendarDaysBetween, HOUR_MS, MINUTE_MS, weekdayOf, type CalendarDate } from "../time/calendar";
 import { wallClockAt } from "../time/zones";
+import { clocksAgree } from "./offsets";
 import type { RepeatRule } from "./rule";
 
 /** Indexed as `weekdays` are: 0 is Sunday. */
@@ -46,18 +47,10 @@ export function zoneName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 
-/** "New York time" where the rule's clocks differ from the device's at that instant, and otherwise null. */
-export function foreignZoneLabel(rule: RepeatRule, atMs: number, deviceZone: string): string | null {
-  if (!rule.timeZone || rule.timeZone === deviceZone) return null;
-  const home = wallClockAt(atMs, rule.timeZone);
-  const here = wallClockAt(atMs, deviceZone);
-  return home.time === here.time && home.date === here.date ? null : `${zoneName(rule.timeZone)} time`;
-}
-
-/** "08:00", or "08:00 New York time" away from home. */
+/** "08:00", or "08:00 New York time" where the device's clocks differ from the rule's at that instant. */
 export function describePlannedTime(rule: RepeatRule, atMs: number, deviceZone: string): string {
-  const zone = foreignZoneLabel(rule, atMs, deviceZone);
-  return zone ? `${rule.time} ${zone}` : rule.time;
+  const timeZone = rule.timeZone ?? deviceZone;
+  return clocksAgree(atMs, timeZone, deviceZone) ? rule.time : `${rule.time} ${zoneName(timeZone)} time`;
 }
 
 function describeRepeat(rule: RepeatRule, today: CalendarDate): string {

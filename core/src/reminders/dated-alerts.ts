@@ -1,0 +1,113 @@
+import { addCalendarDays, DAY_MS, HOUR_MS, SECOND_MS } from "../time/calendar";
+import type { Alert } from "./alert";
+import { lastAlert, sharedAlert, singleAlert, type AlertItem } from "./alert-text";
+import { doseKey, plannedInstant } from "./doses";
+import { occurrencesFrom } from "./occurrences";
+import type { PetReminder } from "./repeating-alerts";
+
+export interface Reach {
+  /** The last dose that will alert if the app is never opened. */
+  lastAtMs: number;
+  /** The first that will not. */
+  runsOutAtMs: number;
+}
+
+interface Context {
+  nowMs: number;
+  deviceZone: string;
+  slots: number;
+  /** The `doseKey`s that must stay silent. */
+  settled: ReadonlySet<string>;
+}
+
+type DatedItem = AlertItem & { date: string };
+interface Minute {
+  atMs: number;
+  items: DatedItem[];
+}
+
+/** Doses keep an alert each for as long as the plan still reaches this far. */
+const AMPLE_REACH_MS = 90 * DAY_MS;
+/** However short slots are, this share of them buys the soonest doses their own alert, and so a Given button. */
+const BUTTON_SHARE = 0.1;
+const LAST_ALERT_DELAY_MS = 30 * SECOND_MS;
+
+function* itemsOf({ reminder, petName }: PetReminder, isLead: boolean, context: Context): Generator<DatedItem, void> {
+  const { nowMs, deviceZone, settled } = context;
+  for (const { date, at } of occurrencesFrom(reminder, nowMs + 1, deviceZone)) {
+    let atMs = at.getTime();
+    if (isLead) {
+      atMs =
+        reminder.leadMinutes === 60 ? atMs - HOUR_MS : plannedInstant(reminder, addCalendarDays(date, -1), deviceZone);
+    }
+    if (atMs > nowMs && !settled.has(doseKey({ reminderId: reminder.id, date }))) {
+      yield { reminder, petName, date, atMs, isLead };
+    }
+  }
+}
+
+/** Merges every reminder's alerts into the minutes at which they are due, soonest first, as far as it is read. */
+function* minutesOf(reminders: PetReminder[], context: Context): Generator<Minute, void> {
+  const streams = reminders
+    .flatMap((source) => {
+      const hasLead = source.reminder.type === "appointment" && source.reminder.leadMinutes;
+      return (hasLead ? [false, true] : [false]).map((isLead) => itemsOf(source, isLead, context));
+    })
+    .map((items) => ({ items, head: items.next().value }));
+  for (;;) {
+    const atMs = streams.reduce((soonest, { head }) => Math.min(soonest, head?.atMs ?? Infinity), Infinity);
+    if (atMs === Infinity) return;
+    const items: DatedItem[] = [];
+    for (const stream of streams) {
+      while (stream.head?.atMs === atMs) {
+        items.push(stream.head);
+        stream.head = stream.items.next().value;
+      }
+    }
+    yield { atMs, items };
+  }
+}
+
+function alertsOf({ atMs, items }: Minute, isShared: boolean, deviceZone: string): Alert[] {
+  if (isShared) return [sharedAlert(`shared/${atMs}`, items, { atMs }, deviceZone)];
+  return items.map((item) => {
+    const id = `${item.isLead ? "lead" : "dose"}/${doseKey({ reminderId: item.reminder.id, date: item.date })}`;
+    return singleAlert(id, item, { atMs }, deviceZone);
+  });
+}
+
+/** Fills the slots soonest first. If they run out, the last one asks the owner to open the app. */
+export function planDated(reminders: PetReminder[], context: Context): { alerts: Alert[]; reach: Reach | null } {
+  const { nowMs, deviceZone, slots } = context;
+  const minutes = minutesOf(reminders, context);
+  const near: Minute[] = [];
+  let upcoming = minutes.next().value;
+  while (upcoming && upcoming.atMs <= nowMs + AMPLE_REACH_MS && near.length <= slots) {
+    near.push(upcoming);
+    upcoming = minutes.next().value;
+  }
+  let spare = Math.max(slots - near.length - (upcoming ? 1 : 0), Math.floor(slots * BUTTON_SHARE));
+  const take = (): Minute | void => {
+    if (near.length > 0) return near.shift();
+    const taken = upcoming;
+    upcoming = minutes.next().value;
+    return taken;
+  };
+
+  const alerts: Alert[] = [];
+  let lastAtMs = nowMs;
+  for (let minute = take(); minute; minute = take()) {
+    const room = slots - alerts.length - (near.length > 0 || upcoming ? 1 : 0);
+    if (room < 1) {
+      const reach = { lastAtMs, runsOutAtMs: minute.atMs };
+      return { alerts: [...alerts, lastAlert(lastAtMs + LAST_ALERT_DELAY_MS)], reach };
+    }
+    const extra = minute.items.length - 1;
+    const isShared = extra > Math.min(spare, room - 1);
+    // Once one minute shares, all later ones do, so that a small edit cannot reshuffle the plan.
+    spare = isShared ? 0 : spare - extra;
+    alerts.push(...alertsOf(minute, isShared, deviceZone));
+    lastAtMs = minute.atMs;
+  }
+  return { alerts, reach: null };
+}
