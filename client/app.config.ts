@@ -1,0 +1,61 @@
+// Expo compiles this file alone; the hook lets it import the tokens.
+import "tsx/cjs";
+import type { ExpoConfig } from "expo/config";
+import { colors } from "./src/ui/tokens";
+
+const APP_ID = "app.seniorpetcare";
+const cameraPermission = "The camera lets the vet see your pet during a video consultation.";
+const microphonePermission = "The microphone lets you talk during a consultation.";
+
+const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
+
+const config: ExpoConfig = {
+  name: "Senior Pet Care",
+  slug: "senior-pet-care",
+  scheme: "seniorpetcare",
+  version: "0.1.0",
+  orientation: "portrait",
+  userInterfaceStyle: "dark",
+  backgroundColor: colors.page,
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: APP_ID,
+    infoPlist: { UIBackgroundModes: ["audio"] },
+    entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/monochrome-icon.png",
+      backgroundColor: colors.page,
+    },
+    permissions: permissions("SCHEDULE_EXACT_ALARM", "BLUETOOTH_CONNECT", "CHANGE_NETWORK_STATE"),
+    blockedPermissions: permissions(
+      "SYSTEM_ALERT_WINDOW",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+      "ACCESS_NOTIFICATION_POLICY",
+    ),
+  },
+  web: { output: "single", lang: "en", themeColor: colors.page, favicon: "./assets/favicon.png" },
+  plugins: [
+    "expo-router",
+    "expo-sqlite",
+    "expo-localization",
+    "expo-background-task",
+    "@react-native-community/datetimepicker",
+    ["expo-splash-screen", { image: "./assets/splash-icon.png", imageWidth: 180, backgroundColor: colors.page }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: colors.teal }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
+    ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
+    ["react-native-notify-kit", { android: { foregroundService: { types: ["microphone", "camera"] } } }],
+  ],
+  // The server's own routes are at its root, so the web app lives under /app.
+  experiments: { typedRoutes: true, reactCompiler: true, baseUrl: "/app" },
+};
+
+export default config;

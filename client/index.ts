@@ -1,0 +1,2 @@
+// Modules that the OS can wake without a screen (background tasks, the call service) are imported above the router.
+import "expo-router/entry";

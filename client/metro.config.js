@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require("expo/metro-config");
+const { withNativeWind } = require("nativewind/metro");
+
+const config = getDefaultConfig(__dirname);
+
+// expo-sqlite is WebAssembly in a browser.
+config.resolver.assetExts.push("wasm");
+
+module.exports = withNativeWind(config, { input: "./src/ui/global.css", inlineRem: 16 });

@@ -1,0 +1,4 @@
+export { RoleStack as default } from "@/navigation/role-stack";
+
+// A screen opened from a link or an alert gets the tabs behind it.
+export const unstable_settings = { anchor: "(tabs)" };

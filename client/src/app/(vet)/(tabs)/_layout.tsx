@@ -1,0 +1,1 @@
+export { VetTabs as default } from "@/navigation/role-tabs";

@@ -1,0 +1,29 @@
+import "@/ui/global.css";
+import { ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { RootStack } from "@/navigation/root-stack";
+import { navigationTheme } from "@/navigation/theme";
+import { ConfirmHost } from "@/ui";
+import { preparePage } from "@/ui/page";
+
+export { CrashScreen as ErrorBoundary } from "@/navigation/crash-screen";
+
+preparePage();
+
+export default function RootLayout(): ReactElement {
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="light" />
+      <View className="flex-1 bg-page">
+        {/* A bar placed here clears the status bar itself; the screens below measure their safe area anew. */}
+        <SafeAreaProvider>
+          <RootStack />
+        </SafeAreaProvider>
+      </View>
+      <ConfirmHost />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "./button";
+import { Text } from "./text";
+
+interface DialogProps {
+  visible: boolean;
+  title: string;
+  /** Called by the close button, Escape and Android's Back. A stray tap outside never closes a dialog. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+      <View className="flex-1 bg-shade/60" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-[20px]">
+            <View className="w-full max-w-dialog gap-4 self-center rounded-2xl border border-line-strong bg-card p-[20px]">
+              <View className="flex-row items-start gap-2">
+                <Text variant="title" heading={2} className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} className="-m-[12px]" />
+              </View>
+              {children}
+            </View>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

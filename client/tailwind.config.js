@@ -1,0 +1,29 @@
+require("tsx/cjs");
+const { colors, fontSizes } = require("./src/ui/tokens");
+
+/** What a browser needs around the app. Phones have no such elements. */
+function page({ addBase, theme }) {
+  if (process.env.NATIVEWIND_OS && process.env.NATIVEWIND_OS !== "web") return;
+  addBase({
+    "html, body, #root": { height: "100%", background: colors.page },
+    body: { overflow: "hidden", fontFamily: theme("fontFamily.sans") },
+    "#root": { display: "flex" },
+    ":focus-visible": { outline: `2px solid ${colors.main}`, outlineOffset: "2px" },
+    ":is(input, textarea, select):focus-visible": { outline: `2px solid ${colors.teal}`, outlineOffset: "-1px" },
+  });
+}
+
+module.exports = {
+  content: ["./src/**/*.tsx", "./src/ui/**/*.ts"],
+  presets: [require("nativewind/preset")],
+  darkMode: "class",
+  theme: {
+    colors: { ...colors, transparent: "transparent" },
+    fontSize: fontSizes,
+    extend: {
+      maxWidth: { column: "42rem", dialog: "32rem" },
+      fontFamily: { sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' },
+    },
+  },
+  plugins: [page],
+};
