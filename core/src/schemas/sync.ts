@@ -5,6 +5,7 @@ import { idField } from "./fields";
 import { doseRecordSchema, healthLogSchema, petSchema, reminderSchema } from "./records";
 
 export const MAX_CHANGES_PER_PUSH = 200;
+export const MAX_ROWS_PER_PULL = 1000;
 
 const tombstoneSchema = z.object({ kind: z.enum(["pets", "reminders"]), id: idField });
 
@@ -30,7 +31,10 @@ const outcomeSchema = z.discriminatedUnion("result", [
 export const pushReplySchema = z.object({ outcomes: z.array(outcomeSchema) });
 
 /** Without a cursor, the reply holds the pets, the reminders and recent days; the pages after it hold everything. */
-export const pullQuery = z.object({ cursor: z.coerce.number().int().nonnegative().optional() });
+export const pullQuery = z.object({
+  cursor: z.coerce.number().int().nonnegative().optional(),
+  limit: z.coerce.number().int().min(1).max(MAX_ROWS_PER_PULL).default(MAX_ROWS_PER_PULL),
+});
 
 export const pullPageSchema = z.object({
   pets: z.array(petSchema),
@@ -47,3 +51,4 @@ export type Change = z.output<typeof changeSchema>;
 export type ChangeOutcome = z.output<typeof outcomeSchema>;
 export type PushReply = z.output<typeof pushReplySchema>;
 export type PullPage = z.output<typeof pullPageSchema>;
+export type PullQuery = z.output<typeof pullQuery>;

@@ -1,0 +1,1 @@
+export { flushChanges, startSync, syncNow, useSyncActivity } from "./start-sync";
