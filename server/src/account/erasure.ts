@@ -1,0 +1,18 @@
+import { eq } from "drizzle-orm";
+import type { Context } from "../context";
+import { erasedAccounts, users } from "../db/schema/accounts";
+import { ACCOUNT_CHANGED, erasedIdHash, type AccountChange } from "./authenticate";
+import { forgetAddress } from "./codes";
+
+/** Removes the person in one transaction. Records, profile, device tokens and sign-ins cascade from the user's row. */
+export async function eraseAccount(context: Context, userId: string): Promise<void> {
+  await context.db.transaction(async (db) => {
+    // Holding the row makes every concurrent insert that refers to it wait, and then fail.
+    const [user] = await db.select().from(users).where(eq(users.id, userId)).for("update");
+    if (!user) return;
+    await db.delete(users).where(eq(users.id, userId));
+    await forgetAddress({ ...context, db }, user.email);
+    await db.insert(erasedAccounts).values({ idHash: erasedIdHash(context.secret, userId) });
+  });
+  await context.bus.publish(ACCOUNT_CHANGED, { userId, change: "deleted" } satisfies AccountChange);
+}

@@ -1,0 +1,44 @@
+import { Refusal, type deviceTokenBody, type User } from "@senior-pet-care/core";
+import { and, desc, eq, notInArray } from "drizzle-orm";
+import type { z } from "zod";
+import type { Context } from "../context";
+import { deviceTokens, users } from "../db/schema/accounts";
+import { toInstant } from "../db/schema/columns";
+import { MAX_DEVICE_TOKENS } from "../limits";
+import { refusalFor } from "./authenticate";
+import { USER_COLUMNS } from "./sign-ins";
+
+export async function setDisplayName(context: Context, user: User, displayName: string): Promise<User> {
+  if (user.role === "vet" && !displayName)
+    throw new Refusal("invalid", "Enter the name that owners see", "displayName");
+  const [saved] = await context.db
+    .update(users)
+    .set({ displayName })
+    .where(eq(users.id, user.id))
+    .returning(USER_COLUMNS);
+  if (!saved) throw await refusalFor(context, user.id);
+  return saved;
+}
+
+/** A device belongs to whoever signed in on it last. An account keeps its most recent devices. */
+export async function saveDeviceToken(
+  context: Context,
+  userId: string,
+  { pushToken, platform }: z.output<typeof deviceTokenBody>,
+): Promise<void> {
+  await context.db.transaction(async (db) => {
+    await db.delete(deviceTokens).where(eq(deviceTokens.pushToken, pushToken));
+    const isTheirs = eq(deviceTokens.userId, userId);
+    const newest = db
+      .select({ pushToken: deviceTokens.pushToken })
+      .from(deviceTokens)
+      .where(isTheirs)
+      .orderBy(desc(deviceTokens.updatedAt))
+      .limit(MAX_DEVICE_TOKENS - 1);
+    await db.delete(deviceTokens).where(and(isTheirs, notInArray(deviceTokens.pushToken, newest)));
+    await db
+      .insert(deviceTokens)
+      .values({ userId, pushToken, platform, updatedAt: toInstant(context.now()) })
+      .onConflictDoNothing();
+  });
+}

@@ -1,0 +1,78 @@
+import websocket from "@fastify/websocket";
+import { Refusal } from "@senior-pet-care/core";
+import Fastify, { LogController } from "fastify";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import { startPruning } from "./account/pruning";
+import { addSampleVets, eraseSampleVets } from "./account/sample-vets";
+import type { Config } from "./config";
+import { createContext, type Context } from "./context";
+import { openDatabase } from "./db/open";
+import { registerAccountRoutes } from "./http/account-routes";
+import type { App } from "./http/app-type";
+import { registerAuthRoutes } from "./http/auth-routes";
+import { sendError } from "./http/errors";
+import { registerGuard } from "./http/guard";
+import { acceptOnlyJson } from "./http/json";
+import { registerOpenApi } from "./http/openapi";
+import { registerProtection } from "./http/protection";
+import { registerStatusRoutes } from "./http/status-routes";
+import { registerWebApp } from "./http/web-app";
+import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS } from "./limits";
+import { loggerOptions } from "./logging";
+
+export interface Server {
+  app: App;
+  context: Context;
+}
+
+function createApp(config: Config): App {
+  const app: App = Fastify({
+    https: config.tls,
+    logger: loggerOptions(config),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(new Refusal("not-found", "There is nothing at this address.")));
+  app.addHook("onResponse", (request, reply, done) => {
+    request.log.info({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "request");
+    done();
+  });
+  acceptOnlyJson(app);
+  return app;
+}
+
+async function registerRoutes(app: App, context: Context): Promise<void> {
+  await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES, perMessageDeflate: false } });
+  await registerProtection(app, context);
+  registerGuard(app, context);
+  await registerOpenApi(app);
+  await registerWebApp(app, context.config.webDir);
+  registerStatusRoutes(app, context);
+  await registerAuthRoutes(app, context);
+  registerAccountRoutes(app, context);
+}
+
+/** Opens and migrates the database, and readies the routes. The caller listens; `app.close()` releases everything. */
+export async function buildServer(config: Config, { now = Date.now }: { now?: () => number } = {}): Promise<Server> {
+  const app = createApp(config);
+  const driver = await openDatabase(config.database, app.log);
+  // Close hooks run last first, so the database outlives everything that uses it.
+  app.addHook("onClose", () => driver.close());
+  try {
+    const context = await createContext(config, driver, app.log, now);
+    const stopPruning = startPruning(context);
+    app.addHook("onClose", async () => stopPruning());
+    await registerRoutes(app, context);
+    await (config.local ? addSampleVets(context) : eraseSampleVets(context));
+    return { app, context };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+import type { FastifyBaseLogger } from "fastify";
+import { createAuthenticator, type Authenticator } from "./account/authenticate";
+import { loadLocalSecret } from "./account/secret";
+import type { Config } from "./config";
+import { openBus, type Bus } from "./db/bus";
+import type { Db, Driver } from "./db/driver";
+import { createMailer, type Mailer } from "./gateways/mail";
+
+export interface Context extends Authenticator {
+  config: Config;
+  db: Db;
+  bus: Bus;
+  log: FastifyBaseLogger;
+  mailer: Mailer;
+  /** Epoch milliseconds. The only clock: SQL never asks for the time. */
+  now(): number;
+  /** Signs tokens and keys hashes. It is the same in every process, and after a restart. */
+  secret: Uint8Array;
+}
+
+export async function createContext(
+  config: Config,
+  driver: Driver,
+  log: FastifyBaseLogger,
+  now: () => number,
+): Promise<Context> {
+  const { db } = driver;
+  const secret = new TextEncoder().encode(config.tokenSecret ?? (await loadLocalSecret(db)));
+  const bus = await openBus(driver, log);
+  return {
+    config,
+    db,
+    bus,
+    log,
+    now,
+    secret,
+    mailer: createMailer(config),
+    ...createAuthenticator({ db, now, secret }),
+  };
+}

@@ -1,0 +1,56 @@
+import { boolean, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant } from "./columns";
+
+export const users = pgTable("users", {
+  id: uuid("id").primaryKey().defaultRandom(),
+  email: text("email").notNull(),
+  role: text("role", { enum: ["owner", "vet"] }).notNull(),
+  displayName: text("display_name").notNull().default(""),
+  createdAt: instant("created_at").notNull(),
+});
+
+export const vetProfiles = pgTable("vet_profiles", {
+  userId: uuid("user_id").primaryKey(),
+  licenceNumber: text("licence_number").notNull(),
+  licenceRegion: text("licence_region").notNull(),
+  verified: boolean("verified").notNull().default(false),
+  /** The vet's own switch. Being in a call does not change it. */
+  available: boolean("available").notNull().default(false),
+  lastSeenAt: instant("last_seen_at"),
+});
+
+export const deviceTokens = pgTable("device_tokens", {
+  userId: uuid("user_id").notNull(),
+  pushToken: text("push_token").notNull(),
+  platform: text("platform", { enum: ["ios", "android", "web"] }).notNull(),
+  updatedAt: instant("updated_at").notNull(),
+});
+
+export const signInCodes = pgTable("sign_in_codes", {
+  emailHash: text("email_hash").primaryKey(),
+  codeHash: text("code_hash").notNull(),
+  triesLeft: integer("tries_left").notNull(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+export const signInCounters = pgTable("sign_in_counters", {
+  keyHash: text("key_hash").primaryKey(),
+  count: integer("count").notNull(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+export const refreshTokens = pgTable("refresh_tokens", {
+  tokenHash: text("token_hash").primaryKey(),
+  /** Shared by all the tokens that descend from one entry of a code. */
+  signInId: uuid("sign_in_id").notNull(),
+  userId: uuid("user_id").notNull(),
+  expiresAt: instant("expires_at").notNull(),
+});
+
+/**
+ * A keyed hash of each deleted account's random id. It tells a deletion, after which devices clear themselves, from an
+ * account that a restored backup merely lacks.
+ */
+export const erasedAccounts = pgTable("erased_accounts", { idHash: text("id_hash").primaryKey() });
+
+export const secrets = pgTable("secrets", { name: text("name").primaryKey(), value: text("value").notNull() });

@@ -1,0 +1,32 @@
+import { deviceTokenBody, profileBody, userSchema } from "@senior-pet-care/core";
+import { eraseAccount } from "../account/erasure";
+import { saveDeviceToken, setDisplayName } from "../account/profile";
+import type { Context } from "../context";
+import type { App } from "./app-type";
+import { NO_CONTENT } from "./openapi";
+
+export function registerAccountRoutes(app: App, context: Context): void {
+  app.put(
+    "/account",
+    { schema: { summary: "Set the display name", body: profileBody, response: { 200: userSchema } } },
+    ({ user, body }) => setDisplayName(context, user, body.displayName),
+  );
+
+  app.delete(
+    "/account",
+    { schema: { summary: "Delete the account and its data", response: NO_CONTENT } },
+    async ({ user }, reply) => {
+      await eraseAccount(context, user.id);
+      return reply.status(204).send();
+    },
+  );
+
+  app.put(
+    "/device-token",
+    { schema: { summary: "Save this device's push token", body: deviceTokenBody, response: NO_CONTENT } },
+    async ({ user, body }, reply) => {
+      await saveDeviceToken(context, user.id, body);
+      return reply.status(204).send();
+    },
+  );
+}

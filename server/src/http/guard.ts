@@ -1,0 +1,44 @@
+import { Refusal } from "@senior-pet-care/core";
+import type { FastifyRequest } from "fastify";
+import type { SignedInUser } from "../account/authenticate";
+import type { Context } from "../context";
+import type { App } from "./app-type";
+
+export type Access = "public" | "user" | "owner" | "vet" | "verified-vet";
+
+declare module "fastify" {
+  interface FastifyContextConfig {
+    /** Who may call the route. Left out, it is any signed-in user. */
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** Set on every route that is not public. */
+    user: SignedInUser;
+  }
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+}
+
+export function requireAccess(user: SignedInUser, access: Exclude<Access, "public">): void {
+  if (access === "user") return;
+  if (access === "owner" && user.role !== "owner") throw new Refusal("forbidden", "Only a pet owner can do this.");
+  if (access !== "owner" && user.role !== "vet") throw new Refusal("forbidden", "Only a vet can do this.");
+  if (access === "verified-vet" && !user.verified) {
+    throw new Refusal("unverified", "Your licence is not verified. Contact the service's operator.");
+  }
+}
+
+/** Runs before the body is read, so a stranger's upload costs nothing. */
+export function registerGuard(app: App, context: Context): void {
+  app.decorateRequest("user");
+  app.addHook("preParsing", async (request) => {
+    const { access = "user" } = request.routeOptions.config;
+    if (access === "public" || request.is404) return;
+    const token = bearerToken(request);
+    if (!token) throw new Refusal("unauthenticated", "Please sign in.");
+    request.user = (await context.authenticate(token)).user;
+    requireAccess(request.user, access);
+  });
+}

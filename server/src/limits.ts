@@ -1,0 +1,19 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "@senior-pet-care/core";
+
+export const MAX_BODY_BYTES = 1024 * 1024;
+export const MAX_FRAME_BYTES = 64 * 1024;
+export const MAX_JSON_DEPTH = 16;
+export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+export const MAX_DEVICE_TOKENS = 20;
+
+export interface Quota {
+  name: string;
+  max: number;
+  windowMs: number;
+}
+
+export const CODES_PER_EMAIL: Quota = { name: "codes-per-email", max: 15, windowMs: 10 * MINUTE_MS };
+export const CODES_PER_CLIENT: Quota = { name: "codes-per-client", max: 600, windowMs: 10 * MINUTE_MS };
+export const TRIES_PER_CLIENT: Quota = { name: "tries-per-client", max: 1200, windowMs: 10 * MINUTE_MS };
+/** Bounds patient guessing across many codes. A successful sign-in clears it. */
+export const TRIES_PER_EMAIL: Quota = { name: "tries-per-email", max: 100, windowMs: DAY_MS };

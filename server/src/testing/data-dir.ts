@@ -1,0 +1,30 @@
+import { existsSync, readFileSync } from "node:fs";
+import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { dirname, join } from "node:path";
+import { fileURLToPath } from "node:url";
+import { openPglite } from "../db/pglite";
+
+const CACHE = fileURLToPath(new URL("../../../node_modules/.cache", import.meta.url));
+
+async function emptyDatabase(): Promise<string> {
+  const entry = createRequire(import.meta.url).resolve("@electric-sql/pglite");
+  const { version } = JSON.parse(readFileSync(join(dirname(entry), "../package.json"), "utf8"));
+  const template = join(CACHE, `pglite-${version}`);
+  if (existsSync(template)) return template;
+
+  await mkdir(CACHE, { recursive: true });
+  const draft = await mkdtemp(`${template}-`);
+  await (await openPglite(draft)).close();
+  // Another test process may have got there first.
+  await rename(draft, template).catch(() => rm(draft, { recursive: true }));
+  return template;
+}
+
+/** A temporary DATA_DIR, copied from a cached empty database because making one takes seconds. */
+export async function createDataDir(): Promise<string> {
+  const dataDir = await mkdtemp(join(tmpdir(), "senior-pet-care-"));
+  await cp(await emptyDatabase(), dataDir, { recursive: true });
+  return dataDir;
+}

@@ -1,0 +1,3 @@
+export * from "./data-dir";
+export * from "./http";
+export * from "./test-server";
