@@ -6,6 +6,8 @@ import { deviceMemory } from "@/platform/device-memory";
 import { signedInUser } from "./account-state";
 import { createAccount } from "./create-account";
 
+export { clinicPhonePreference, telephoneUrl } from "./clinic-phone";
+
 export const account = createAccount({ server, memory: deviceMemory });
 
 /** Known as soon as the app's code runs, offline and in a background task too. */

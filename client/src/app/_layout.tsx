@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
+import { StartupGate } from "@/startup";
 import { ConfirmHost } from "@/ui";
 import { preparePage } from "@/ui/page";
 
@@ -18,10 +19,12 @@ export default function RootLayout(): ReactElement {
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />
       <View className="flex-1 bg-page">
-        {/* A bar placed here clears the status bar itself; the screens below measure their safe area anew. */}
-        <SafeAreaProvider>
-          <RootStack />
-        </SafeAreaProvider>
+        <StartupGate>
+          {/* A bar placed here clears the status bar itself; the screens below measure their safe area anew. */}
+          <SafeAreaProvider>
+            <RootStack />
+          </SafeAreaProvider>
+        </StartupGate>
       </View>
       <ConfirmHost />
     </ThemeProvider>

@@ -1,0 +1,24 @@
+import { account } from "@/account";
+import { queryClient } from "@/api";
+import { onForeground } from "@/platform/foreground";
+import { onNetworkChange } from "@/platform/network";
+import { clearStore, closeStore, openStore } from "@/store";
+import { createStartup, type Feature } from "./create-startup";
+import { FEATURES } from "./features";
+
+/** What the server sent for one user must not be shown to the next. */
+const forgetServerData: Feature = () => () => queryClient.clear();
+
+export const startup = createStartup(
+  account.state,
+  { openStore, closeStore, clearStore, cancelAlarms: async () => undefined },
+  [forgetServerData, ...FEATURES],
+);
+
+/** Called once a screen exists. A background task opens only what it needs. */
+export function launch(): () => void {
+  void startup.reconcile();
+  void account.catchUp();
+  const subscriptions = [onForeground(account.catchUp), onNetworkChange((online) => online && account.catchUp())];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

@@ -1,0 +1,5 @@
+import { startSync } from "@/sync";
+import type { Feature } from "./create-startup";
+
+/** Started in this order once the user's store is open, and stopped in reverse. */
+export const FEATURES: Feature[] = [startSync];
