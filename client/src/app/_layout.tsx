@@ -7,12 +7,14 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
 import { StartupGate } from "@/startup";
+import { registerServiceWorker } from "@/platform/service-worker";
 import { ConfirmHost } from "@/ui";
 import { preparePage } from "@/ui/page";
 
 export { CrashScreen as ErrorBoundary } from "@/navigation/crash-screen";
 
 preparePage();
+registerServiceWorker();
 
 export default function RootLayout(): ReactElement {
   return (

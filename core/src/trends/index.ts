@@ -1,1 +1,3 @@
-export {};
+export * from "./series";
+export * from "./warnings";
+export * from "./wording";

@@ -1,0 +1,98 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { Picker } from "@react-native-picker/picker";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { useForm } from "react-hook-form";
+import { Platform } from "react-native";
+import { z } from "zod";
+import { renderScreen, signInOnDevice } from "@/testing/render-screen";
+import { Button, FormDateField, FormSelectField, FormTextField, FormTimeField, goBack, Screen, useLeaveGuard } from ".";
+
+const schema = z.object({
+  name: z.string().min(1, "Enter a name"),
+  day: z.string(),
+  time: z.string(),
+  species: z.string(),
+});
+const SPECIES = [
+  { value: "dog", label: "Dog" },
+  { value: "cat", label: "Cat" },
+];
+const onSave = jest.fn();
+
+function Form() {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { name: "", day: "2026-03-08", time: "02:30", species: "dog" },
+  });
+  const leave = useLeaveGuard(formState.isDirty);
+  const save = handleSubmit((values) => {
+    onSave(values);
+    leave(() => goBack());
+  });
+  return (
+    <Screen title="Form" back footer={<Button label="Save" onPress={save} />}>
+      <FormTextField control={control} name="name" label="Name" />
+      <FormDateField control={control} name="day" label="Day" max="2026-03-31" />
+      <FormTimeField control={control} name="time" label="Time" />
+      <FormSelectField control={control} name="species" label="Species" options={SPECIES} />
+    </Screen>
+  );
+}
+
+const press = (name: string) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+
+async function pickMoment(label: string, moment: Date) {
+  const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+  await press(label);
+  if (Platform.OS === "android") {
+    const options = open.mock.lastCall[0];
+    await act(async () => options.onValueChange({}, moment));
+    return options;
+  }
+  const options = screen.UNSAFE_getByProps({ display: "spinner" }).props;
+  await act(async () => options.onValueChange({}, moment));
+  await press("Done");
+  return options;
+}
+
+beforeEach(async () => {
+  onSave.mockClear();
+  await signInOnDevice();
+  renderScreen(Form);
+});
+
+test("the phone's own pickers fill the form with plain dates, times and values", async () => {
+  fireEvent.changeText(screen.getByLabelText("Name"), "Biscuit");
+  const dayPicker = await pickMoment("Day", new Date(2026, 2, 9, 23, 59));
+  const timePicker = await pickMoment("Time", new Date(2001, 0, 15, 20, 5));
+  if (Platform.OS === "ios") await press("Species");
+  await act(async () => screen.UNSAFE_getByType(Picker).props.onValueChange("cat", 1));
+  if (Platform.OS === "ios") await press("Done");
+  await press("Save");
+
+  expect(dayPicker).toMatchObject({ value: new Date(2026, 2, 8), maximumDate: new Date(2026, 2, 31, 23, 59, 59) });
+  expect([timePicker.value.getHours(), timePicker.value.getMinutes()]).toEqual([2, 30]);
+  expect(onSave).toHaveBeenCalledWith({ name: "Biscuit", day: "2026-03-09", time: "20:05", species: "cat" });
+  await waitFor(() => expect(screen).toHavePathname("/"));
+});
+
+test("an error shows beside its field, and is part of what a screen reader says of it", async () => {
+  await press("Save");
+
+  expect(await screen.findByRole("alert")).toHaveTextContent("Enter a name");
+  expect(screen.getByHintText("Enter a name")).toBe(screen.getByLabelText("Name"));
+  expect(onSave).not.toHaveBeenCalled();
+});
+
+test("leaving a changed form asks first", async () => {
+  fireEvent.changeText(screen.getByLabelText("Name"), "Biscuit");
+
+  await press("Back");
+  await press("Keep editing");
+  expect(screen.getByLabelText("Name")).toHaveDisplayValue("Biscuit");
+
+  await press("Back");
+  await press("Discard");
+  expect(screen).toHavePathname("/");
+});
