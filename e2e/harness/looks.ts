@@ -6,7 +6,9 @@ import axe from "axe-core";
 export async function expectAccessible(page: Page): Promise<void> {
   // A dialog that is still fading in has too little contrast.
   await page.waitForFunction(() =>
-    document.getAnimations().every((it) => it.playState !== "running" || it.effect?.getTiming().iterations === Infinity),
+    document
+      .getAnimations()
+      .every((it) => it.playState !== "running" || it.effect?.getTiming().iterations === Infinity),
   );
   await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");

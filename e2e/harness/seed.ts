@@ -15,11 +15,23 @@ export function seedPet(owner: TestUser, pet: Partial<Pet> = {}): Promise<Pet> {
   return put(owner, "/pets", { id: randomUUID(), name: "Biscuit", species: "dog", birthDate: "2012-06-01", ...pet });
 }
 
-export function seedLog(owner: TestUser, petId: string, date: string, log: Partial<HealthLog> = {}): Promise<HealthLog> {
+export function seedLog(
+  owner: TestUser,
+  petId: string,
+  date: string,
+  log: Partial<HealthLog> = {},
+): Promise<HealthLog> {
   return put(owner, `/pets/${petId}/logs/${date}`, { appetite: 4, mobility: 4, mood: 4, ...log });
 }
 
 export function seedReminder(owner: TestUser, petId: string, reminder: Partial<Reminder> = {}): Promise<Reminder> {
   const rule = { time: "08:00", repeat: "daily", startDate: "2026-01-01" };
-  return put(owner, "/reminders", { id: randomUUID(), petId, type: "medication", title: "Insulin", ...rule, ...reminder });
+  return put(owner, "/reminders", {
+    id: randomUUID(),
+    petId,
+    type: "medication",
+    title: "Insulin",
+    ...rule,
+    ...reminder,
+  });
 }
