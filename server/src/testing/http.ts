@@ -1,3 +1,8 @@
+import { once } from "node:events";
+import http, { type IncomingMessage } from "node:http";
+import https from "node:https";
+import { text as readText } from "node:stream/consumers";
+
 // eslint-disable-next-line @typescript-eslint/no-explicit-any -- tests assert on whatever the server sent
 export type Json = any;
 
@@ -9,23 +14,34 @@ export interface Reply {
 
 export type Call = (method: string, path: string, body?: unknown, headers?: Record<string, string>) => Promise<Reply>;
 
-/** JSON requests over real HTTP, which resolve whatever the status. */
-export function caller(url: string, accessToken?: string): Call {
+/** Requests over real HTTP, which resolve whatever the status. A body goes as JSON, and a Buffer as it is. */
+export function caller(url: string, accessToken?: string, ca?: Buffer): Call {
   return async (method, path, body, headers) => {
-    const response = await fetch(url + path, {
+    const payload = Buffer.isBuffer(body) ? body : Buffer.from(JSON.stringify(body) ?? "");
+    const request = (url.startsWith("https") ? https : http).request(url, {
       method,
-      redirect: "manual",
-      body: body === undefined ? undefined : JSON.stringify(body),
+      path,
+      ca,
+      // A kept connection would be dead after the server restarts.
+      agent: false,
       headers: {
         "content-type": "application/json",
-        // A kept connection would be dead after the server restarts.
-        connection: "close",
+        "content-length": payload.length,
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
         ...headers,
       },
     });
-    const text = await response.text();
-    const isJson = text !== "" && response.headers.get("content-type")?.includes("json");
-    return { status: response.status, body: isJson ? JSON.parse(text) : text, headers: response.headers };
+    // A server that refuses early may close before the whole body is written.
+    request.on("error", () => request.destroy());
+    const [response] = (await once(request.end(payload), "response")) as [IncomingMessage];
+    const text = await readText(response);
+    const isJson = text !== "" && response.headers["content-type"]?.includes("json");
+    return {
+      status: response.statusCode!,
+      body: isJson ? JSON.parse(text) : text,
+      headers: new Headers(
+        Object.entries(response.headers).map(([name, value]) => [name, String(value)] as [string, string]),
+      ),
+    };
   };
 }

@@ -1,0 +1,59 @@
+import { EventEmitter, once } from "node:events";
+import { text as readText } from "node:stream/consumers";
+import { SMTPServer } from "smtp-server";
+import { freePort } from "./programs";
+
+export type TestSmtp = Awaited<ReturnType<typeof startSmtp>>;
+
+/** A real mail server on loopback that wants a password, and has no mailbox named `unknown`. `env` points a server at it. */
+export async function startSmtp() {
+  const port = await freePort();
+  const mail: { to: string[]; text: string }[] = [];
+  const unread = new Map<string, string>();
+  const arrivals = new EventEmitter();
+  const password = "p@ss word";
+  let server: SMTPServer;
+
+  async function start() {
+    server = new SMTPServer({
+      disabledCommands: ["STARTTLS"],
+      allowInsecureAuth: true,
+      disableReverseLookup: true,
+      closeTimeout: 1,
+      onAuth: (auth, _session, done) =>
+        auth.password === password ? done(null, { user: auth.username }) : done(new Error("Wrong password")),
+      onRcptTo: ({ address }, _session, done) =>
+        done(address.startsWith("unknown@") ? new Error(`No mailbox ${address}`) : undefined),
+      async onData(stream, session, done) {
+        const message = { to: session.envelope.rcptTo.map(({ address }) => address), text: await readText(stream) };
+        mail.push(message);
+        unread.set(message.to[0]!, message.text);
+        arrivals.emit("mail");
+        done();
+      },
+    });
+    // A sender that is killed resets its connection.
+    server.on("error", (error) => arrivals.emit("fault", error));
+    await new Promise<void>((resolve) => server.listen(port, "127.0.0.1", resolve));
+  }
+  const stop = () => new Promise<void>((resolve) => server.close(resolve));
+
+  await start();
+  return {
+    env: {
+      SMTP_URL: `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${port}`,
+      MAIL_FROM: "Senior Pet Care <care@example.com>",
+    },
+    mail,
+    /** Waits for a message to this address that has not been read yet, and gives its code. */
+    async codeFor(email: string): Promise<string> {
+      while (!unread.has(email)) await once(arrivals, "mail");
+      const code = /code is (\d{6})/.exec(unread.get(email)!)![1]!;
+      unread.delete(email);
+      return code;
+    },
+    start,
+    stop,
+    close: stop,
+  };
+}
