@@ -15,7 +15,9 @@ import { registerGuard } from "./http/guard";
 import { acceptOnlyJson } from "./http/json";
 import { registerOpenApi } from "./http/openapi";
 import { registerProtection } from "./http/protection";
+import { registerRecordRoutes } from "./http/record-routes";
 import { registerStatusRoutes } from "./http/status-routes";
+import { registerSyncRoutes } from "./http/sync-routes";
 import { registerWebApp } from "./http/web-app";
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS } from "./limits";
 import { loggerOptions } from "./logging";
@@ -56,6 +58,8 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   registerStatusRoutes(app, context);
   await registerAuthRoutes(app, context);
   registerAccountRoutes(app, context);
+  registerRecordRoutes(app, context);
+  registerSyncRoutes(app, context);
 }
 
 /** Opens and migrates the database, and readies the routes. The caller listens; `app.close()` releases everything. */

@@ -6,6 +6,11 @@ export const MAX_JSON_DEPTH = 16;
 export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 export const MAX_DEVICE_TOKENS = 20;
 
+export const MAX_PETS = 200;
+export const MAX_REMINDERS = 5000;
+/** Records of all kinds, and tombstones. Ten pets, each logged and dosed twice a day for ten years, make 110,000. */
+export const MAX_ROWS_PER_ACCOUNT = 500_000;
+
 export interface Quota {
   name: string;
   max: number;

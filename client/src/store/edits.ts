@@ -6,6 +6,7 @@ import {
   petIdOf,
   recordKey,
   Refusal,
+  withIdentityOf,
   type AnyRow,
   type DeletableKind,
   type DoseRecord,
@@ -73,15 +74,12 @@ export function createEdits({ write }: Database, { now, newUuid, newLocalId }: E
     kind: Kind,
     draft: Draft<Kind> & { id?: string },
   ): Promise<RowOf<Kind>> {
-    const stamp = nextStamp(now());
-    const row = parseRow(kind, { ...draft, id: draft.id ?? newUuid(), createdAt: stamp, updatedAt: stamp });
-    const previous: AnyRow | null = await findRow(tx, kind, recordKey(row));
-    await checkSavable(tx, kind, row, previous);
-    if (previous !== null) {
-      row.updatedAt = nextStamp(now(), previous.updatedAt);
-      if ("id" in previous) Object.assign(row, { id: previous.id });
-      if ("createdAt" in previous) Object.assign(row, { createdAt: previous.createdAt });
-    }
+    const nowMs = now();
+    const stamp = nextStamp(nowMs);
+    const edit = parseRow(kind, { ...draft, id: draft.id ?? newUuid(), createdAt: stamp, updatedAt: stamp });
+    const previous = await findRow(tx, kind, recordKey(edit));
+    await checkSavable(tx, kind, edit, previous);
+    const row = { ...withIdentityOf(previous, edit), updatedAt: nextStamp(nowMs, previous?.updatedAt) };
     await putRow(tx, kind, recordKey(row), petIdOf(row), JSON.stringify(row));
     await enqueue(tx, kind, row, previous);
     return row;

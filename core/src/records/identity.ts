@@ -33,3 +33,12 @@ export function recordKey(row: AnyRow): string {
 export function petIdOf(row: AnyRow): string {
   return "petId" in row ? row.petId : row.id;
 }
+
+/** An edit keeps the id and the creation time of the row that it replaces. */
+export function withIdentityOf<Row extends AnyRow>(previous: AnyRow | null | undefined, edit: Row): Row {
+  return {
+    ...edit,
+    ...(previous && "id" in previous && { id: previous.id }),
+    ...(previous && "createdAt" in previous && { createdAt: previous.createdAt }),
+  };
+}

@@ -98,3 +98,8 @@ export type Species = Pet["species"];
 export type HealthLog = z.output<typeof healthLogSchema>;
 export type Reminder = z.output<typeof reminderSchema>;
 export type DoseRecord = z.output<typeof doseRecordSchema>;
+
+/** The bodies and replies of the one-row routes. */
+export const petBody = petSchema.partial({ createdAt: true });
+export const ownedPetSchema = petSchema.extend({ ownerId: idField });
+export const logBody = healthLogSchema.omit({ petId: true, date: true }).partial({ id: true });
