@@ -10,6 +10,7 @@ import { openDatabase } from "./db/open";
 import { registerAccountRoutes } from "./http/account-routes";
 import type { App } from "./http/app-type";
 import { registerAuthRoutes } from "./http/auth-routes";
+import { finishRequestsBeforeClose } from "./http/drain";
 import { sendError } from "./http/errors";
 import { registerGuard } from "./http/guard";
 import { acceptOnlyJson } from "./http/json";
@@ -19,7 +20,7 @@ import { registerRecordRoutes } from "./http/record-routes";
 import { registerStatusRoutes } from "./http/status-routes";
 import { registerSyncRoutes } from "./http/sync-routes";
 import { registerWebApp } from "./http/web-app";
-import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS } from "./limits";
+import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from "./limits";
 import { loggerOptions } from "./logging";
 
 export interface Server {
@@ -35,6 +36,8 @@ function createApp(config: Config): App {
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: SILENCE_TIMEOUT_MS,
+    forceCloseConnections: true,
     frameworkErrors: sendError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -46,6 +49,7 @@ function createApp(config: Config): App {
     done();
   });
   acceptOnlyJson(app);
+  finishRequestsBeforeClose(app);
   return app;
 }
 

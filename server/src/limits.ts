@@ -4,6 +4,7 @@ export const MAX_BODY_BYTES = 1024 * 1024;
 export const MAX_FRAME_BYTES = 64 * 1024;
 export const MAX_JSON_DEPTH = 16;
 export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+export const SILENCE_TIMEOUT_MS = 30 * SECOND_MS;
 export const MAX_DEVICE_TOKENS = 20;
 
 export const MAX_PETS = 200;

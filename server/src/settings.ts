@@ -38,12 +38,17 @@ const settingsSchema = z.object({
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXIES: list(proxyAddress),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, hostname: /./, error: "must start with smtp:// or smtps://" }).optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, hostname: /./, error: "must start with smtp:// or smtps://" })
+    .refine((url) => !/%(?![0-9a-f]{2})/i.test(url), "must write a % in its password as %25")
+    .optional(),
   MAIL_FROM: z
     .string()
     .regex(/^.*\S@\S.*$/, "must hold an e-mail address")
     .optional(),
-  TURN_URLS: list(z.string().regex(/^(turns?|stun):[^\s/]+$/, "must list addresses like turn:relay.example.com:3478")),
+  TURN_URLS: list(
+    z.string().regex(/^(turns?|stun):[^\s/]+$/, "must list addresses like turn:relay.example.com:3478"),
+  ).refine((urls) => urls?.some((url) => url.startsWith("turn")) ?? true, "must include a turn: or turns: address"),
   TURN_SECRET: secret,
   TURN_RELAY_ONLY: z.stringbool({ truthy: ["true"], falsy: ["false"], error: "must be true or false" }).default(false),
   REQUESTS_PER_MINUTE: z.coerce.number(RATE_MESSAGE).int(RATE_MESSAGE).min(1, RATE_MESSAGE).default(6000),

@@ -57,9 +57,12 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
     if (sender === origin) return;
     pieces.push(piece);
     if (remaining !== "0") return;
-    const envelopes = JSON.parse(Buffer.from(pieces.join(""), "base64").toString()) as Envelope[];
-    pieces = [];
-    envelopes.forEach(deliver);
+    const text = Buffer.from(pieces.splice(0).join(""), "base64").toString();
+    try {
+      (JSON.parse(text) as Envelope[]).forEach(deliver);
+    } catch (error) {
+      log.warn({ err: error }, "unreadable bus message");
+    }
   }
 
   function subscribe<Message>(topic: string, handler: Handler<Message>): () => void {

@@ -14,14 +14,16 @@ const RETRY_MS = 250;
  * once; a silent one is waited for until its lock is stale.
  */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const unusable = (error: NodeJS.ErrnoException): OperatorError =>
+    new OperatorError(`Cannot write to ${folder} (${error.code}). Set DATA_DIR to a folder that you can write to.`);
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => Promise.reject(unusable(error)));
   const lockfilePath = join(folder, "lock");
   let firstBeatMs: number | undefined;
   for (;;) {
     try {
       return await lockfile.lock(folder, { lockfilePath, stale: STALE_MS, update: HEARTBEAT_MS });
     } catch (error) {
-      if ((error as NodeJS.ErrnoException).code !== "ELOCKED") throw error;
+      if ((error as NodeJS.ErrnoException).code !== "ELOCKED") throw unusable(error as NodeJS.ErrnoException);
     }
     const beatMs = await stat(lockfilePath).then(
       (lock) => lock.mtimeMs,
@@ -29,7 +31,7 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
     );
     firstBeatMs ??= beatMs;
     if (beatMs !== firstBeatMs) {
-      throw new OperatorError(`Another server is using ${folder}. Stop it, or set DATA_DIR to a different folder.`);
+      throw new OperatorError(`A running server is using ${folder}. Stop it, or set DATA_DIR to a different folder.`);
     }
     await sleep(RETRY_MS);
   }

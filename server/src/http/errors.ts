@@ -35,5 +35,5 @@ export function sendError(error: unknown, request: FastifyRequest, reply: Fastif
   const status = ERROR_STATUS[refusal.code];
   if (status >= 500 && refusal !== error) request.log.error({ err: error, req: request }, "request failed");
   if (refusal instanceof TooFast) reply.header("retry-after", refusal.retryAfterSeconds);
-  reply.status(status).type("application/json").send(refusal.body);
+  reply.status(status).header("cache-control", "no-store").type("application/json").send(refusal.body);
 }
