@@ -1,4 +1,4 @@
-import { idField, optional, serverInfoSchema, userSchema } from "@senior-pet-care/core";
+import { idField, optional, serverInfoSchema, userSchema, type User } from "@senior-pet-care/core";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { DeviceMemory } from "@/platform/device-memory";
@@ -22,12 +22,15 @@ const stateSchema = z.object({
 
 export type AccountState = z.output<typeof stateSchema>;
 
-export function signedInUser({ resident, signedIn }: AccountState): z.output<typeof userSchema> | null {
+export function signedInUser({ resident, signedIn }: AccountState): User | null {
   return signedIn && resident ? resident.user : null;
 }
 
+/** iOS's keychain outlives an uninstall, and a cookie outlives a page's storage: whatever was left there is ended. */
+const FIRST_RUN = JSON.stringify({ mustRevoke: true });
+
 export function createAccountState(memory: DeviceMemory): StoreApi<AccountState> {
-  const load = (): AccountState => stateSchema.parse(JSON.parse(memory.read(KEY) ?? "{}"));
+  const load = (): AccountState => stateSchema.parse(JSON.parse(memory.read(KEY) ?? FIRST_RUN));
   const state = createStore(load);
   state.subscribe((next) => memory.write(KEY, JSON.stringify(stateSchema.parse(next))));
   memory.onOutsideChange?.(() => state.setState(load()));

@@ -15,5 +15,5 @@ export const clinicPhonePreference = definePreference("clinic-phone", clinicPhon
 
 export function telephoneUrl(phoneNumber: string): string {
   // In "+44 (0)20…" the bracketed zero is dialled only from inside the country.
-  return `tel:${phoneNumber.replace(/^(\+\d+\s*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+  return `tel:${phoneNumber.replace(/(\+.*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
 }

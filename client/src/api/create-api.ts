@@ -51,7 +51,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
       const { user, ...tokens } = signInSchema.parse(reply);
       // Tabs share the cookie, so another tab may have put a different account in it.
       if (session !== owner || user.id !== owner.userId) throw signedOut();
-      await vault.write(tokens);
+      await vault.write({ ...tokens, userId: user.id });
       if (session === owner) for (const listener of listeners) listener({ type: "refreshed", user });
       return tokens.accessToken;
     } catch (error) {
@@ -63,11 +63,11 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
     }
   }
 
-  /** The held token, or a new one if there is none or it is the `expired` one. */
+  /** The held token, or a new one if this user has none or it is the `expired` one. */
   async function tokenFor(owner: Session | null, expired?: string): Promise<string> {
-    const held = (await vault.read())?.accessToken;
+    const held = await vault.read();
     if (!owner || owner !== session) throw signedOut();
-    if (held && held !== expired && !owner.refreshing) return held;
+    if (held?.userId === owner.userId && held.accessToken !== expired && !owner.refreshing) return held.accessToken;
     return (owner.refreshing ??= refresh(owner));
   }
 
@@ -108,7 +108,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
       const reply = await post("/auth/verify", { email, code, refreshCookie: vault.usesCookie });
       const { user, ...tokens } = signInSchema.parse(reply);
       session = null;
-      await vault.write(tokens);
+      await vault.write({ ...tokens, userId: user.id });
       session = { userId: user.id };
       return user;
     },

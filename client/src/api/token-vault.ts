@@ -1,9 +1,9 @@
-import { signInSchema } from "@senior-pet-care/core";
+import { idField, signInSchema } from "@senior-pet-care/core";
 import type { z } from "zod";
 import type { SecureStorage } from "@/platform/secure-storage";
 
 const KEY = "tokens";
-const tokensSchema = signInSchema.pick({ accessToken: true, refreshToken: true });
+const tokensSchema = signInSchema.pick({ accessToken: true, refreshToken: true }).extend({ userId: idField });
 
 export type Tokens = z.output<typeof tokensSchema>;
 

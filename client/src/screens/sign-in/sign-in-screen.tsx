@@ -41,7 +41,7 @@ export function SignInScreen(): ReactElement {
                 Senior Pet Care
               </Text>
               <Text tone="secondary" className="text-center">
-                Daily health logs, medication reminders and a vet to call, for the pets who have been with you longest.
+                Daily health logs, medication reminders and a vet to call, for your old friend.
               </Text>
             </View>
             <Notice />
