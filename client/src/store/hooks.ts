@@ -35,10 +35,6 @@ export function useLog(petId: string, date: CalendarDate): UseQueryResult<Health
   return useStoreQuery(["logs"], ["log", petId, date], (store) => store.log(petId, date));
 }
 
-export function useLatestLog(petId: string): UseQueryResult<HealthLog | null> {
-  return useStoreQuery(["logs"], ["latest-log", petId], (store) => store.latestLog(petId));
-}
-
 export function useDoses(range: DayRange): UseQueryResult<DoseRecord[]> {
   return useStoreQuery(["doses"], ["doses", range], (store) => store.doses(range));
 }

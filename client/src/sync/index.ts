@@ -1,1 +1,2 @@
 export { flushChanges, startSync, syncNow, useSyncActivity } from "./start-sync";
+export { useIsAwaitingFirstPull } from "./use-first-pull";

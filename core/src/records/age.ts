@@ -36,3 +36,8 @@ export function formatAge(age: PetAge | null): string {
   const [count, unit] = age.years > 0 ? [age.years, "year"] : [age.months, "month"];
   return `${age.estimated ? "about " : ""}${count} ${unit}${count === 1 ? "" : "s"}`;
 }
+
+/** "Dog · 13 years" */
+export function describePet(pet: AgeFacts & Pick<Pet, "species">, today: CalendarDate): string {
+  return `${SPECIES_LABELS[pet.species]} · ${formatAge(petAge(pet, today))}`;
+}

@@ -1,0 +1,1 @@
+export { PetListScreen as default } from "@/screens/pet-list/pet-list-screen";

@@ -1,0 +1,1 @@
+export { EditPetScreen as default } from "@/screens/pet-form/pet-form-screens";

@@ -1,0 +1,1 @@
+export { AddPetScreen as default } from "@/screens/pet-form/pet-form-screens";

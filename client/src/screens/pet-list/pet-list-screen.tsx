@@ -1,0 +1,57 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { RefusedChanges } from "@/screens/sync-status/refused-changes";
+import { SyncLine } from "@/screens/sync-status/sync-line";
+import { useLogs, usePets, useToday } from "@/store";
+import { useIsAwaitingFirstPull } from "@/sync";
+import { Button, EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
+import { PetCard } from "./pet-card";
+
+function addPet(): void {
+  router.push("/pets/new");
+}
+
+function PetCards(): ReactElement {
+  const today = useToday();
+  const pets = usePets();
+  const logs = useLogs({ from: today, to: today });
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+
+  if (pets.isError || logs.isError) {
+    const retry = (): void => void Promise.all([pets.refetch(), logs.refetch()]);
+    return <ErrorState message="Your pets could not be read from this device." onRetry={retry} />;
+  }
+  if (!pets.data || !logs.data || (pets.data.length === 0 && isAwaitingFirstPull))
+    return <LoadingState label="Loading your pets…" />;
+  if (pets.data.length === 0) {
+    return (
+      <EmptyState
+        icon="paw"
+        title="Add your first pet"
+        message="Then log their days, set medication reminders and call a vet when you are worried."
+        action={{ label: "Add", icon: "add", onPress: addPet }}
+      />
+    );
+  }
+  const loggedPetIds = new Set(logs.data.map((log) => log.petId));
+  return (
+    <>
+      {pets.data.map((pet) => (
+        <PetCard key={pet.id} pet={pet} today={today} isLogged={loggedPetIds.has(pet.id)} />
+      ))}
+    </>
+  );
+}
+
+export function PetListScreen(): ReactElement {
+  const hasOwnButton = usePets().data?.length === 0;
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
+  const action = <Button label="Add pet" icon="add" variant="outline" onPress={addPet} />;
+  return (
+    <Screen title="Pets" action={(!hasOwnButton || isAwaitingFirstPull) && action}>
+      <SyncLine />
+      <RefusedChanges />
+      <PetCards />
+    </Screen>
+  );
+}
