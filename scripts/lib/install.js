@@ -8,7 +8,16 @@ export async function installPackages() {
 
   await whenStale("node_modules/.installed", ["package-lock.json"], () => {
     console.error("Installing packages…");
-    const args = ["install", "--no-save", "--include=dev", "--no-audit", "--no-fund", "--loglevel=error"];
+    // The npm command that led here hands its own flags down, such as --global or --omit=dev.
+    const args = [
+      "install",
+      "--global=false",
+      "--no-save",
+      "--include=dev",
+      "--no-audit",
+      "--no-fund",
+      "--loglevel=error",
+    ];
     if (!run("npm", args, { stdio: PROGRESS })) fail("npm could not install the packages.");
   });
 }

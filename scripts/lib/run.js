@@ -28,5 +28,5 @@ export function run(command, args, { env, ...options } = {}) {
 
 /** Runs a tool that a package installed, such as `expo` or `vitest`. */
 export function runTool(name, args, options) {
-  return run("npm", ["exec", "--no", "--", name, ...args], options);
+  return run("npm", ["exec", "--global=false", "--no", "--", name, ...args], options);
 }
