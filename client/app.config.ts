@@ -20,7 +20,11 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   ios: {
     bundleIdentifier: APP_ID,
-    infoPlist: { UIBackgroundModes: ["audio"] },
+    infoPlist: {
+      UIBackgroundModes: ["audio"],
+      // Plain HTTP only to a development server on the same network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     entitlements: { "com.apple.developer.usernotifications.time-sensitive": true },
   },
   android: {

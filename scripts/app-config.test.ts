@@ -1,0 +1,68 @@
+import { execFileSync } from "node:child_process";
+import { createRequire } from "node:module";
+import { fileURLToPath } from "node:url";
+import { beforeAll, expect, test } from "vitest";
+
+let android;
+let ios;
+
+// What `expo prebuild` would write, worked out without either platform's SDK.
+beforeAll(() => {
+  const expo = createRequire(import.meta.url).resolve("expo/bin/cli");
+  const output = execFileSync(process.execPath, [expo, "config", "--type", "introspect", "--json"], {
+    cwd: fileURLToPath(new URL("../client", import.meta.url)),
+    env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    encoding: "utf8",
+  });
+  const generated = JSON.parse(output)._internal.modResults;
+  android = generated.android.manifest.manifest;
+  ios = generated.ios;
+});
+
+const permissions = (isBlocked: boolean) =>
+  android["uses-permission"]
+    .filter(({ $ }) => ($["tools:node"] === "remove") === isBlocked)
+    .map(({ $ }) => $["android:name"].replace("android.permission.", ""))
+    .sort();
+
+test("Android asks for what calls and exact alarms need, and no more", () => {
+  expect(permissions(false)).toEqual([
+    "ACCESS_NETWORK_STATE",
+    "BLUETOOTH",
+    "BLUETOOTH_CONNECT",
+    "CAMERA",
+    "CHANGE_NETWORK_STATE",
+    "FOREGROUND_SERVICE",
+    "FOREGROUND_SERVICE_CAMERA",
+    "FOREGROUND_SERVICE_MICROPHONE",
+    "INTERNET",
+    "MODIFY_AUDIO_SETTINGS",
+    "RECORD_AUDIO",
+    "SCHEDULE_EXACT_ALARM",
+    "VIBRATE",
+    "WAKE_LOCK",
+  ]);
+  expect(permissions(true)).toEqual([
+    "ACCESS_NOTIFICATION_POLICY",
+    "READ_EXTERNAL_STORAGE",
+    "SYSTEM_ALERT_WINDOW",
+    "WRITE_EXTERNAL_STORAGE",
+  ]);
+});
+
+test("Android has one foreground service, for the call, and backs nothing up", () => {
+  const [application] = android.application;
+  expect(application.service.map(({ $ }) => $["android:foregroundServiceType"])).toEqual(["microphone|camera"]);
+  expect(application.$["android:allowBackup"]).toBe("false");
+});
+
+test("iOS keeps call audio in the background, lets alerts through Focus, and insists on TLS", () => {
+  expect(ios.infoPlist).toMatchObject({
+    UIBackgroundModes: expect.arrayContaining(["audio", "processing"]),
+    NSCameraUsageDescription: expect.stringContaining("vet"),
+    NSMicrophoneUsageDescription: expect.stringContaining("consultation"),
+    NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
+  });
+  expect(ios.infoPlist).not.toHaveProperty("NSFaceIDUsageDescription");
+  expect(ios.entitlements["com.apple.developer.usernotifications.time-sensitive"]).toBe(true);
+});
