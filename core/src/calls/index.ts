@@ -3,4 +3,6 @@ export * from "../schemas/frames";
 export * from "../schemas/signals";
 export * from "./deadlines";
 export * from "./link-health";
+export * from "./link-quality";
+export * from "./redial";
 export * from "./transitions";

@@ -74,6 +74,20 @@ export function hasLinkFailed(health: LinkHealth, nowMs: number): boolean {
   return health.kind !== "up" && health.failsAtMs !== null && nowMs >= health.failsAtMs;
 }
 
+/** The same health, on a clock that is `byMs` ahead. */
+export function shiftLinkHealth(health: LinkHealth, byMs: number): LinkHealth {
+  switch (health.kind) {
+    case "up":
+      return health;
+    case "connecting":
+      return health.failsAtMs === null ? health : { ...health, failsAtMs: health.failsAtMs + byMs };
+    case "reconnecting":
+      return { ...health, lostAtMs: health.lostAtMs + byMs, failsAtMs: health.failsAtMs + byMs };
+    case "alone":
+      return { ...health, lostAtMs: health.lostAtMs + byMs, endsAtMs: health.endsAtMs + byMs };
+  }
+}
+
 export interface Repair {
   step: "restart-ice" | "rebuild";
   /** How long it gets before the next. Later ones get longer, as a slow link may simply need the time. */

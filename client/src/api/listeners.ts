@@ -1,0 +1,16 @@
+export interface Listeners<Event> {
+  /** Returns the function that removes it. */
+  add(listener: (event: Event) => void): () => void;
+  tell(event: Event): void;
+}
+
+export function createListeners<Event = void>(): Listeners<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    add(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    tell: (event) => [...listeners].forEach((listener) => listener(event)),
+  };
+}

@@ -1,0 +1,36 @@
+import {
+  type Answer, type CallSetup, callSetupSchema, type Consultation, consultationSchema, type ConsultNote, type ConsultRequest,
+  type Exit, type ParkedOffer, type PetBrief, petBriefSchema,
+} from "@senior-pet-care/core";
+import type { AxiosInstance } from "axios";
+
+export interface ConsultationsApi {
+  create(request: ConsultRequest): Promise<Consultation>;
+  accept(id: string, answer?: Answer): Promise<Consultation>;
+  exit(id: string, exit: Exit): Promise<Consultation>;
+  get(id: string): Promise<Consultation>;
+  /** Newest first. */
+  list(filter?: { petId?: string; unwritten?: boolean }): Promise<Consultation[]>;
+  brief(id: string): Promise<PetBrief>;
+  writeNote(id: string, note: ConsultNote): Promise<Consultation>;
+  setup(id: string): Promise<CallSetup>;
+  park(id: string, offer: ParkedOffer): Promise<void>;
+}
+
+export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" | "put">): ConsultationsApi {
+  const get = async (path: string, params?: object): Promise<unknown> => (await http.get<unknown>(`/consultations${path}`, { params })).data;
+  const post = async (path: string, body: object): Promise<Consultation> =>
+    consultationSchema.parse((await http.post<unknown>(`/consultations${path}`, body)).data);
+
+  return {
+    create: (request) => post("", request),
+    accept: (id, answer) => post(`/${id}/accept`, { answer }),
+    exit: (id, exit) => post(`/${id}/${exit}`, {}),
+    get: async (id) => consultationSchema.parse(await get(`/${id}`)),
+    list: async (filter) => consultationSchema.array().parse(await get("", filter)),
+    brief: async (id) => petBriefSchema.parse(await get(`/${id}/brief`)),
+    writeNote: (id, note) => post(`/${id}/note`, note),
+    setup: async (id) => callSetupSchema.parse(await get(`/${id}/setup`)),
+    park: async (id, offer) => void (await http.put(`/consultations/${id}/offer`, offer)),
+  };
+}

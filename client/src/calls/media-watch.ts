@@ -1,0 +1,43 @@
+import { GOOD_RECEPTION, nextReception, SECOND_MS, STALL_MS } from "@senior-pet-care/core";
+import type { PeerSample } from "./peer";
+
+/** A phone call on the other side stops its sound, while the connection lives on. */
+const ON_HOLD_MS = 3 * SECOND_MS;
+const QUIET_MS = 300;
+
+export interface MediaReading {
+  receiving: boolean;
+  /** No sound just now, so only the message channel can show that the connection lives. */
+  quiet: boolean;
+  soundStopped: boolean;
+  poorReception: boolean;
+}
+
+export const NOTHING_RECEIVED: MediaReading = { receiving: false, quiet: true, soundStopped: false, poorReception: false };
+
+/**
+ * Reads one connection's running totals. It judges only at a fresh sample, so however long timers were frozen, a
+ * connection that received anything meanwhile counts as healthy.
+ */
+export function createMediaWatch(): (sample: PeerSample, nowMs: number) => MediaReading {
+  let last: PeerSample = { bytesReceived: 0, sound: { received: 0, lost: 0 } };
+  let bytesAtMs = -Infinity;
+  let soundAtMs = -Infinity;
+  let receivingSinceMs = Infinity;
+  let reception = GOOD_RECEPTION;
+
+  return (sample, nowMs) => {
+    if (sample.bytesReceived > last.bytesReceived) bytesAtMs = nowMs;
+    if (sample.sound.received > last.sound.received) soundAtMs = nowMs;
+    last = sample;
+    const receiving = nowMs - bytesAtMs < STALL_MS;
+    receivingSinceMs = receiving ? Math.min(receivingSinceMs, nowMs) : Infinity;
+    reception = receiving ? nextReception(reception, sample.sound) : GOOD_RECEPTION;
+    return {
+      receiving,
+      quiet: nowMs - soundAtMs > QUIET_MS,
+      soundStopped: nowMs - Math.max(soundAtMs, receivingSinceMs) > ON_HOLD_MS,
+      poorReception: reception.poor,
+    };
+  };
+}

@@ -1,0 +1,36 @@
+import type { Candidate, IceConfig, PacketCounts } from "@senior-pet-care/core";
+
+export interface PeerEvents {
+  onCandidate(candidate: Candidate): void;
+  onConnected(): void;
+  onMessage(text: string): void;
+}
+
+export interface PeerSample {
+  /** Everything that the other side sent, so a muted microphone and a closed camera still count. */
+  bytesReceived: number;
+  sound: PacketCounts;
+}
+
+/** One WebRTC connection, with sound, picture and a small message channel always negotiated. */
+export interface Peer {
+  /** With the candidates gathered so far. */
+  readonly localSdp: string;
+  /** Null until the other side's description is in. */
+  readonly remoteStream: MediaStream | null;
+  /** Every offer after the first restarts ICE. */
+  offer(): Promise<void>;
+  answer(offerSdp: string): Promise<void>;
+  takeAnswer(sdp: string): Promise<void>;
+  addCandidate(candidate: Candidate): Promise<void>;
+  /** Fresh relay credentials, for the next restart. */
+  setIce(ice: IceConfig): void;
+  sendMedia(stream: MediaStream, withVideo: boolean): Promise<void>;
+  sendKeyFrame(): Promise<void>;
+  /** May be lost. */
+  sendMessage(text: string): void;
+  sample(): Promise<PeerSample>;
+  close(): void;
+}
+
+export type CreatePeer = (ice: IceConfig, events: PeerEvents) => Peer;

@@ -1,0 +1,86 @@
+import type { IceConfig } from "@senior-pet-care/core";
+import { createConnection, sendKeyFrame, streamOf } from "@/platform/webrtc";
+import type { CreatePeer, PeerSample } from "./peer";
+
+const configOf = (ice: IceConfig): RTCConfiguration => ({ ...ice, bundlePolicy: "max-bundle", rtcpMuxPolicy: "require" });
+
+function sampleOf(report: RTCStatsReport): PeerSample {
+  const sample = { bytesReceived: 0, sound: { received: 0, lost: 0 } };
+  report.forEach((entry: RTCInboundRtpStreamStats) => {
+    const isSound = entry.type === "inbound-rtp" && entry.kind === "audio";
+    if (isSound) sample.sound = { received: entry.packetsReceived ?? 0, lost: entry.packetsLost ?? 0 };
+    // Not every browser reports the transport, whose total alone includes the message channel.
+    if (entry.type === "transport" || entry.type === "inbound-rtp") sample.bytesReceived += Number(entry.bytesReceived ?? 0);
+  });
+  return sample;
+}
+
+export const createRtcPeer: CreatePeer = (ice, events) => {
+  const connection = createConnection(configOf(ice));
+  const channel = connection.createDataChannel("status", { negotiated: true, id: 0, ordered: false, maxRetransmits: 0 });
+  let remoteStream: MediaStream | null = null;
+
+  connection.onicecandidate = ({ candidate }) => {
+    if (!candidate?.candidate) return;
+    events.onCandidate({ candidate: candidate.candidate, sdpMid: candidate.sdpMid, sdpMLineIndex: candidate.sdpMLineIndex });
+  };
+  connection.onconnectionstatechange = () => {
+    if (connection.connectionState === "connected") events.onConnected();
+  };
+  channel.onmessage = ({ data }) => events.onMessage(String(data));
+
+  function senderOf(kind: "audio" | "video"): RTCRtpSender | undefined {
+    return connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind)?.sender;
+  }
+
+  async function takeDescription(description: RTCSessionDescriptionInit): Promise<void> {
+    await connection.setRemoteDescription(description);
+    remoteStream ??= streamOf(connection.getReceivers().map(({ track }) => track));
+  }
+
+  async function sendTrack(kind: "audio" | "video", track: MediaStreamTrack | null): Promise<void> {
+    const sender = senderOf(kind);
+    if (!sender || sender.track === track) return;
+    await sender.replaceTrack(track);
+    // react-native-webrtc swallows the error.
+    if (sender.track !== track) throw new Error(`The ${kind} track was not attached`);
+  }
+
+  return {
+    get localSdp() {
+      return connection.localDescription?.sdp ?? "";
+    },
+    get remoteStream() {
+      return remoteStream;
+    },
+    async offer() {
+      if (connection.localDescription) connection.restartIce();
+      else for (const kind of ["audio", "video"]) connection.addTransceiver(kind, { direction: "sendrecv" });
+      await connection.setLocalDescription();
+    },
+    async answer(sdp) {
+      await takeDescription({ type: "offer", sdp });
+      // The answer promises to send, so that attaching tracks later needs no second negotiation.
+      for (const transceiver of connection.getTransceivers()) transceiver.direction = "sendrecv";
+      await connection.setLocalDescription();
+    },
+    takeAnswer: (sdp) => takeDescription({ type: "answer", sdp }),
+    addCandidate: (candidate) => connection.addIceCandidate(candidate),
+    setIce: (fresh) => connection.setConfiguration(configOf(fresh)),
+    async sendMedia(stream, withVideo) {
+      await Promise.all([
+        sendTrack("audio", stream.getAudioTracks()[0] ?? null),
+        sendTrack("video", withVideo ? (stream.getVideoTracks()[0] ?? null) : null),
+      ]);
+    },
+    async sendKeyFrame() {
+      const sender = senderOf("video");
+      if (sender?.track) await sendKeyFrame(sender);
+    },
+    sendMessage(text) {
+      if (channel.readyState === "open") channel.send(text);
+    },
+    sample: async () => sampleOf(await connection.getStats()),
+    close: () => connection.close(),
+  };
+};

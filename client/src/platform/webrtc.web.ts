@@ -1,0 +1,12 @@
+export function createConnection(config: RTCConfiguration): RTCPeerConnection {
+  return new RTCPeerConnection(config);
+}
+
+export function streamOf(tracks: MediaStreamTrack[]): MediaStream {
+  return new MediaStream(tracks);
+}
+
+/** Browsers that lack this option ignore it, and send a key frame once the other side asks. */
+export function sendKeyFrame(sender: RTCRtpSender): Promise<void> {
+  return sender.setParameters(sender.getParameters(), { encodingOptions: [{ keyFrame: true }] });
+}
