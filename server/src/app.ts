@@ -11,6 +11,7 @@ import { registerAccountRoutes } from "./http/account-routes";
 import type { App } from "./http/app-type";
 import { registerAuthRoutes } from "./http/auth-routes";
 import { finishRequestsBeforeClose } from "./http/drain";
+import { registerConsultationRoutes } from "./http/consultation-routes";
 import { sendError } from "./http/errors";
 import { registerGuard } from "./http/guard";
 import { acceptOnlyJson } from "./http/json";
@@ -22,6 +23,7 @@ import { registerSyncRoutes } from "./http/sync-routes";
 import { registerWebApp } from "./http/web-app";
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from "./limits";
 import { loggerOptions } from "./logging";
+import { registerSocket } from "./socket/socket-route";
 
 export interface Server {
   app: App;
@@ -64,6 +66,8 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   registerAccountRoutes(app, context);
   registerRecordRoutes(app, context);
   registerSyncRoutes(app, context);
+  registerConsultationRoutes(app, context);
+  registerSocket(app, context);
 }
 
 /** Opens and migrates the database, and readies the routes. The caller listens; `app.close()` releases everything. */

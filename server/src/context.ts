@@ -5,6 +5,7 @@ import type { Config } from "./config";
 import { openBus, type Bus } from "./db/bus";
 import type { Db, Driver } from "./db/driver";
 import { createMailer, type Mailer } from "./gateways/mail";
+import { createRelay, type Relay } from "./gateways/relay";
 
 export interface Context extends Authenticator {
   config: Config;
@@ -12,6 +13,7 @@ export interface Context extends Authenticator {
   bus: Bus;
   log: FastifyBaseLogger;
   mailer: Mailer;
+  relay: Relay;
   /** Epoch milliseconds. The only clock: SQL never asks for the time. */
   now(): number;
   /** Signs tokens and keys hashes. It is the same in every process, and after a restart. */
@@ -35,6 +37,7 @@ export async function createContext(
     now,
     secret,
     mailer: createMailer(config),
+    relay: createRelay(config.relay),
     ...createAuthenticator({ db, now, secret }),
   };
 }

@@ -23,3 +23,11 @@ export const CODES_PER_CLIENT: Quota = { name: "codes-per-client", max: 600, win
 export const TRIES_PER_CLIENT: Quota = { name: "tries-per-client", max: 1200, windowMs: 10 * MINUTE_MS };
 /** Bounds patient guessing across many codes. A successful sign-in clears it. */
 export const TRIES_PER_EMAIL: Quota = { name: "tries-per-email", max: 100, windowMs: DAY_MS };
+
+export const MAX_SOCKETS_PER_USER = 10;
+export const MAX_FRAMES_PER_WINDOW = 500;
+export const FRAME_WINDOW_MS = 10 * SECOND_MS;
+/** Frames that one socket may have waiting to be handled. */
+export const MAX_WAITING_FRAMES = 100;
+/** A socket that lets this much pile up unread is dropped. */
+export const MAX_UNSENT_BYTES = 1024 * 1024;

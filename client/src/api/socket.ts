@@ -1,4 +1,11 @@
-import { type ClientFrame, CLOSE_CODES, redialPlan, SECOND_MS, type ServerFrame, serverFrameSchema } from "@senior-pet-care/core";
+import {
+  type ClientFrame,
+  CLOSE_CODES,
+  redialPlan,
+  SECOND_MS,
+  type ServerFrame,
+  serverFrameSchema,
+} from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
 import { createListeners } from "./listeners";
 
@@ -86,7 +93,9 @@ export function createSocket(dependencies: SocketDependencies): ServerSocket {
     const thisDial = ++dials;
     dialledAtMs = clock.now();
     enter("dialling", redialPlan(failures, inCall, 0).timeoutMs, retry);
-    const token = await (tokenRefused ? dependencies.refreshAccessToken() : dependencies.accessToken()).catch(() => null);
+    const token = await (tokenRefused ? dependencies.refreshAccessToken() : dependencies.accessToken()).catch(
+      () => null,
+    );
     if (token !== null) tokenRefused = false;
     if (thisDial !== dials) return;
     if (token === null) return retry();

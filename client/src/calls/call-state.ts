@@ -59,7 +59,15 @@ export function nextCallState(state: CallState, event: CallEvent): CallState {
     case "exit":
       if (state.phase === "idle" || state.phase === "over") return state;
       if (state.phase === "starting") return IDLE;
-      return { phase: "over", consultation: { ...state.consultation, status: TRANSITIONS[event.exit].to, endedAt: event.at, deadlineAt: null } };
+      return {
+        phase: "over",
+        consultation: {
+          ...state.consultation,
+          status: TRANSITIONS[event.exit].to,
+          endedAt: event.at,
+          deadlineAt: null,
+        },
+      };
     case "dismiss":
       return state.phase === "over" ? IDLE : state;
   }

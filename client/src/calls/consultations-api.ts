@@ -1,6 +1,15 @@
 import {
-  type Answer, type CallSetup, callSetupSchema, type Consultation, consultationSchema, type ConsultNote, type ConsultRequest,
-  type Exit, type ParkedOffer, type PetBrief, petBriefSchema,
+  type Answer,
+  type CallSetup,
+  callSetupSchema,
+  type Consultation,
+  consultationSchema,
+  type ConsultNote,
+  type ConsultRequest,
+  type Exit,
+  type ParkedOffer,
+  type PetBrief,
+  petBriefSchema,
 } from "@senior-pet-care/core";
 import type { AxiosInstance } from "axios";
 
@@ -18,7 +27,8 @@ export interface ConsultationsApi {
 }
 
 export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" | "put">): ConsultationsApi {
-  const get = async (path: string, params?: object): Promise<unknown> => (await http.get<unknown>(`/consultations${path}`, { params })).data;
+  const get = async (path: string, params?: object): Promise<unknown> =>
+    (await http.get<unknown>(`/consultations${path}`, { params })).data;
   const post = async (path: string, body: object): Promise<Consultation> =>
     consultationSchema.parse((await http.post<unknown>(`/consultations${path}`, body)).data);
 

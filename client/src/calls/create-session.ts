@@ -1,4 +1,12 @@
-import { CONNECTING, type Consultation, type Exit, hangUpExit, isOpen, Refusal, type ServerFrame } from "@senior-pet-care/core";
+import {
+  CONNECTING,
+  type Consultation,
+  type Exit,
+  hangUpExit,
+  isOpen,
+  Refusal,
+  type ServerFrame,
+} from "@senior-pet-care/core";
 import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
 import type { MediaChoices } from "@/platform/media-types";
@@ -20,7 +28,6 @@ export interface SessionDependencies extends CallDependencies {
 }
 
 export interface RunningSession extends CallSession {
-  networkChanged(): void;
   /** Hangs up, and resolves once the server knows. */
   leaveAll(): Promise<void>;
   /** Closes the microphone, and leaves the consultation open for a later Rejoin. */
@@ -30,14 +37,20 @@ export interface RunningSession extends CallSession {
 const NO_LINK: LinkView = { health: CONNECTING, remoteStream: null, other: null, weak: false, videoPaused: false };
 
 function isSameView({ health, other, ...rest }: LinkView, b: LinkView): boolean {
-  return shallow(health, b.health) && shallow(other, b.other) && shallow({ ...rest, health: b.health, other: b.other }, b);
+  return (
+    shallow(health, b.health) && shallow(other, b.other) && shallow({ ...rest, health: b.health, other: b.other }, b)
+  );
 }
 
 /** Runs the pure call state: each change of it is followed by taking or releasing what the new phase needs. */
 export function createCallSession(dependencies: SessionDependencies): RunningSession {
   const { role, api, socket, clock, memory, lobby } = dependencies;
   const store = createStore<CallView>(() => ({
-    call: IDLE, choices: { muted: false, cameraOn: false }, capture: null, link: NO_LINK, place: null,
+    call: IDLE,
+    choices: { muted: false, cameraOn: false },
+    capture: null,
+    link: NO_LINK,
+    place: null,
   }));
   const exits = createExits({ api, memory, clock, onFinished: hear });
   const prepared = createPreparedAnswers(api, dependencies.createPeer);
@@ -99,7 +112,10 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
   function leave(exit?: Exit): void {
     const { call } = store.getState();
     if (call.phase === "idle" || call.phase === "over") return;
-    const [id, status] = call.phase === "starting" ? [call.id, role === "owner" ? "requested" : "accepted"] as const : [call.consultation.id, call.consultation.status];
+    const [id, status] =
+      call.phase === "starting"
+        ? ([call.id, role === "owner" ? "requested" : "accepted"] as const)
+        : [call.consultation.id, call.consultation.status];
     const chosen = exit ?? hangUpExit(status);
     dispatch({ type: "exit", exit: chosen, at: new Date(now()).toISOString() });
     exits.add(id, chosen);
@@ -125,7 +141,8 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
       return exits.retry();
     }
     if (frame.type === "queue:place" && frame.consultationId === callId(call)) store.setState({ place: frame.place });
-    if (frame.type === "room:replaced") return dispatch({ type: "step-out", id: frame.consultationId, why: "replaced" });
+    if (frame.type === "room:replaced")
+      return dispatch({ type: "step-out", id: frame.consultationId, why: "replaced" });
     // A vet's answer connects the call, so it is not taken for an owner who is looking elsewhere.
     if (call.phase === "live" || watching || role === "vet") engagement?.takeFrame(frame);
     if (frame.type === "room:token") {
@@ -206,7 +223,6 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
     setWatching(value) {
       watching = value;
     },
-    networkChanged: () => engagement?.link.reconnected(),
     async leaveAll() {
       if (engagement) leave();
       await exits.deliver();

@@ -43,7 +43,13 @@ export class Engagement {
   ) {
     this.room = new Room(dependencies.socket, dependencies.newLocalId(), takeOver);
     const { onLink: onView, onOver } = events;
-    this.link = new Link({ ...dependencies, room: this.room, onView, onOver, onEarlySignal: () => this.parking?.update() });
+    this.link = new Link({
+      ...dependencies,
+      room: this.room,
+      onView,
+      onOver,
+      onEarlySignal: () => this.parking?.update(),
+    });
   }
 
   async openMedia(): Promise<void> {

@@ -1,4 +1,12 @@
-import { type Consultation, type Exit, hangUpExit, isOpen, nextStatus, Refusal, SECOND_MS } from "@senior-pet-care/core";
+import {
+  type Consultation,
+  type Exit,
+  hangUpExit,
+  isOpen,
+  nextStatus,
+  Refusal,
+  SECOND_MS,
+} from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
 import type { CallMemory } from "./call-memory";
 import type { ConsultationsApi } from "./consultations-api";
@@ -25,7 +33,8 @@ interface ExitDependencies {
   onFinished(consultation: Consultation): void;
 }
 
-const isRefusal = (error: unknown, ...codes: Refusal["code"][]): boolean => error instanceof Refusal && codes.includes(error.code);
+const isRefusal = (error: unknown, ...codes: Refusal["code"][]): boolean =>
+  error instanceof Refusal && codes.includes(error.code);
 
 export function createExits({ api, memory, clock, onFinished }: ExitDependencies): Exits {
   const left = new Map(Object.entries(memory.exits()));
@@ -34,7 +43,8 @@ export function createExits({ api, memory, clock, onFinished }: ExitDependencies
   let cancelRetry = (): void => undefined;
   let stopped = false;
 
-  const fitting = (exit: Exit, { status }: Consultation): Exit => (nextStatus(status, exit) ? exit : hangUpExit(status));
+  const fitting = (exit: Exit, { status }: Consultation): Exit =>
+    nextStatus(status, exit) ? exit : hangUpExit(status);
 
   async function tell(id: string, exit: Exit): Promise<Consultation> {
     try {

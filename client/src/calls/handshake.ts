@@ -1,4 +1,11 @@
-import { type Answer, type Candidate, type IceConfig, MAX_CANDIDATES, type Offer, type Signal } from "@senior-pet-care/core";
+import {
+  type Answer,
+  type Candidate,
+  type IceConfig,
+  MAX_CANDIDATES,
+  type Offer,
+  type Signal,
+} from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import type { CreatePeer, Peer, PeerEvents } from "./peer";
 

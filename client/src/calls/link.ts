@@ -1,6 +1,18 @@
 import {
-  CONNECTING, hasLinkFailed, isReachable, type LinkHealth, nextLinkHealth, nextVideoPause, type PeerStatus, type Role,
-  SECOND_MS, type ServerFrame, shiftLinkHealth, type Signal, signalSchema, VIDEO_RUNNING,
+  CONNECTING,
+  hasLinkFailed,
+  isReachable,
+  type LinkHealth,
+  nextLinkHealth,
+  nextVideoPause,
+  type PeerStatus,
+  type Role,
+  SECOND_MS,
+  type ServerFrame,
+  shiftLinkHealth,
+  type Signal,
+  signalSchema,
+  VIDEO_RUNNING,
 } from "@senior-pet-care/core";
 import type { ServerSocket } from "@/api/socket";
 import type { Clock } from "@/platform/clock";
@@ -50,7 +62,9 @@ export class Link {
   constructor(private readonly dependencies: LinkDependencies) {
     const { role, room, clock, createPeer, onEarlySignal } = dependencies;
     this.negotiation = new Negotiation({
-      role, clock, createPeer,
+      role,
+      clock,
+      createPeer,
       stamp: () => this.stamp(),
       send: (signal) => (room.isEntered ? room.signal(signal) : onEarlySignal()),
       onNewConnection: () => {
@@ -124,7 +138,13 @@ export class Link {
     const { receiving } = this.reading;
     const before = this.health.kind;
     const { started, otherHeardAtMs } = this;
-    this.health = nextLinkHealth(this.health, { nowMs, receiving, started, otherHeardAtMs, serverHeardAtMs: socket.heardAtMs });
+    this.health = nextLinkHealth(this.health, {
+      nowMs,
+      receiving,
+      started,
+      otherHeardAtMs,
+      serverHeardAtMs: socket.heardAtMs,
+    });
     if (hasLinkFailed(this.health, nowMs)) return onOver(this.health.kind === "alone" ? "end" : "fail");
 
     room.report(receiving);
@@ -134,7 +154,10 @@ export class Link {
     this.yieldToSound(nowMs);
     this.speak(before === "up" && !receiving);
     this.show();
-    this.cancelCheck = clock.after(this.health.kind === "reconnecting" ? EAGER_CHECK_MS : CHECK_MS, () => void this.check());
+    this.cancelCheck = clock.after(
+      this.health.kind === "reconnecting" ? EAGER_CHECK_MS : CHECK_MS,
+      () => void this.check(),
+    );
   }
 
   private yieldToSound(nowMs: number): void {
@@ -190,7 +213,8 @@ export class Link {
 
   private takeRelayed(signal: Signal): void {
     const nowMs = this.dependencies.clock.now();
-    const isBack = !isReachable(this.otherHeardAtMs, nowMs) && (this.health.kind === "reconnecting" || this.health.kind === "alone");
+    const isBack =
+      !isReachable(this.otherHeardAtMs, nowMs) && (this.health.kind === "reconnecting" || this.health.kind === "alone");
     this.otherHeardAtMs = nowMs;
     if (isBack) this.negotiation.hurry();
     if (signal.kind === "status") this.takeStatus(signal);
@@ -209,7 +233,11 @@ export class Link {
     this.dependencies.onView({
       health: shiftLinkHealth(this.health, this.dependencies.socket.clockOffsetMs),
       remoteStream: this.negotiation.handshake?.peer.remoteStream ?? null,
-      other: other && { muted: other.muted, sendingVideo: other.sendingVideo, onHold: other.onHold || reading.soundStopped },
+      other: other && {
+        muted: other.muted,
+        sendingVideo: other.sendingVideo,
+        onHold: other.onHold || reading.soundStopped,
+      },
       weak: reading.poorReception || (other?.poorReception ?? false),
       videoPaused: this.pause.paused,
     });

@@ -13,7 +13,12 @@ export interface MediaReading {
   poorReception: boolean;
 }
 
-export const NOTHING_RECEIVED: MediaReading = { receiving: false, quiet: true, soundStopped: false, poorReception: false };
+export const NOTHING_RECEIVED: MediaReading = {
+  receiving: false,
+  quiet: true,
+  soundStopped: false,
+  poorReception: false,
+};
 
 /**
  * Reads one connection's running totals. It judges only at a fresh sample, so however long timers were frozen, a

@@ -2,7 +2,11 @@ import type { IceConfig } from "@senior-pet-care/core";
 import { createConnection, sendKeyFrame, streamOf } from "@/platform/webrtc";
 import type { CreatePeer, PeerSample } from "./peer";
 
-const configOf = (ice: IceConfig): RTCConfiguration => ({ ...ice, bundlePolicy: "max-bundle", rtcpMuxPolicy: "require" });
+const configOf = (ice: IceConfig): RTCConfiguration => ({
+  ...ice,
+  bundlePolicy: "max-bundle",
+  rtcpMuxPolicy: "require",
+});
 
 function sampleOf(report: RTCStatsReport): PeerSample {
   const sample = { bytesReceived: 0, sound: { received: 0, lost: 0 } };
@@ -10,19 +14,29 @@ function sampleOf(report: RTCStatsReport): PeerSample {
     const isSound = entry.type === "inbound-rtp" && entry.kind === "audio";
     if (isSound) sample.sound = { received: entry.packetsReceived ?? 0, lost: entry.packetsLost ?? 0 };
     // Not every browser reports the transport, whose total alone includes the message channel.
-    if (entry.type === "transport" || entry.type === "inbound-rtp") sample.bytesReceived += Number(entry.bytesReceived ?? 0);
+    if (entry.type === "transport" || entry.type === "inbound-rtp")
+      sample.bytesReceived += Number(entry.bytesReceived ?? 0);
   });
   return sample;
 }
 
 export const createRtcPeer: CreatePeer = (ice, events) => {
   const connection = createConnection(configOf(ice));
-  const channel = connection.createDataChannel("status", { negotiated: true, id: 0, ordered: false, maxRetransmits: 0 });
+  const channel = connection.createDataChannel("status", {
+    negotiated: true,
+    id: 0,
+    ordered: false,
+    maxRetransmits: 0,
+  });
   let remoteStream: MediaStream | null = null;
 
   connection.onicecandidate = ({ candidate }) => {
     if (!candidate?.candidate) return;
-    events.onCandidate({ candidate: candidate.candidate, sdpMid: candidate.sdpMid, sdpMLineIndex: candidate.sdpMLineIndex });
+    events.onCandidate({
+      candidate: candidate.candidate,
+      sdpMid: candidate.sdpMid,
+      sdpMLineIndex: candidate.sdpMLineIndex,
+    });
   };
   connection.onconnectionstatechange = () => {
     if (connection.connectionState === "connected") events.onConnected();

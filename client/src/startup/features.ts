@@ -1,5 +1,6 @@
+import { startCalls } from "@/calls/services";
 import { startSync } from "@/sync";
 import type { Feature } from "./create-startup";
 
 /** Started in this order once the user's store is open, and stopped in reverse. */
-export const FEATURES: Feature[] = [startSync];
+export const FEATURES: Feature[] = [startSync, startCalls];

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm";
+import { eraseConsultations } from "../calls/erasure";
 import type { Context } from "../context";
 import { erasedAccounts, users } from "../db/schema/accounts";
 import { ACCOUNT_CHANGED, erasedIdHash, type AccountChange } from "./authenticate";
@@ -6,13 +7,16 @@ import { forgetAddress } from "./codes";
 
 /** Removes the person in one transaction. Records, profile, device tokens and sign-ins cascade from the user's row. */
 export async function eraseAccount(context: Context, userId: string): Promise<void> {
-  await context.db.transaction(async (db) => {
+  const announceCalls = await context.db.transaction(async (db) => {
     // Holding the row makes every concurrent insert that refers to it wait, and then fail.
     const [user] = await db.select().from(users).where(eq(users.id, userId)).for("update");
-    if (!user) return;
+    if (!user) return null;
+    const announce = await eraseConsultations(context, db, user);
     await db.delete(users).where(eq(users.id, userId));
     await forgetAddress({ ...context, db }, user.email);
     await db.insert(erasedAccounts).values({ idHash: erasedIdHash(context.secret, userId) });
+    return announce;
   });
+  announceCalls?.();
   await context.bus.publish(ACCOUNT_CHANGED, { userId, change: "deleted" } satisfies AccountChange);
 }

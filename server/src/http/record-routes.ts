@@ -9,6 +9,7 @@ import {
   reminderSchema,
 } from "@senior-pet-care/core";
 import { z } from "zod";
+import { readLogsAsVet } from "../calls/vet-access";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
 import { deleteOne, saveOne } from "../records/changes";
@@ -57,6 +58,7 @@ export function registerRecordRoutes(app: App, context: Context): void {
       },
     },
     async ({ user, params, query }) => {
+      if (user.verified) return readLogsAsVet(context, user.id, params.id, query);
       if ((await readPet(db, params.id))?.ownerId !== user.id) throw notFound();
       return readLogs(db, params.id, query);
     },

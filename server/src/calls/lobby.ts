@@ -1,0 +1,96 @@
+import { LIVE_STATUSES, petAge, type QueueEntry, VET_SILENCE_MS } from "@senior-pet-care/core";
+import { and, eq, gt, type SQL, sql } from "drizzle-orm";
+import type { Context } from "../context";
+import { vetProfiles } from "../db/schema/accounts";
+import { toInstant } from "../db/schema/columns";
+import { consultations } from "../db/schema/consultations";
+import { pets } from "../db/schema/records";
+import { hasStatus } from "./consultations";
+import { announce } from "./events";
+
+const LONGEST_QUEUE = 500;
+
+type Dependencies = Pick<Context, "db" | "now">;
+
+/** A vet in a call is still online, so that owners can queue for them. */
+export function isOnline(nowMs: number): SQL {
+  return sql`${vetProfiles.verified} and ${vetProfiles.available} and ${gt(vetProfiles.lastSeenAt, toInstant(nowMs - VET_SILENCE_MS))}`;
+}
+
+export function onlineVets({ db, now }: Dependencies): Promise<{ id: string; busy: boolean }[]> {
+  return db
+    .select({ id: vetProfiles.userId, busy: sql<boolean>`${consultations.id} is not null` })
+    .from(vetProfiles)
+    .leftJoin(consultations, and(eq(consultations.vetId, vetProfiles.userId), hasStatus(LIVE_STATUSES)))
+    .where(isOnline(now()));
+}
+
+/** Oldest first. */
+export async function waitingRequests({ db, now }: Dependencies): Promise<{ ownerId: string; entry: QueueEntry }[]> {
+  const { id, reason, mode, requestedAt, offerRound } = consultations;
+  const { ownerId, name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
+  const rows = await db
+    .select({
+      ownerId,
+      entry: { id, petName, species, reason, mode, requestedAt, offerRound },
+      age: { birthDate, estimatedAgeYears, ageEstimatedOn, createdAt },
+    })
+    .from(consultations)
+    .innerJoin(pets, eq(pets.id, consultations.petId))
+    .where(hasStatus(["requested"]))
+    .orderBy(requestedAt, id)
+    .limit(LONGEST_QUEUE);
+  const today = toInstant(now()).slice(0, 10);
+  return rows.map(({ ownerId, entry, age }) => ({
+    ownerId,
+    entry: { ...entry, reason: entry.reason ?? "", ageYears: petAge(age, today)?.years ?? null },
+  }));
+}
+
+export interface Presence {
+  available: boolean;
+  verified: boolean;
+  lapsed: boolean;
+}
+
+/** Notes that the vet is back, and says whether they had dropped out of the count meanwhile. */
+export async function vetReturned(context: Dependencies, vetId: string): Promise<Presence> {
+  const { available, verified } = vetProfiles;
+  const [profile] = await context.db
+    .select({ available, verified, online: sql<boolean | null>`${isOnline(context.now())}` })
+    .from(vetProfiles)
+    .where(eq(vetProfiles.userId, vetId));
+  await markVetsSeen(context, [{ id: vetId, atMs: context.now() }]);
+  const counts = Boolean(profile?.available && profile.verified);
+  return { available: counts, verified: profile?.verified ?? false, lapsed: counts && !profile?.online };
+}
+
+/** False if the vet is not verified. */
+export async function setAvailable(context: Context, vetId: string, available: boolean): Promise<boolean> {
+  const changed = await context.db
+    .update(vetProfiles)
+    .set({ available, lastSeenAt: toInstant(context.now()) })
+    .where(and(eq(vetProfiles.userId, vetId), eq(vetProfiles.verified, true)))
+    .returning({ id: vetProfiles.userId });
+  if (changed.length > 0) announce(context, { kind: "presence", vetId, available });
+  return changed.length > 0;
+}
+
+export interface Sighting {
+  id: string;
+  atMs: number;
+}
+
+/** The latest sighting of each id, as the table `seen (id, at)`. */
+export function sightingsTable(sightings: Sighting[]): SQL {
+  const ids = sql.param(sightings.map(({ id }) => id));
+  const instants = sql.param(sightings.map(({ atMs }) => toInstant(atMs)));
+  return sql`(select id, max(at) as at from unnest(${ids}::uuid[], ${instants}::timestamptz[]) as one (id, at) group by id) as seen`;
+}
+
+export async function markVetsSeen({ db }: Dependencies, sightings: Sighting[]): Promise<void> {
+  if (sightings.length === 0) return;
+  await db.execute(sql`
+    update vet_profiles set last_seen_at = greatest(last_seen_at, seen.at)
+    from ${sightingsTable(sightings)} where user_id = seen.id`);
+}

@@ -1,0 +1,32 @@
+import { CALL_MODES, CONSULTATION_STATUSES, type ParkedOffer } from "@senior-pet-care/core";
+import { bigint, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { instant } from "./columns";
+
+export const consultations = pgTable("consultations", {
+  id: uuid("id").primaryKey(),
+  petId: uuid("pet_id"),
+  ownerId: uuid("owner_id"),
+  vetId: uuid("vet_id"),
+  mode: text("mode", { enum: CALL_MODES }).notNull(),
+  reason: text("reason"),
+  status: text("status", { enum: CONSULTATION_STATUSES }).notNull(),
+  roomName: text("room_name").notNull(),
+  /** The owner's, kept only while the consultation is open. */
+  timeZone: text("time_zone"),
+  requestedAt: instant("requested_at").notNull(),
+  acceptedAt: instant("accepted_at"),
+  startedAt: instant("started_at"),
+  endedAt: instant("ended_at"),
+  deadlineAt: instant("deadline_at"),
+  vetNote: text("vet_note"),
+  followUp: text("follow_up"),
+  notedAt: instant("noted_at"),
+  /** It holds the owner's addresses, so it is dropped once it has served. */
+  parkedOffer: jsonb("parked_offer").$type<ParkedOffer>(),
+  offerRound: bigint("offer_round", { mode: "number" }),
+  /** Which run of the app holds each side's place in the room. */
+  ownerSeat: text("owner_seat"),
+  vetSeat: text("vet_seat"),
+  ownerSeenAt: instant("owner_seen_at"),
+  vetSeenAt: instant("vet_seen_at"),
+});

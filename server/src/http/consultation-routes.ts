@@ -1,0 +1,134 @@
+import {
+  acceptBody,
+  callSetupSchema,
+  consultationSchema,
+  consultationsQuery,
+  consultNoteBody,
+  consultRequestBody,
+  EXITS,
+  idField,
+  parkedOfferBody,
+  petBriefSchema,
+} from "@senior-pet-care/core";
+import { z } from "zod";
+import { getConsultation, listConsultations } from "../calls/consultations";
+import { callSetup, parkOffer } from "../calls/offers";
+import { acceptConsultation, exitConsultation, requestConsultation, writeNote } from "../calls/requests";
+import { readBrief } from "../calls/vet-access";
+import type { Context } from "../context";
+import { readPet } from "../records/reads";
+import { notFound } from "../records/save-rows";
+import type { App } from "./app-type";
+import { requireAccess } from "./guard";
+import { NO_CONTENT } from "./openapi";
+
+const params = z.object({ id: idField });
+const response = { 200: consultationSchema };
+const OWNER = { config: { access: "owner" } } as const;
+const VET = { config: { access: "verified-vet" } } as const;
+
+const EXIT_SUMMARIES = {
+  cancel: "Cancel a waiting request",
+  end: "Hang up",
+  fail: "Report that the call could not go on",
+};
+
+export function registerConsultationRoutes(app: App, context: Context): void {
+  const { db } = context;
+
+  app.post(
+    "/consultations",
+    { ...OWNER, schema: { summary: "Ask for a vet", body: consultRequestBody, response } },
+    ({ user, body }) => requestConsultation(context, user, body),
+  );
+
+  app.get(
+    "/consultations",
+    {
+      schema: {
+        summary: "List your consultations, newest first",
+        querystring: consultationsQuery,
+        response: { 200: z.array(consultationSchema) },
+      },
+    },
+    async ({ user, query }) => {
+      const found = await listConsultations(db, user, query);
+      const asksOfStrangersPet =
+        query.petId && found.length === 0 && (await readPet(db, query.petId))?.ownerId !== user.id;
+      if (asksOfStrangersPet) throw notFound();
+      return found;
+    },
+  );
+
+  app.get("/consultations/:id", { schema: { summary: "Read a consultation", params, response } }, ({ user, params }) =>
+    getConsultation(db, user, params.id),
+  );
+
+  app.post(
+    "/consultations/:id/accept",
+    { ...VET, schema: { summary: "Take a request; one vet wins", params, body: acceptBody, response } },
+    ({ user, params, body }) => acceptConsultation(context, user, params.id, body?.answer),
+  );
+
+  for (const exit of EXITS) {
+    app.post(
+      `/consultations/:id/${exit}`,
+      { ...(exit === "cancel" && OWNER), schema: { summary: EXIT_SUMMARIES[exit], params, response } },
+      ({ user, params }) => exitConsultation(context, user, params.id, exit),
+    );
+  }
+
+  app.post(
+    "/consultations/:id/note",
+    {
+      ...VET,
+      schema: { summary: "Write the note, during the call or after it", params, body: consultNoteBody, response },
+    },
+    ({ user, params, body }) => writeNote(context, user, params.id, body),
+  );
+
+  app.get(
+    "/consultations/:id/brief",
+    {
+      ...VET,
+      schema: {
+        summary: "Read the pet, its medications and its last 14 days, during the call",
+        params,
+        response: { 200: petBriefSchema },
+      },
+    },
+    ({ user, params }) => readBrief(context, user.id, params.id),
+  );
+
+  app.get(
+    "/consultations/:id/setup",
+    {
+      schema: {
+        summary: "Get what it takes to prepare the connection of a waiting request",
+        params,
+        response: { 200: callSetupSchema },
+      },
+    },
+    ({ user, params }) => {
+      if (user.role === "vet") requireAccess(user, "verified-vet");
+      return callSetup(context, user, params.id);
+    },
+  );
+
+  app.put(
+    "/consultations/:id/offer",
+    {
+      ...OWNER,
+      schema: {
+        summary: "Leave an offer for vets to answer ahead of time",
+        params,
+        body: parkedOfferBody,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ user, params, body }, reply) => {
+      await parkOffer(context, user, params.id, body);
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,106 @@
+import {
+  type Consultation,
+  type ConsultationEvent,
+  type ConsultationStatus,
+  isEarlierStatus,
+  isLive,
+  isOpen,
+  type Signal,
+} from "@senior-pet-care/core";
+import { inArray } from "drizzle-orm";
+import { findConsultations } from "../calls/consultations";
+import type { CallEvent } from "../calls/events";
+import { openRooms, roomGrant } from "../calls/rooms";
+import type { Context } from "../context";
+import { consultations } from "../db/schema/consultations";
+import type { Connection } from "./connection";
+import type { Directory } from "./directory";
+
+const EVENT_OF: Record<ConsultationStatus, ConsultationEvent> = {
+  requested: "request:waiting",
+  accepted: "request:accepted",
+  active: "call:started",
+  expired: "request:expired",
+  cancelled: "call:ended",
+  ended: "call:ended",
+  failed: "call:ended",
+};
+
+/** Tells this process's sockets what happens to their consultations. */
+export class CallFeed {
+  constructor(
+    private readonly context: Context,
+    private readonly directory: Directory,
+  ) {}
+
+  take(event: CallEvent): void {
+    switch (event.kind) {
+      case "moved":
+        for (const side of this.sidesOf(event.consultation))
+          this.tell(side, event.consultation, event.signals?.[side.user.role]);
+        return;
+      case "noted":
+        for (const side of this.sidesOf(event.consultation))
+          side.send({ type: "call:note", consultation: event.consultation });
+        return;
+      case "signal":
+        for (const side of this.directory.of(event.toUserId)) {
+          side.send({ type: "room:signal", consultationId: event.consultationId, signal: event.signal });
+        }
+        return;
+      case "seat-taken":
+        for (const side of this.directory.of(event.userId)) this.unseatUnless(side, event.consultationId, event.seat);
+    }
+  }
+
+  /** Each status is told once, and never after a later one. */
+  tell(connection: Connection, consultation: Consultation, signals: Signal[] = []): void {
+    const { id, status } = consultation;
+    const before = connection.told?.id === id ? connection.told.status : null;
+    const isNews = before === null || isEarlierStatus(before, status);
+    if (isNews && isLive(status) && (before === null || before === "requested")) {
+      const grant = roomGrant(this.context, consultation, connection.user.id);
+      if (grant) connection.send(grant);
+    }
+    for (const signal of signals) connection.send({ type: "room:signal", consultationId: id, signal });
+    if (!isNews) return;
+    connection.send({ type: EVENT_OF[status], consultation });
+    if (!isOpen(status) && connection.seat?.consultationId === id) connection.seat = null;
+    // The end of an older consultation must not make this forget the open one.
+    if (!isOpen(status) && before === null && this.directory.engaged.has(connection)) return;
+    connection.told = { id, status };
+    this.directory.engaged[isOpen(status) ? "add" : "delete"](connection);
+  }
+
+  /** Makes up for events that never came, as when the database restarted or a process died before announcing. */
+  async catchUp(): Promise<void> {
+    const seatsBefore = new Map([...this.directory.engaged].map((connection) => [connection, connection.seat]));
+    const rooms = await openRooms(this.context);
+    const openIds = new Set(rooms.map(({ id }) => id));
+    const stale = new Set(
+      [...seatsBefore.keys()].flatMap(({ told }) =>
+        told && isOpen(told.status) && !openIds.has(told.id) ? told.id : [],
+      ),
+    );
+    for (const room of rooms) {
+      for (const side of this.sidesOf(room)) {
+        if (side.told?.id !== room.id || side.told.status !== room.status) stale.add(room.id);
+        // A seat taken while the query ran is newer than what it read.
+        if (side.seat === seatsBefore.get(side)) this.unseatUnless(side, room.id, room[`${side.user.role}Seat`]);
+      }
+    }
+    if (stale.size === 0) return;
+    const missed = await findConsultations(this.context.db, inArray(consultations.id, [...stale]));
+    for (const consultation of missed.reverse()) this.take({ kind: "moved", consultation });
+  }
+
+  private sidesOf({ ownerId, vetId }: Pick<Consultation, "ownerId" | "vetId">): Connection[] {
+    return [...this.directory.of(ownerId), ...this.directory.of(vetId)];
+  }
+
+  private unseatUnless(connection: Connection, consultationId: string, holder: string | null): void {
+    if (connection.seat?.consultationId !== consultationId || connection.seat.name === holder) return;
+    connection.seat = null;
+    connection.send({ type: "room:replaced", consultationId });
+  }
+}

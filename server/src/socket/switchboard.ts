@@ -1,0 +1,107 @@
+import { CLOSE_CODES, type Role, SECOND_MS } from "@senior-pet-care/core";
+import { ACCOUNT_CHANGED, type AccountChange } from "../account/authenticate";
+import { sweepDeadlines } from "../calls/deadlines";
+import { type CallEvent, onCallEvent } from "../calls/events";
+import { markVetsSeen, type Sighting } from "../calls/lobby";
+import { markSideSeen } from "../calls/rooms";
+import type { Context } from "../context";
+import { CallFeed } from "./call-feed";
+import { Directory } from "./directory";
+import { LobbyFeed } from "./lobby-feed";
+
+/** A longer gap between ticks means that this process was not listening. */
+const LONGEST_GAP_MS = 10 * SECOND_MS;
+const RECORD_EVERY_MS = 2 * SECOND_MS;
+
+/** One process's share of the calls: its sockets, what they are told, and its turn at the deadlines. */
+export class Switchboard {
+  readonly directory = new Directory();
+  readonly calls: CallFeed;
+  private readonly lobby: LobbyFeed;
+  private readonly subscriptions: (() => void)[];
+  private listeningSinceMs: number;
+  private tickedAtMs: number;
+
+  constructor(
+    readonly context: Context,
+    /** Unlike `context.now`, it never jumps. */
+    readonly monotonicNow: () => number,
+  ) {
+    this.calls = new CallFeed(context, this.directory);
+    this.lobby = new LobbyFeed(context, this.directory);
+    this.listeningSinceMs = context.now();
+    this.tickedAtMs = monotonicNow();
+    this.subscriptions = [
+      onCallEvent(context, (event) => this.takeEvent(event)),
+      context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.takeAccountChange(change)),
+    ];
+  }
+
+  refreshLobby(): void {
+    this.lobby.refresh().catch((error: unknown) => this.context.log.warn({ err: error }, "queue not refreshed"));
+  }
+
+  /** Records who is there, fires the deadlines, and sends whatever a socket has missed. */
+  async tick(): Promise<void> {
+    try {
+      await this.recordPresence();
+      if (this.monotonicNow() - this.tickedAtMs > LONGEST_GAP_MS) this.listeningSinceMs = this.context.now();
+      await sweepDeadlines(this.context, this.context.now() - this.listeningSinceMs);
+      await this.calls.catchUp();
+      await this.lobby.refresh();
+      this.tickedAtMs = this.monotonicNow();
+    } catch (error) {
+      this.context.log.warn({ err: error }, "deadlines not swept");
+    }
+  }
+
+  stop(): void {
+    for (const unsubscribe of this.subscriptions) unsubscribe();
+  }
+
+  private async recordPresence(): Promise<void> {
+    const { context, directory } = this;
+    const offsetMs = context.now() - this.monotonicNow();
+    const vets: Sighting[] = [];
+    const sides: Record<Role, Sighting[]> = { owner: [], vet: [] };
+    const due = [...new Set([...directory.vets, ...directory.engaged])]
+      .map((connection) => ({ connection, atMs: connection.heardAtMs + offsetMs }))
+      .filter(({ connection, atMs }) => atMs - connection.recordedAtMs >= RECORD_EVERY_MS);
+    for (const {
+      connection: { user, seat },
+      atMs,
+    } of due) {
+      if (user.role === "vet") vets.push({ id: user.id, atMs });
+      if (!seat) continue;
+      const present = seat.hearing ? (["owner", "vet"] as const) : [user.role];
+      for (const role of present) sides[role].push({ id: seat.consultationId, atMs });
+    }
+    await markVetsSeen(context, vets);
+    await markSideSeen(context, "owner", sides.owner);
+    await markSideSeen(context, "vet", sides.vet);
+    for (const { connection, atMs } of due) connection.recordedAtMs = atMs;
+  }
+
+  private takeEvent(event: CallEvent): void {
+    this.calls.take(event);
+    if (event.kind === "presence") this.tellPresence(event.vetId, event.available, true);
+    const startsCall = event.kind === "moved" && event.consultation.status === "active";
+    if (["moved", "presence", "offer-parked"].includes(event.kind) && !startsCall) this.refreshLobby();
+  }
+
+  private takeAccountChange({ userId, change }: AccountChange): void {
+    // The app's next refresh tells it why.
+    if (change !== "withdrawn") {
+      for (const connection of this.directory.of(userId))
+        this.directory.dismiss(connection, CLOSE_CODES.unauthenticated, "The account has changed");
+    } else this.tellPresence(userId, false, false);
+    this.refreshLobby();
+  }
+
+  private tellPresence(vetId: string, available: boolean, verified: boolean): void {
+    for (const connection of this.directory.of(vetId)) {
+      connection.forget("queue:update");
+      connection.send({ type: "presence", available, verified, lapsed: false });
+    }
+  }
+}
