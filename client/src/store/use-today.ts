@@ -16,7 +16,7 @@ export function today(): CalendarDate {
 }
 
 // Waking on each minute, and not once at midnight, also catches a changed clock or zone.
-function subscribe(notify: () => void): () => void {
+export function onEachMinute(notify: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function wakeOnNextMinute(): void {
     timer = setTimeout(
@@ -36,5 +36,5 @@ function subscribe(notify: () => void): () => void {
 }
 
 export function useToday(): CalendarDate {
-  return useSyncExternalStore(subscribe, today);
+  return useSyncExternalStore(onEachMinute, today);
 }
