@@ -1,4 +1,4 @@
-import { Refusal, type deviceTokenBody, type User } from "@senior-pet-care/core";
+import type { deviceTokenBody, User } from "@senior-pet-care/core";
 import { and, desc, eq, notInArray } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../context";
@@ -9,8 +9,6 @@ import { refusalFor } from "./authenticate";
 import { USER_COLUMNS } from "./sign-ins";
 
 export async function setDisplayName(context: Context, user: User, displayName: string): Promise<User> {
-  if (user.role === "vet" && !displayName)
-    throw new Refusal("invalid", "Enter the name that owners see", "displayName");
   const [saved] = await context.db
     .update(users)
     .set({ displayName })

@@ -8,7 +8,10 @@ import { NO_CONTENT } from "./openapi";
 export function registerAccountRoutes(app: App, context: Context): void {
   app.put(
     "/account",
-    { schema: { summary: "Set the display name", body: profileBody, response: { 200: userSchema } } },
+    {
+      config: { access: "owner" },
+      schema: { summary: "Set the name that vets see", body: profileBody, response: { 200: userSchema } },
+    },
     ({ user, body }) => setDisplayName(context, user, body.displayName),
   );
 

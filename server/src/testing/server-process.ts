@@ -9,10 +9,13 @@ import { freePort, isListening, startProgram, type Program } from "./programs";
 import type { TestSmtp } from "./smtp";
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
-const FROM_SOURCE = ["--import", TSX, fileURLToPath(new URL("../cli.ts", import.meta.url))];
+const CLI = fileURLToPath(new URL("../cli.ts", import.meta.url));
+
+/** Node's arguments for running a TypeScript file. */
+export const fromSource = (entry: string) => ["--import", TSX, entry];
 
 /** Runs `senior-pet-care` with only these settings, in a folder that has no .env. `nodeArgs` can name a bundle instead. */
-export function runCli(args: string[], env: Environment, nodeArgs = FROM_SOURCE): Program {
+export function runCli(args: string[], env: Environment, nodeArgs = fromSource(CLI)): Program {
   return startProgram(process.execPath, [...nodeArgs, ...args], {
     cwd: fileURLToPath(new URL(".", import.meta.url)),
     env: { PATH: process.env.PATH, ...env },
