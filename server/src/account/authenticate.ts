@@ -2,6 +2,7 @@ import { Refusal, type User } from "@senior-pet-care/core";
 import { eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import type { Context } from "../context";
+import { batched } from "../db/batched";
 import { erasedAccounts, users, vetProfiles } from "../db/schema/accounts";
 import { keyedHash } from "./secret";
 import { readAccessToken, signInAgain, type AccessClaims } from "./tokens";
@@ -40,7 +41,6 @@ export async function refusalFor({ db, secret }: Dependencies, userId: string): 
   return isErased ? new Refusal("account-deleted", "This account has been deleted.") : signInAgain();
 }
 
-/** Look-ups made in one turn of the event loop share a query, which starts after all of them were asked for. */
 function createUserLoader({ db }: Dependencies): (userId: string) => Promise<SignedInUser | undefined> {
   const query = db
     .select({
@@ -53,22 +53,10 @@ function createUserLoader({ db }: Dependencies): (userId: string) => Promise<Sig
     .leftJoin(vetProfiles, eq(vetProfiles.userId, users.id))
     .where(sql`${users.id} = any(${sql.placeholder("ids")}::uuid[])`)
     .prepare("signed_in_users");
-  let batch: { ids: Set<string>; found: Promise<Map<string, SignedInUser>> } | undefined;
-
-  async function load(ids: Set<string>): Promise<Map<string, SignedInUser>> {
-    await new Promise(setImmediate);
-    batch = undefined;
-    return new Map((await query.execute({ ids: [...ids] })).map((user) => [user.id, user]));
-  }
-
-  return async (userId) => {
-    if (!batch) {
-      const ids = new Set<string>();
-      batch = { ids, found: load(ids) };
-    }
-    batch.ids.add(userId);
-    return (await batch.found).get(userId);
-  };
+  return batched(async (ids: string[]) => {
+    const found = new Map((await query.execute({ ids })).map((user) => [user.id, user]));
+    return ids.map((id) => found.get(id));
+  });
 }
 
 export function createAuthenticator(dependencies: Dependencies): Authenticator {
