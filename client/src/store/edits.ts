@@ -66,6 +66,8 @@ export function createEdits({ write }: Database, { now, newUuid, newLocalId }: E
      ON CONFLICT (kind, key) DO UPDATE SET change_id = excluded.change_id, refusal = NULL`,
       [kind, recordKey(row), petIdOf(row), newLocalId(), previous && JSON.stringify(previous)],
     );
+    // What was refused for the want of this pet gets another chance along with it.
+    if (kind === "pets") await tx.run("UPDATE outbox SET refusal = NULL WHERE pet_id = ?", [petIdOf(row)]);
     tx.touch("sync");
   }
 

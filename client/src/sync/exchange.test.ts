@@ -1,0 +1,125 @@
+import { addCalendarDays, MAX_CHANGES_PER_PUSH, Refusal } from "@senior-pet-care/core";
+import type { AxiosInstance } from "axios";
+import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
+import { TimedOut } from "@/api/errors";
+import { contentsOf } from "@/store/testing/contents";
+import { ALL_DAYS, logDraft, petDraft } from "@/store/testing/drafts";
+import { openTestStore } from "@/store/testing/test-store";
+import { startTestServer, type TestServer, type TestUser } from "../../../server/src/testing";
+import { createExchange } from "./exchange";
+import { httpAs, syncFully } from "./testing/test-device";
+
+const NEXT_YEAR = "2027-03-10";
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer({ now: "2026-03-10T12:00:00Z" })));
+afterAll(() => server.close());
+
+async function device(user?: TestUser, now = server.clock.now) {
+  const owner = user ?? (await server.signIn());
+  const store = await openTestStore({ now });
+  const http = httpAs(server, owner);
+  const exchange = createExchange(store, http);
+  return { owner, store, http, exchange, sync: () => syncFully(exchange) };
+}
+
+describe("a refused change", () => {
+  it("is set aside with its content and the reason, and blocks nothing", async () => {
+    const { owner, store, sync } = await device();
+    const pet = await store.savePet(petDraft());
+    await store.saveLog(logDraft(pet.id, { date: NEXT_YEAR, note: "Off her food" }));
+    await store.saveLog(logDraft(pet.id));
+    await sync();
+    expect(await store.refusedChanges()).toMatchObject([
+      { row: { note: "Off her food" }, message: "That day is in the future" },
+    ]);
+    expect((await owner.call("GET", `/pets/${pet.id}/logs`)).body).toMatchObject([{ date: "2026-03-10" }]);
+    expect([await store.unsentCount(), await store.nextBatch()]).toEqual([1, []]);
+  });
+
+  it("returns to the server's latest row when it is discarded", async () => {
+    const first = await device();
+    const pet = await first.store.savePet(petDraft());
+    await first.sync();
+    await first.store.savePet({ ...pet, birthDate: NEXT_YEAR });
+    await first.sync();
+    const second = await device(first.owner);
+    await second.sync();
+    await second.store.savePet({ ...pet, name: "Miso" });
+    await second.sync();
+    await first.sync();
+    expect(await first.store.pet(pet.id)).toMatchObject({ birthDate: NEXT_YEAR });
+
+    await first.store.discardRefused((await first.store.refusedChanges())[0]!.changeId);
+    expect(await contentsOf(first.store)).toEqual(await contentsOf(second.store));
+    expect(await first.store.unsentCount()).toBe(0);
+  });
+
+  it("goes through, with what depends on it, once it is corrected", async () => {
+    const { store, sync } = await device();
+    const pet = await store.savePet(petDraft({ birthDate: NEXT_YEAR }));
+    await store.saveLog(logDraft(pet.id));
+    await sync();
+    expect(await store.refusedChanges()).toHaveLength(2);
+    await store.savePet({ ...pet, birthDate: "2012-06-01" });
+    await sync();
+    expect(await store.unsentCount()).toBe(0);
+  });
+
+  it("is singled out when a whole request is turned down", async () => {
+    const { store, http, sync } = await device();
+    const post = http.post.bind(http);
+    vi.spyOn(http, "post").mockImplementation((async (url, body) => {
+      if (JSON.stringify(body).includes("Huge")) throw new Refusal("too-large", "The request is too large.");
+      return post(url, body);
+    }) as AxiosInstance["post"]);
+    for (const name of ["A", "B", "Huge", "C", "D"]) await store.savePet(petDraft({ name }));
+    await sync();
+    expect(await store.refusedChanges()).toMatchObject([{ row: { name: "Huge" } }]);
+    expect(await store.unsentCount()).toBe(1);
+  });
+});
+
+describe("an exchange", () => {
+  it("brings two devices to the same row when their stamps are equal", async () => {
+    const frozen = () => Date.parse("2026-03-10T11:00:00Z");
+    const first = await device(undefined, frozen);
+    const second = await device(first.owner, frozen);
+    const pet = await first.store.savePet(petDraft());
+    await first.sync();
+    await second.sync();
+    await first.store.saveLog(logDraft(pet.id, { mood: 1 }));
+    await second.store.saveLog(logDraft(pet.id, { mood: 5 }));
+    for (const { sync } of [first, second, first]) await sync();
+    expect(await second.store.logs(ALL_DAYS)).toMatchObject([{ mood: 1 }]);
+    expect(await contentsOf(first.store)).toEqual(await contentsOf(second.store));
+  });
+
+  it("sends a long backlog of the largest logs in requests that the server accepts", async () => {
+    const { store, http, sync } = await device();
+    const post = vi.spyOn(http, "post");
+    const pet = await store.savePet(petDraft());
+    for (let day = 0; day < MAX_CHANGES_PER_PUSH + 20; day++) {
+      const medsGiven = day < 20 ? Array<string>(100).fill("💊".repeat(250)) : [];
+      await store.saveLog(logDraft(pet.id, { date: addCalendarDays("2025-01-01", day), medsGiven }));
+    }
+    await sync();
+    expect(await store.unsentCount()).toBe(0);
+    expect(post.mock.settledResults.filter(({ type }) => type === "rejected")).toEqual([]);
+  });
+
+  it("asks for a smaller page after one takes too long", async () => {
+    const { http, exchange } = await device();
+    const get = vi.spyOn(http, "get").mockRejectedValueOnce(new TimedOut());
+    await expect(exchange.pullPage()).rejects.toThrow(TimedOut);
+    await exchange.pullPage();
+    expect(get.mock.calls.map(([, config]) => config?.params)).toMatchObject([{ limit: 1000 }, { limit: 250 }]);
+  });
+
+  it("keeps its changes when a captive portal answers in the server's place", async () => {
+    const { store, http, sync } = await device();
+    await store.savePet(petDraft());
+    vi.spyOn(http, "post").mockResolvedValueOnce({ data: "<html>Sign in to the Wi-Fi</html>" });
+    await expect(sync()).rejects.toThrow();
+    expect(await store.nextBatch()).toHaveLength(1);
+  });
+});
