@@ -1,0 +1,54 @@
+export interface Axis {
+  low: number;
+  step: number;
+  sections: number;
+}
+
+export const SCORE_AXIS: Axis = { low: 1, step: 1, sections: 4 };
+
+// A narrower axis would blow the wobble of a bathroom scale up into a cliff.
+const LEAST_WEIGHT_SPAN = 0.1;
+const MOST_SECTIONS = 4;
+
+/** Round marks that enclose every weight. */
+export function weightAxis(weights: readonly number[]): Axis {
+  const [least, most] = [Math.min(...weights), Math.max(...weights)];
+  const margin = Math.max(0, most * LEAST_WEIGHT_SPAN - (most - least)) / 2;
+  const [from, to] = [least - margin, most + margin];
+  for (let power = 10 ** Math.floor(Math.log10((to - from) / MOST_SECTIONS)); ; power *= 10) {
+    for (const step of [power, 2 * power, 5 * power]) {
+      const sections = Math.ceil(to / step) - Math.floor(from / step);
+      if (sections <= MOST_SECTIONS) return { low: Math.floor(from / step) * step, step, sections };
+    }
+  }
+}
+
+/** Lowest first. */
+export function axisLabels({ low, step, sections }: Axis): string[] {
+  const decimals = Math.max(0, Math.ceil(-Math.log10(step) - 1e-9));
+  return Array.from({ length: sections + 1 }, (_, index) => (low + index * step).toFixed(decimals));
+}
+
+export interface ChartPoint {
+  /** Absent where the line breaks. */
+  value?: number;
+  /** The distance to the next point. */
+  spacing: number;
+}
+
+/**
+ * The chart library hides the line across a missing value, but still fills the area down to it, which would read as a
+ * fall. So each gap gets a missing point right under either edge, and the fill ends in a straight cut.
+ */
+export function chartPoints(values: readonly (number | null)[], dayWidth: number): ChartPoint[] {
+  const placed = values.flatMap((value, day): { day: number; value?: number }[] => {
+    if (value === null) return day === 0 ? [{ day }] : [];
+    const isAfterGap = values[day - 1] === null;
+    const isBeforeGap = values[day + 1] === null;
+    return [...(isAfterGap ? [{ day }] : []), { day, value }, ...(isBeforeGap ? [{ day }] : [])];
+  });
+  return placed.map(({ day, value }, index) => ({
+    value,
+    spacing: ((placed[index + 1]?.day ?? day) - day) * dayWidth,
+  }));
+}

@@ -1,0 +1,80 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { colors, Text } from "@/ui";
+import { axisLabels, chartPoints, type Axis } from "./chart-shape";
+
+interface TrendChartProps {
+  /** One a day, oldest first; null is a gap. */
+  values: readonly (number | null)[];
+  mean: number;
+  axis: Axis;
+  color: string;
+  /** Labels for the days, spread under the plot. */
+  children: ReactNode;
+}
+
+const PLOT_HEIGHT = 120;
+const TOP_GAP = 10;
+/** Room for a dot on the first or last day. */
+const INSET = 6;
+
+export function TrendChart({ values, mean, axis, color, children }: TrendChartProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  const dayWidth = (width - 2 * INSET) / (values.length - 1);
+  const sectionHeight = PLOT_HEIGHT / axis.sections;
+  const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
+  return (
+    <View aria-hidden className="flex-row gap-2">
+      {/* The library's own labels have a fixed width, which large text would overflow. */}
+      <View style={{ marginTop: TOP_GAP - sectionHeight / 2 }}>
+        {axisLabels(axis)
+          .reverse()
+          .map((label) => (
+            <View key={label} style={{ height: sectionHeight }} className="items-end justify-center">
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
+            </View>
+          ))}
+      </View>
+      <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+        <View pointerEvents="none" className="overflow-hidden" style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}>
+          {width > 0 && (
+            <LineChart
+              data={chartPoints(aboveAxis, dayWidth)}
+              interpolateMissingValues={false}
+              width={width}
+              height={PLOT_HEIGHT}
+              initialSpacing={INSET}
+              endSpacing={INSET}
+              disableScroll
+              maxValue={axis.step * axis.sections}
+              noOfSections={axis.sections}
+              hideYAxisText
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              yAxisExtraHeight={TOP_GAP}
+              xAxisColor={colors["line-strong"]}
+              rulesType="solid"
+              rulesColor={colors.line}
+              color={color}
+              thickness={2}
+              dataPointsColor={color}
+              dataPointsRadius={dayWidth < 6 ? 2 : 3.5}
+              areaChart
+              startFillColor={color}
+              endFillColor={color}
+              startOpacity={0.25}
+              endOpacity={0.03}
+              showReferenceLine1
+              referenceLine1Position={mean - axis.low}
+              referenceLine1Config={{ color: colors.muted, thickness: 1, dashWidth: 4, dashGap: 4, width }}
+            />
+          )}
+        </View>
+        <View className="flex-row justify-between gap-2">{children}</View>
+      </View>
+    </View>
+  );
+}

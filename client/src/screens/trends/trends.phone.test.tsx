@@ -1,0 +1,39 @@
+import { addCalendarDays } from "@senior-pet-care/core";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { today, weightUnitPreference } from "@/store";
+import { renderScreen, signInOnDevice } from "@/testing/render-screen";
+import { TrendsScreen } from "./trends-screen";
+
+test("draws four charts, and words a weight warning in the owner's unit", async () => {
+  const { store } = await signInOnDevice();
+  const { id: petId } = await store.savePet({ name: "Biscuit", species: "dog" });
+  await store.setPreference(weightUnitPreference, "lb");
+  for (const [daysAgo, weightKg] of [
+    [0, 9],
+    [1, null],
+    [21, 10],
+  ]) {
+    await store.saveLog({
+      petId,
+      date: addCalendarDays(today(), -daysAgo),
+      appetite: 4,
+      mobility: 3,
+      mood: 2,
+      weightKg,
+    });
+  }
+  renderScreen(TrendsScreen, { url: `/pets/${petId}/trends`, route: "pets/[id]/trends" });
+
+  expect(await screen.findByText(/from 22.05 lb to 19.84 lb .* worth discussing with a vet/)).toBeOnTheScreen();
+  expect(screen.getByRole("img", { name: /^Weight over 30 days: from 22.05 lb/ })).toBeOnTheScreen();
+
+  for (const lastDay of screen.getAllByText("Today", { includeHiddenElements: true })) {
+    fireEvent(lastDay, "layout", { nativeEvent: { layout: { width: 302 } } });
+  }
+  expect(screen.UNSAFE_getAllByType(LineChart)).toHaveLength(4);
+
+  fireEvent.press(screen.getByRole("button", { name: "Talk to a vet about weight" }));
+  expect(screen).toHavePathname("/consult");
+  expect(screen).toHaveSearchParams(expect.objectContaining({ petId }));
+});
