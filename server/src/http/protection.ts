@@ -1,8 +1,8 @@
 import { isIP } from "node:net";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE_MS, Refusal } from "@senior-pet-care/core";
 import type { FastifyRequest } from "fastify";
+import helmet from "helmet";
 import { TooFast } from "../account/quotas";
 import { isLoopback, type Config } from "../config";
 import type { Context } from "../context";
@@ -45,7 +45,8 @@ function foreignRequestRefusal(request: FastifyRequest, config: Config): Refusal
 
 export async function registerProtection(app: App, context: Context): Promise<void> {
   const { config } = context;
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would parse these options again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -68,7 +69,7 @@ export async function registerProtection(app: App, context: Context): Promise<vo
 
   app.addHook("onRequest", (request, reply, done) => {
     reply.header("cache-control", "no-store");
-    done(foreignRequestRefusal(request, config));
+    setSecurityHeaders(request.raw, reply.raw, () => done(foreignRequestRefusal(request, config)));
   });
 
   await app.register(rateLimit, {
