@@ -1,2 +1,3 @@
 // Modules that the OS can wake without a screen (background tasks, the call service) are imported above the router.
+import "./src/reminders/background";
 import "expo-router/entry";

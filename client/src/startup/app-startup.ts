@@ -2,6 +2,7 @@ import { account } from "@/account";
 import { queryClient } from "@/api";
 import { onForeground } from "@/platform/foreground";
 import { onNetworkChange } from "@/platform/network";
+import { cancelAllAlerts } from "@/reminders";
 import { clearStore, closeStore, openStore } from "@/store";
 import { createStartup, type Feature } from "./create-startup";
 import { FEATURES } from "./features";
@@ -11,7 +12,7 @@ const forgetServerData: Feature = () => () => queryClient.clear();
 
 export const startup = createStartup(
   account.state,
-  { openStore, closeStore, clearStore, cancelAlarms: async () => undefined },
+  { openStore, closeStore, clearStore, cancelAlarms: cancelAllAlerts },
   [forgetServerData, ...FEATURES],
 );
 

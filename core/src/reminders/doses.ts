@@ -1,5 +1,5 @@
 import type { DoseRecord, Reminder } from "../schemas/records";
-import { addCalendarDays, type CalendarDate } from "../time/calendar";
+import { addCalendarDays, HOUR_MS, type CalendarDate } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { occurrences } from "./occurrences";
 import { quickInstantOf } from "./offsets";
@@ -37,6 +37,11 @@ export function recordsByDose(records: readonly DoseRecord[]): Map<string, DoseR
 
 export function doseState(dose: Dose, nowMs: number): DoseState {
   return dose.record?.status ?? (dose.at.getTime() > nowMs ? "due" : "unrecorded");
+}
+
+/** When a dose counts as recorded: now, unless the owner is plainly filling in an earlier day. */
+export function defaultRecordedAtMs(dose: Pick<Dose, "at">, nowMs: number): number {
+  return nowMs - dose.at.getTime() > 12 * HOUR_MS ? dose.at.getTime() : nowMs;
 }
 
 export function plannedInstant(reminder: Reminder, date: CalendarDate, deviceZone: string): number {

@@ -13,7 +13,7 @@ export interface TravelOutcome {
 }
 
 export interface TravelChoice {
-  /** The first of the medicine's reminders; twice-daily insulin is one choice. */
+  /** One of the medicine's reminders; twice-daily insulin is one choice. */
   reminder: Reminder;
   home: TravelOutcome;
   local: TravelOutcome;
@@ -23,13 +23,13 @@ export interface TravelChoice {
 
 const LONGEST_INTERVAL_MS = 366 * DAY_MS;
 
-/** The doses still to come that keep another zone's clocks. An appointment stays where it was made. */
+/** The doses still to come that keep another zone's clocks. One that is off moves with the rest; an appointment stays where it was made. */
 export function remindersAway(reminders: readonly Reminder[], nowMs: number, deviceZone: string): Reminder[] {
   return reminders.filter(
     (reminder) =>
       reminder.type !== "appointment" &&
       !clocksAgree(nowMs, reminder.timeZone ?? deviceZone, deviceZone) &&
-      nextOccurrence(reminder, nowMs, deviceZone),
+      nextOccurrence({ ...reminder, enabled: true }, nowMs, deviceZone),
   );
 }
 
@@ -46,8 +46,8 @@ export function travelChoices(
   const moved = (reminder: Reminder): Reminder =>
     away.includes(reminder) ? { ...reminder, timeZone: deviceZone } : reminder;
 
-  const medicines = away.filter((a, index) => away.findIndex((b) => medicineKey(a) === medicineKey(b)) === index);
-  return medicines.map((reminder) => {
+  const medicines = new Map(away.filter(({ enabled }) => enabled).map((reminder) => [medicineKey(reminder), reminder]));
+  return [...medicines.values()].map((reminder) => {
     const course = reminders.filter((other) => medicineKey(other) === medicineKey(reminder));
     const nextAt = (rules: Reminder[]): number =>
       Math.min(...rules.map((rule) => next(rule)?.at.getTime() ?? Infinity));

@@ -1,4 +1,4 @@
-import { calendarDaysBetween, HOUR_MS, MINUTE_MS, weekdayOf, type CalendarDate } from "../time/calendar";
+import { calendarDaysBetween, weekdayOf, type CalendarDate } from "../time/calendar";
 import { wallClockAt } from "../time/zones";
 import { clocksAgree } from "./offsets";
 import type { RepeatRule } from "./rule";
@@ -30,16 +30,6 @@ export function describeDay(date: CalendarDate, today: CalendarDate): string {
 export function describeInstant(atMs: number, nowMs: number, timeZone: string): string {
   const { date, time } = wallClockAt(atMs, timeZone);
   return `${describeDay(date, wallClockAt(nowMs, timeZone).date)} at ${time}`;
-}
-
-/** "7 hours", "1 hour 30 minutes" or, from three days up, "4 days". */
-export function describeGap(gapMs: number): string {
-  const count = (amount: number, unit: string): string => `${amount} ${unit}${amount === 1 ? "" : "s"}`;
-  if (gapMs >= 72 * HOUR_MS) return count(Math.round(gapMs / (24 * HOUR_MS)), "day");
-  const minutes = Math.round(gapMs / MINUTE_MS);
-  if (minutes < 60) return count(minutes, "minute");
-  const hours = count(Math.floor(minutes / 60), "hour");
-  return minutes % 60 === 0 ? hours : `${hours} ${count(minutes % 60, "minute")}`;
 }
 
 /** "New York" for America/New_York. */

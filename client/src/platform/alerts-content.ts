@@ -1,0 +1,30 @@
+import { alertSchema, SNOOZE_MINUTES, type Alert } from "@senior-pet-care/core";
+import { z } from "zod";
+import type { AlertAnswer } from "./alerts-types";
+
+const SNOOZE = { action: "snooze", title: `Snooze ${SNOOZE_MINUTES} min` };
+
+export const ALERT_BUTTONS: Partial<Record<Alert["kind"], { action: string; title: string }[]>> = {
+  dose: [{ action: "given", title: "Given" }, SNOOZE],
+  appointment: [{ action: "given", title: "Done" }, SNOOZE],
+};
+
+const dataSchema = z
+  .object({
+    alert: alertSchema.nullable().catch(null),
+    // Only a path inside the app, so that a push message cannot send anyone to another site.
+    href: z
+      .string()
+      .regex(/^\/(?![/\\])/)
+      .nullable()
+      .catch(null),
+  })
+  .catch({ alert: null, href: null });
+
+export function readNotificationData(data: unknown): Pick<AlertAnswer, "alert" | "href"> {
+  return dataSchema.parse(data);
+}
+
+export function readAction(identifier: string): AlertAnswer["action"] {
+  return identifier === "given" || identifier === "snooze" ? identifier : "open";
+}

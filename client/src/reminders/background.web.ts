@@ -1,0 +1,2 @@
+// A browser runs nothing in the background, and only the tab that holds the store may set alerts.
+export {};

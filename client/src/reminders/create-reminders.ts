@@ -1,0 +1,149 @@
+import {
+  addCalendarDays,
+  advanceMemory,
+  ALERT_MEMORY_DAYS,
+  doseKey,
+  LAST_DATE,
+  remindersAway,
+  SECOND_MS,
+  testAlert,
+  wallClockAt,
+  type DoseRef,
+  type Household,
+} from "@senior-pet-care/core";
+import { Mutex } from "async-mutex";
+import { createStore as createState, type StoreApi } from "zustand/vanilla";
+import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts-types";
+import type { Store } from "@/store/create-store";
+import { applyAnswer } from "./answers";
+import { applyPlan, type Outcome } from "./apply-plan";
+import { homeTimeKeptInPreference, updateAlertMemory } from "./preferences";
+
+export const TEST_ALERT_SECONDS = 5;
+
+export interface RemindersState extends Outcome {
+  /** Null until the device has been asked. */
+  access: AlertAccess | null;
+  /** Where a tapped notification leads, until a screen has gone there. */
+  route: string | null;
+}
+
+export interface RemindersDependencies {
+  device: AlertDevice;
+  /** The store of the owner whose alerts this device holds, also after the server has ended their sign-in. */
+  residentStore(): Promise<Store | null>;
+  now(): number;
+  timeZone(): string;
+}
+
+export interface Reminders {
+  state: StoreApi<RemindersState>;
+  /** Makes the device's alerts equal to the plan. It never rejects: a failure shows in `state`. */
+  reconcile(): Promise<void>;
+  /** Reconciles now and after each change to the store, typed or synced. Stopping leaves the alerts set. */
+  watch(store: Store): () => void;
+  answer(answer: AlertAnswer): Promise<void>;
+  /** Lets doses that have come due already alert again, at the later time that they have been moved to. */
+  alertAgain(doses: DoseRef[]): Promise<void>;
+  requestPermission(): Promise<void>;
+  sendTestAlert(): Promise<void>;
+  cancelAll(): Promise<void>;
+}
+
+async function readHousehold(store: Store, nowMs: number): Promise<Household> {
+  const from = addCalendarDays(wallClockAt(nowMs, "UTC").date, -ALERT_MEMORY_DAYS - 1);
+  const [pets, reminders, records] = await Promise.all([
+    store.pets(),
+    store.reminders(),
+    store.doses({ from, to: LAST_DATE }),
+  ]);
+  return { pets, reminders, records };
+}
+
+export function createReminders({ device, residentStore, now, timeZone }: RemindersDependencies): Reminders {
+  const state = createState<RemindersState>(() => ({ access: null, reach: null, failed: false, route: null }));
+  const changes = new Mutex();
+  const answers = new Mutex();
+  let waiting: Promise<void> | null = null;
+  // Null in a new process, since a force-stop or a withdrawn permission kills alarms that Android still lists.
+  let armedUnder: string | null = null;
+
+  async function run(): Promise<void> {
+    const access = await device.access();
+    state.setState({ access });
+    const store = await residentStore();
+    if (!store) return;
+    const household = await readHousehold(store, now());
+    const nowMs = now();
+    const deviceZone = timeZone();
+    // Saved before the device changes: if the app dies between the two, a dose may alert twice but is never silenced.
+    const memory = await updateAlertMemory(store, (old) => advanceMemory(old, household, nowMs, deviceZone));
+    const rearm = armedUnder !== JSON.stringify(access);
+    const outcome = await applyPlan(device, { ...household, memory, nowMs, deviceZone }, { rearm, now });
+    if (!outcome.failed) armedUnder = JSON.stringify(access);
+    state.setState(outcome);
+
+    const isHomeAgain = remindersAway(household.reminders, nowMs, deviceZone).length === 0;
+    if (isHomeAgain && store.preference(homeTimeKeptInPreference)) {
+      await store.setPreference(homeTimeKeptInPreference, null);
+    }
+  }
+
+  // Calls that arrive during a run share the one run that follows it.
+  function reconcile(): Promise<void> {
+    waiting ??= changes.runExclusive(async () => {
+      waiting = null;
+      await run().catch((error: unknown) => {
+        console.warn("Alerts could not be set", error);
+        state.setState({ failed: true });
+      });
+    });
+    return waiting;
+  }
+
+  return {
+    state,
+    reconcile,
+    watch(store) {
+      void reconcile();
+      return store.subscribe(({ topics }) => {
+        if (topics.has("pets") || topics.has("reminders") || topics.has("doses")) void reconcile();
+      });
+    },
+    async answer(answer) {
+      const { alert } = answer;
+      if (!alert) return state.setState({ route: answer.href });
+      // Not behind a run, which can take seconds that a background task may not get.
+      await answers.runExclusive(async () => {
+        const store = await residentStore();
+        const route = store && (await applyAnswer(store, alert, answer));
+        if (route) state.setState({ route });
+        if (answer.action !== "open") await device.dismiss(alert.id);
+      });
+      await reconcile();
+    },
+    async alertAgain(doses) {
+      const keys = new Set(doses.map(doseKey));
+      await reconcile();
+      const store = await residentStore();
+      if (!store) return;
+      await updateAlertMemory(store, (memory) => ({
+        ...memory,
+        cameDue: memory.cameDue.filter((dose) => !keys.has(doseKey(dose))),
+      }));
+      await reconcile();
+    },
+    async requestPermission() {
+      await device.requestPermission();
+      state.setState({ access: await device.access() });
+      void reconcile();
+    },
+    sendTestAlert: () => device.schedule(testAlert(now() + TEST_ALERT_SECONDS * SECOND_MS)),
+    cancelAll: () =>
+      changes.runExclusive(async () => {
+        for (const { id } of await device.pending()) await device.cancel(id);
+        for (const { id } of await device.shown()) await device.dismiss(id);
+        state.setState({ reach: null, failed: false, route: null });
+      }),
+  };
+}

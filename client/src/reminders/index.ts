@@ -1,0 +1,5 @@
+export { doseDraft } from "./dose-records";
+export * from "./hooks";
+export { cancelAllAlerts, recordDose, requestNotificationPermission, startReminders } from "./service";
+export { useNotificationRoute } from "./use-notification-route";
+export { useNow } from "./use-now";

@@ -1,0 +1,19 @@
+import { alertMemorySchema, EMPTY_ALERT_MEMORY, type AlertMemory } from "@senior-pet-care/core";
+import { z } from "zod";
+import type { Store } from "@/store/create-store";
+import { definePreference } from "@/store/preferences";
+
+export const alertMemoryPreference = definePreference("alert-memory", alertMemorySchema, EMPTY_ALERT_MEMORY);
+
+/** The device's zone when the owner last chose to keep home time, so that each trip asks once. */
+export const homeTimeKeptInPreference = definePreference("home-time-kept-in", z.string().nullable(), null);
+
+/** The read and the change happen in one step, so two updates never lose each other's work. */
+export async function updateAlertMemory(
+  store: Store,
+  update: (memory: AlertMemory) => AlertMemory,
+): Promise<AlertMemory> {
+  const memory = update(store.preference(alertMemoryPreference));
+  await store.setPreference(alertMemoryPreference, memory);
+  return memory;
+}

@@ -1,0 +1,17 @@
+import { MINUTE_MS } from "@senior-pet-care/core";
+import { useSyncExternalStore } from "react";
+import { deviceTimeZone } from "@/platform/time-zone";
+import { onEachMinute } from "@/store/use-today";
+
+export interface Now {
+  /** The start of the current minute. */
+  nowMs: number;
+  deviceZone: string;
+}
+
+const currentMinuteMs = (): number => Math.floor(Date.now() / MINUTE_MS) * MINUTE_MS;
+
+export function useNow(): Now {
+  const nowMs = useSyncExternalStore(onEachMinute, currentMinuteMs);
+  return { nowMs, deviceZone: useSyncExternalStore(onEachMinute, deviceTimeZone) };
+}

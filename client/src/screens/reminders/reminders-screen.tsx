@@ -1,0 +1,100 @@
+import type { Pet, Reminder } from "@senior-pet-care/core";
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { useNextAlert, useNow } from "@/reminders";
+import { usePets, useReminders } from "@/store";
+import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen } from "@/ui";
+import { AlertProblemBanner } from "./alert-banners";
+import { ReachNote, TestAlertCard } from "./alerts-card";
+import { ReminderRow } from "./reminder-row";
+import { TravelPrompt } from "./travel-prompt";
+
+const addReminder = (petId?: string): void =>
+  router.push({ pathname: "/reminders/new", params: petId ? { petId } : {} });
+
+function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): ReactElement {
+  const now = useNow();
+  const nextAlert = useNextAlert();
+  const rows = reminders.map((reminder) => ({ reminder, next: nextAlert(reminder) }));
+  // Switching one off leaves it under the owner's thumb; only finished courses sink.
+  const rank = ({ reminder, next }: (typeof rows)[number]): number => Number(reminder.enabled && !next);
+  return (
+    <Card flush eyebrow={pet.name}>
+      {rows
+        .sort((a, b) => rank(a) - rank(b))
+        .map((row) => (
+          <ReminderRow key={row.reminder.id} {...row} {...now} />
+        ))}
+      {rows.length === 0 && (
+        <ListRow icon="add" label={`Add one for ${pet.name}`} onPress={() => addReminder(pet.id)} />
+      )}
+    </Card>
+  );
+}
+
+function ReminderList({ pets, reminders, only }: { pets: Pet[]; reminders: Reminder[]; only?: Pet }): ReactElement {
+  if (pets.length === 0) {
+    return (
+      <EmptyState
+        icon="paw-outline"
+        title="Add a pet first"
+        message="Each reminder belongs to one of your pets."
+        action={{ label: "Add a pet", icon: "add", onPress: () => router.push("/pets/new") }}
+      />
+    );
+  }
+  if (reminders.length === 0) {
+    return (
+      <EmptyState
+        icon="alarm-outline"
+        title="No reminders yet"
+        message="Get an alert for each medication, treatment and appointment, even without a connection."
+        action={{ label: "Add your first reminder", icon: "add", onPress: () => addReminder(only?.id) }}
+      />
+    );
+  }
+  return (
+    <>
+      <Card flush>
+        <ListRow
+          icon="checkmark-done-outline"
+          label="Today"
+          hint="What is due, and what was given"
+          onPress={() => router.push("/today")}
+        />
+      </Card>
+      {(only ? [only] : pets).map((pet) => (
+        <PetReminders key={pet.id} pet={pet} reminders={reminders.filter(({ petId }) => petId === pet.id)} />
+      ))}
+      {only && pets.length > 1 && (
+        <Button label="Show all pets" variant="ghost" onPress={() => router.setParams({ petId: undefined })} />
+      )}
+    </>
+  );
+}
+
+export function RemindersScreen(): ReactElement {
+  const { petId } = useLocalSearchParams<{ petId?: string }>();
+  const pets = usePets();
+  const reminders = useReminders();
+  const only = pets.data?.find(({ id }) => id === petId);
+  const add = <Button label="Add" accessibilityLabel="Add reminder" icon="add" onPress={() => addReminder(only?.id)} />;
+  return (
+    <Screen title="Reminders" subtitle={only && `For ${only.name}`} action={pets.data?.length ? add : undefined}>
+      <AlertProblemBanner />
+      <TravelPrompt canReopen />
+      <ReachNote />
+      {pets.data && reminders.data ? (
+        <ReminderList pets={pets.data} reminders={reminders.data} only={only} />
+      ) : pets.error || reminders.error ? (
+        <ErrorState
+          message="Your reminders could not be read."
+          onRetry={() => Promise.all([pets.refetch(), reminders.refetch()])}
+        />
+      ) : (
+        <LoadingState />
+      )}
+      <TestAlertCard />
+    </Screen>
+  );
+}
