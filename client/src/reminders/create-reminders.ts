@@ -40,6 +40,8 @@ export interface Reminders {
   state: StoreApi<RemindersState>;
   /** Makes the device's alerts equal to the plan. It never rejects: a failure shows in `state`. */
   reconcile(): Promise<void>;
+  /** Resolves once the runs that have been asked for are over. */
+  settled(): Promise<void>;
   /** Reconciles now and after each change to the store, typed or synced. Stopping leaves the alerts set. */
   watch(store: Store): () => void;
   answer(answer: AlertAnswer): Promise<void>;
@@ -104,6 +106,7 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
   return {
     state,
     reconcile,
+    settled: () => changes.waitForUnlock(),
     watch(store) {
       void reconcile();
       return store.subscribe(({ topics }) => {
@@ -124,7 +127,8 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
     },
     async alertAgain(doses) {
       const keys = new Set(doses.map(doseKey));
-      await reconcile();
+      // The run that the move began must first note that they came due.
+      await changes.waitForUnlock();
       const store = await residentStore();
       if (!store) return;
       await updateAlertMemory(store, (memory) => ({

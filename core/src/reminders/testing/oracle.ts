@@ -1,0 +1,53 @@
+// A second way to the same answers: rrule picks the dates, and Intl turns wall times into instants. It shares no code
+// with the product.
+import rrule from "rrule";
+import type { RepeatRule } from "../rule";
+
+const { RRule } = rrule;
+const DAY_MS = 86_400_000;
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+/** "2027-03-14 02:30" */
+export function wallText(epochMs: number, timeZone: string): string {
+  const format = formats.get(timeZone) ?? new Intl.DateTimeFormat("sv-SE", { timeZone, dateStyle: "short", timeStyle: "short" });
+  formats.set(timeZone, format);
+  return format.format(epochMs);
+}
+
+/** The instants at which the zone's clocks show this time: none, one or two. */
+export function instantsShowing(date: string, time: string, timeZone: string): number[] {
+  const readings = [-DAY_MS, DAY_MS].map((shift) => withOffsetOf(shift, date, time, timeZone));
+  return [...new Set(readings)].filter((atMs) => wallText(atMs, timeZone) === `${date} ${time}`).sort((a, b) => a - b);
+}
+
+function withOffsetOf(shiftMs: number, date: string, time: string, timeZone: string): number {
+  const asUtc = Date.parse(`${date}T${time}Z`);
+  const offsetMs = Date.parse(`${wallText(asUtc + shiftMs, timeZone).replace(" ", "T")}Z`) - (asUtc + shiftMs);
+  return asUtc - offsetMs;
+}
+
+/** As RFC 5545 has it: the first of two, and the offset from before a gap. */
+export function oracleInstant(date: string, time: string, timeZone: string): number {
+  return instantsShowing(date, time, timeZone)[0] ?? withOffsetOf(-DAY_MS, date, time, timeZone);
+}
+
+/** The doses after `afterMs`, up to and including `untilMs`. */
+export function oracleDoses(rule: RepeatRule, timeZone: string, afterMs: number, untilMs: number) {
+  const { SU, MO, TU, WE, TH, FR, SA } = RRule;
+  const recurrence = new RRule(
+    {
+      freq: rule.repeat === "weekly" ? RRule.WEEKLY : RRule.DAILY,
+      dtstart: new Date(rule.startDate),
+      until: rule.endDate ? new Date(rule.endDate) : null,
+      count: rule.repeat === "once" ? 1 : null,
+      interval: rule.repeat === "everyN" ? rule.intervalDays! : 1,
+      byweekday: rule.repeat === "weekly" ? rule.weekdays!.map((day) => [SU, MO, TU, WE, TH, FR, SA][day]!) : null,
+    },
+    true,
+  );
+  return recurrence
+    .between(new Date(afterMs - 2 * DAY_MS), new Date(untilMs + DAY_MS), true)
+    .map((day) => day.toISOString().slice(0, 10))
+    .map((date) => ({ date, atMs: oracleInstant(date, rule.time, timeZone) }))
+    .filter(({ atMs }) => atMs > afterMs && atMs <= untilMs);
+}
