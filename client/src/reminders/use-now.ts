@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "@senior-pet-care/core";
 import { useSyncExternalStore } from "react";
 import { deviceTimeZone } from "@/platform/time-zone";
-import { onEachMinute } from "@/store/use-today";
+import { onEachMinute } from "@/store";
 
 export interface Now {
   /** The start of the current minute. */

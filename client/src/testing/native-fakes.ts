@@ -29,6 +29,9 @@ jest.mock("expo-crypto", () => {
   return { randomUUID, getRandomValues: (array: Uint8Array) => webcrypto.getRandomValues(array) };
 });
 
+jest.mock("expo-notifications", () => require("@/reminders/testing/jest-expo").expoNotifications);
+jest.mock("react-native-notify-kit", () => require("react-native-notify-kit/jest-mock"));
+
 jest.mock("expo-localization", () => ({ getCalendars: jest.fn(() => [{ timeZone: "UTC" }]) }));
 
 jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {}, useFonts: () => [true, null] }));

@@ -44,8 +44,13 @@ export class AlertAudit {
   async appRan() {
     const { store, state, clock, system } = this.phone;
     this.reminders = await store.reminders();
-    this.records = await store.doses({ from: new Date(clock.nowMs - 5 * DAY_MS).toISOString().slice(0, 10), to: "2999-12-31" });
-    this.recorded = new Set(this.records.filter((it) => it.status !== "unrecorded").map((it) => `${it.reminderId}/${it.date}`));
+    this.records = await store.doses({
+      from: new Date(clock.nowMs - 5 * DAY_MS).toISOString().slice(0, 10),
+      to: "2999-12-31",
+    });
+    this.recorded = new Set(
+      this.records.filter((it) => it.status !== "unrecorded").map((it) => `${it.reminderId}/${it.date}`),
+    );
     this.timeZone = this.phone.timeZone;
     this.reach = state.reach;
     this.isSilenced = false;
@@ -113,18 +118,25 @@ export class AlertAudit {
       const { atMs } = delivery;
       const plannedMs = delivery.trigger?.type === "date" ? Number(delivery.trigger.date) : atMs;
       const matches = this.keysOf(delivery).map((key) => {
-        const index = this.owed.findIndex((it) => it.key === key && Math.abs(it.atMs - plannedMs) <= 2000 && atMs <= it.deadlineMs);
+        const index = this.owed.findIndex(
+          (it) => it.key === key && Math.abs(it.atMs - plannedMs) <= 2000 && atMs <= it.deadlineMs,
+        );
         return index < 0 ? undefined : this.owed.splice(index, 1)[0];
       });
       if (matches.includes(undefined) || matches.every((it) => it?.status === "closed")) {
         this.faults.push(`Doubled, stray or late at ${new Date(atMs).toISOString()}: ${delivery.identifier}`);
       }
-      for (const tag of new Set([delivery.identifier.split("/")[1]!, "all", atMs - plannedMs > 2000 ? "late" : "all"])) {
+      for (const tag of new Set([
+        delivery.identifier.split("/")[1]!,
+        "all",
+        atMs - plannedMs > 2000 ? "late" : "all",
+      ])) {
         this.seen.set(tag, (this.seen.get(tag) ?? 0) + 1);
       }
     }
     for (const { key, atMs, deadlineMs, status } of this.owed) {
-      if (status === "owed" && deadlineMs < nowMs) this.faults.push(`Missed at ${new Date(atMs).toISOString()}: ${key}`);
+      if (status === "owed" && deadlineMs < nowMs)
+        this.faults.push(`Missed at ${new Date(atMs).toISOString()}: ${key}`);
     }
     this.owed = this.owed.filter(({ deadlineMs }) => deadlineMs >= nowMs);
   }

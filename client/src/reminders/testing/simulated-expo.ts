@@ -17,7 +17,10 @@ export interface AppProcess {
 }
 
 /** The part of expo-notifications that the app uses, on a simulated phone. */
-export function simulatedExpo(phone: SimulatedOs, app: AppProcess = { beforeCall: async () => {}, lastResponse: null }) {
+export function simulatedExpo(
+  phone: SimulatedOs,
+  app: AppProcess = { beforeCall: async () => {}, lastResponse: null },
+) {
   const permissions = () => ({
     status: phone.permission,
     granted: phone.permission === "granted",

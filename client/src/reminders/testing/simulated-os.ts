@@ -14,7 +14,10 @@ export interface Delivery extends Request {
 const DAY_MS = 86_400_000;
 
 /** Where a clock change skips or repeats the time, this trigger fires never or twice: the worst that iOS could do. */
-function nextCalendarMatch({ hour, minute, weekday, timezone }: NonNullable<Request["trigger"]>, afterMs: number): number {
+function nextCalendarMatch(
+  { hour, minute, weekday, timezone }: NonNullable<Request["trigger"]>,
+  afterMs: number,
+): number {
   const time = [hour, minute].map((part) => String(part).padStart(2, "0")).join(":");
   for (let dayMs = Date.parse(wallText(afterMs, String(timezone)).slice(0, 10)); ; dayMs += DAY_MS) {
     const day = new Date(dayMs);
@@ -62,14 +65,15 @@ export class SimulatedOs {
     const request: Request = JSON.parse(JSON.stringify(input));
     const { identifier, content, trigger } = request;
     this.changes.push(`schedule ${identifier}`);
-    if (!trigger) return this.deliver(request, this.now());
+    if (!trigger?.type) return this.deliver(request, this.now());
     if (content.categoryIdentifier && !this.categories.has(content.categoryIdentifier)) this.refuse("Unknown category");
     if (this.os === "android" && trigger.type !== "date") this.refuse("Android has no such trigger");
     if (this.os === "android" && !this.channels.has(String(trigger.channelId))) this.refuse("Unknown channel");
     if (trigger.type === "calendar" && !(trigger.repeats && trigger.timezone)) this.refuse("A floating trigger");
     const atMs = trigger.type === "date" ? Number(trigger.date) : nextCalendarMatch(trigger, this.now());
     if (atMs - (this.os === "ios" ? atMs % 1000 : 0) <= this.now()) this.refuse("A date in the past");
-    if (!this.armed.has(identifier) && this.armed.size >= (this.os === "ios" ? 64 : 500)) this.refuse("Too many alerts");
+    if (!this.armed.has(identifier) && this.armed.size >= (this.os === "ios" ? 64 : 500))
+      this.refuse("Too many alerts");
     this.stored.set(identifier, request);
     this.arm(identifier, atMs);
   }
@@ -81,7 +85,8 @@ export class SimulatedOs {
   }
 
   private deliver(request: Request, atMs: number) {
-    if (this.permission !== "granted" || this.channels.get(String(request.trigger?.channelId))?.importance === 2) return;
+    if (this.permission !== "granted" || this.channels.get(String(request.trigger?.channelId))?.importance === 2)
+      return;
     this.delivered.push({ ...request, atMs });
     this.tray.set(request.identifier, { ...request, atMs });
   }

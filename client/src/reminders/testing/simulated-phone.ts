@@ -104,7 +104,9 @@ export class SimulatedPhone {
 
   /** Taps an alert in the tray, or one of its buttons, and reports it in every way that the platform may. */
   async press(shown: Delivery, action: string = TAP) {
-    const button = this.system.categories.get(shown.content.categoryIdentifier ?? "")?.find((it) => it.identifier === action);
+    const button = this.system.categories
+      .get(shown.content.categoryIdentifier ?? "")
+      ?.find((it) => it.identifier === action);
     if (action !== TAP && !button) throw new Error(`This alert has no ${action} button`);
     const opensApp = action === TAP || button?.options?.opensAppToForeground !== false;
     const response = { actionIdentifier: action, notification: notificationOf(this.system, shown) };

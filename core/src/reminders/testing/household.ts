@@ -31,8 +31,21 @@ export function aReminder(fields: Partial<Reminder> = {}): Reminder {
   };
 }
 
-export function aRecord({ id, petId, updatedAt }: Reminder, date: string, fields: Partial<DoseRecord> = {}): DoseRecord {
-  return { reminderId: id, petId, date, status: "given", at: `${date}T13:00:00.000Z`, label: "Insulin", updatedAt, ...fields };
+export function aRecord(
+  { id, petId, updatedAt }: Reminder,
+  date: string,
+  fields: Partial<DoseRecord> = {},
+): DoseRecord {
+  return {
+    reminderId: id,
+    petId,
+    date,
+    status: "given",
+    at: `${date}T13:00:00.000Z`,
+    label: "Insulin",
+    updatedAt,
+    ...fields,
+  };
 }
 
 /** Two pets: five daily doses, three at 08:00 and two at 20:00, and fluids every three days at 20:00. */
@@ -43,7 +56,15 @@ export function household(daily: Partial<Reminder> = {}, fluids: Partial<Reminde
     aReminder({ ...daily, title: "Prednisolone", dose: "5 mg" }),
     aReminder({ ...daily, petId: BISCUIT.id, title: "Carprofen", dose: "50 mg" }),
     aReminder({ ...daily, petId: BISCUIT.id, title: "Carprofen", dose: "50 mg", time: "20:00" }),
-    aReminder({ ...fluids, type: "treatment", title: "Fluids", dose: "100 ml", time: "20:00", repeat: "everyN", intervalDays: 3 }),
+    aReminder({
+      ...fluids,
+      type: "treatment",
+      title: "Fluids",
+      dose: "100 ml",
+      time: "20:00",
+      repeat: "everyN",
+      intervalDays: 3,
+    }),
   ];
 }
 
