@@ -1,0 +1,80 @@
+import { afterEach, beforeEach, expect, test } from "vitest";
+import { openSocket } from "../socket/testing/test-socket";
+import { startTestServer, type TestServer } from "../testing";
+import { sweepDeadlines } from "./deadlines";
+import { acceptedCall, activeCall, joinRoom, onlineVet, ownerWithPet } from "./testing/scenes";
+
+let server: TestServer;
+beforeEach(async () => void (server = await startTestServer()));
+afterEach(() => server.close());
+
+/** Closes a socket, and waits until the server has seen it go. */
+async function hangUpSocket({ ws, closed }: Awaited<ReturnType<typeof openSocket>>) {
+  const before = server.app.websocketServer.clients.size;
+  ws.close();
+  await closed;
+  await expect.poll(() => server.app.websocketServer.clients.size).toBeLessThan(before);
+}
+
+test("a request expires after five minutes and not before, across a restart", async () => {
+  const [vet, owner] = [await onlineVet(server), await ownerWithPet(server)];
+  const path = `/consultations/${(await owner.ask()).body.id}`;
+  await server.restart();
+  server.clock.advance(270_000);
+  await sweepDeadlines(server.context, Infinity);
+  const socket = await openSocket(server.socketUrl, await owner.freshToken());
+  expect(socket.ready.open.status).toBe("requested");
+
+  server.clock.advance(30_000);
+  expect((await vet.call("POST", `${path}/accept`)).body.error).toBe("already-expired");
+  expect((await socket.next("request:expired")).consultation.status).toBe("expired");
+});
+
+test("an accepted call that one side never joins fails after 60 s, and frees both", async () => {
+  const { owner, vet } = await acceptedCall(server);
+  await joinRoom(vet.socket);
+  server.clock.advance(60_000);
+  expect((await owner.socket.next("call:ended")).consultation.status).toBe("failed");
+  expect((await vet.call("POST", `/consultations/${(await owner.ask()).body.id}/accept`)).status).toBe(200);
+});
+
+test("a side left alone for 60 s has its call ended", async () => {
+  const { owner, vet, status } = await activeCall(server);
+  await hangUpSocket(owner.socket);
+  server.clock.advance(30_000);
+  await sweepDeadlines(server.context, Infinity);
+  expect(await status()).toBe("active");
+  server.clock.advance(30_000);
+  expect((await vet.socket.next("call:ended")).consultation.status).toBe("ended");
+});
+
+test("a side without a socket is present while the other reports its media", async () => {
+  const [heard, unheard] = [await activeCall(server), await activeCall(server)];
+  heard.vet.socket.send({ type: "room:report", hearing: true });
+  await heard.vet.socket.settle();
+  for (const { owner } of [heard, unheard]) await hangUpSocket(owner.socket);
+  server.clock.advance(120_000);
+  await unheard.vet.socket.next("call:ended");
+  expect(await heard.status()).toBe("active");
+});
+
+test("with neither side heard, a call fails only after 60 s of the server's own uptime", async () => {
+  const { status } = await activeCall(server);
+  await server.stop();
+  server.clock.advance(600_000);
+  await server.start();
+  await sweepDeadlines(server.context, 59_000);
+  expect(await status()).toBe("active");
+  server.clock.advance(60_000);
+  await expect.poll(status, { timeout: 20_000 }).toBe("failed");
+});
+
+test("a vet who is silent for 45 s stops counting, and is told on return", async () => {
+  const [vet, owner] = [await onlineVet(server), await ownerWithPet(server)];
+  await hangUpSocket(vet.socket);
+  server.clock.advance(46_000);
+  expect((await owner.ask()).body.error).toBe("no-vets");
+  const socket = await openSocket(server.socketUrl, await vet.freshToken());
+  expect(await socket.next("presence")).toMatchObject({ available: true, lapsed: true });
+  expect((await owner.ask()).status).toBe(200);
+});
