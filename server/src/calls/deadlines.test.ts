@@ -78,3 +78,9 @@ test("a vet who is silent for 45 s stops counting, and is told on return", async
   expect(await socket.next("presence")).toMatchObject({ available: true, lapsed: true });
   expect((await owner.ask()).status).toBe(200);
 });
+
+test("withdrawing a vet fails their call, so that the owner can ask for another", async () => {
+  const { owner, vet } = await activeCall(server);
+  await server.withdrawVet(vet.email);
+  expect((await owner.socket.next("call:ended")).consultation.status).toBe("failed");
+});

@@ -11,7 +11,8 @@ import { startJoinedCalls } from "./rooms";
 const STILL_THERE_MS = 15 * SECOND_MS;
 
 /**
- * Fires every deadline that has passed, and cancels requests for deleted pets; any process may.
+ * Fires every deadline that has passed, cancels requests for deleted pets, and fails the calls of withdrawn vets.
+ * Any process may.
  * `uptimeMs` is how long this one has been able to hear and
  * record the sides without a break, since nobody is absent from a server that was not listening.
  */
@@ -20,6 +21,11 @@ export async function sweepDeadlines(context: Context, uptimeMs: number): Promis
   const isDue = lte(consultations.deadlineAt, toInstant(nowMs));
   await moveAndAnnounce(context, "expire", isDue);
   await moveAndAnnounce(context, "cancel", sql`not exists (select from pets where pets.id = ${consultations.petId})`);
+  await moveAndAnnounce(
+    context,
+    "fail",
+    sql`not exists (select from vet_profiles where user_id = ${consultations.vetId} and verified)`,
+  );
   await startJoinedCalls(context);
   if (uptimeMs >= STILL_THERE_MS) await moveAndAnnounce(context, "fail", hasStatus(["accepted"]), isDue);
   if (uptimeMs < ABSENCE_DEADLINE_MS) return;

@@ -7,7 +7,10 @@ let servers: TestServer[];
 
 beforeAll(async () => {
   postgres = await startPostgres();
-  servers = [await startTestServer({ databaseUrl: postgres.url }), await startTestServer({ databaseUrl: postgres.url })];
+  servers = [
+    await startTestServer({ databaseUrl: postgres.url }),
+    await startTestServer({ databaseUrl: postgres.url }),
+  ];
 });
 afterAll(async () => {
   for (const server of servers) await server.close();

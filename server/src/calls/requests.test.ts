@@ -33,7 +33,16 @@ test("the queue is oldest first, shows no more than it must, and tells each owne
   await second.ask();
 
   const { requests } = await vet.socket.next("queue:update", (frame) => frame.requests.length === 2);
-  expect(requests[0]).toEqual({ id, petName: "Biscuit", species: "dog", ageYears: 14, reason: "Not eating", mode: "video", requestedAt, offerRound: null });
+  expect(requests[0]).toEqual({
+    id,
+    petName: "Biscuit",
+    species: "dog",
+    ageYears: 14,
+    reason: "Not eating",
+    mode: "video",
+    requestedAt,
+    offerRound: null,
+  });
   await second.socket.next("queue:place", ({ place }) => place === 2);
   await first.call("POST", `/consultations/${id}/cancel`);
   await second.socket.next("queue:place", ({ place }) => place === 1);
@@ -70,16 +79,25 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
   const today = wallClockAt(server.clock.now(), timeZone).date;
   const logs = Array.from({ length: 20 }, (_, ago) => logRow(owner.pet.id, { date: addCalendarDays(today, -ago) }));
   const [insulin, over] = [reminderRow(owner.pet.id), reminderRow(owner.pet.id, { endDate: "2026-01-05" })];
-  const changes = [...logs.map((log) => save("logs", log)), save("reminders", insulin), save("reminders", over), save("doses", doseRow(insulin))];
+  const changes = [
+    ...logs.map((log) => save("logs", log)),
+    save("reminders", insulin),
+    save("reminders", over),
+    save("doses", doseRow(insulin)),
+  ];
   await owner.call("POST", "/sync", { changes });
   const path = `/consultations/${(await owner.ask({ timeZone })).body.id}`;
-  const reads = (who: typeof vet) => Promise.all([who.call("GET", `${path}/brief`), who.call("GET", `/pets/${owner.pet.id}/logs?from=2020-01-01`)]);
+  const reads = (who: typeof vet) =>
+    Promise.all([who.call("GET", `${path}/brief`), who.call("GET", `/pets/${owner.pet.id}/logs?from=2020-01-01`)]);
   const refused = [{ status: 404 }, { status: 404 }];
   expect(await reads(vet)).toMatchObject(refused);
 
   await vet.call("POST", `${path}/accept`);
   const [brief, listed] = await reads(vet);
-  expect(brief.body).toMatchObject({ today: "2026-03-11", medications: [{ reminder: { id: insulin.id }, lastGivenAt: "2026-03-10T08:00:00.000Z" }] });
+  expect(brief.body).toMatchObject({
+    today: "2026-03-11",
+    medications: [{ reminder: { id: insulin.id }, lastGivenAt: "2026-03-10T08:00:00.000Z" }],
+  });
   expect([brief.body.logs.length, brief.body.logs[0].date]).toEqual([14, "2026-02-26"]);
   expect(listed.body).toEqual(brief.body.logs);
   expect(JSON.stringify([brief.body, vet.socket.frames])).not.toContain(owner.email);
@@ -114,7 +132,15 @@ test("deleting an owner ends the call, closes the socket, and leaves the vet an 
   const { owner, vet, path } = await activeCall(server);
   await vet.call("POST", `${path}/note`, { vetNote: "Names the owner" });
   await owner.call("DELETE", "/account");
-  const anonymous = { status: "ended", ownerId: null, petId: null, petName: null, reason: null, vetNote: null, ownerName: "Pet owner" };
+  const anonymous = {
+    status: "ended",
+    ownerId: null,
+    petId: null,
+    petName: null,
+    reason: null,
+    vetNote: null,
+    ownerName: "Pet owner",
+  };
   expect((await vet.socket.next("call:ended")).consultation).toMatchObject(anonymous);
   expect((await vet.call("GET", path)).body).toMatchObject(anonymous);
   expect((await vet.call("POST", `${path}/note`, { vetNote: "Again" })).status).toBe(409);

@@ -15,7 +15,8 @@ export async function ownerWithPet(server: TestServer, petFields: object = {}) {
   const pet = petRow(petFields);
   await user.call("PUT", "/pets", pet);
   const socket = await openSocket(server.socketUrl, await user.freshToken());
-  const ask = (fields: object = {}) => user.call("POST", "/consultations", { petId: pet.id, mode: "video", reason: "Not eating", ...fields });
+  const ask = (fields: object = {}) =>
+    user.call("POST", "/consultations", { petId: pet.id, mode: "video", reason: "Not eating", ...fields });
   return { ...user, pet, socket, ask };
 }
 

@@ -29,7 +29,12 @@ export async function openSocket(url: string, token?: string, options?: ClientOp
   if (token) send({ type: "auth", token });
   const ready = token ? await next("ready") : null;
   return {
-    ws, frames, closed, ready, send, next,
+    ws,
+    frames,
+    closed,
+    ready,
+    send,
+    next,
     /** Resolves once all that was sent before has been handled. */
     async settle() {
       frames.forEach((frame) => frame.type === "pong" && taken.add(frame));

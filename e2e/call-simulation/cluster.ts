@@ -1,0 +1,93 @@
+import { rm } from "node:fs/promises";
+import { signAccessToken } from "../../server/src/account/tokens";
+import { signIn } from "../../server/src/account/sign-ins";
+import { addVet } from "../../server/src/account/vets";
+import { loadConfig } from "../../server/src/config";
+import { type Context, createContext } from "../../server/src/context";
+import { openDatabase } from "../../server/src/db/open";
+import { saveOne } from "../../server/src/records/changes";
+import { petRow } from "../../server/src/records/testing/rows";
+import { Switchboard } from "../../server/src/socket/switchboard";
+import { createDataDir } from "../../server/src/testing";
+import type { Dice } from "./dice";
+import type { Timeline } from "./timeline";
+
+const EPOCH_MS = Date.parse("2026-06-10T02:00:00Z");
+/** Less often than in production, as the database is the slow part. That only makes catching up later. */
+const TICK_MS = 2000;
+
+export interface Process {
+  context: Context;
+  /** Null while it is down. */
+  board: Switchboard | null;
+  onCrash: Set<() => void>;
+}
+
+export type Cluster = Awaited<ReturnType<typeof startCluster>>;
+
+/** Two processes of the real server logic on one real database. Between them, messages are lost, late and repeated. */
+export async function startCluster(time: Timeline, dice: Dice) {
+  const errors: unknown[] = [];
+  const record = (entry: unknown) => errors.push(entry);
+  const log = { error: record, warn: record };
+  const dataDir = await createDataDir();
+  const config = loadConfig({ DATA_DIR: dataDir });
+  const driver = await openDatabase(config.database, log);
+  const base = await createContext(config, driver, log, () => EPOCH_MS + time.now());
+  const subscribers = [new Set(), new Set()];
+  const deliver = (to: number, topic: string, message: unknown) =>
+    subscribers[to].forEach((one) => one.topic === topic && one.handler(message));
+
+  const processes = subscribers.map((own, index): Process => {
+    const bus = {
+      subscribe(topic, handler) {
+        const subscriber = { topic, handler };
+        own.add(subscriber);
+        return () => own.delete(subscriber);
+      },
+      async publish(topic, message) {
+        deliver(index, topic, message);
+        const copies = dice.chance(0.03) ? dice.pick([0, 2]) : 1;
+        for (let copy = 0; copy < copies; copy++) {
+          time.after(dice.chance(0.03) ? dice.between(0, 4000) : 0, () => deliver(1 - index, topic, message));
+        }
+      },
+    };
+    const context = { ...base, bus };
+    const process = { context, board: new Switchboard(context, time.now), onCrash: new Set() };
+    time.every(TICK_MS, () => process.board?.tick());
+    return process;
+  });
+
+  return {
+    processes,
+    errors,
+    context: base,
+    token: (userId: string) => signAccessToken(base, userId),
+    crash(process: Process, downMs: number) {
+      if (!process.board) return;
+      process.board.stop();
+      process.board = null;
+      process.onCrash.forEach((cut) => cut());
+      time.after(downMs, () => void (process.board = new Switchboard(process.context, time.now)));
+    },
+    async addOwner(name: string) {
+      const { user } = await signIn(base, `${name}@example.com`);
+      const pet = await saveOne(base, user.id, "pets", petRow({ id: dice.uuid() }));
+      return { ...user, petId: pet.id };
+    },
+    async addVet(name: string) {
+      const id = await addVet(base, {
+        email: `${name}@example.com`,
+        displayName: name,
+        licenceNumber: "T-1",
+        licenceRegion: "Test",
+      });
+      return { id, role: "vet", displayName: name };
+    },
+    async close() {
+      await driver.close();
+      await rm(dataDir, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import { TimedOut, Unreachable } from "../../client/src/api/errors";
+import { getConsultation } from "../../server/src/calls/consultations";
+import { callSetup, parkOffer } from "../../server/src/calls/offers";
+import { acceptConsultation, exitConsultation, requestConsultation } from "../../server/src/calls/requests";
+import { BEAT_MS, Conversation } from "../../server/src/socket/conversation";
+import type { Cluster } from "./cluster";
+import type { Dice } from "./dice";
+import type { Timeline } from "./timeline";
+
+export interface World {
+  time: Timeline;
+  dice: Dice;
+  cluster: Cluster;
+}
+
+/** One phone's network, which a story changes as it goes. */
+export interface Reach {
+  address: string;
+  server: boolean;
+  media: boolean;
+  /** The share of messages that are lost, late or repeated. */
+  trouble: number;
+}
+
+function latencyMs({ dice }: World, reach: Reach) {
+  return dice.between(20, 80) + (dice.chance(reach.trouble) ? dice.between(200, 4000) : 0);
+}
+
+/** A socket as TCP gives it: in order, stalled through an outage, and silently dead once the address has changed. */
+export function dial(world: World, reach: Reach, onText: (text: string) => void) {
+  const { time, dice, cluster } = world;
+  const { address } = reach;
+  const process = dice.pick(cluster.processes);
+  const wire = { onopen: null, onmessage: null, onclose: null, send, close };
+  let conversation: Conversation | undefined;
+  let stopBeat = () => undefined;
+
+  function direction() {
+    const waiting: (() => unknown)[] = [];
+    const pump = () => {
+      if (reach.address !== address) return;
+      if (!reach.server) return void time.after(dice.between(500, 3000), pump);
+      const arrive = waiting.shift();
+      if (waiting.length > 0) time.after(dice.chance(reach.trouble) ? latencyMs(world, reach) : 0, pump);
+      return arrive();
+    };
+    return (arrive: () => unknown) => void (waiting.push(arrive) === 1 && time.after(latencyMs(world, reach), pump));
+  }
+  const [up, down] = [direction(), direction()];
+
+  function end(code: number) {
+    stopBeat();
+    process.onCrash.delete(crashed);
+    conversation?.closed();
+    down(() => wire.onclose?.({ code }));
+  }
+  const crashed = () => end(1006);
+
+  function send(text: string) {
+    for (let copies = dice.chance(reach.trouble / 4) ? 2 : 1; copies > 0; copies--)
+      up(() => conversation?.receive(text));
+  }
+
+  function close() {
+    up(() => end(1000));
+  }
+
+  up(() => {
+    if (!process.board) return end(1006);
+    conversation = new Conversation(process.board, {
+      send: (data) => down(() => (onText(data), wire.onmessage?.({ data }))),
+      close: end,
+    });
+    process.onCrash.add(crashed);
+    stopBeat = time.every(BEAT_MS, () => {
+      const step = conversation.beat();
+      if (step === "ping") down(() => up(() => conversation.heard()));
+      if (step === "drop") end(1006);
+    });
+    down(() => wire.onopen?.());
+  });
+  return wire;
+}
+
+/** The consultation routes, with requests and replies that are lost, late and repeated. */
+export function createApi(
+  world: World,
+  reach: Reach,
+  user,
+  concerns: (id: string) => boolean,
+  onText: (text: string) => void,
+) {
+  const { time, dice, cluster } = world;
+  const getsThrough = () => reach.server && !dice.chance(reach.trouble / 2);
+
+  const call = (handle) =>
+    new Promise((resolve, reject) => {
+      time.after(15_000, () => reject(new TimedOut()));
+      const reply = (settle) => getsThrough() && time.after(latencyMs(world, reach), settle);
+      async function arrive() {
+        const { board, context } = dice.pick(cluster.processes);
+        if (!board) return reply(() => reject(new Unreachable()));
+        await handle(context).then(
+          (result) => reply(() => (onText(JSON.stringify(result) ?? ""), resolve(result))),
+          (error) => reply(() => reject(error)),
+        );
+      }
+      const copies = !getsThrough() ? 0 : dice.chance(reach.trouble / 4) ? 2 : 1;
+      for (let copy = 0; copy < copies; copy++) time.after(latencyMs(world, reach), arrive);
+    });
+
+  return {
+    create: (request) => call((context) => requestConsultation(context, user, request)),
+    accept: (id, answer) => call((context) => acceptConsultation(context, user, id, answer)),
+    exit: (id, exit) => call((context) => exitConsultation(context, user, id, exit)),
+    get: (id) => call((context) => getConsultation(context.db, user, id)),
+    // Every vet sees the other stories' requests too, and preparing for those would only slow the run.
+    setup: (id) => (concerns(id) ? call((context) => callSetup(context, user, id)) : Promise.reject(new Unreachable())),
+    park: (id, offer) => call((context) => parkOffer(context, user, id, offer)),
+  };
+}

@@ -1,0 +1,123 @@
+import { createSocket } from "../../client/src/api/socket";
+import { createCallMemory } from "../../client/src/calls/call-memory";
+import { isEngaged } from "../../client/src/calls/call-state";
+import { createLobby } from "../../client/src/calls/create-lobby";
+import { createCallSession } from "../../client/src/calls/create-session";
+import { createApi, dial, type Reach, type World } from "./network";
+
+export type Phone = ReturnType<typeof createPhone>;
+
+interface Story {
+  /** The story's consultations. */
+  ids: Set<string>;
+  note(line: string): void;
+  fault(line: string): void;
+  peers(reach: Reach, open: Set<object>): unknown;
+}
+
+/** The real socket, lobby and session on a modelled phone. */
+export function createPhone(world: World, story: Story, name: string, user) {
+  const { time, dice, cluster } = world;
+  const reach: Reach = { address: `${name}@0`, server: true, media: true, trouble: 0 };
+  const disk = new Map();
+  let frozenTimers: (() => void)[] | null = null;
+  let moves = 0;
+
+  function launch() {
+    const run = { alive: true, microphones: new Set(), peers: new Set(), wires: [] };
+    const clock = {
+      now: time.now,
+      after(delayMs: number, work: () => void) {
+        let cancelled = false;
+        const fire = () => void (run.alive && !cancelled && work());
+        const cancel = time.after(delayMs, () => (frozenTimers ? void frozenTimers.push(fire) : fire()));
+        return () => ((cancelled = true), cancel());
+      },
+    };
+    const onText = (text: string) => void (phone.heard += /\w+@\d+/.exec(text)?.[0] ?? "");
+    const token = () => new Promise((resolve) => time.after(0, () => cluster.token(user.id).then(resolve)));
+    const socket = createSocket({
+      dial: () => dial(world, reach, onText),
+      accessToken: token,
+      refreshAccessToken: token,
+      clock,
+      random: () => dice.between(0, 100) / 100,
+    });
+    const lobby = createLobby(socket);
+    const session = createCallSession({
+      role: user.role,
+      socket,
+      lobby,
+      clock,
+      api: createApi(world, reach, user, (id) => run.alive && story.ids.has(id), onText),
+      createPeer: story.peers(reach, run.peers),
+      async openMedia() {
+        await time.sleep(dice.between(50, 600));
+        if (phone.refusesMicrophone) throw new Error("Not allowed");
+        const media = {
+          capture: { stream: { getVideoTracks: () => [{}] }, cameraLive: true, facing: "front", interrupted: false },
+          setMuted: () => undefined,
+          setCameraOn: async (on) => void (media.capture = { ...media.capture, cameraLive: on }),
+          release: () => run.microphones.delete(media),
+        };
+        run.microphones.add(media);
+        return media;
+      },
+      memory: createCallMemory({
+        read: (key) => disk.get(key) ?? null,
+        write: (key, value) => run.alive && disk.set(key, value),
+      }),
+      newUuid() {
+        const id = dice.uuid();
+        story.ids.add(id);
+        return id;
+      },
+      newLocalId: dice.uuid,
+      timeZone: () => "UTC",
+      beforeRequest: async () => undefined,
+    });
+    session.setWatching(true);
+    const describe = ({ call, link }) => `${call.phase} ${call.consultation?.status ?? ""} ${link.health.kind}`;
+    session.store.subscribe((view, before) => {
+      if (describe(view) !== describe(before)) story.note(`${name} is ${describe(view)}`);
+      if (!isEngaged(view.call) && run.microphones.size > 0)
+        story.fault(`${name} has a microphone open while ${view.call.phase}`);
+    });
+    return Object.assign(run, { socket, lobby, session });
+  }
+
+  const phone = {
+    name,
+    user,
+    reach,
+    /** Every address that the server has sent to it. */
+    heard: "",
+    refusesMicrophone: false,
+    app: null as ReturnType<typeof launch>,
+    get view() {
+      return phone.app.session.store.getState();
+    },
+    /** A killed app says no goodbye. */
+    kill() {
+      reach.address = `${name}@${++moves}`;
+      phone.app.alive = false;
+      phone.app.session.stop();
+      phone.app.socket.stop();
+    },
+    open() {
+      if (!phone.app?.alive) phone.app = launch();
+    },
+    move() {
+      reach.address = `${name}@${++moves}`;
+      time.after(dice.between(0, 2000), () => phone.app.socket.redial());
+    },
+    freeze: () => void (frozenTimers ??= []),
+    thaw() {
+      const overdue = frozenTimers ?? [];
+      frozenTimers = null;
+      for (const fire of overdue) fire();
+    },
+  };
+  phone.open();
+  return phone;
+}
