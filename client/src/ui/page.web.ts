@@ -1,4 +1,5 @@
 import Constants from "expo-constants";
+import type { PageGuard } from "./page-guard";
 
 const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowUp: -1, ArrowRight: 1, ArrowDown: 1 };
 
@@ -17,7 +18,26 @@ function operateChoice(event: KeyboardEvent): void {
   next.click();
 }
 
+const guardedScreens = new Set<PageGuard & { url: URL; entry: unknown }>();
+
+/**
+ * The router answers the browser's Back by resetting its state, which no screen can prevent. So the event is kept from
+ * it until the user has chosen, and then either repeated or undone.
+ */
+async function holdBack(event: PopStateEvent): Promise<void> {
+  const screen = [...guardedScreens].find(({ isShown, url }) => isShown() && url.pathname !== location.pathname);
+  if (!screen || !event.isTrusted) return;
+  event.stopImmediatePropagation();
+  const wanted = location.href;
+  const mayLeave = await screen.mayLeave();
+  // Back was pressed again meanwhile, and the newer question decides.
+  if (location.href !== wanted) return;
+  if (mayLeave) window.dispatchEvent(new PopStateEvent("popstate", { state: event.state }));
+  else history.pushState(screen.entry, "", screen.url);
+}
+
 export function preparePage(): void {
+  window.addEventListener("popstate", holdBack, { capture: true });
   document.addEventListener("keydown", operateChoice, { capture: true });
 }
 
@@ -25,9 +45,14 @@ export function setPageTitle(title: string): void {
   document.title = [...new Set([title, Constants.expoConfig?.name])].join(" · ");
 }
 
-/** Until the returned function is called, the browser asks before it closes or reloads the page. */
-export function warnBeforeUnload(): () => void {
+/** Until the returned function is called, the browser's Back, Reload and Close ask first. */
+export function guardPage(guard: PageGuard): () => void {
+  const guarded = { ...guard, url: new URL(location.href), entry: history.state as unknown };
   const warn = (event: BeforeUnloadEvent): void => event.preventDefault();
+  guardedScreens.add(guarded);
   window.addEventListener("beforeunload", warn);
-  return () => window.removeEventListener("beforeunload", warn);
+  return () => {
+    guardedScreens.delete(guarded);
+    window.removeEventListener("beforeunload", warn);
+  };
 }

@@ -22,7 +22,8 @@ const scoreField = z
   .int("Choose a score from 1 to 5")
   .min(1, "Choose a score from 1 to 5")
   .max(5, "Choose a score from 1 to 5");
-const medicationLabelField = requiredText(250, "Enter the medication");
+export const MEDICATION_MAX_LENGTH = 250;
+const medicationLabelField = requiredText(MEDICATION_MAX_LENGTH, "Enter the medication");
 
 export const petSchema = z.object({
   id: idField,

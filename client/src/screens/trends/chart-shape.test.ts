@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { axisLabels, chartPoints, weightAxis } from "./chart-shape";
+import { axisLabels, fillOutline, weightAxis } from "./chart-shape";
 
 test("a steady weight gets a calm axis with round marks", () => {
   expect(axisLabels(weightAxis([12.4, 12.45]))).toEqual(["11.5", "12.0", "12.5", "13.0", "13.5"]);
@@ -22,15 +22,12 @@ test("the weight axis holds every weight, from a mouse to a horse, with distinct
   );
 });
 
-test("each value is drawn on its day, and a gap is cut straight down on both sides", () => {
+test("the fill stands on the logged days alone, with upright sides", () => {
   let x = 0;
-  const drawn = chartPoints([null, null, 3, 0, null, null, 2, null], 10).map(({ value, spacing }) => {
+  const corners = fillOutline([null, null, 3, 1, null, null, 2], 10).map(({ value, spacing }) => {
     x += spacing;
-    return `${value ?? "gap"} at ${x - spacing}`;
+    return `${x - spacing},${value}`;
   });
 
-  expect(drawn).toEqual([
-    ...["gap at 0", "gap at 20", "3 at 20", "0 at 30", "gap at 30"],
-    ...["gap at 60", "2 at 60", "gap at 60"],
-  ]);
+  expect(corners.join(" ")).toBe("0,0 20,0 20,3 30,1 30,0 60,0 60,2 60,0");
 });

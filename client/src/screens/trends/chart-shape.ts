@@ -29,26 +29,25 @@ export function axisLabels({ low, step, sections }: Axis): string[] {
   return Array.from({ length: sections + 1 }, (_, index) => (low + index * step).toFixed(decimals));
 }
 
-export interface ChartPoint {
-  /** Absent where the line breaks. */
-  value?: number;
+interface FillPoint {
+  value: number;
   /** The distance to the next point. */
   spacing: number;
 }
 
 /**
- * The chart library hides the line across a missing value, but still fills the area down to it, which would read as a
- * fall. So each gap gets a missing point right under either edge, and the fill ends in a straight cut.
+ * The outline of the soft fill under a line, from the first day on. The chart library cannot fill under a broken line,
+ * so this is a series of its own: it drops straight to the axis on both sides of each gap, and never slopes there.
  */
-export function chartPoints(values: readonly (number | null)[], dayWidth: number): ChartPoint[] {
-  const placed = values.flatMap((value, day): { day: number; value?: number }[] => {
-    if (value === null) return day === 0 ? [{ day }] : [];
-    const isAfterGap = values[day - 1] === null;
-    const isBeforeGap = values[day + 1] === null;
-    return [...(isAfterGap ? [{ day }] : []), { day, value }, ...(isBeforeGap ? [{ day }] : [])];
+export function fillOutline(values: readonly (number | null)[], dayWidth: number): FillPoint[] {
+  const isMissing = (day: number): boolean => typeof values[day] !== "number";
+  const corners = values.flatMap((value, day) => {
+    const foot = { day, value: 0 };
+    if (value === null) return day === 0 ? [foot] : [];
+    return [...(isMissing(day - 1) ? [foot] : []), { day, value }, ...(isMissing(day + 1) ? [foot] : [])];
   });
-  return placed.map(({ day, value }, index) => ({
+  return corners.map(({ day, value }, index) => ({
     value,
-    spacing: ((placed[index + 1]?.day ?? day) - day) * dayWidth,
+    spacing: ((corners[index + 1]?.day ?? day) - day) * dayWidth,
   }));
 }

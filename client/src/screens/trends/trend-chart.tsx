@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { colors, Text } from "@/ui";
-import { axisLabels, chartPoints, type Axis } from "./chart-shape";
+import { axisLabels, fillOutline, type Axis } from "./chart-shape";
 
 interface TrendChartProps {
   /** One a day, oldest first; null is a gap. */
@@ -42,11 +42,14 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
         <View pointerEvents="none" className="overflow-hidden" style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}>
           {width > 0 && (
             <LineChart
-              data={chartPoints(aboveAxis, dayWidth)}
+              data={fillOutline(aboveAxis, dayWidth)}
+              data2={aboveAxis.map((value) => ({ value: value ?? undefined }))}
               interpolateMissingValues={false}
               width={width}
               height={PLOT_HEIGHT}
+              spacing={dayWidth}
               initialSpacing={INSET}
+              overflowBottom={INSET}
               endSpacing={INSET}
               disableScroll
               maxValue={axis.step * axis.sections}
@@ -58,18 +61,27 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               xAxisColor={colors["line-strong"]}
               rulesType="solid"
               rulesColor={colors.line}
-              color={color}
+              color1="transparent"
+              hideDataPoints1
+              color2={color}
               thickness={2}
               dataPointsColor={color}
               dataPointsRadius={dayWidth < 6 ? 2 : 3.5}
-              areaChart
+              areaChart1
               startFillColor={color}
               endFillColor={color}
               startOpacity={0.25}
               endOpacity={0.03}
               showReferenceLine1
               referenceLine1Position={mean - axis.low}
-              referenceLine1Config={{ color: colors.muted, thickness: 1, dashWidth: 4, dashGap: 4, width }}
+              referenceLine1Config={{
+                type: "dashed",
+                color: colors.muted,
+                thickness: 1,
+                dashWidth: 4,
+                dashGap: 4,
+                width,
+              }}
             />
           )}
         </View>

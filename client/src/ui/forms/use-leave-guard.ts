@@ -1,8 +1,8 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { confirm } from "../confirm";
-import { warnBeforeUnload } from "../page";
+import { guardPage } from "../page";
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -19,10 +19,19 @@ export function useLeaveGuard(isDirty: boolean): (navigate: () => void) => void 
   const navigation = useNavigation();
   const isReleased = useRef(false);
 
+  const mayLeave = useCallback(async () => {
+    if (!isReleased.current) isReleased.current = await confirmDiscard();
+    return isReleased.current;
+  }, []);
+
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isReleased.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (await mayLeave()) navigation.dispatch(data.action);
   });
-  useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
+  useEffect(() => {
+    if (!isDirty) return;
+    isReleased.current = false;
+    return guardPage({ isShown: () => navigation.isFocused(), mayLeave });
+  }, [isDirty, mayLeave, navigation]);
 
   return (navigate) => {
     isReleased.current = true;

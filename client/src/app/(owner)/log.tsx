@@ -1,0 +1,1 @@
+export { DailyLogScreen as default } from "@/screens/daily-log/daily-log-screen";

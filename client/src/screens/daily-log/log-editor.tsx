@@ -1,0 +1,126 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { CalendarDate, Pet } from "@senior-pet-care/core";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { describeError } from "@/api";
+import { currentStore, useDoses, useLog, useToday, useWeightUnit } from "@/store";
+import {
+  Button,
+  confirmDiscard,
+  ErrorState,
+  formatDay,
+  FormTextField,
+  goBack,
+  LoadingState,
+  Screen,
+  useLeaveGuard,
+} from "@/ui";
+import { DayField, PetField } from "./log-choosers";
+import { dateProblem, logDraft, logFormSchema, logValues, type CheckedLog } from "./log-form";
+import { MedicationChecklist } from "./medication-checklist";
+import { ScoreFields } from "./score-fields";
+
+interface PetDay {
+  petId: string;
+  date: CalendarDate;
+}
+
+export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): ReactElement {
+  const today = useToday();
+  const unit = useWeightUnit();
+  // The field holds whatever was typed; the form stays on the last day that could be logged.
+  const [typedDate, setTypedDate] = useState(start.date);
+  const [day, setDay] = useState(dateProblem(start.date, today) ? { ...start, date: today } : start);
+  const problem = dateProblem(typedDate, today);
+
+  const log = useLog(day.petId, day.date);
+  const doses = useDoses({ petId: day.petId, from: day.date, to: day.date });
+  const saved = log.isSuccess && doses.isSuccess ? logValues(log.data, doses.data, unit) : undefined;
+  const isUnreadable = log.isError || doses.isError;
+
+  const form = useForm({
+    resolver: zodResolver(logFormSchema(unit, log.data?.weightKg ?? null)),
+    defaultValues: logValues(null, [], unit),
+    // An edit that syncs in from another device fills every field that has not been touched here.
+    values: saved,
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  const leave = useLeaveGuard(isDirty);
+
+  const save = useMutation({
+    mutationFn: async (checked: CheckedLog) => {
+      const store = currentStore();
+      await store.saveLog(
+        logDraft(day, checked, await store.doses({ petId: day.petId, from: day.date, to: day.date })),
+      );
+    },
+    onSuccess: () => leave(() => goBack()),
+  });
+
+  const open = async (next: PetDay): Promise<void> => {
+    if (next.petId === day.petId && next.date === day.date) return setTypedDate(next.date);
+    if (isDirty && !(await confirmDiscard())) return setTypedDate(day.date);
+    form.reset(saved, { keepDirtyValues: false, keepErrors: false });
+    save.reset();
+    setTypedDate(next.date);
+    setDay(next);
+  };
+
+  const name = pets.find(({ id }) => id === day.petId)?.name;
+  return (
+    <Screen
+      title="Daily Log"
+      subtitle={[name, !problem && formatDay(day.date, today), !problem && log.data && "Editing the saved log"]
+        .filter(Boolean)
+        .join(" · ")}
+      back
+      footer={
+        <>
+          {save.error && <ErrorState title="Not saved" message={describeError(save.error)} />}
+          <Button
+            label="Save"
+            busy={save.isPending}
+            disabled={Boolean(problem) || !saved}
+            onPress={form.handleSubmit((checked) => save.mutate(checked))}
+          />
+        </>
+      }
+    >
+      <PetField pets={pets} petId={day.petId} onChange={(petId) => open({ ...day, petId })} />
+      <DayField
+        date={typedDate}
+        today={today}
+        error={problem}
+        onChange={(date) => (dateProblem(date, today) ? setTypedDate(date) : open({ ...day, date }))}
+      />
+      {isUnreadable && (
+        <ErrorState
+          message="The log could not be read from this device."
+          onRetry={() => Promise.all([log.refetch(), doses.refetch()])}
+        />
+      )}
+      {!saved && !isUnreadable && <LoadingState />}
+      {saved && (
+        <>
+          <ScoreFields control={form.control} />
+          {!problem && <MedicationChecklist form={form} petId={day.petId} date={day.date} />}
+          <FormTextField
+            control={form.control}
+            name="weight"
+            label={`Weight in ${unit} (optional)`}
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={form.control}
+            name="note"
+            label="Note (optional)"
+            placeholder="Anything different today?"
+            multiline
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

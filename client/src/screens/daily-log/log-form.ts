@@ -1,0 +1,94 @@
+import {
+  dateField,
+  healthLogSchema,
+  MEDICATION_MAX_LENGTH,
+  medsGivenOn,
+  textField,
+  weightInput,
+  weightText,
+  type CalendarDate,
+  type DoseRecord,
+  type HealthLog,
+  type ScoreMetric,
+  type WeightUnit,
+} from "@senior-pet-care/core";
+import { z } from "zod";
+import type { LogDraft } from "@/store/edits";
+
+/** A medication that no reminder plans. Unticking one keeps its row, so that a slip can be undone. */
+interface Addition {
+  label: string;
+  isGiven: boolean;
+}
+
+interface Medications {
+  additions: Addition[];
+  /** Typed but not yet added. It is saved all the same. */
+  newMedication: string;
+}
+
+export type LogValues = Record<ScoreMetric, number | null> & Medications & { weight: string; note: string };
+export type CheckedLog = Record<ScoreMetric, number> & Medications & { weight: number | null; note: string };
+
+const { appetite, mobility, mood, note } = healthLogSchema.shape;
+
+export function logFormSchema(unit: WeightUnit, savedKg: number | null): z.ZodType<CheckedLog, LogValues> {
+  const chosen = z.number().nullable();
+  return z.object({
+    appetite: chosen.pipe(appetite),
+    mobility: chosen.pipe(mobility),
+    mood: chosen.pipe(mood),
+    additions: z.array(z.object({ label: z.string(), isGiven: z.boolean() })),
+    newMedication: textField(MEDICATION_MAX_LENGTH),
+    weight: weightInput(unit, savedKg),
+    note: note.unwrap().unwrap(),
+  });
+}
+
+/** Why a day cannot be logged, if it cannot. */
+export function dateProblem(date: string, today: CalendarDate): string | undefined {
+  const checked = dateField.safeParse(date);
+  if (!checked.success) return checked.error.issues[0]?.message;
+  return date > today ? "A future day cannot be logged. Choose today or earlier." : undefined;
+}
+
+export function logValues(log: HealthLog | null, doses: DoseRecord[], unit: WeightUnit): LogValues {
+  const fromDoses = log ? medsGivenOn({ ...log, medsGiven: [] }, doses) : [];
+  const ownEntries = log ? medsGivenOn(log, doses).filter((label) => !fromDoses.includes(label)) : [];
+  return {
+    appetite: log?.appetite ?? null,
+    mobility: log?.mobility ?? null,
+    mood: log?.mood ?? null,
+    additions: ownEntries.map((label) => ({ label, isGiven: true })),
+    newMedication: "",
+    weight: weightText(log?.weightKg ?? null, unit),
+    note: log?.note ?? "",
+  };
+}
+
+/** The additions with the typed one among them, ticked. One that is listed already, in any case, is not repeated. */
+export function withTypedMedication({ additions, newMedication }: Medications): Addition[] {
+  const label = newMedication.trim();
+  if (label === "") return additions;
+  const listed = additions.find((addition) => addition.label.toLowerCase() === label.toLowerCase());
+  return listed
+    ? additions.map((addition) => (addition === listed ? { ...addition, isGiven: true } : addition))
+    : [...additions, { label, isGiven: true }];
+}
+
+export function logDraft(
+  day: { petId: string; date: CalendarDate },
+  checked: CheckedLog,
+  doses: DoseRecord[],
+): LogDraft {
+  const ownEntries = withTypedMedication(checked).flatMap(({ label, isGiven }) => (isGiven ? [label] : []));
+  return {
+    ...day,
+    appetite: checked.appetite,
+    mobility: checked.mobility,
+    mood: checked.mood,
+    medsGiven: medsGivenOn({ ...day, medsGiven: ownEntries }, doses),
+    weightKg: checked.weight,
+    note: checked.note || null,
+  };
+}

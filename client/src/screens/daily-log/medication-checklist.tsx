@@ -1,0 +1,71 @@
+import { doseKey, type CalendarDate } from "@senior-pet-care/core";
+import type { ReactElement } from "react";
+import { useController, type UseFormReturn } from "react-hook-form";
+import { View } from "react-native";
+import { useDosesOfDay } from "@/reminders";
+import { Button, Card, CheckboxRow, ErrorState, FormTextField, Text } from "@/ui";
+import { DoseCheckbox } from "./dose-checkbox";
+import { withTypedMedication, type CheckedLog, type LogValues } from "./log-form";
+
+interface MedicationChecklistProps {
+  form: UseFormReturn<LogValues, unknown, CheckedLog>;
+  petId: string;
+  date: CalendarDate;
+}
+
+export function MedicationChecklist({ form, petId, date }: MedicationChecklistProps): ReactElement {
+  const { doses = [], error, retry } = useDosesOfDay(date, petId);
+  const planned = doses.filter(({ reminder }) => reminder?.type !== "appointment");
+  const { value: additions, onChange: setAdditions } = useController({
+    control: form.control,
+    name: "additions",
+  }).field;
+
+  const add = async (): Promise<void> => {
+    if (!(await form.trigger("newMedication"))) return;
+    setAdditions(withTypedMedication(form.getValues()));
+    form.setValue("newMedication", "", { shouldDirty: true });
+  };
+
+  return (
+    <Card eyebrow="Medications given">
+      {error && <ErrorState message="The doses could not be read from this device." onRetry={retry} />}
+      {planned.length > 0 && <Text variant="caption">A planned dose is recorded as soon as you tick it.</Text>}
+      {planned.length + additions.length > 0 && (
+        <View className="gap-1">
+          {planned.map((dose) => (
+            <DoseCheckbox key={doseKey(dose)} dose={dose} />
+          ))}
+          {additions.map(({ label, isGiven }, index) => (
+            <CheckboxRow
+              key={index}
+              label={label}
+              value={isGiven}
+              onChange={(next) => setAdditions(additions.with(index, { label, isGiven: next }))}
+            />
+          ))}
+        </View>
+      )}
+      <View className="flex-row flex-wrap items-start justify-end gap-x-2">
+        <View className="grow basis-44">
+          <FormTextField
+            control={form.control}
+            name="newMedication"
+            label="Other medication"
+            placeholder="Name and dose"
+            autoCorrect={false}
+            returnKeyType="done"
+            onSubmitEditing={add}
+          />
+        </View>
+        <Button
+          label="Add"
+          accessibilityLabel="Add medication"
+          variant="outline"
+          onPress={add}
+          className="mt-[1.875rem]"
+        />
+      </View>
+    </Card>
+  );
+}
