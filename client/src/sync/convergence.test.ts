@@ -14,6 +14,9 @@ import { Killed, openUnreliableDevice, type UnreliableDevice } from "./testing/u
 
 const STEPS = 250;
 const CLOCK_ERRORS_MS = [0, -2 * DAY_MS, 3 * HOUR_MS];
+const NETWORK = [undefined, undefined, undefined, undefined, "reply-lost", "request-lost", "request-late"] as const;
+// A fast clock is most dangerous when it sends a change twice. Its late requests cannot be ordered: see docs/sync.md.
+const FAST_CLOCK_NETWORK = [undefined, "reply-lost", "reply-lost", "reply-lost", "request-lost"] as const;
 const DATES = ["2025-06-01", "2026-03-01"];
 
 let server: TestServer;
@@ -118,20 +121,19 @@ it.each([1, 2, 3, 4])(
       server.clock.advance(MINUTE_MS);
       const device = pick(devices);
       const editHere = () => edit(device.store, history, pick);
-      // A fast clock's late request is the one case that stamps cannot order: see docs/sync.md.
-      const late = device === devices[2] ? "request-lost" : "request-late";
       device.faults = {
-        network: pick([undefined, undefined, undefined, "reply-lost", "reply-lost", "request-lost", late] as const),
+        network: pick(device === devices[2] ? FAST_CLOCK_NETWORK : NETWORK),
         statementsLeft: pick([true, ...Array<boolean>(6).fill(false)]) ? pick([...Array(14).keys()]) : undefined,
         inFlight: pick([editHere, undefined, undefined]),
       };
       const deliverLate = async () => device.lateRequests.shift()?.();
       const { push, pullPage } = device.exchange;
-      await pick([editHere, editHere, editHere, push, push, pullPage, pullPage, deliverLate])().catch(async (error) => {
+      const sync = () => syncFully(device.exchange);
+      await pick([editHere, editHere, editHere, push, sync, sync, pullPage, deliverLate])().catch(async (error) => {
         if (error instanceof Killed) await device.relaunch();
         else if (!(error instanceof Unreachable)) throw error;
       });
-      if (step % 50 === 0) await settleAndCheck();
+      if (step % 25 === 0) await settleAndCheck();
     }
     expect(history.writes.length).toBeGreaterThan(50);
     await Promise.all(devices.map(({ store }) => store.close()));

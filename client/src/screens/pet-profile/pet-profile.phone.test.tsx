@@ -1,0 +1,29 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import { today, weightUnitPreference } from "@/store";
+import { doseDraft, logDraft, petDraft, pullPage, reminderDraft } from "@/store/testing/drafts";
+import { renderScreen, signInOnDevice } from "@/testing/render-screen";
+import { PetProfileScreen } from "./pet-profile-screen";
+
+test("shows the latest log with that day's doses, and leads to the pet's other screens", async () => {
+  const { store } = await signInOnDevice();
+  const pet = await store.savePet(petDraft({ weightKg: 4.5359237 }));
+  const reminder = await store.saveReminder(reminderDraft(pet.id));
+  await store.saveLog(logDraft(pet.id, { date: today() }), [doseDraft(reminder, { date: today() })]);
+  await store.setPreference(weightUnitPreference, "lb");
+  renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
+
+  expect(await screen.findByText("Insulin · 2 units · 08:00")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Due (today|tomorrow) at 08:00/)).toBeOnTheScreen();
+  expect(screen.getByText("10 lb")).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole("button", { name: "Log today" }));
+  expect(screen).toHavePathname("/log");
+});
+
+test("says so when another device deletes the pet", async () => {
+  const { store } = await signInOnDevice();
+  const pet = await store.savePet(petDraft());
+  renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
+  await screen.findByText("Biscuit");
+  await store.applyPage(pullPage({ tombstones: [{ kind: "pets", id: pet.id }] }));
+  expect(await screen.findByText("This pet is not here")).toBeOnTheScreen();
+});
