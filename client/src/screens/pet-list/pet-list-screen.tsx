@@ -2,6 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { RefusedChanges } from "@/screens/sync-status/refused-changes";
 import { SyncLine } from "@/screens/sync-status/sync-line";
+import { TodayCard } from "@/screens/today/today-card";
 import { useLogs, usePets, useToday } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
@@ -36,6 +37,7 @@ function PetCards(): ReactElement {
   const loggedPetIds = new Set(logs.data.map((log) => log.petId));
   return (
     <>
+      <TodayCard />
       {pets.data.map((pet) => (
         <PetCard key={pet.id} pet={pet} today={today} isLogged={loggedPetIds.has(pet.id)} />
       ))}

@@ -7,6 +7,7 @@ import { Button, Card, formatDate, ListRow, Screen, Text } from "@/ui";
 import { ActionTiles } from "./action-tiles";
 import { Fact } from "./fact";
 import { LatestLogCard } from "./latest-log-card";
+import { NextReminderCard } from "./next-reminder-card";
 import { PetGate } from "./pet-gate";
 import { RecentStats } from "./recent-stats";
 
@@ -24,6 +25,7 @@ function Profile({ pet }: { pet: Pet }): ReactElement {
     >
       <RefusedChanges />
       <ActionTiles petId={pet.id} />
+      <NextReminderCard petId={pet.id} />
       <LatestLogCard petId={pet.id} today={today} />
       <RecentStats petId={pet.id} today={today} />
       <Card eyebrow="Details">
