@@ -62,7 +62,7 @@ test("pounds are stored as exact kilograms, and an untouched weight never change
   const stored = async () => (await user.call("GET", "/pets")).body[0];
   const { page } = await open.as(user, { path: "/settings" });
   await page.getByRole("radio", { name: /lb|pounds/i }).click();
-  await page.getByRole("tab", { name: "Pets" }).click();
+  await button(page, "Pets").click();
   await petCards(page).click();
   await expect(page.getByText("9.92 lb")).toBeVisible();
 

@@ -1,20 +1,19 @@
 import { describeInstant } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { deviceTimeZone } from "@/platform/time-zone";
 import { useNextReminder, useNow } from "@/reminders";
 import { Card, ListRow } from "@/ui";
 
 export function NextReminderCard({ petId }: { petId: string }): ReactElement {
   const next = useNextReminder(petId);
-  const nowMs = useNow();
+  const { nowMs, deviceZone } = useNow();
   return (
     <Card eyebrow="Next reminder" flush>
       {next ? (
         <ListRow
           icon="alarm-outline"
           label={[next.reminder.title, next.reminder.dose].filter(Boolean).join(" · ")}
-          hint={`Due ${describeInstant(next.at.getTime(), nowMs, deviceTimeZone())}`}
+          hint={`Due ${describeInstant(next.at.getTime(), nowMs, deviceZone)}`}
           onPress={() => router.push(`/today?date=${next.date}&reminderId=${next.reminder.id}`)}
         />
       ) : (
