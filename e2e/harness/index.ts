@@ -4,4 +4,5 @@ export { DESKTOP, openDevice, PHONE, type Device, type DeviceOptions } from "./d
 export { test, type Open, type Person } from "./fixtures";
 export { expectAccessible, screenshot } from "./looks";
 export { seedLog, seedPet, seedReminder } from "./seed";
-export { enterCode, requestCode, signIn } from "./steps";
+export { addPet, enterCode, requestCode, signIn } from "./steps";
+export { readableStorage } from "./storage";

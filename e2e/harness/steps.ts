@@ -15,3 +15,13 @@ export async function signIn(page: Page, email: string): Promise<void> {
   await requestCode(page, email);
   await enterCode(page);
 }
+
+/** From Pet List to the new pet's profile. */
+export async function addPet(page: Page, name = "Biscuit"): Promise<void> {
+  await page.getByRole("button", { name: /^Add( pet)?$/ }).click();
+  await page.getByLabel("Name", { exact: true }).fill(name);
+  await page.getByLabel("Species").selectOption({ label: "Dog" });
+  await page.getByLabel("Born on").fill("2012-06-01");
+  await page.getByRole("button", { name: "Save" }).click();
+  await page.getByRole("heading", { name, level: 1 }).waitFor();
+}

@@ -1,0 +1,21 @@
+import type { Page } from "@playwright/test";
+
+/** All that a script can read from the browser's cookies, web storage and files, as one text to search. */
+export function readableStorage(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    async function read(folder: FileSystemDirectoryHandle): Promise<string[]> {
+      const texts: string[] = [];
+      for await (const entry of folder.values()) {
+        texts.push(...(entry.kind === "file" ? [await (await entry.getFile()).text()] : await read(entry)));
+      }
+      return texts;
+    }
+    const files = await read(await navigator.storage.getDirectory());
+    return [
+      document.cookie,
+      JSON.stringify({ ...localStorage }),
+      JSON.stringify({ ...sessionStorage }),
+      ...files,
+    ].join();
+  });
+}

@@ -1,0 +1,100 @@
+import type { Page } from "@playwright/test";
+import {
+  expect,
+  expectAccessible,
+  readableStorage,
+  screenshot,
+  seedLog,
+  seedPet,
+  seedReminder,
+  signIn,
+  test,
+} from "./harness";
+
+async function deleteAccount(page: Page) {
+  await page.getByRole("button", { name: "Delete my account and data" }).click();
+  await page.getByLabel("Type DELETE to confirm").fill(" delete ");
+  await page.getByRole("button", { name: "Delete for good" }).click();
+  await expect(page.getByText("Your account and its data have been deleted")).toBeVisible();
+}
+
+test("an owner's name, clinic and units are saved, and a failed save loses nothing", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user, { weightKg: 10 });
+  const { page, context, goto } = await open.as(user, { path: "/settings" });
+  const field = page.getByRole("dialog").getByRole("textbox");
+  const save = page.getByRole("button", { name: "Save" });
+
+  await page.getByRole("button", { name: "Your name" }).click();
+  await field.fill(" Zoë <b>山田</b> ");
+  await context.setOffline(true);
+  await save.click();
+  await expect(page.getByText("Can't reach the server")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "settings-name");
+  await page.getByRole("button", { name: "Close" }).click();
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await context.setOffline(false);
+  await save.click();
+  await expect(field).toBeHidden();
+  expect((await server.signIn(user.email)).user.displayName).toBe("Zoë <b>山田</b>");
+
+  await page.getByRole("button", { name: "Your clinic's phone" }).click();
+  await field.fill("ask Ann");
+  await save.click();
+  await expect(page.getByText("Enter a phone number")).toBeVisible();
+  await field.fill("020 7946 0123");
+  await page.getByRole("dialog").getByRole("textbox").press("Enter");
+  await expect(field).toBeHidden();
+  await page.getByRole("radio", { name: "pounds" }).click();
+  await expect.poll(async () => (await readableStorage(page)).includes('weight-unit"lb"')).toBe(true);
+
+  await page.reload();
+  await expect(page.getByText("Zoë <b>山田</b>")).toBeVisible();
+  await expect(page.getByText("020 7946 0123")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "settings");
+  await goto(`/pets/${pet.id}`);
+  await expect(page.getByText("22 lb").first()).toBeVisible();
+});
+
+test("Acceptance 12: Account deletion", async ({ open, server }) => {
+  const [user, vet] = [await server.signIn(), await server.signInVet()];
+  const pet = await seedPet(user);
+  await seedLog(user, pet.id, new Date().toISOString().slice(0, 10));
+  await seedReminder(user, pet.id);
+  const [phone, tablet] = [await open.as(user), await open.as(user)];
+  for (const { page } of [phone, tablet]) await expect(page.getByText("Biscuit").first()).toBeVisible();
+
+  const { page } = phone;
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Delete my account and data" }).click();
+  await page.getByLabel("Type DELETE to confirm").fill("yes");
+  await page.getByRole("button", { name: "Delete for good" }).click();
+  await expect(page.getByText("Type the word DELETE")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "settings-delete");
+  await page.getByRole("button", { name: "Keep my account" }).click();
+  await deleteAccount(page);
+  await screenshot(page, "sign-in-deleted");
+
+  await tablet.page.reload();
+  await expect(tablet.page.getByText("Your account and its data have been deleted")).toBeVisible();
+  for (const { page } of [phone, tablet]) {
+    await expect.poll(async () => /Biscuit|Insulin|@example/.test(await readableStorage(page))).toBe(false);
+  }
+
+  await signIn(page, user.email);
+  await expect(page.getByText("Add your first pet")).toBeVisible();
+  expect((await server.signIn(user.email)).id).not.toBe(user.id);
+  expect((await vet.call("GET", `/pets/${pet.id}/logs`)).status).toBe(404);
+});
+
+test("a vet has Settings too, and can delete their account", async ({ open, server }) => {
+  const { page, user } = await open.vet({ path: "/vet-settings" });
+  await expect(page.getByText("Dr Test")).toBeVisible();
+  await expectAccessible(page);
+  await screenshot(page, "settings-vet");
+  await deleteAccount(page);
+  expect((await server.signIn(user.email)).user.role).toBe("owner");
+});
