@@ -97,7 +97,7 @@ test("signing out offline warns, clears the browser, and ends the cookie once ba
   await addPet(page);
   expect(await readableStorage(page)).toContain("Biscuit");
   await page.getByRole("button", { name: "Back" }).click();
-  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
   await page.getByRole("button", { name: "Sign out" }).click();
   await expect(page.getByRole("dialog")).toContainText(/1 change has not reached the server.*Reminders will stop/);
   await screenshot(page, "sign-out");

@@ -55,7 +55,7 @@ export async function openDevice(
   if (clock !== undefined) await context.clock.install({ time: clock });
 
   const faults: string[] = [];
-  context.on("weberror", (event) => faults.push(event.error().stack ?? event.error().message));
+  context.on("weberror", (event) => faults.push(event.error().stack || String(event.error())));
   context.on("request", (request) => {
     const { protocol, hostname } = new URL(request.url());
     if (protocol.startsWith("http") && hostname !== url.hostname) faults.push(`Contacted ${request.url()}`);

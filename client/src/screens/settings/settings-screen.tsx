@@ -6,6 +6,7 @@ import { clinicPhoneField } from "@/account/clinic-phone";
 import { usePreference } from "@/store";
 import { Card, ListRow, Screen } from "@/ui";
 import { DeleteAccountRow } from "./delete-account-row";
+import { NotificationsCard } from "./notifications-card";
 import { SignOutRow } from "./sign-out-row";
 import { TextSetting } from "./text-setting";
 import { UnitsCard } from "./units-card";
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactElement | null {
           <ListRow icon="medkit-outline" label={user.displayName} hint="Owners see this name. The service sets it." />
         )}
       </Card>
+      <NotificationsCard role={user.role} />
       <UnitsCard />
       <Card flush eyebrow="Account">
         <SignOutRow role={user.role} />
