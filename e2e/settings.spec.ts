@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { onlineVet } from "../server/src/calls/testing/scenes";
 import {
   expect,
   expectAccessible,
@@ -60,12 +61,10 @@ test("an owner's name, clinic and units are saved, and a failed save loses nothi
 });
 
 test("Acceptance 12: Account deletion", async ({ open, server }) => {
-  const [user, vet] = [await server.signIn(), await server.signInVet()];
+  const [user, vet] = [await server.signIn(), await onlineVet(server)];
   const pet = await seedPet(user);
   await seedLog(user, pet.id, new Date().toISOString().slice(0, 10));
   await seedReminder(user, pet.id);
-  await vetTakesCall(server, vet, user, pet.id);
-  expect((await vet.call("GET", `/pets/${pet.id}/logs`)).body).toHaveLength(1);
   const [phone, tablet] = [await open.as(user), await open.as(user)];
   for (const { page } of [phone, tablet]) await expect(page.getByText("Biscuit").first()).toBeVisible();
 
@@ -78,10 +77,17 @@ test("Acceptance 12: Account deletion", async ({ open, server }) => {
   await expectAccessible(page);
   await screenshot(page, "settings-delete");
   await page.getByRole("button", { name: "Keep my account" }).click();
+
+  const { body: call } = await user.call("POST", "/consultations", {
+    petId: pet.id,
+    mode: "voice",
+    reason: "Coughing",
+  });
+  await vet.call("POST", `/consultations/${call.id}/accept`);
+  expect((await vet.call("GET", `/pets/${pet.id}/logs`)).body).toHaveLength(1);
   await deleteAccount(page);
   await screenshot(page, "sign-in-deleted");
 
-  await tablet.page.reload();
   await expect(tablet.page.getByText("Your account and its data have been deleted")).toBeVisible();
   for (const { page } of [phone, tablet]) {
     await expect.poll(async () => /Biscuit|Insulin|@example/.test(await readableStorage(page))).toBe(false);
@@ -91,6 +97,11 @@ test("Acceptance 12: Account deletion", async ({ open, server }) => {
   await expect(page.getByText("Add your first pet")).toBeVisible();
   expect((await server.signIn(user.email)).id).not.toBe(user.id);
   expect((await vet.call("GET", `/pets/${pet.id}/logs`)).status).toBe(404);
+  expect((await vet.call("GET", `/consultations/${call.id}`)).body).toMatchObject({
+    status: "ended",
+    ownerId: null,
+    petId: null,
+  });
 });
 
 test("a vet has Settings too, and can delete their account", async ({ open, server }) => {
