@@ -45,7 +45,7 @@ function createClock() {
 /** The real server, in this process, on a free loopback port and its own database. */
 export async function startTestServer({ databaseUrl, env, now, clock = createClock() }: TestServerOptions = {}) {
   if (now !== undefined) clock.set(now);
-  const dataDir = databaseUrl || env?.DATA_DIR ? undefined : await createDataDir();
+  const dataDir = databaseUrl || env?.DATABASE_URL || env?.DATA_DIR ? undefined : await createDataDir();
   const config = loadConfig({ PORT: "0", LOG_LEVEL: "error", DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
   let server: Server;
 

@@ -1,0 +1,178 @@
+import { once } from "node:events";
+import { fileURLToPath } from "node:url";
+import { clientFrameSchema } from "@senior-pet-care/core";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { openSocket } from "./socket/testing/test-socket";
+import { caller, readAllTables, startTestServer } from "./testing";
+import { createHousehold } from "./testing/household";
+import { pathOf, sampleFrames, sampleRequest, watchRoutes } from "./testing/samples";
+
+// Everyone aims at one owner's rows and open consultation, except the past vet, who aims at the one they finished.
+// The last two columns show that each request is well formed, so that a refusal is about who sent it.
+const WHO = ["nobody", "deleted", "otherOwner", "unverifiedVet", "unassignedVet", "pastVet", "vet", "owner"];
+const everyone = (answer) => WHO.map(() => answer);
+
+// prettier-ignore
+const ROUTES = {
+  "GET /":                          everyone(302),
+  "GET /app":                       everyone(302),
+  "GET /app/*":                     everyone(200),
+  "GET /health":                    everyone(200),
+  "GET /info":                      everyone(200),
+  "GET /openapi.json":              everyone(200),
+  "GET /ws":                        everyone(404),
+  "POST /auth/request-code":        everyone(200),
+  "POST /auth/verify":              everyone(200),
+  "POST /auth/refresh":             everyone(401),
+  "POST /auth/sign-out":            everyone(204),
+  //                                nobody deleted other unverif. unass. past vet  owner
+  "PUT /account":                   [401,  401,    200,  403,     403,   403, 403, 200],
+  "DELETE /account":                [401,  401,    204,  204,     204,   204, 204, 204],
+  "PUT /device-token":              [401,  401,    204,  204,     204,   204, 204, 204],
+  "GET /pets":                      [401,  401,    200,  403,     403,   403, 403, 200],
+  "PUT /pets":                      [401,  401,    404,  403,     403,   403, 403, 200],
+  "DELETE /pets/:id":               [401,  401,    404,  403,     403,   403, 403, 204],
+  "GET /pets/:id/logs":             [401,  401,    404,  404,     404,   404, 200, 200],
+  "PUT /pets/:id/logs/:date":       [401,  401,    404,  403,     403,   403, 403, 200],
+  "GET /reminders":                 [401,  401,    200,  403,     403,   403, 403, 200],
+  "PUT /reminders":                 [401,  401,    404,  403,     403,   403, 403, 200],
+  "DELETE /reminders/:id":          [401,  401,    404,  403,     403,   403, 403, 204],
+  "GET /sync":                      [401,  401,    200,  403,     403,   403, 403, 200],
+  "POST /sync":                     [401,  401,    200,  403,     403,   403, 403, 200],
+  "POST /consultations":            [401,  401,    404,  403,     403,   403, 403, 200],
+  "GET /consultations":             [401,  401,    404,  404,     404,   200, 200, 200],
+  "GET /consultations/:id":         [401,  401,    404,  404,     404,   200, 200, 200],
+  "GET /consultations/:id/brief":   [401,  401,    403,  403,     404,   404, 200, 403],
+  "POST /consultations/:id/accept": [401,  401,    403,  403,     409,   409, 200, 403],
+  "POST /consultations/:id/end":    [401,  401,    404,  404,     404,   409, 200, 200],
+  "POST /consultations/:id/fail":   [401,  401,    404,  404,     404,   409, 200, 200],
+  "POST /consultations/:id/note":   [401,  401,    403,  403,     404,   200, 200, 403],
+};
+
+// prettier-ignore
+const ROUTES_WHILE_WAITING = {
+  "GET /consultations/:id":         [401,  401,    404,  404,     404,   200, 404, 200],
+  "GET /consultations/:id/brief":   [401,  401,    403,  403,     404,   404, 404, 403],
+  "GET /pets/:id/logs":             [401,  401,    404,  404,     404,   404, 404, 200],
+  "GET /consultations/:id/setup":   [401,  401,    404,  403,     200,   404, 200, 200],
+  "PUT /consultations/:id/offer":   [401,  401,    404,  403,     403,   403, 403, 204],
+  "POST /consultations/:id/cancel": [401,  401,    404,  403,     403,   403, 403, 200],
+};
+
+const [OK, NO, OUT, GONE] = ["ok", "forbidden", "unauthenticated", "account-deleted"];
+
+// Each frame follows `auth`. A room frame also follows `room:join`, with the last room token that the sender could have seen.
+// prettier-ignore
+const FRAMES = {
+  auth:          [OUT, GONE, OK, OK,           OK, OK,         OK, OK],
+  ping:          [OUT, GONE, OK, OK,           OK, OK,         OK, OK],
+  "vets:watch":  [OUT, GONE, OK, OK,           OK, OK,         OK, OK],
+  presence:      [OUT, GONE, NO, "unverified", OK, OK,         OK, NO],
+  "room:join":   [OUT, GONE, NO, NO,           NO, "too-late", OK, OK],
+  "room:signal": [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
+  "room:report": [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
+  "room:leave":  [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
+};
+
+const STRANGERS = WHO.slice(0, WHO.indexOf("pastVet"));
+const registeredRoutes = watchRoutes();
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer({ env: { WEB_DIR: fileURLToPath(new URL("../../client/public", import.meta.url)) } });
+});
+afterAll(() => server.close());
+
+async function createScene({ waiting = false } = {}) {
+  const household = await createHousehold(server);
+  const people = {
+    deleted: await server.signIn(),
+    otherOwner: await server.signIn(),
+    unverifiedVet: await server.signInVet({ verified: false }),
+    unassignedVet: await server.signInVet(),
+    pastVet: household.pastVet,
+    vet: await server.signInVet(),
+    owner: household.owner,
+  };
+  await people.deleted.call("DELETE", "/account");
+  const openId = await household.consult(people.vet, { waiting });
+  return { household, people, idFor: (who) => (who === "pastVet" ? household.pastId : openId) };
+}
+
+async function rowsOf({ owner }) {
+  return Object.values(await readAllTables(server.context.db))
+    .flat()
+    .filter((row) => JSON.stringify(row).includes(owner.id));
+}
+
+it("the tables cover every route and every frame", () => {
+  expect(new Set([...Object.keys(ROUTES), ...Object.keys(ROUTES_WHILE_WAITING)])).toEqual(registeredRoutes);
+  expect(Object.keys(FRAMES).sort()).toEqual(clientFrameSchema.options.map(({ shape }) => shape.type.value).sort());
+});
+
+describe.each([
+  { stage: "during a call", table: ROUTES, waiting: false },
+  { stage: "while a request waits", table: ROUTES_WHILE_WAITING, waiting: true },
+])("$stage", ({ table, waiting }) => {
+  it.each(Object.entries(table))(
+    "%s shows a stranger nothing, and lets them change nothing",
+    async (route, expected) => {
+      let scene = await createScene({ waiting });
+      const before = await rowsOf(scene.household);
+      const statuses = {};
+      for (const who of WHO) {
+        if (who === "pastVet") expect(await rowsOf(scene.household)).toEqual(before);
+        const request = sampleRequest(route, scene.household, scene.idFor(who));
+        const call = caller(server.url, scene.people[who]?.accessToken);
+        const { status, body } = await call(request.method, pathOf(request), request.body);
+        statuses[who] = status;
+
+        if (STRANGERS.includes(who)) expect(JSON.stringify(body), who).not.toContain(scene.household.mark);
+        if (who !== "owner") expect(JSON.stringify(body), who).not.toContain(scene.household.owner.email);
+        if (who === "vet" && request.method === "POST" && status === 200) scene = await createScene({ waiting });
+      }
+      expect(statuses).toEqual(Object.fromEntries(WHO.map((who, column) => [who, expected[column]])));
+    },
+  );
+});
+
+describe("on a socket", () => {
+  let scene;
+  const roomTokens = {};
+
+  async function roomTokenOf(person) {
+    const socket = await openSocket(server.socketUrl, person.accessToken);
+    return (await socket.next("room:token").finally(socket.close)).token;
+  }
+
+  beforeAll(async () => {
+    scene = await createScene();
+    const { pastVet, vet, owner } = scene.people;
+    await owner.call("POST", `/consultations/${scene.idFor("owner")}/end`);
+    const earlierId = await scene.household.consult(pastVet);
+    roomTokens.pastVet = await roomTokenOf(pastVet);
+    await owner.call("POST", `/consultations/${earlierId}/end`);
+    await scene.household.consult(vet);
+    [roomTokens.vet, roomTokens.owner] = [await roomTokenOf(vet), await roomTokenOf(owner)];
+  });
+
+  it.each(Object.entries(FRAMES))("%s is taken only from those it is for", async (type, expected) => {
+    const answers = {};
+    for (const who of WHO) {
+      const frames = sampleFrames(scene.people[who]?.accessToken ?? "", roomTokens[who] ?? roomTokens.vet);
+      const socket = await openSocket(server.socketUrl);
+      const isRoomFrame = type.startsWith("room:") && type !== "room:join";
+      if (who !== "nobody" && type !== "auth") socket.send(frames.auth);
+      if (isRoomFrame) socket.send(frames["room:join"]);
+      socket.send(frames[type]);
+      socket.send({ type: "end of test" });
+      const isLast = (frame) => frame.error === "invalid" || [OUT, GONE].includes(frame.error);
+      while (!socket.frames.some(isLast)) await once(socket.ws, "message");
+      socket.close();
+
+      answers[who] = socket.frames.findLast(({ error }) => error && error !== "invalid")?.error ?? OK;
+      if (STRANGERS.includes(who)) expect(JSON.stringify(socket.frames), who).not.toContain(scene.household.mark);
+    }
+    expect(answers).toEqual(Object.fromEntries(WHO.map((who, column) => [who, expected[column]])));
+  });
+});

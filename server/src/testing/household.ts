@@ -1,0 +1,55 @@
+import { randomUUID } from "node:crypto";
+import { setAvailable } from "../calls/lobby";
+import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
+import type { Json, Reply } from "./http";
+import type { TestServer, TestUser } from "./test-server";
+
+export async function bodyOf(reply: Promise<Reply>): Promise<Json> {
+  const { status, body } = await reply;
+  if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
+  return body;
+}
+
+export type Household = Awaited<ReturnType<typeof createHousehold>>;
+
+/**
+ * An owner with a row of every kind, and a finished consultation with `pastVet`. Every text that they or the vet wrote
+ * holds `mark`, so that a search finds any of it.
+ */
+export async function createHousehold(server: TestServer, mark = randomUUID().slice(0, 8)) {
+  const [owner, pastVet] = [await server.signIn(`owner-${mark}@example.com`), await server.signInVet()];
+  const date = new Date(server.clock.now()).toISOString().slice(0, 10);
+  const pet = petRow({
+    name: `ミケ 🐈 ${mark}`,
+    birthDate: "2012-02-29",
+    weightKg: 4.5359237,
+    carePlan: `Plan ${mark}`,
+  });
+  const reminder = reminderRow(pet.id, { title: `Insulin ${mark}`, repeat: "weekly", weekdays: [0, 6] });
+  const changes = [
+    save("pets", pet),
+    save("reminders", reminder),
+    save("logs", logRow(pet.id, { date, note: `Note ${mark}`, medsGiven: [`Oil ${mark}`] })),
+    save("doses", doseRow(reminder, { date, label: `Dose ${mark}` })),
+    { action: "delete", kind: "reminders", id: randomUUID() },
+  ];
+  const { outcomes } = await bodyOf(owner.call("POST", "/sync", { changes }));
+  if (outcomes.some(({ result }: Json) => result === "refused")) throw new Error(JSON.stringify(outcomes));
+  await bodyOf(owner.call("PUT", "/account", { displayName: `Name ${mark}` }));
+  await bodyOf(owner.call("PUT", "/device-token", { pushToken: `push-${mark}`, platform: "ios" }));
+
+  /** Opens a consultation, which `vet` accepts unless it is to stay waiting. Gives its id. */
+  async function consult(vet: TestUser, { waiting = false } = {}): Promise<string> {
+    await setAvailable(server.context, vet.id, true);
+    const request = { petId: pet.id, mode: "video", reason: `Reason ${mark}` };
+    const { id } = await bodyOf(owner.call("POST", "/consultations", request));
+    if (!waiting) await bodyOf(vet.call("POST", `/consultations/${id}/accept`));
+    return id;
+  }
+
+  const pastId = await consult(pastVet);
+  await bodyOf(owner.call("POST", `/consultations/${pastId}/end`));
+  const note = { vetNote: `Summary ${mark}`, followUp: `Follow-up ${mark}` };
+  await bodyOf(pastVet.call("POST", `/consultations/${pastId}/note`, note));
+  return { mark, owner, pet, reminder, date, pastVet, pastId, consult };
+}

@@ -1,0 +1,95 @@
+import diagnostics from "node:diagnostics_channel";
+import type { FastifyInstance } from "fastify";
+import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
+import type { Household } from "./household";
+
+/** Collects "METHOD /pattern" for every route of the servers built from now on, the hidden ones too. */
+export function watchRoutes(): Set<string> {
+  const routes = new Set<string>();
+  diagnostics.subscribe("fastify.initialization", (message) =>
+    (message as { fastify: FastifyInstance }).fastify.addHook("onRoute", ({ method, url }) => {
+      for (const each of [method].flat()) if (each !== "HEAD") routes.add(`${each} ${url}`);
+    }),
+  );
+  return routes;
+}
+
+/** A well-formed request to a route, aimed at the household's rows and at one consultation. */
+export function sampleRequest(route: string, { pet, reminder, date }: Household, consultationId: string) {
+  const [method, pattern] = route.split(" ") as [string, string];
+  const updatedAt = "2026-03-10T09:00:00.000Z";
+  const bodies: Record<string, object> = {
+    "POST /auth/request-code": { email: "sample@example.com" },
+    "POST /auth/verify": { email: "other-sample@example.com", code: "000000", refreshCookie: false },
+    "POST /auth/refresh": { refreshToken: "unknown" },
+    "POST /auth/sign-out": { refreshToken: "unknown" },
+    "PUT /account": { displayName: "Changed" },
+    "PUT /device-token": { pushToken: "changed", platform: "web" },
+    "PUT /pets": petRow({ id: pet.id, breed: "Mixed", birthDate: null, estimatedAgeYears: 12, weightKg: 9, updatedAt }),
+    "PUT /pets/:id/logs/:date": logRow(pet.id, { medsGiven: ["Oil"], weightKg: 9, note: "Changed", updatedAt }),
+    "PUT /reminders": reminderRow(pet.id, {
+      id: reminder.id,
+      repeat: "everyN",
+      intervalDays: 2,
+      endDate: "2030-01-01",
+      timeZone: "Europe/London",
+      updatedAt,
+    }),
+    "POST /sync": {
+      changes: [
+        save("pets", petRow({ id: pet.id, updatedAt })),
+        save("logs", logRow(pet.id, { date, updatedAt })),
+        save("doses", doseRow(reminder, { date, updatedAt })),
+        { action: "delete", kind: "reminders", id: reminder.id },
+      ],
+    },
+    "POST /consultations": {
+      id: consultationId,
+      petId: pet.id,
+      mode: "voice",
+      reason: "Again",
+      timeZone: "Asia/Tokyo",
+    },
+    "POST /consultations/:id/accept": { answer: { kind: "answer", round: 1, sdp: "v=0" } },
+    "POST /consultations/:id/note": { vetNote: "Changed", followUp: "Changed" },
+    "PUT /consultations/:id/offer": {
+      offer: { kind: "offer", link: 1, round: 1, sdp: "v=0" },
+      candidates: [{ candidate: "candidate:1", sdpMid: "0", sdpMLineIndex: 0 }],
+    },
+  };
+  const queries: Record<string, Record<string, string>> = {
+    "GET /pets/:id/logs": { from: "2020-01-01", to: date },
+    "GET /sync": { cursor: "0", limit: "100" },
+    "GET /consultations": { petId: pet.id, unwritten: "false" },
+  };
+  const id = { pets: pet.id, reminders: reminder.id }[pattern.split("/")[1]!] ?? consultationId;
+  return { method, pattern, params: { id, date }, query: queries[route] ?? {}, body: bodies[route] };
+}
+
+export function pathOf({
+  pattern,
+  params,
+  query,
+}: Pick<ReturnType<typeof sampleRequest>, "pattern" | "params" | "query">) {
+  // A round trip through bytes replaces half a surrogate pair, which no URL can hold.
+  const encode = (value: unknown) => encodeURIComponent(Buffer.from(String(value)).toString());
+  const path = pattern.replace(/:(\w+)/g, (_, name: "id" | "date") => encode(params[name]));
+  return `${path}?${Object.entries(query)
+    .map(([name, value]) => `${name}=${encode(value)}`)
+    .join("&")}`;
+}
+
+/** A well-formed frame of each type. */
+export function sampleFrames(accessToken: string, roomToken: string): Record<string, object> {
+  const frames = [
+    { type: "auth", token: accessToken },
+    { type: "ping" },
+    { type: "presence", available: true },
+    { type: "vets:watch", on: true },
+    { type: "room:join", token: roomToken, seat: "sample", takeOver: true },
+    { type: "room:signal", signal: { kind: "offer", link: 1, round: 1, sdp: "v=0" } },
+    { type: "room:report", hearing: true },
+    { type: "room:leave" },
+  ];
+  return Object.fromEntries(frames.map((frame) => [frame.type, frame]));
+}
