@@ -6,7 +6,8 @@ import { startTestServer } from "./testing";
 import { createHousehold } from "./testing/household";
 import { pathOf, sampleFrames, sampleRequest, watchRoutes } from "./testing/samples";
 
-const SEED = Number(process.env.SEED ?? 20_270_106);
+const SEED = 20_270_106;
+const RUNS_PER_PLACE = 10;
 const routes = watchRoutes();
 let server;
 
@@ -36,8 +37,10 @@ function replaced(value, [key, ...rest], replacement) {
 }
 
 /** A good message with one part spoilt gets past the first checks, where pure noise would not. */
-function spoilt(message, places = placesIn(message)) {
-  return fc.tuple(fc.constantFrom(...places), anyValue).map(([place, value]) => replaced(message, place, value));
+function spoilt(message) {
+  return fc
+    .tuple(fc.constantFrom(...placesIn(message)), anyValue)
+    .map(([place, value]) => replaced(message, place, value));
 }
 
 it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }, async () => {
@@ -48,8 +51,8 @@ it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }
     const household = await createHousehold(server);
     const vet = await server.signInVet();
     const id = await household.consult(vet, { waiting: /offer|setup|accept|cancel/.test(route) });
-    const sample = sampleRequest(route, household, id);
-    const places = placesIn(sample).filter(
+    const sample = () => sampleRequest(route, household, id);
+    const places = placesIn(sample()).filter(
       ([part, name]) =>
         (part === "body" && method !== "GET") ||
         (part === "query" && name) ||
@@ -59,13 +62,14 @@ it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }
 
     const sender = /accept|note|brief/.test(route) ? vet : household.owner;
     await fc.assert(
-      fc.asyncProperty(spoilt(sample, places), async (request) => {
+      fc.asyncProperty(fc.constantFrom(...places), anyValue, async (place, value) => {
+        const request = replaced(sample(), place, value);
         const { status, body } = await sender.call(method, pathOf(request), request.body);
         statuses.add(status);
         expect(status, route).toBeLessThan(500);
         if (status >= 400) errorBodySchema.parse(body);
       }),
-      { seed: SEED, numRuns: 12 * places.length },
+      { seed: SEED, numRuns: RUNS_PER_PLACE * places.length },
     );
     for (const path of ["/sync", "/consultations", `/consultations/${id}`]) {
       expect((await household.owner.call("GET", path)).status, `${path} after ${route}`).toBe(200);

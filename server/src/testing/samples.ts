@@ -14,10 +14,13 @@ export function watchRoutes(): Set<string> {
   return routes;
 }
 
+let lastStampMs = Date.parse("2026-03-10T09:00:00Z");
+
 /** A well-formed request to a route, aimed at the household's rows and at one consultation. */
 export function sampleRequest(route: string, { pet, reminder, date }: Household, consultationId: string) {
   const [method, pattern] = route.split(" ") as [string, string];
-  const updatedAt = "2026-03-10T09:00:00.000Z";
+  // Later than the last sample, so that each one wins and reaches the database.
+  const updatedAt = new Date((lastStampMs += 1000)).toISOString();
   const bodies: Record<string, object> = {
     "POST /auth/request-code": { email: "sample@example.com" },
     "POST /auth/verify": { email: "other-sample@example.com", code: "000000", refreshCookie: false },
@@ -72,7 +75,8 @@ export function pathOf({
   query,
 }: Pick<ReturnType<typeof sampleRequest>, "pattern" | "params" | "query">) {
   // A round trip through bytes replaces half a surrogate pair, which no URL can hold.
-  const encode = (value: unknown) => encodeURIComponent(Buffer.from(String(value)).toString());
+  const encode = (value: unknown) =>
+    encodeURIComponent(Buffer.from(typeof value === "string" ? value : (JSON.stringify(value) ?? "")).toString());
   const path = pattern.replace(/:(\w+)/g, (_, name: "id" | "date") => encode(params[name]));
   return `${path}?${Object.entries(query)
     .map(([name, value]) => `${name}=${encode(value)}`)
