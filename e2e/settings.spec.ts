@@ -23,7 +23,7 @@ test("an owner's name, clinic and units are saved, and a failed save loses nothi
   const user = await server.signIn();
   const pet = await seedPet(user, { weightKg: 10 });
   const { page, context, goto } = await open.as(user, { path: "/settings" });
-  const field = page.getByRole("dialog").getByRole("textbox");
+  const field = page.getByRole("textbox");
   const save = page.getByRole("button", { name: "Save" });
 
   await page.getByRole("button", { name: "Your name" }).click();
@@ -33,8 +33,8 @@ test("an owner's name, clinic and units are saved, and a failed save loses nothi
   await expect(page.getByText("Can't reach the server")).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, "settings-name");
-  await page.getByRole("button", { name: "Close" }).click();
-  await page.getByRole("button", { name: "Keep editing" }).click();
+  await page.getByRole("button", { name: "Pets" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
   await context.setOffline(false);
   await save.click();
   await expect(field).toBeHidden();
@@ -45,7 +45,7 @@ test("an owner's name, clinic and units are saved, and a failed save loses nothi
   await save.click();
   await expect(page.getByText("Enter a phone number")).toBeVisible();
   await field.fill("020 7946 0123");
-  await page.getByRole("dialog").getByRole("textbox").press("Enter");
+  await field.press("Enter");
   await expect(field).toBeHidden();
   await page.getByRole("radio", { name: "pounds" }).click();
   await expect.poll(async () => (await readableStorage(page)).includes('weight-unit"lb"')).toBe(true);

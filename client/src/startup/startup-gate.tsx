@@ -14,7 +14,7 @@ function Waiting({ hasFailed }: { hasFailed: boolean }): ReactElement {
     return (
       <EmptyState
         icon="copy-outline"
-        title="Senior Pet Care is open in another tab"
+        title="Already open in another tab"
         message="Use that tab, or close it and this one will carry on."
       />
     );

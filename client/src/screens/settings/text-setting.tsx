@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
-import type { TextInputProps } from "react-native";
+import { View, type TextInputProps } from "react-native";
 import { z } from "zod";
 import { describeError } from "@/api";
-import { Button, confirmDiscard, Dialog, ErrorState, FormTextField, ListRow, type IconName } from "@/ui";
+import { Button, ErrorState, FormTextField, ListRow, type IconName } from "@/ui";
 
 interface TextSettingProps {
   icon: IconName;
@@ -22,17 +22,12 @@ function Editor(props: TextSettingProps & { onClose: () => void }): ReactElement
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: value },
   });
-  const { isDirty, isSubmitting, errors } = formState;
-
   const save = handleSubmit(({ text }) =>
     onSave(text).then(onClose, (error: unknown) => setError("root", { message: describeError(error) })),
   );
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
 
   return (
-    <Dialog visible title={label} onClose={close}>
+    <View className="gap-3 border-b border-line p-4">
       <FormTextField
         {...input}
         control={control}
@@ -43,24 +38,18 @@ function Editor(props: TextSettingProps & { onClose: () => void }): ReactElement
         enterKeyHint="done"
         onSubmitEditing={() => save()}
       />
-      {errors.root?.message && <ErrorState message={errors.root.message} />}
-      <Button label="Save" busy={isSubmitting} onPress={save} />
-    </Dialog>
+      {formState.errors.root?.message && <ErrorState message={formState.errors.root.message} />}
+      <View className="flex-row flex-wrap gap-3">
+        <Button label="Cancel" variant="outline" onPress={onClose} className="grow" />
+        <Button label="Save" busy={formState.isSubmitting} onPress={save} className="grow" />
+      </View>
+    </View>
   );
 }
 
-/** A row that shows one line of text, and opens a dialog to change it. */
+/** A row that shows one line of text, and turns into a form to change it. */
 export function TextSetting(props: TextSettingProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  return (
-    <>
-      <ListRow
-        icon={props.icon}
-        label={props.label}
-        hint={props.value || "Not set"}
-        onPress={() => setIsEditing(true)}
-      />
-      {isEditing && <Editor {...props} onClose={() => setIsEditing(false)} />}
-    </>
-  );
+  if (isEditing) return <Editor {...props} onClose={() => setIsEditing(false)} />;
+  return <ListRow icon={props.icon} label={props.label} hint={props.value || "Not set"} onPress={() => setIsEditing(true)} />;
 }
