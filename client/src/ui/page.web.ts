@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import Constants from "expo-constants";
 import type { PageGuard } from "./page-guard";
 
@@ -38,6 +39,8 @@ async function holdBack(event: PopStateEvent): Promise<void> {
 
 export function preparePage(): void {
   window.addEventListener("popstate", holdBack, { capture: true });
+  // Left to the first icon, the font may first be needed offline, and that failure would go uncaught.
+  Ionicons.loadFont().catch(console.warn);
   document.addEventListener("keydown", operateChoice, { capture: true });
 }
 
