@@ -1,4 +1,5 @@
 require("tsx/cjs");
+const { spacing } = require("tailwindcss/defaultTheme");
 const { colors, fontSizes } = require("./src/ui/tokens");
 
 /** What a browser needs around the app. Phones have no such elements. */
@@ -13,6 +14,11 @@ function page({ addBase, theme }) {
   });
 }
 
+// Phones enlarge text and nothing else. With space in pixels a browser does the same, and large text keeps its room.
+const space = Object.fromEntries(
+  Object.entries(spacing).map(([step, size]) => [step, size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size]),
+);
+
 module.exports = {
   content: ["./src/**/*.tsx", "./src/ui/**/*.ts"],
   presets: [require("nativewind/preset")],
@@ -21,6 +27,9 @@ module.exports = {
     colors: { ...colors, transparent: "transparent" },
     fontSize: fontSizes,
     extend: {
+      padding: space,
+      margin: space,
+      gap: space,
       maxWidth: { column: "42rem", dialog: "32rem" },
       fontFamily: { sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' },
     },

@@ -31,15 +31,15 @@ function TabButton({ entry, isCurrent, onPress }: TabButtonProps): ReactElement 
       aria-current={isCurrent ? "page" : undefined}
       accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
-      className="grow basis-[48px] items-center justify-end gap-[2px] rounded-lg pb-[6px] active:opacity-60 web:focus-visible:-outline-offset-2"
+      className="grow basis-[48px] items-center justify-end gap-0.5 rounded-lg pb-1.5 active:opacity-60 web:focus-visible:-outline-offset-2"
     >
       {isRaised ? (
         <View className="h-[56px] w-[56px] items-center justify-center rounded-full border-4 border-card bg-teal">
           <Icon name={entry.icon} tone="page" size={30} />
         </View>
       ) : (
-        <View className="h-[40px] justify-center pt-[4px]">
-          <View className={`rounded-full px-[14px] py-[3px] ${isCurrent ? "bg-teal/[.12]" : "bg-transparent"}`}>
+        <View className="h-[40px] justify-center pt-1">
+          <View className={`rounded-full px-3.5 py-[3px] ${isCurrent ? "bg-teal/[.12]" : "bg-transparent"}`}>
             <Icon name={entry.icon} tone={tone} size={24} />
           </View>
         </View>
@@ -74,7 +74,7 @@ export function TabBar({
       className="items-center"
     >
       <View className="absolute inset-x-0 bottom-0 border-t border-line bg-card" style={{ top: overhang }} />
-      <View pointerEvents="box-none" className="w-full max-w-column flex-row items-end px-[4px]">
+      <View pointerEvents="box-none" className="w-full max-w-column flex-row items-end px-1">
         {entries.map((entry) => (
           <TabButton
             key={entry.label}

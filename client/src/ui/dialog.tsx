@@ -19,13 +19,13 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
     <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
       <View className="flex-1 bg-shade/60" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-[20px]">
-            <View className="w-full max-w-dialog gap-4 self-center rounded-2xl border border-line-strong bg-card p-[20px]">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-5">
+            <View className="w-full max-w-dialog gap-4 self-center rounded-2xl border border-line-strong bg-card p-5">
               <View className="flex-row items-start gap-2">
                 <Text variant="title" heading={2} className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} className="-m-[12px]" />
+                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} className="-m-3" />
               </View>
               {children}
             </View>

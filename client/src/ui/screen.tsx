@@ -22,8 +22,7 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
-// Gutters are in pixels, so that large text gets the room.
-const COLUMN = "w-full max-w-column self-center px-[20px]";
+const COLUMN = "w-full max-w-column self-center px-5";
 
 function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
   return (
@@ -33,7 +32,7 @@ function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
           icon="chevron-back"
           label="Back"
           onPress={() => goBack(typeof back === "boolean" ? undefined : back)}
-          className="-ml-[14px]"
+          className="-ml-3.5"
         />
       )}
       <View className="flex-1 flex-row flex-wrap items-start justify-between gap-x-3 gap-y-2">
@@ -88,7 +87,7 @@ export function Screen({ onRefresh, footer, children, ...header }: ScreenProps):
         </ScrollView>
         {Boolean(footer) && (
           <View className="border-t border-line" style={{ paddingBottom: insets.bottom }}>
-            <View className={`${COLUMN} gap-3 py-[12px]`}>{footer}</View>
+            <View className={`${COLUMN} gap-3 py-3`}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>

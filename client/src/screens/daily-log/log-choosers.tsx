@@ -26,24 +26,20 @@ interface DayFieldProps {
 }
 
 export function DayField({ date, today, error, onChange }: DayFieldProps): ReactElement {
-  return (
-    <View className="flex-row flex-wrap items-start justify-end gap-x-1">
-      <View className="grow basis-44">
-        <DateField label="Date" value={date} max={today} error={error} onChange={onChange} />
-      </View>
-      <View className="mt-[1.875rem] flex-row">
-        <IconButton
-          icon="chevron-back"
-          label="Previous day"
-          onPress={() => onChange(error ? today : addCalendarDays(date, -1))}
-        />
-        <IconButton
-          icon="chevron-forward"
-          label="Next day"
-          disabled={Boolean(error) || date === today}
-          onPress={() => onChange(addCalendarDays(date, 1))}
-        />
-      </View>
+  const steps = (
+    <View className="flex-row">
+      <IconButton
+        icon="chevron-back"
+        label="Previous day"
+        onPress={() => onChange(error ? today : addCalendarDays(date, -1))}
+      />
+      <IconButton
+        icon="chevron-forward"
+        label="Next day"
+        disabled={Boolean(error) || date === today}
+        onPress={() => onChange(addCalendarDays(date, 1))}
+      />
     </View>
   );
+  return <DateField label="Date" value={date} max={today} error={error} onChange={onChange} trailing={steps} />;
 }

@@ -46,7 +46,7 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
     values: saved,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const isDirty = Object.keys(form.formState.dirtyFields).length > 0;
+  const { isDirty } = form.formState;
   const leave = useLeaveGuard(isDirty);
 
   const save = useMutation({

@@ -41,31 +41,23 @@ export function MedicationChecklist({ form, petId, date }: MedicationChecklistPr
               key={index}
               label={label}
               value={isGiven}
-              onChange={(next) => setAdditions(additions.with(index, { label, isGiven: next }))}
+              onChange={(next) =>
+                setAdditions(additions.map((addition, at) => (at === index ? { label, isGiven: next } : addition)))
+              }
             />
           ))}
         </View>
       )}
-      <View className="flex-row flex-wrap items-start justify-end gap-x-2">
-        <View className="grow basis-44">
-          <FormTextField
-            control={form.control}
-            name="newMedication"
-            label="Other medication"
-            placeholder="Name and dose"
-            autoCorrect={false}
-            returnKeyType="done"
-            onSubmitEditing={add}
-          />
-        </View>
-        <Button
-          label="Add"
-          accessibilityLabel="Add medication"
-          variant="outline"
-          onPress={add}
-          className="mt-[1.875rem]"
-        />
-      </View>
+      <FormTextField
+        control={form.control}
+        name="newMedication"
+        label="Other medication"
+        placeholder="Name and dose"
+        autoCorrect={false}
+        returnKeyType="done"
+        onSubmitEditing={add}
+        trailing={<Button label="Add" accessibilityLabel="Add medication" variant="outline" onPress={add} />}
+      />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useId, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
+import { LinearGradient, Stop } from "react-native-svg";
 import { colors, Text } from "@/ui";
 import { axisLabels, fillOutline, type Axis } from "./chart-shape";
 
@@ -21,6 +22,8 @@ const INSET = 6;
 
 export function TrendChart({ values, mean, axis, color, children }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
+  // The library gives every fill one id, so in a browser all four would take the first chart's colour.
+  const fillId = useId();
   const dayWidth = (width - 2 * INSET) / (values.length - 1);
   const sectionHeight = PLOT_HEIGHT / axis.sections;
   const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
@@ -39,7 +42,11 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
           ))}
       </View>
       <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
-        <View pointerEvents="none" className="overflow-hidden" style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}>
+        <View
+          pointerEvents="none"
+          className="overflow-hidden web:[&_svg]:overflow-visible"
+          style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}
+        >
           {width > 0 && (
             <LineChart
               data={fillOutline(aboveAxis, dayWidth)}
@@ -49,7 +56,6 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               height={PLOT_HEIGHT}
               spacing={dayWidth}
               initialSpacing={INSET}
-              overflowBottom={INSET}
               endSpacing={INSET}
               disableScroll
               maxValue={axis.step * axis.sections}
@@ -68,10 +74,13 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               dataPointsColor={color}
               dataPointsRadius={dayWidth < 6 ? 2 : 3.5}
               areaChart1
-              startFillColor={color}
-              endFillColor={color}
-              startOpacity={0.25}
-              endOpacity={0.03}
+              areaGradientId={fillId}
+              areaGradientComponent={() => (
+                <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
+                  <Stop offset="0" stopColor={color} stopOpacity={0.25} />
+                  <Stop offset="1" stopColor={color} stopOpacity={0.03} />
+                </LinearGradient>
+              )}
               showReferenceLine1
               referenceLine1Position={mean - axis.low}
               referenceLine1Config={{

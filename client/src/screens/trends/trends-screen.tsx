@@ -40,7 +40,7 @@ function Trends({ petId, logs, today }: { petId: string; logs: HealthLog[]; toda
         <EmptyState
           icon="analytics-outline"
           title="Log a few days to see trends"
-          message={`Charts appear once ${MIN_TREND_LOGS} of the last ${LONGEST_RANGE_DAYS} days are logged.`}
+          message={`It takes ${MIN_TREND_LOGS} logs within ${LONGEST_RANGE_DAYS} days.`}
           action={{ label: "Open Daily Log", onPress: () => router.push({ pathname: "/log", params: { petId } }) }}
         />
       ) : (

@@ -13,6 +13,8 @@ export interface FieldProps<Value> {
   onChange: (value: Value) => void;
   hint?: string;
   error?: string;
+  /** Buttons beside the control. */
+  trailing?: ReactNode;
   /** Lets a form move to its first invalid field. */
   ref?: Ref<Focusable>;
 }
@@ -35,6 +37,7 @@ interface FieldFrameProps {
   hideLabel?: boolean;
   hint?: string;
   error?: string;
+  trailing?: ReactNode;
   children: (access: ControlAccess) => ReactNode;
 }
 
@@ -43,10 +46,23 @@ export function fieldBox(error: string | undefined): string {
 }
 
 /** A label above any control, and its hint or error below. */
-export function FieldFrame({ label, hideLabel = false, hint, error, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hideLabel = false,
+  hint,
+  error,
+  trailing,
+  children,
+}: FieldFrameProps): ReactElement {
   const noteId = useId();
   const note = error || hint;
   useAnnouncement(error);
+  const control = children({
+    "aria-label": label,
+    "aria-invalid": Boolean(error),
+    "aria-describedby": note ? noteId : undefined,
+    accessibilityHint: note,
+  });
   return (
     <View className="gap-1.5">
       {!hideLabel && (
@@ -54,12 +70,14 @@ export function FieldFrame({ label, hideLabel = false, hint, error, children }: 
           {label}
         </Text>
       )}
-      {children({
-        "aria-label": label,
-        "aria-invalid": Boolean(error),
-        "aria-describedby": note ? noteId : undefined,
-        accessibilityHint: note,
-      })}
+      {trailing ? (
+        <View className="flex-row flex-wrap items-center justify-end gap-2">
+          <View className="grow basis-44">{control}</View>
+          {trailing}
+        </View>
+      ) : (
+        control
+      )}
       {Boolean(note) && (
         <Text
           key={error ? "error" : "hint"}

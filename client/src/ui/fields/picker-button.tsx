@@ -3,12 +3,9 @@ import { Keyboard, Pressable, View } from "react-native";
 import { IconButton } from "../button";
 import { Icon, type IconName } from "../icon";
 import { Text } from "../text";
-import { fieldBox, FieldFrame } from "./field-frame";
+import { fieldBox, FieldFrame, type FieldProps } from "./field-frame";
 
-interface PickerButtonProps {
-  label: string;
-  hint?: string;
-  error?: string;
+interface PickerButtonProps extends Omit<FieldProps<string>, "value" | "onChange"> {
   /** The chosen value in words, if there is one. */
   text: string | undefined;
   icon: IconName;
@@ -17,13 +14,22 @@ interface PickerButtonProps {
 }
 
 /** A phone's field that opens a picker. */
-export function PickerButton({ label, hint, error, text, icon, onOpen, onClear }: PickerButtonProps): ReactElement {
+export function PickerButton({
+  label,
+  hint,
+  error,
+  trailing,
+  text,
+  icon,
+  onOpen,
+  onClear,
+}: PickerButtonProps): ReactElement {
   const open = (): void => {
     Keyboard.dismiss();
     onOpen();
   };
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} trailing={trailing}>
       {(access) => (
         <View className="flex-row items-center gap-1">
           <Pressable

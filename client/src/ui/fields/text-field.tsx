@@ -9,6 +9,7 @@ export function TextField({
   label,
   hint,
   error,
+  trailing,
   onChange,
   ref,
   className = "",
@@ -17,7 +18,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} trailing={trailing}>
       {(access) => (
         <TextInput
           ref={inputRef}
