@@ -8,3 +8,4 @@ const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no
 expoExport(["--platform", "android", "--platform", "ios", "--output-dir", inRoot("client/.expo/phones"), ...bytecode], {
   EXPO_PUBLIC_SERVER_URL: "https://pets.example.com",
 });
+console.log("The Android and iOS bundles are in client/.expo/phones.");

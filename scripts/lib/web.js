@@ -17,7 +17,7 @@ function compress(folder) {
 /** Builds client/dist, unless it was built from the same sources. */
 export function buildWeb() {
   return whenStale("client/dist/.built", INPUTS, async () => {
-    console.error("Building the web app…");
+    console.error("Building the web app, which can take a minute…");
     expoExport(["--platform", "web"]);
     const { tsImport } = await import("tsx/esm/api");
     const { buildServiceWorker } = await tsImport("../service-worker.ts", import.meta.url);

@@ -51,5 +51,7 @@ function Editor(props: TextSettingProps & { onClose: () => void }): ReactElement
 export function TextSetting(props: TextSettingProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   if (isEditing) return <Editor {...props} onClose={() => setIsEditing(false)} />;
-  return <ListRow icon={props.icon} label={props.label} hint={props.value || "Not set"} onPress={() => setIsEditing(true)} />;
+  return (
+    <ListRow icon={props.icon} label={props.label} hint={props.value || "Not set"} onPress={() => setIsEditing(true)} />
+  );
 }
