@@ -1,0 +1,118 @@
+import { expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { button, clickAlert, doseRow, goOffline, runUntil, shownAlerts } from "./reminder-steps";
+
+test.use({ serverOptions: { now: "2027-01-11T07:00:00Z" } });
+
+const INSULIN = { title: "Miso: Insulin", body: "2 units · Planned for 08:00", buttons: ["given", "snooze"] };
+
+test("Acceptance 6: Daily reminder", async ({ open, server }) => {
+  const user = await server.signIn();
+  await seedPet(user, { name: "Miso" });
+  const device = await open.as(user, { path: "/reminders" });
+  const { page } = device;
+  await expect(page.getByText("alerts come only while this app is open")).toBeVisible();
+  await button(page, "Add your first reminder").click();
+  await goOffline(device);
+  await page.getByLabel("Title").fill("Insulin");
+  await page.getByLabel("Dose").fill("2 units");
+  await page.getByLabel("Time", { exact: true }).fill("08:00");
+  await button(page, "Save").click();
+  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+
+  await runUntil(page, "2027-01-11T07:58:00Z");
+  expect(await shownAlerts(page)).toEqual([]);
+  await runUntil(page, "2027-01-11T08:00:00Z");
+  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+
+  await test.step("the next day too, after a reload that is still offline", async () => {
+    await page.reload();
+    await expect(page.getByText("Next: tomorrow at 08:00")).toBeVisible();
+    await runUntil(page, "2027-01-12T08:00:00Z");
+    await expect.poll(() => shownAlerts(page)).toEqual([INSULIN, INSULIN]);
+  });
+});
+
+test("Acceptance 7: Disabled reminder", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user, { name: "Miso" });
+  await seedReminder(user, pet.id, { dose: "2 units" });
+  await seedReminder(user, pet.id, { title: "Eye drops", time: "08:05" });
+  const device = await open.as(user, { path: "/reminders" });
+  const { page } = device;
+  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+  await goOffline(device);
+  await page.getByRole("switch", { name: "Insulin at 08:00" }).click();
+  await expect(page.getByText("Off", { exact: true })).toBeVisible();
+
+  // The later alert shows that the time has passed and that alerts work.
+  await runUntil(page, "2027-01-11T08:05:00Z");
+  await expect.poll(async () => (await shownAlerts(page)).map(({ title }) => title)).toEqual(["Miso: Eye drops"]);
+});
+
+test("an alert snoozes for ten minutes, opens its dose, and records it", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user, { name: "Miso" });
+  await seedReminder(user, pet.id, { dose: "2 units" });
+  await seedReminder(user, pet.id, { dose: "2 units", time: "20:00" });
+  const device = await open.as(user, { path: "/reminders" });
+  const { page } = device;
+  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+  await goOffline(device);
+  await runUntil(page, "2027-01-11T08:00:00Z");
+  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+
+  await clickAlert(device, INSULIN.title, "snooze");
+  await runUntil(page, "2027-01-11T08:09:00Z");
+  expect(await shownAlerts(page)).toEqual([]);
+  await runUntil(page, "2027-01-11T08:11:00Z");
+  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+
+  await test.step("a tap while the app is closed opens the dose at the next start, and only then", async () => {
+    await page.goto("about:blank");
+    await clickAlert(device, INSULIN.title);
+    await device.goto("/");
+    await expect(page.getByRole("heading", { name: "From your alert" })).toBeVisible();
+    await expect(doseRow(page, "Miso, Insulin, 08:00")).toContainText("Not recorded");
+    await screenshot(page, "today-from-alert");
+    await device.goto("/today");
+    await expect(doseRow(page, "Miso, Insulin, 20:00")).toContainText("Due");
+    await expect(page).toHaveURL(/\/today$/);
+  });
+
+  await runUntil(page, "2027-01-11T20:00:00Z");
+  await expect.poll(() => shownAlerts(page)).toHaveLength(1);
+  await clickAlert(device, INSULIN.title, "given");
+  await expect(doseRow(page, "Miso, Insulin, 20:00")).toContainText(/Given at 20:0\d/);
+  await expect(doseRow(page, "Miso, Insulin, 08:00")).toContainText("Not recorded");
+});
+
+test("the test alert arrives, and signing out takes every alert away", async ({ open, server }) => {
+  const user = await server.signIn();
+  await seedReminder(user, (await seedPet(user)).id);
+  const { page } = await open.as(user, { path: "/reminders" });
+  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+  await button(page, "Send a test alert").click();
+  await expect(page.getByText("It will arrive in 5 seconds")).toBeVisible();
+  await runUntil(page, "2027-01-11T08:00:00Z");
+  const titles = async () => (await shownAlerts(page)).map(({ title }) => title).sort();
+  await expect.poll(titles).toEqual(["Biscuit: Insulin", "Test alert"]);
+
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+  await expect.poll(titles).toEqual([]);
+});
+
+test("Reminders says so when notifications are denied", async ({ open, server }) => {
+  const user = await server.signIn();
+  await seedReminder(user, (await seedPet(user)).id);
+  const { page, context } = await open.as(user, { path: "/reminders", permissions: [] });
+  await expect(page.getByText("Notifications are off")).toBeVisible();
+  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+  await screenshot(page, "reminders-denied");
+  await expectAccessible(page);
+
+  await context.grantPermissions(["notifications"]);
+  await button(page, "Check again").click();
+  await expect(page.getByText("Notifications are off")).toBeHidden();
+});
