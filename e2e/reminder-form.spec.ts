@@ -1,5 +1,5 @@
 import { expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
-import { button, runUntil, shownAlerts } from "./reminder-steps";
+import { button, runUntil, shownAlerts, waitUntilSetFor } from "./reminder-steps";
 
 test.use({ serverOptions: { now: "2027-01-11T07:00:00Z" } });
 
@@ -56,10 +56,10 @@ test("a taper continues from the day after, and steps that overlap get a warning
   await screenshot(page, "reminder-next-step");
   await page.getByLabel("Start date").fill("2027-01-17");
   await expect(page.getByText("Prednisolone, 5 mg, is also due from Sun 17 Jan at 08:00.")).toBeVisible();
+  await button(page, "Save and add next step").hover();
+  await screenshot(page, "reminder-overlap");
   await button(page, "Save").click();
   await button(page, "Keep editing").click();
-  await button(page, "Save and add next step").scrollIntoViewIfNeeded();
-  await screenshot(page, "reminder-overlap");
   await page.getByLabel("Start date").fill("2027-01-18");
   await button(page, "Save").click();
   await expect(page.getByText("Every day at 08:00, from Mon 18 Jan until Sun 24 Jan")).toBeVisible();
@@ -93,14 +93,14 @@ test("a follow-up's link fills the form in, and the appointment alerts a day ahe
   const user = await server.signIn();
   await seedPet(user, { name: "Miso" });
   const pet = await seedPet(user);
-  const { page } = await open.as(user, { path: "/reminders" });
-  await expect(page.getByText("No reminders yet")).toBeVisible();
   const query = new URLSearchParams({ petId: pet.id, type: "appointment", title: "Bloods & <urine>" });
-  await page.goto(new URL(`reminders/new?${query}`, page.url()).href);
+  const { page, goto } = await open.as(user, { path: `/reminders/new?${query}` });
   await page.getByLabel("Date", { exact: true }).fill("2027-01-13");
   await page.getByLabel("Also alert ahead").selectOption({ label: "A day ahead" });
   await button(page, "Save").click();
   await expect(page.getByLabel("Title")).toBeHidden();
+  await goto("/reminders");
+  await waitUntilSetFor(page, "tomorrow at 08:00");
   await runUntil(page, "2027-01-12T08:00:00Z");
   await expect.poll(() => shownAlerts(page)).toEqual([{ title: "Biscuit: Bloods & <urine>", body: "Tomorrow at 08:00", buttons: [] }]);
 });
@@ -109,7 +109,7 @@ test("moving a dose that has alerted asks before it alerts again", async ({ open
   const user = await server.signIn();
   await seedReminder(user, (await seedPet(user)).id);
   const { page } = await open.as(user, { path: "/reminders" });
-  await expect(page.getByText("Next: today at 08:00")).toBeVisible();
+  await waitUntilSetFor(page, "today at 08:00");
   await runUntil(page, "2027-01-11T08:30:00Z");
 
   for (const [time, choice, next] of [
@@ -121,5 +121,6 @@ test("moving a dose that has alerted asks before it alerts again", async ({ open
     await button(page, "Save").click();
     await button(page, choice).click();
     await expect(page.getByText(`Next: ${next}`)).toBeVisible();
+    await waitUntilSetFor(page, next);
   }
 });

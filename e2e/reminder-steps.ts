@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 import type { Device } from "./harness";
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
@@ -16,8 +16,10 @@ export function shownAlerts(page: Page) {
 }
 
 /** A test cannot reach the desktop's notification centre, so the click is handed to the real service worker. */
-export async function clickAlert({ context }: Device, title: string, action = "") {
+export async function clickAlert({ context, page }: Device, title: string, action = "") {
+  // The device's clock does not reach into a worker.
   const source = `(async () => {
+    Date.now = () => ${await page.evaluate(() => Date.now())};
     const notification = (await registration.getNotifications()).find((it) => it.title === ${JSON.stringify(title)});
     const event = new NotificationEvent("notificationclick", { notification, action: ${JSON.stringify(action)} });
     // Only the browser's own events may extend the worker's life, or focus a window.
@@ -27,6 +29,11 @@ export async function clickAlert({ context }: Device, title: string, action = ""
     await work.catch((error) => { if (error.name !== "InvalidAccessError") throw error; });
   })()`;
   await context.serviceWorkers()[0]!.evaluate(source);
+}
+
+/** On Reminders. Until then, a jump of the clock would pass the alert by. */
+export function waitUntilSetFor(page: Page, when: string) {
+  return expect(page.getByText(`The next is set for ${when}`)).toBeVisible();
 }
 
 export async function goOffline({ context, page }: Device) {

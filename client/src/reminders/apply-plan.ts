@@ -13,6 +13,8 @@ import type { AlertDevice, HeldAlert } from "@/platform/alerts-types";
 
 export interface Outcome {
   reach: Reach | null;
+  /** The soonest dated alert that is set. */
+  nextAtMs: number | null;
   /** The device refused at least one change. */
   failed: boolean;
 }
@@ -77,5 +79,6 @@ export async function applyPlan(
   for (const { id, alert, shownAtMs } of await device.shown()) {
     if (!isStillWanted(alert, shownAtMs, isOpen)) await attempt(device.dismiss(id));
   }
-  return { reach, failed };
+  const dated = alerts.map((alert) => dueAtMs({ alert })).filter(Number.isFinite);
+  return { reach, nextAtMs: dated.length > 0 ? Math.min(...dated) : null, failed };
 }

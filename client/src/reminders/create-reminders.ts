@@ -52,6 +52,8 @@ export interface Reminders {
   cancelAll(): Promise<void>;
 }
 
+const NOTHING_SET = { reach: null, nextAtMs: null, failed: false, route: null };
+
 async function readHousehold(store: Store, nowMs: number): Promise<Household> {
   const from = addCalendarDays(wallClockAt(nowMs, "UTC").date, -ALERT_MEMORY_DAYS - 1);
   const [pets, reminders, records] = await Promise.all([
@@ -63,7 +65,7 @@ async function readHousehold(store: Store, nowMs: number): Promise<Household> {
 }
 
 export function createReminders({ device, residentStore, now, timeZone }: RemindersDependencies): Reminders {
-  const state = createState<RemindersState>(() => ({ access: null, reach: null, failed: false, route: null }));
+  const state = createState<RemindersState>(() => ({ ...NOTHING_SET, access: null }));
   const changes = new Mutex();
   const answers = new Mutex();
   let waiting: Promise<void> | null = null;
@@ -147,7 +149,7 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
       changes.runExclusive(async () => {
         for (const { id } of await device.pending()) await device.cancel(id);
         for (const { id } of await device.shown()) await device.dismiss(id);
-        state.setState({ reach: null, failed: false, route: null });
+        state.setState(NOTHING_SET);
       }),
   };
 }

@@ -51,7 +51,8 @@ export function dosesComeDue(memory: AlertMemory, nowMs: number): AlertMemory["c
       atMs: at.getTime(),
     })),
   );
-  const earlier = memory.cameDue.filter(({ atMs }) => atMs >= oldestMs && atMs <= nowMs + CLOCK_CORRECTION_MS);
+  const wasClockWrong = memory.armedAtMs > nowMs + CLOCK_CORRECTION_MS;
+  const earlier = memory.cameDue.filter(({ atMs }) => atMs >= oldestMs && (atMs <= nowMs || !wasClockWrong));
   return [...new Map([...recent, ...earlier].map((dose) => [doseKey(dose), dose])).values()];
 }
 

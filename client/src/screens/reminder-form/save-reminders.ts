@@ -36,7 +36,7 @@ async function twinsToChange(existing: Reminder, { dose }: Reminder, all: Remind
   const times = listInWords(twins.map(({ time }) => time));
   const isWanted = await confirm({
     title: `Change the dose at ${times} too?`,
-    message: `${existing.title} is also ${existing.dose ?? "due"} at ${times}. The new dose is ${dose ?? "not set"}.`,
+    message: `${existing.title} at ${times} would go from ${existing.dose ?? "no set dose"} to ${dose ?? "no set dose"}.`,
     confirmLabel: twins.length === 1 ? "Change both" : "Change all",
     cancelLabel: "Only this one",
   });

@@ -78,7 +78,7 @@ function Weekdays({ control }: FieldsProps): ReactElement {
   return (
     <FieldFrame label="Days" error={fieldState.error?.message}>
       {(access) => (
-        <View role="group" {...access} className="flex-row flex-wrap gap-2">
+        <View role="group" {...access} className="flex-row flex-wrap gap-[2px]">
           {WEEK_FROM_MONDAY.map((day) => {
             const isOn = field.value.includes(day);
             return (
@@ -88,7 +88,7 @@ function Weekdays({ control }: FieldsProps): ReactElement {
                 aria-label={WEEKDAY_NAMES[day]}
                 aria-checked={isOn}
                 onPress={() => toggle(day)}
-                className={`min-h-12 min-w-[4.25rem] items-center justify-center rounded-lg border active:opacity-70 ${isOn ? "border-teal bg-teal" : "border-line-field bg-raised"}`}
+                className={`min-h-12 min-w-12 grow items-center justify-center rounded-lg border active:opacity-70 ${isOn ? "border-teal bg-teal" : "border-line-field bg-raised"}`}
               >
                 <Text variant="label" tone={isOn ? "page" : "secondary"}>
                   {WEEKDAY_NAMES[day].slice(0, 3)}
@@ -121,7 +121,7 @@ export function ScheduleFields({ control }: FieldsProps): ReactElement {
   const endHint =
     type === "appointment"
       ? "Leave it empty to carry on."
-      : "The last day with a dose. A taper's next step starts after it.";
+      : "Includes that day. Set one to add a taper's next step.";
   return (
     <>
       <Times control={control} />

@@ -1,27 +1,33 @@
 import { describeInstant } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 import { alertDevice } from "@/platform/alerts";
 import { useNow } from "@/reminders";
 import { TEST_ALERT_SECONDS } from "@/reminders/create-reminders";
 import { reminders, requestNotificationPermission } from "@/reminders/service";
-import { Banner, Button, Card, ErrorState, Text } from "@/ui";
+import { Button, Card, ErrorState, Icon, Text } from "@/ui";
 import { useAttempt } from "./use-attempt";
 
 /** Says how far alerts can be relied on if the app is left closed. */
 export function ReachNote(): ReactElement | null {
   const { nowMs, deviceZone } = useNow();
-  const reach = useStore(reminders.state, (state) => state.reach);
+  const { reach, nextAtMs, access } = useStore(reminders.state);
+  const when = (atMs: number): string => describeInstant(atMs, nowMs, deviceZone);
+  const isAllowed = access?.permission === "granted";
+  let note = reach && isAllowed && `Alerts are set until ${when(reach.lastAtMs)}. Each time you open the app, they reach further.`;
   if (alertDevice.needsOpenApp) {
-    return <Banner tone="secondary" message="In a browser, alerts come only while this app is open in a tab." />;
+    note = "In a browser, alerts come only while this app is open in a tab.";
+    if (nextAtMs && isAllowed) note += ` The next is set for ${when(nextAtMs)}.`;
   }
-  if (!reach) return null;
-  const until = describeInstant(reach.lastAtMs, nowMs, deviceZone);
+  if (!note) return null;
   return (
-    <Banner
-      tone="secondary"
-      message={`Alerts are set until ${until}. Each time you open the app, they reach further.`}
-    />
+    <View className="flex-row gap-2">
+      <Icon name="information-circle-outline" />
+      <Text variant="caption" className="flex-1">
+        {note}
+      </Text>
+    </View>
   );
 }
 

@@ -7,6 +7,19 @@ import { currentStore, usePets, usePreference, useReminders } from "@/store";
 import { Banner, Button, ErrorState, formatDuration, Text } from "@/ui";
 import { useAttempt } from "./use-attempt";
 
+function Outcome({ label, nextAtMs, gapMs }: TravelOutcome & { label: string }): ReactElement {
+  const { nowMs, deviceZone } = useNow();
+  return (
+    <View className="grow basis-28">
+      <Text variant="caption">{label}</Text>
+      {gapMs !== null && <Text variant="title">{`${formatDuration(gapMs)} gap`}</Text>}
+      <Text variant="caption" tone="main">
+        {nextAtMs === null ? "No dose is left" : `Next: ${describeInstant(nextAtMs, nowMs, deviceZone)} here`}
+      </Text>
+    </View>
+  );
+}
+
 /** Asks once a trip which clocks the doses follow. With `canReopen`, an owner who kept home time can think again. */
 export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): ReactElement | null {
   const { nowMs, deviceZone } = useNow();
@@ -29,11 +42,6 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
     ) : null;
   }
 
-  const describe = ({ nextAtMs, gapMs }: TravelOutcome): string => {
-    if (nextAtMs === null) return "no dose is left";
-    const gap = gapMs === null ? "" : `, ${formatDuration(gapMs)} after the last`;
-    return `next dose ${describeInstant(nextAtMs, nowMs, deviceZone)} here${gap}`;
-  };
   const followDevice = (): Promise<unknown> =>
     currentStore().saveReminders(away.map((reminder) => ({ ...reminder, timeZone: deviceZone })));
 
@@ -49,8 +57,10 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
           <Text variant="label">
             {pets.find(({ id }) => id === choice.reminder.petId)?.name}: {choice.reminder.title}
           </Text>
-          <Text tone="secondary">{`On ${home}: ${describe(choice.home)}.`}</Text>
-          <Text tone="secondary">{`On ${local}: ${describe(choice.local)}.`}</Text>
+          <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+            <Outcome label={`On ${home}`} {...choice.home} />
+            <Outcome label={`On ${local}`} {...choice.local} />
+          </View>
           {choice.passesOverDose && (
             <Text tone="warning">{`On ${local} one dose has passed already, and would not alert.`}</Text>
           )}

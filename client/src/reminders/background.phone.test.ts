@@ -1,0 +1,38 @@
+import { account } from "@/account";
+import { currentStore } from "@/store";
+import { reminders } from "./service";
+import { system } from "./testing/jest-expo";
+import { startWithInsulin } from "./testing/jest-scene";
+import { notificationOf } from "./testing/simulated-expo";
+
+const mockTasks = new Map();
+jest.mock("expo-task-manager", () => ({ defineTask: (name, run) => mockTasks.set(name, run) }));
+jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, BackgroundTaskResult: { Success: 1 } }));
+
+beforeAll(() => require("./background"));
+
+test("the top-up task extends the alerts without a screen", async () => {
+  await startWithInsulin({ endDate: "2999-01-01" });
+  const held = system.stored.size;
+  jest.setSystemTime(Date.parse("2027-01-21T07:00:00Z"));
+  system.catchUp();
+  expect(system.stored.size).toBe(held - 10);
+  await mockTasks.get("reminders-top-up")();
+  expect(system.stored.size).toBe(held);
+});
+
+test("after the server has ended the sign-in, alerts stay and Given is kept for that owner", async () => {
+  await startWithInsulin();
+  account.state.setState({ signedIn: false });
+  jest.setSystemTime(Date.parse("2027-01-11T08:01:00Z"));
+  system.catchUp();
+  const [{ content, ...shown }] = system.tray.values();
+  const { data, ...rest } = content;
+  const notification = notificationOf(system, { ...shown, content: { ...rest, dataString: JSON.stringify(data) } });
+
+  await mockTasks.get("reminders-answer")({ data: { actionIdentifier: "given", notification } });
+  await reminders.settled();
+  expect(await currentStore().doses({ from: "2027-01-11", to: "2027-01-11" })).toMatchObject([{ status: "given" }]);
+  expect(await currentStore().unsentCount()).toBe(3);
+  expect(system.stored.size).toBeGreaterThan(0);
+});

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Linking, Platform } from "react-native";
+import notifyKit from "react-native-notify-kit";
+import { reminders } from "@/reminders/service";
+import { system } from "@/reminders/testing/jest-expo";
+import { startWithInsulin } from "@/reminders/testing/jest-scene";
+import { renderScreen } from "@/testing/render-screen";
+import { RemindersScreen } from "./reminders-screen";
+
+jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: () => require("react-native").Linking.openSettings() }));
+
+const press = async (name: string) => {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
+};
+
+afterEach(() => {
+  system.permission = "granted";
+});
+
+test("lists a reminder, says how far its alerts reach, and cancels them with its switch", async () => {
+  await startWithInsulin({ endDate: "2999-01-01" });
+  renderScreen(RemindersScreen);
+  expect(await screen.findByText(/^Every day at 08:00/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Alerts are set until/)).toBeOnTheScreen();
+  expect(system.stored.size).toBe(Platform.OS === "ios" ? 60 : 490);
+
+  await act(async () => fireEvent.press(screen.getByRole("switch", { name: "Insulin at 08:00" })));
+  await waitFor(() => expect(system.stored.size).toBe(0));
+  await press("Send a test alert");
+  await waitFor(() => expect([...system.stored.keys()]).toEqual(["reminder/test"]));
+});
+
+test("links to the system's settings when notifications are denied", async () => {
+  system.permission = "denied";
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  await startWithInsulin();
+  renderScreen(RemindersScreen);
+  await press("Open Settings");
+  expect(openSettings).toHaveBeenCalled();
+});
+
+test("asks for the permission from its banner, which then goes", async () => {
+  system.permission = "undetermined";
+  await startWithInsulin();
+  renderScreen(RemindersScreen);
+  await press("Allow notifications");
+  await waitFor(() => expect(screen.queryByText("Alerts are not allowed yet")).toBeNull());
+});
+
+if (Platform.OS === "android") {
+  test("R8: warns of late alerts and of a channel that is off, each with a link to its setting", async () => {
+    jest.mocked(notifyKit.getNotificationSettings).mockResolvedValue({ android: { alarm: 0 } });
+    await startWithInsulin();
+    renderScreen(RemindersScreen);
+    expect(await screen.findByText("Alerts may be up to an hour late")).toBeOnTheScreen();
+    await press("Open alarm settings");
+    expect(notifyKit.openAlarmPermissionSettings).toHaveBeenCalled();
+
+    system.channels.set("reminders", { importance: 2 });
+    await act(reminders.reconcile);
+    await press("Open notification settings");
+    expect(notifyKit.openNotificationSettings).toHaveBeenCalledWith("reminders");
+  });
+}
