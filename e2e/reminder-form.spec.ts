@@ -84,9 +84,11 @@ test("the form refuses a rule that can never fire, and asks before it is left", 
   await page.getByLabel("Repeat").selectOption("everyN");
   await page.getByLabel("Every how many days").fill(" ３ ");
   await button(page, "Save").click();
-  await expect.poll(async () => (await user.call("GET", "/reminders")).body).toMatchObject([
-    { type: "treatment", title: "Fluids", repeat: "everyN", intervalDays: 3, weekdays: null, timeZone: "UTC" },
-  ]);
+  await expect
+    .poll(async () => (await user.call("GET", "/reminders")).body)
+    .toMatchObject([
+      { type: "treatment", title: "Fluids", repeat: "everyN", intervalDays: 3, weekdays: null, timeZone: "UTC" },
+    ]);
 });
 
 test("a follow-up's link fills the form in, and the appointment alerts a day ahead", async ({ open, server }) => {
@@ -102,7 +104,9 @@ test("a follow-up's link fills the form in, and the appointment alerts a day ahe
   await goto("/reminders");
   await waitUntilSetFor(page, "tomorrow at 08:00");
   await runUntil(page, "2027-01-12T08:00:00Z");
-  await expect.poll(() => shownAlerts(page)).toEqual([{ title: "Biscuit: Bloods & <urine>", body: "Tomorrow at 08:00", buttons: [] }]);
+  await expect
+    .poll(() => shownAlerts(page))
+    .toEqual([{ title: "Biscuit: Bloods & <urine>", body: "Tomorrow at 08:00", buttons: [] }]);
 });
 
 test("moving a dose that has alerted asks before it alerts again", async ({ open, server }) => {

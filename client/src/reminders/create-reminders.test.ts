@@ -12,7 +12,9 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     await phone.open();
     expect(system.changes).toEqual([]);
     await save({ ...tablet, dose: "1 tablet" });
-    expect(system.changes).toEqual(["11", "12", "13"].map((day) => `schedule reminder/dose/${tablet.id}/2027-01-${day}`));
+    expect(system.changes).toEqual(
+      ["11", "12", "13"].map((day) => `schedule reminder/dose/${tablet.id}/2027-01-${day}`),
+    );
   });
 
   test("switching off, or deleting the reminder or its pet, leaves no alert pending or showing", async () => {
@@ -97,7 +99,10 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     await save();
     await phone.app!.reminders.cancelAll();
     expect([[...system.stored.keys()], [...system.tray.keys()]]).toEqual([["later"], ["call"]]);
-    expect(await phone.app!.process.handler?.handleNotification(undefined as never)).toMatchObject({ shouldShowBanner: true, shouldPlaySound: true });
+    expect(await phone.app!.process.handler?.handleNotification(undefined as never)).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
 
     await phone.press(system.tray.get("call")!);
     expect(phone.state.route).toBe("/call");

@@ -15,7 +15,9 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
       await Promise.all([save({ ...insulin, time: "20:30" }), save({ ...insulin, time: "20:30" })]);
       phone.kill();
       await phone.open();
-      const shown = phone.waitUntil(at("12 00:00")).filter((it) => alertOf(it).doses.some(({ reminderId }) => reminderId === insulin.id));
+      const shown = phone
+        .waitUntil(at("12 00:00"))
+        .filter((it) => alertOf(it).doses.some(({ reminderId }) => reminderId === insulin.id));
       expect(times(shown)).toEqual([at("11 20:30")]);
     }
   });
@@ -107,7 +109,10 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
       "Miso: Insulin, 2 units · Planned for 20:00",
     ]);
     await phone.press(shown[1]!, "given");
-    expect((await doses("2027-01-11")).map((dose) => doseState(dose, phone.clock.nowMs))).toEqual(["unrecorded", "given"]);
+    expect((await doses("2027-01-11")).map((dose) => doseState(dose, phone.clock.nowMs))).toEqual([
+      "unrecorded",
+      "given",
+    ]);
     expect([...system.tray.values()]).toEqual([shown[0]]);
     expect(phone.waitUntil(at("12 07:59"))).toEqual([]);
   });

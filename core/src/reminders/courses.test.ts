@@ -17,7 +17,10 @@ test("twins are the same dose of one pet's medicine at another time, however it 
 test("the next step is as long, from the day after, and keeps the rhythm of every N days", () => {
   const step = aReminder({ startDate: "2027-02-22", endDate: "2027-02-28" });
   expect(nextStepDates(step)).toEqual({ startDate: "2027-03-01", endDate: "2027-03-07" });
-  expect(nextStepDates({ ...step, repeat: "everyN", intervalDays: 2 })).toEqual({ startDate: "2027-03-02", endDate: "2027-03-08" });
+  expect(nextStepDates({ ...step, repeat: "everyN", intervalDays: 2 })).toEqual({
+    startDate: "2027-03-02",
+    endDate: "2027-03-08",
+  });
   expect(nextStepDates({ ...step, endDate: null })).toBeNull();
 });
 
@@ -33,7 +36,9 @@ test("steps overlap if they share a day that is still to come", () => {
 
 test("a smaller evening dose, and doses on alternate days, are no overlap", () => {
   const morning = aReminder();
-  expect(overlapsOf(aReminder({ time: "20:00", dose: "1 unit", startDate: "2027-01-05" }), [morning], "2027-01-11")).toEqual([]);
+  expect(
+    overlapsOf(aReminder({ time: "20:00", dose: "1 unit", startDate: "2027-01-05" }), [morning], "2027-01-11"),
+  ).toEqual([]);
   const odd = aReminder({ repeat: "everyN", intervalDays: 2 });
   expect(overlapsOf({ ...morning, ...odd, id: morning.id, startDate: "2027-01-02" }, [odd], "2027-01-11")).toEqual([]);
 });

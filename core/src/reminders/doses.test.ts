@@ -35,7 +35,9 @@ test("in London, the dose at 01:00 is the one planned for the evening before in 
 
 test("a dose is stamped now, unless it is filled in long afterwards", () => {
   expect(defaultRecordedAtMs({ at: new Date("2027-01-11T13:00:00Z") }, NOW_MS)).toBe(NOW_MS);
-  expect(defaultRecordedAtMs({ at: new Date("2027-01-09T13:00:00Z") }, NOW_MS)).toBe(Date.parse("2027-01-09T13:00:00Z"));
+  expect(defaultRecordedAtMs({ at: new Date("2027-01-09T13:00:00Z") }, NOW_MS)).toBe(
+    Date.parse("2027-01-09T13:00:00Z"),
+  );
 });
 
 test.for<[string, Partial<Reminder>]>([

@@ -15,9 +15,19 @@ interface Case {
 const OWN_CASES = new URL("repeat-rules.json", import.meta.url);
 // More cases in the same form may lie beside the repository.
 const FURTHER_CASES = new URL("../../../../shared/cases/repeat-rules.json", import.meta.url);
-const cases: Case[] = [OWN_CASES, FURTHER_CASES].filter(existsSync).flatMap((file) => JSON.parse(readFileSync(file, "utf8")));
+const cases: Case[] = [OWN_CASES, FURTHER_CASES]
+  .filter(existsSync)
+  .flatMap((file) => JSON.parse(readFileSync(file, "utf8")));
 
-const ZONES = ["UTC", "America/New_York", "Europe/London", "Australia/Lord_Howe", "America/Santiago", "Pacific/Kiritimati", "Pacific/Pago_Pago"];
+const ZONES = [
+  "UTC",
+  "America/New_York",
+  "Europe/London",
+  "Australia/Lord_Howe",
+  "America/Santiago",
+  "Pacific/Kiritimati",
+  "Pacific/Pago_Pago",
+];
 const daily: RepeatRule = { repeat: "daily", time: "08:00", startDate: "2027-01-01", timeZone: "UTC" };
 const instants = (rule: RepeatRule, from: string | number, to: string | number) =>
   occurrences(rule, new Date(from), new Date(to)).map(({ at }) => at.toISOString());
@@ -56,7 +66,18 @@ test("every N days keeps its rhythm from a start date long ago", () => {
 });
 
 const anyDate = fc.integer({ min: 0, max: 1000 }).map((days) => addCalendarDays("2026-01-01", days));
-const anyTime = fc.constantFrom("00:00", "00:30", "01:00", "01:45", "02:00", "02:15", "03:00", "08:00", "23:00", "23:59");
+const anyTime = fc.constantFrom(
+  "00:00",
+  "00:30",
+  "01:00",
+  "01:45",
+  "02:00",
+  "02:15",
+  "03:00",
+  "08:00",
+  "23:00",
+  "23:59",
+);
 
 test("any rule gives the doses that rrule gives", () => {
   const anyRule = fc.record({
@@ -81,7 +102,8 @@ test("the remembered offsets give what the full conversion gives, on every day o
   for (const timeZone of [...ZONES, "Africa/Casablanca", "America/Nuuk"]) {
     for (let day = 0; day < 366; day++) {
       const date = addCalendarDays("2027-01-01", day);
-      for (const time of ["00:00", "02:15", "23:30"]) expect(quickInstantOf(date, time, timeZone)).toBe(instantOf(date, time, timeZone));
+      for (const time of ["00:00", "02:15", "23:30"])
+        expect(quickInstantOf(date, time, timeZone)).toBe(instantOf(date, time, timeZone));
     }
   }
 });

@@ -1,6 +1,17 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { addCalendarDays, ANDROID_LIMITS, DAY_MS, doseKey, dosesOfAlert, EMPTY_ALERT_MEMORY, occurrences, planAlerts, type Alert, type Reminder } from "../index";
+import {
+  addCalendarDays,
+  ANDROID_LIMITS,
+  DAY_MS,
+  doseKey,
+  dosesOfAlert,
+  EMPTY_ALERT_MEMORY,
+  occurrences,
+  planAlerts,
+  type Alert,
+  type Reminder,
+} from "../index";
 import { aRecord, aReminder, household, MISO, NEW_YORK, planInput } from "./testing/household";
 
 // 07:00 on a Monday in New York.
@@ -11,8 +22,12 @@ const when = ({ trigger }: Alert) => ("atMs" in trigger ? new Date(trigger.atMs)
 
 test("an alert names the pet, medicine, dose and planned time, and the home zone when away", () => {
   const insulin = aReminder({ repeat: "once", startDate: "2027-01-11" });
-  expect(plan([insulin]).alerts).toMatchObject([{ kind: "dose", title: "Miso: Insulin", body: "2 units · Planned for 08:00" }]);
-  expect(plan([insulin], { deviceZone: "Europe/London" }).alerts[0]?.body).toBe("2 units · Planned for 08:00 New York time");
+  expect(plan([insulin]).alerts).toMatchObject([
+    { kind: "dose", title: "Miso: Insulin", body: "2 units · Planned for 08:00" },
+  ]);
+  expect(plan([insulin], { deviceZone: "Europe/London" }).alerts[0]?.body).toBe(
+    "2 units · Planned for 08:00 New York time",
+  );
   expect(plan([insulin], { deviceZone: "America/Toronto" }).alerts[0]?.body).toBe("2 units · Planned for 08:00");
 });
 
@@ -23,7 +38,8 @@ test("nothing is planned for a reminder that is off, finished or without its pet
 });
 
 describe("a repeating trigger", () => {
-  const repeats = (reminder: Reminder, fields = {}, now = NOW) => plan([reminder], fields, now).alerts.every(({ trigger }) => "time" in trigger);
+  const repeats = (reminder: Reminder, fields = {}, now = NOW) =>
+    plan([reminder], fields, now).alerts.every(({ trigger }) => "time" in trigger);
 
   test("serves an open-ended daily or weekly reminder for ever, in its own zone", () => {
     const { alerts, reach } = plan([aReminder(), aReminder({ repeat: "weekly", weekdays: [0, 3], time: "20:00" })]);
@@ -78,7 +94,10 @@ describe("when slots are short", () => {
     const { alerts, reach } = plan(household(NINETY_DAYS));
     expect(alerts).toHaveLength(60);
     expect(alerts.slice(0, 5).map(({ kind }) => kind)).toEqual(Array(5).fill("dose"));
-    expect(alerts.at(-2)).toMatchObject({ kind: "shared", title: expect.stringMatching(/reminders for Miso and Biscuit$/) });
+    expect(alerts.at(-2)).toMatchObject({
+      kind: "shared",
+      title: expect.stringMatching(/reminders for Miso and Biscuit$/),
+    });
     expect(alerts.at(-2)?.body).toContain("Biscuit: Carprofen · 50 mg · Planned for");
     expect(alerts.at(-1)).toMatchObject({ kind: "last", trigger: { atMs: reach!.lastAtMs + 30_000 } });
     expect(reach!.lastAtMs - Date.parse(NOW)).toBeGreaterThan(24 * DAY_MS);
@@ -96,25 +115,44 @@ describe("when slots are short", () => {
       intervalDays: fc.integer({ min: 2, max: 40 }),
       endDate: fc.nat(400).map((days) => addCalendarDays("2027-01-01", days)),
     });
-    const property = fc.property(fc.array(anyReminder, { maxLength: 25 }), fc.integer({ min: 2, max: 90 }), (rules, slots) => {
-      const reminders = rules.map((rule) => aReminder({ repeat: "everyN", ...rule }));
-      const limits = { slots, canRepeat: false };
-      const { alerts, reach } = plan(reminders, { limits });
-      const due = reminders.flatMap((reminder) =>
-        occurrences(reminder, new Date(NOW), new Date(reach?.runsOutAtMs ?? "2100-01-01")).map(({ date }) => doseKey({ reminderId: reminder.id, date })),
-      );
-      expect(alerts.flatMap((alert) => dosesOfAlert(alert, 0)).map(doseKey).sort()).toEqual(due.sort());
-      expect(alerts.length).toBeLessThanOrEqual(slots);
-      if (reach) expect(alerts).toHaveLength(slots);
-      expect(plan(reminders.toReversed(), { limits }).alerts).toEqual(alerts);
-    });
+    const property = fc.property(
+      fc.array(anyReminder, { maxLength: 25 }),
+      fc.integer({ min: 2, max: 90 }),
+      (rules, slots) => {
+        const reminders = rules.map((rule) => aReminder({ repeat: "everyN", ...rule }));
+        const limits = { slots, canRepeat: false };
+        const { alerts, reach } = plan(reminders, { limits });
+        const due = reminders.flatMap((reminder) =>
+          occurrences(reminder, new Date(NOW), new Date(reach?.runsOutAtMs ?? "2100-01-01")).map(({ date }) =>
+            doseKey({ reminderId: reminder.id, date }),
+          ),
+        );
+        expect(
+          alerts
+            .flatMap((alert) => dosesOfAlert(alert, 0))
+            .map(doseKey)
+            .sort(),
+        ).toEqual(due.sort());
+        expect(alerts.length).toBeLessThanOrEqual(slots);
+        if (reach) expect(alerts).toHaveLength(slots);
+        expect(plan(reminders.toReversed(), { limits }).alerts).toEqual(alerts);
+      },
+    );
     fc.assert(property, { seed: 7, numRuns: 200 });
   });
 });
 
 test("an appointment also alerts an hour ahead, or at the same time the day before a clock change", () => {
-  const visit = { type: "appointment", title: "Check-up", dose: null, repeat: "once", startDate: "2027-03-14", time: "10:00" } as const;
-  const summary = (leadMinutes: 60 | 1440) => plan([aReminder({ ...visit, leadMinutes })]).alerts.map((it) => [it.kind, when(it), it.body]);
+  const visit = {
+    type: "appointment",
+    title: "Check-up",
+    dose: null,
+    repeat: "once",
+    startDate: "2027-03-14",
+    time: "10:00",
+  } as const;
+  const summary = (leadMinutes: 60 | 1440) =>
+    plan([aReminder({ ...visit, leadMinutes })]).alerts.map((it) => [it.kind, when(it), it.body]);
   const onTime = ["appointment", "2027-03-14T14:00:00.000Z", "Planned for 10:00"];
   expect(summary(60)).toEqual([["lead", "2027-03-14T13:00:00.000Z", "In an hour, at 10:00"], onTime]);
   expect(summary(1440)).toEqual([["lead", "2027-03-13T15:00:00.000Z", "Tomorrow at 10:00"], onTime]);

@@ -13,11 +13,15 @@ function gaps(reminders: Reminder[], now: string, deviceZone: string, records: D
 }
 
 test("New York to London would put twice-daily insulin 7 hours after the last dose", () => {
-  expect(gaps(insulin, "2027-01-11T15:00:00Z", "Europe/London")).toEqual([{ home: 12, local: 7, passesOverDose: false }]);
+  expect(gaps(insulin, "2027-01-11T15:00:00Z", "Europe/London")).toEqual([
+    { home: 12, local: 7, passesOverDose: false },
+  ]);
 });
 
 test("the owner is told if local time has passed a dose that is still ahead at home", () => {
-  expect(gaps(insulin, "2027-01-11T21:00:00Z", "Europe/London")).toEqual([{ home: 12, local: 19, passesOverDose: true }]);
+  expect(gaps(insulin, "2027-01-11T21:00:00Z", "Europe/London")).toEqual([
+    { home: 12, local: 19, passesOverDose: true },
+  ]);
 });
 
 test("flying back over the date line does not make a given date due again", () => {
@@ -30,6 +34,10 @@ test("flying back over the date line does not make a given date due again", () =
 test("nothing is asked for the same clocks under another name, an appointment or a finished course", () => {
   const nowMs = Date.parse("2027-01-11T15:00:00Z");
   expect(remindersAway(insulin, nowMs, "America/Toronto")).toEqual([]);
-  const others = [aReminder({ type: "appointment" }), aReminder({ endDate: "2027-01-05" }), aReminder({ timeZone: null })];
+  const others = [
+    aReminder({ type: "appointment" }),
+    aReminder({ endDate: "2027-01-05" }),
+    aReminder({ timeZone: null }),
+  ];
   expect(remindersAway(others, nowMs, "Europe/London")).toEqual([]);
 });

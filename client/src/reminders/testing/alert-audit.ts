@@ -1,5 +1,6 @@
 import type { DoseRecord, Reach, Reminder } from "@senior-pet-care/core";
-import { oracleDoses, oracleInstant, wallText } from "../../../../core/src/reminders/testing/oracle";
+import { oracleDoses } from "../../../../core/src/reminders/testing/oracle";
+import { oracleInstant, wallText } from "../../../../core/src/reminders/testing/wall-clock";
 import type { Delivery } from "./simulated-os";
 import { alertOf, type SimulatedPhone } from "./simulated-phone";
 

@@ -29,7 +29,13 @@ export async function scene(os: Os, nowMs: number, timeZone = NEW_YORK) {
   }
 
   async function record({ id }: Reminder, day: string, status: DoseRecord["status"], atMs = phone.clock.nowMs) {
-    await store.saveDose(doseDraft((await doses(day)).find(({ reminderId }) => reminderId === id)!, status, atMs));
+    await store.saveDose(
+      doseDraft(
+        (await doses(day)).find(({ reminderId }) => reminderId === id)!,
+        status,
+        atMs,
+      ),
+    );
     await phone.settle();
   }
 

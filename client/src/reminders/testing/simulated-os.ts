@@ -1,5 +1,5 @@
 import type * as Expo from "expo-notifications";
-import { instantsShowing, wallText } from "../../../../core/src/reminders/testing/oracle";
+import { instantsShowing, wallText } from "../../../../core/src/reminders/testing/wall-clock";
 
 export type Os = "ios" | "android";
 export interface Request {

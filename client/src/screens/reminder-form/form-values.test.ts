@@ -6,7 +6,8 @@ let serial = 0;
 const start = { petId: MISO.id, today: "2027-01-11", deviceZone: NEW_YORK, newId: () => testId(++serial) };
 // Noon in New York.
 const now = () => Date.parse("2027-01-11T17:00:00Z");
-const submit = (fields: Partial<ReminderValues>) => reminderFormSchema(now).safeParse({ ...newValues({ title: "Insulin" }, start), ...fields });
+const submit = (fields: Partial<ReminderValues>) =>
+  reminderFormSchema(now).safeParse({ ...newValues({ title: "Insulin" }, start), ...fields });
 const row = (time: string) => ({ reminderId: start.newId(), time });
 
 test("each time becomes a reminder, without the fields that its kind does not use", () => {
@@ -42,7 +43,13 @@ test("a finished reminder can be reworded, and saving it untouched changes nothi
 
 test("nonsense in a link is left out", () => {
   const link = { type: "party", title: ["a", "b"], time: "25:00", startDate: "soon", repeat: "hourly" };
-  expect(newValues(link, start)).toMatchObject({ type: "medication", title: "", times: [{ time: "08:00" }], startDate: "2027-01-11", repeat: "daily" });
+  expect(newValues(link, start)).toMatchObject({
+    type: "medication",
+    title: "",
+    times: [{ time: "08:00" }],
+    startDate: "2027-01-11",
+    repeat: "daily",
+  });
 });
 
 test("the next step of a twice-daily taper has both times, new ids and no dose yet", () => {

@@ -119,9 +119,7 @@ function ZoneNote({ control }: FieldsProps): ReactElement | null {
 export function ScheduleFields({ control }: FieldsProps): ReactElement {
   const [type, repeat, startDate] = useWatch({ control, name: ["type", "repeat", "startDate"] });
   const endHint =
-    type === "appointment"
-      ? "Leave it empty to carry on."
-      : "Includes that day. Set one to add a taper's next step.";
+    type === "appointment" ? "Leave it empty to carry on." : "Includes that day. Set one to add a taper's next step.";
   return (
     <>
       <Times control={control} />

@@ -15,7 +15,10 @@ export function ReachNote(): ReactElement | null {
   const { reach, nextAtMs, access } = useStore(reminders.state);
   const when = (atMs: number): string => describeInstant(atMs, nowMs, deviceZone);
   const isAllowed = access?.permission === "granted";
-  let note = reach && isAllowed && `Alerts are set until ${when(reach.lastAtMs)}. Each time you open the app, they reach further.`;
+  let note =
+    reach &&
+    isAllowed &&
+    `Alerts are set until ${when(reach.lastAtMs)}. Each time you open the app, they reach further.`;
   if (alertDevice.needsOpenApp) {
     note = "In a browser, alerts come only while this app is open in a tab.";
     if (nextAtMs && isAllowed) note += ` The next is set for ${when(nextAtMs)}.`;

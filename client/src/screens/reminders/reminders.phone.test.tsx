@@ -7,7 +7,10 @@ import { startWithInsulin } from "@/reminders/testing/jest-scene";
 import { renderScreen } from "@/testing/render-screen";
 import { RemindersScreen } from "./reminders-screen";
 
-jest.mock("expo-linking", () => ({ ...jest.requireActual("expo-linking"), openSettings: () => require("react-native").Linking.openSettings() }));
+jest.mock("expo-linking", () => ({
+  ...jest.requireActual("expo-linking"),
+  openSettings: () => require("react-native").Linking.openSettings(),
+}));
 
 const press = async (name: string) => {
   const button = await screen.findByRole("button", { name });

@@ -13,7 +13,9 @@ test("Given records the dose in one tap", async () => {
   const given = await screen.findByRole("button", { name: "Given: Miso, Insulin, 08:00" });
   await act(async () => fireEvent.press(given));
   expect(await screen.findByText(/^Given at/)).toBeOnTheScreen();
-  expect(await store.doses({ from: "2027-01-11", to: "2027-01-11" })).toMatchObject([{ status: "given", label: "Insulin · 2 units · 08:00" }]);
+  expect(await store.doses({ from: "2027-01-11", to: "2027-01-11" })).toMatchObject([
+    { status: "given", label: "Insulin · 2 units · 08:00" },
+  ]);
 });
 
 test("the first screen shows an unanswered dose, and a tap on its alert leads to it", async () => {

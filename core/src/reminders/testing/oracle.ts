@@ -1,36 +1,9 @@
-// A second way to the same answers: rrule picks the dates, and Intl turns wall times into instants. It shares no code
-// with the product.
-import rrule from "rrule";
+// A second way to the same answers, which shares no code with the product.
+import { RRule } from "rrule";
 import type { RepeatRule } from "../rule";
+import { oracleInstant } from "./wall-clock";
 
-const { RRule } = rrule;
 const DAY_MS = 86_400_000;
-const formats = new Map<string, Intl.DateTimeFormat>();
-
-/** "2027-03-14 02:30" */
-export function wallText(epochMs: number, timeZone: string): string {
-  const format =
-    formats.get(timeZone) ?? new Intl.DateTimeFormat("sv-SE", { timeZone, dateStyle: "short", timeStyle: "short" });
-  formats.set(timeZone, format);
-  return format.format(epochMs);
-}
-
-/** The instants at which the zone's clocks show this time: none, one or two. */
-export function instantsShowing(date: string, time: string, timeZone: string): number[] {
-  const readings = [-DAY_MS, DAY_MS].map((shift) => withOffsetOf(shift, date, time, timeZone));
-  return [...new Set(readings)].filter((atMs) => wallText(atMs, timeZone) === `${date} ${time}`).sort((a, b) => a - b);
-}
-
-function withOffsetOf(shiftMs: number, date: string, time: string, timeZone: string): number {
-  const asUtc = Date.parse(`${date}T${time}Z`);
-  const offsetMs = Date.parse(`${wallText(asUtc + shiftMs, timeZone).replace(" ", "T")}Z`) - (asUtc + shiftMs);
-  return asUtc - offsetMs;
-}
-
-/** As RFC 5545 has it: the first of two, and the offset from before a gap. */
-export function oracleInstant(date: string, time: string, timeZone: string): number {
-  return instantsShowing(date, time, timeZone)[0] ?? withOffsetOf(-DAY_MS, date, time, timeZone);
-}
 
 /** The doses after `afterMs`, up to and including `untilMs`. */
 export function oracleDoses(rule: RepeatRule, timeZone: string, afterMs: number, untilMs: number) {
