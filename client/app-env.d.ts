@@ -1,1 +1,6 @@
 /// <reference types="expo/types" />
+
+declare module "*.mp4" {
+  const asset: number;
+  export default asset;
+}

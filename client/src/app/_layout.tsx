@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
+import { CallBar } from "@/screens/call/call-bar";
 import { StartupGate } from "@/startup";
 import { registerServiceWorker } from "@/platform/service-worker";
 import { ConfirmHost } from "@/ui";
@@ -22,7 +23,8 @@ export default function RootLayout(): ReactElement {
       <StatusBar style="light" />
       <View className="flex-1 bg-page">
         <StartupGate>
-          {/* A bar placed here clears the status bar itself; the screens below measure their safe area anew. */}
+          <CallBar />
+          {/* The bar clears the status bar itself, so the screens below measure their safe area anew. */}
           <SafeAreaProvider>
             <RootStack />
           </SafeAreaProvider>

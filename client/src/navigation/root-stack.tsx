@@ -18,7 +18,7 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="(vet)" />
       </Stack.Protected>
       <Stack.Protected guard={Boolean(role)}>
-        <Stack.Screen name="call" options={{ animation: "fade" }} />
+        <Stack.Screen name="call" options={{ animation: "none" }} />
       </Stack.Protected>
     </Stack>
   );

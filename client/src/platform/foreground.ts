@@ -10,3 +10,7 @@ export function onForeground(listener: () => void): () => void {
     if (inFront) listener();
   });
 }
+
+export function isInFront(): boolean {
+  return AppState.currentState === "active";
+}

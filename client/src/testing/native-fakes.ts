@@ -56,3 +56,10 @@ Object.assign(globalThis, {
     close() {}
   },
 });
+
+// The microphone, camera and call audio, beneath the libraries' own JavaScript.
+require("@/calls/testing/call-phone").installCallPhone();
+jest.mock("expo-audio", () => require("@/calls/testing/call-phone").expoAudio);
+jest.mock("expo-camera", () => require("@/calls/testing/call-phone").expoCamera);
+jest.mock("expo-keep-awake", () => require("@/calls/testing/call-phone").expoKeepAwake);
+jest.mock("expo-video", () => ({ useVideoPlayer: () => ({ play() {} }), VideoView: "PracticeVideo" }));

@@ -5,6 +5,7 @@ import { account, clinicPhonePreference, useUser } from "@/account";
 import { clinicPhoneField } from "@/account/clinic-phone";
 import { usePreference } from "@/store";
 import { Card, ListRow, Screen } from "@/ui";
+import { CallStandIns } from "../call-stand-ins/call-stand-ins";
 import { DeleteAccountRow } from "./delete-account-row";
 import { NotificationsCard } from "./notifications-card";
 import { SignOutRow } from "./sign-out-row";
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement | null {
       </Card>
       <NotificationsCard role={user.role} />
       <UnitsCard />
+      <CallStandIns />
       <Card flush eyebrow="Account">
         <SignOutRow role={user.role} />
         <DeleteAccountRow role={user.role} />

@@ -1,0 +1,1 @@
+export { ConsultRequestScreen as default } from "@/screens/consult-request/consult-request-screen";

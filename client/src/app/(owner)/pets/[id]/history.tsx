@@ -1,0 +1,1 @@
+export { ConsultHistoryScreen as default } from "@/screens/consult-history/consult-history-screen";

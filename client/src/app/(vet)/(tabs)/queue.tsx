@@ -1,0 +1,1 @@
+export { VetQueueScreen as default } from "@/screens/vet-queue/vet-queue-screen";

@@ -1,0 +1,1 @@
+export { ConsultNoteScreen as default } from "@/screens/consult-note/consult-note-screen";

@@ -1,0 +1,87 @@
+import type { Role } from "@senior-pet-care/core";
+import { shallow } from "zustand/vanilla/shallow";
+import { callAudio } from "@/platform/call-audio";
+import { isInFront, onVisibilityChange } from "@/platform/foreground";
+import { setKeepAwake } from "@/platform/keep-awake";
+import type { Notice, OngoingCall } from "@/platform/notice-types";
+import { clearNotice, showNotice } from "@/platform/notices";
+import { onOngoingCallAction, setOngoingCall } from "@/platform/ongoing-call";
+import type { CallSession, CallState, CallView } from "../call-types";
+import { hasOpenCall, shownCall } from "../shown-call";
+import { otherName, outcomeTitle } from "../wording";
+
+const ALERT_ID = "consult-alert";
+
+/** It starts with the tap itself, because Android refuses a microphone service once the app is out of sight. */
+function ongoingCall({ call, capture }: CallView, role: Role): OngoingCall | null {
+  if (call.phase === "live") {
+    const title = role === "owner" ? `Call with ${otherName(call.consultation, role)}` : "Consultation in progress";
+    return { title, body: "Tap to return to the call" };
+  }
+  if (call.phase === "waiting" && capture) {
+    return { title: "Waiting for a vet", body: "Return to the app to be connected as soon as one answers" };
+  }
+  return call.phase === "starting" || capture
+    ? { title: "Starting the call", body: "Tap to return to the call" }
+    : null;
+}
+
+/** What someone who is looking elsewhere must be told. */
+function alertFor(call: CallState): Notice | null {
+  const alert = { id: ALERT_ID, href: "/call" } as const;
+  if (call.phase === "joinable" && call.why === "vet-ready") {
+    return { ...alert, title: "A vet is ready", body: "Tap to join the call. They will wait for about a minute." };
+  }
+  if (call.phase === "over" && ["expired", "failed"].includes(call.consultation.status) && !isInFront()) {
+    return { ...alert, title: outcomeTitle(call.consultation), body: "Tap to open the app" };
+  }
+  return null;
+}
+
+/** Keeps the device equal to the session: notification, background service, sound and screen. */
+export function followCall(session: CallSession, role: Role): () => void {
+  // Undefined at first, so that what an earlier run left behind is cleared.
+  let ongoing: OngoingCall | null | undefined;
+  let alert: Notice | null | undefined;
+  let isSounding = false;
+
+  function apply(view: CallView | null): void {
+    const nextOngoing = view && ongoingCall(view, role);
+    if (!shallow(nextOngoing, ongoing)) void setOngoingCall((ongoing = nextOngoing));
+
+    const nextAlert = view && alertFor(view.call);
+    if (!shallow(nextAlert, alert)) void (nextAlert ? showNotice(nextAlert) : clearNotice(ALERT_ID));
+    alert = nextAlert;
+
+    const call = view?.call;
+    const mode = call?.phase === "waiting" || call?.phase === "live" ? call.consultation.mode : null;
+    const wantsSound = mode !== null && Boolean(view?.capture);
+    if (wantsSound && !isSounding) callAudio.start(mode);
+    if (!wantsSound && isSounding) callAudio.stop();
+    isSounding = wantsSound;
+    callAudio.play(view?.link.remoteStream ?? null);
+
+    void setKeepAwake("call", view !== null && hasOpenCall(view) && isInFront());
+  }
+
+  const stops = [
+    session.store.subscribe(apply),
+    onVisibilityChange(() => {
+      // A tap or a swipe may have removed the notification, and a refused service may now start.
+      if (ongoing) ongoing = undefined;
+      const view = session.store.getState();
+      // An outcome that was already on screen is no news.
+      if (view.call.phase === "over" && !isInFront()) return;
+      apply(view);
+    }),
+    onOngoingCallAction((action) =>
+      action === "hang-up" ? session.hangUp() : shownCall.setState({ wantsCallScreen: true }),
+    ),
+  ];
+  apply(session.store.getState());
+
+  return () => {
+    stops.forEach((stop) => stop());
+    apply(null);
+  };
+}

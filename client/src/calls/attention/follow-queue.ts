@@ -1,0 +1,58 @@
+import { SECOND_MS } from "@senior-pet-care/core";
+import { isInFront, onVisibilityChange } from "@/platform/foreground";
+import { setKeepAwake } from "@/platform/keep-awake";
+import { clearNotice, showNotice } from "@/platform/notices";
+import { startRinging } from "@/platform/ringer";
+import type { CallSession, Lobby } from "../call-types";
+import { hasOpenCall } from "../shown-call";
+
+const NOTICE_ID = "consult-request";
+const RING_SECONDS = 10;
+
+/** Rings once for each request, and only while the vet could take it. */
+export function followQueue(lobby: Lobby, session: CallSession): () => void {
+  let announced = new Set<string>();
+  let stopRinging: (() => void) | null = null;
+
+  function silence(): void {
+    stopRinging?.();
+    stopRinging = null;
+  }
+
+  function ring(): void {
+    silence();
+    const stop = startRinging(RING_SECONDS);
+    const timer = setTimeout(silence, RING_SECONDS * SECOND_MS);
+    stopRinging = () => {
+      clearTimeout(timer);
+      stop();
+    };
+    void showNotice({ id: NOTICE_ID, title: "New consultation request", body: "An owner is waiting", href: "/queue" });
+  }
+
+  function withdraw(): void {
+    silence();
+    void clearNotice(NOTICE_ID);
+  }
+
+  function update(): void {
+    const { queue, presence } = lobby.store.getState();
+    const isAvailable = presence?.available === true;
+    const open = isAvailable && !hasOpenCall(session.store.getState()) ? queue.map(({ id }) => id) : [];
+    if (open.some((id) => !announced.has(id))) ring();
+    else if (open.length === 0 && announced.size > 0) withdraw();
+    announced = new Set(open);
+    // A phone that locks itself would take the vet offline.
+    void setKeepAwake("queue", isAvailable && isInFront());
+  }
+
+  const stops = [lobby.store.subscribe(update), session.store.subscribe(update), onVisibilityChange(update)];
+  withdraw();
+  update();
+
+  return () => {
+    stops.forEach((stop) => stop());
+    withdraw();
+    void setKeepAwake("queue", false);
+  };
+}

@@ -1,0 +1,42 @@
+import { SECOND_MS } from "@senior-pet-care/core";
+import { useEffect, useState } from "react";
+import { createStore, useStore } from "zustand";
+import type { CallSession, CallView, Lobby, LobbyView } from "./call-types";
+import { callServices } from "./services";
+import { NO_CALL, shownCall } from "./shown-call";
+
+// Screens outlive a sign-out by one render, and read these meanwhile.
+const noCall = createStore<CallView>(() => NO_CALL);
+const noLobby = createStore<LobbyView>(() => ({ connected: false, vets: null, queue: [], presence: null }));
+
+export function useSession(): CallSession | null {
+  return useStore(shownCall, ({ session }) => session);
+}
+
+export function useIsPractice(): boolean {
+  return useStore(shownCall, ({ isPractice }) => isPractice);
+}
+
+export function useCall<Part>(select: (view: CallView) => Part): Part {
+  return useStore(useSession()?.store ?? noCall, select);
+}
+
+export function useLobby(): Lobby | null {
+  return useStore(callServices, (services) => services?.lobby ?? null);
+}
+
+export function useLobbyView<Part>(select: (view: LobbyView) => Part): Part {
+  return useStore(useLobby()?.store ?? noLobby, select);
+}
+
+/** The server's time. Each tick reads the clock afresh, so frozen timers lose nothing. Keep it in small components. */
+export function useServerNow(): number {
+  const session = useSession();
+  const [nowMs, setNowMs] = useState(() => session?.now() ?? 0);
+  useEffect(() => {
+    if (!session) return;
+    const timer = setInterval(() => setNowMs(session.now()), SECOND_MS / 4);
+    return () => clearInterval(timer);
+  }, [session]);
+  return nowMs;
+}

@@ -1,0 +1,29 @@
+import type { Consultation } from "@senior-pet-care/core";
+import type { UseQueryOptions } from "@tanstack/react-query";
+import { queryClient } from "@/api";
+import { consultationsApi } from "../services";
+
+export const unwrittenNotesQuery = {
+  queryKey: ["unwritten-notes"],
+  queryFn: () => consultationsApi.list({ unwritten: true }),
+} satisfies UseQueryOptions<Consultation[]>;
+
+const unwritten = (): Consultation[] | undefined => queryClient.getQueryData(unwrittenNotesQuery.queryKey);
+
+export function consultationQuery(id: string): UseQueryOptions<Consultation> {
+  return {
+    queryKey: ["consultation", id],
+    queryFn: () => consultationsApi.get(id),
+    placeholderData: () => unwritten()?.find((consultation) => consultation.id === id),
+    gcTime: 0,
+  };
+}
+
+export function noteWasWritten({ id }: Consultation): void {
+  const { queryKey } = unwrittenNotesQuery;
+  queryClient.setQueryData(
+    queryKey,
+    unwritten()?.filter((consultation) => consultation.id !== id),
+  );
+  void queryClient.invalidateQueries({ queryKey });
+}

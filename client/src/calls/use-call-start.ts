@@ -1,0 +1,83 @@
+import { Refusal } from "@senior-pet-care/core";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useRef, useState } from "react";
+import { Unreachable } from "@/api";
+import type { Access } from "@/platform/call-access-types";
+import { isOnline } from "@/platform/network";
+import { ensureAccess, forgetAccess } from "./access";
+import { OFFLINE } from "./wording";
+
+export interface DeviceProblem {
+  device: "microphone" | "camera";
+  access: Exclude<Access, "granted">;
+}
+
+export type StartProblem = DeviceProblem | { message: string };
+
+/**
+ * `required` stops at a refused camera, so that the user can choose voice. `wanted` goes on without it, and
+ * `mentioned` also says so.
+ */
+export type CameraNeed = "none" | "wanted" | "mentioned" | "required";
+
+export interface CallStart {
+  isStarting: boolean;
+  problem: StartProblem | null;
+  /** Asks for the devices, then runs `action`. True if it ran through and the user is still there. */
+  start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean>;
+  /** Gives up on a permission prompt that is still open, and clears the last problem. */
+  cancel(): void;
+}
+
+function problemOf(error: unknown): StartProblem {
+  if (error instanceof Unreachable && !isOnline()) return { message: OFFLINE };
+  if (error instanceof Refusal || error instanceof Unreachable) return { message: error.message };
+  forgetAccess();
+  return { device: "microphone", access: "unavailable" };
+}
+
+async function attempt(
+  camera: CameraNeed,
+  action: () => Promise<void> | void,
+  isWanted: () => boolean,
+): Promise<{ ran: boolean; problem: StartProblem | null }> {
+  try {
+    const access = await ensureAccess(camera !== "none");
+    if (access.microphone !== "granted") {
+      return { ran: false, problem: { device: "microphone", access: access.microphone } };
+    }
+    const problem: StartProblem | null =
+      access.camera && access.camera !== "granted" ? { device: "camera", access: access.camera } : null;
+    if (!isWanted() || (problem && camera === "required")) return { ran: false, problem };
+    await action();
+    return { ran: true, problem: camera === "mentioned" ? problem : null };
+  } catch (error) {
+    return { ran: false, problem: problemOf(error) };
+  }
+}
+
+/** The steps that Call, Accept, Join and Available share: permissions first, and a problem that can be explained. */
+export function useCallStart(): CallStart {
+  const [state, setState] = useState({ isStarting: false, problem: null as StartProblem | null });
+  const current = useRef<object | null>(null);
+
+  const cancel = useCallback(() => {
+    current.current = null;
+    setState({ isStarting: false, problem: null });
+  }, []);
+  // A prompt that is answered after its screen was left must not start a call.
+  useFocusEffect(useCallback(() => cancel, [cancel]));
+
+  async function start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean> {
+    if (current.current) return false;
+    const mine = (current.current = {});
+    setState({ isStarting: true, problem: null });
+    const { ran, problem } = await attempt(camera, action, () => current.current === mine);
+    if (current.current !== mine) return false;
+    current.current = null;
+    setState({ isStarting: false, problem });
+    return ran;
+  }
+
+  return { ...state, start, cancel };
+}

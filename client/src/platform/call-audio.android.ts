@@ -1,0 +1,48 @@
+import { DeviceEventEmitter, type EmitterSubscription } from "react-native";
+import InCallManager from "react-native-incall-manager";
+import { audioOutputs, NO_OUTPUTS, type AudioOutput, type CallAudio } from "./audio-outputs";
+
+const ROUTES: AudioOutput[] = [
+  { id: "BLUETOOTH", label: "Bluetooth", kind: "headset" },
+  { id: "WIRED_HEADSET", label: "Headset", kind: "headset" },
+  { id: "SPEAKER_PHONE", label: "Speaker", kind: "speaker" },
+  { id: "EARPIECE", label: "Phone", kind: "earpiece" },
+];
+
+interface RouteReport {
+  /** A JSON array of route ids. */
+  availableAudioDeviceList: string;
+  selectedAudioDevice: string;
+}
+
+let routes: EmitterSubscription | null = null;
+
+// Turning the speaker "off" would force the earpiece even with a headset on, so each route is chosen by name.
+async function select(id: string): Promise<void> {
+  await InCallManager.chooseAudioRoute(id);
+}
+
+function follow({ availableAudioDeviceList, selectedAudioDevice }: RouteReport): void {
+  const available: string[] = JSON.parse(availableAudioDeviceList);
+  const outputs = ROUTES.filter(({ id }) => available.includes(id));
+  const known = audioOutputs.getState().outputs;
+  audioOutputs.setState({ outputs, selectedId: selectedAudioDevice });
+  // A headset that was just put on wins over an earlier choice of the speaker.
+  const putOn = outputs.find((output) => output.kind === "headset" && !known.includes(output));
+  if (putOn && putOn.id !== selectedAudioDevice) void select(putOn.id);
+}
+
+export const callAudio: CallAudio = {
+  start(mode) {
+    routes = DeviceEventEmitter.addListener("onAudioDeviceChanged", follow);
+    InCallManager.start({ media: mode === "video" ? "video" : "audio" });
+  },
+  // WebRTC plays a phone's sound itself.
+  play() {},
+  select,
+  stop() {
+    routes?.remove();
+    InCallManager.stop();
+    audioOutputs.setState(NO_OUTPUTS);
+  },
+};

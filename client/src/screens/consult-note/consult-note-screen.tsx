@@ -1,0 +1,36 @@
+import { useQuery } from "@tanstack/react-query";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { describeError } from "@/api";
+import { consultationQuery } from "@/calls/notes/vet-queries";
+import { OFFLINE } from "@/calls/wording";
+import { deviceTimeZone } from "@/platform/time-zone";
+import { Banner, Card, ErrorState, formatDateTime, goBack, LoadingState, Screen, Text } from "@/ui";
+import { NoteForm } from "./note-form";
+
+export function ConsultNoteScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: consultation, error, isPaused, refetch } = useQuery(consultationQuery(id));
+  if (!consultation) {
+    return (
+      <Screen title="Consult note" back="/queue">
+        {isPaused && (
+          <Banner tone="warning" title={OFFLINE} message="Your draft is safe. It opens when you are back." />
+        )}
+        {!isPaused && (error ? <ErrorState message={describeError(error)} onRetry={refetch} /> : <LoadingState />)}
+      </Screen>
+    );
+  }
+  const { petName, requestedAt, reason } = consultation;
+  const subtitle = `${petName ?? "Deleted pet"} · ${formatDateTime(requestedAt, deviceTimeZone())}`;
+  return (
+    <Screen title="Consult note" subtitle={subtitle} back="/queue">
+      {Boolean(reason) && (
+        <Card eyebrow="Reason for the call">
+          <Text>{reason}</Text>
+        </Card>
+      )}
+      <NoteForm key={id} consultation={consultation} onSaved={() => goBack("/queue")} />
+    </Screen>
+  );
+}

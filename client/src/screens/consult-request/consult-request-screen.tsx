@@ -1,0 +1,29 @@
+import { router, useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { usePets } from "@/store";
+import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
+import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import { HistoryButton } from "./history-button";
+import { RequestForm } from "./request-form";
+
+export function ConsultRequestScreen(): ReactElement {
+  const { petId } = useLocalSearchParams<{ petId?: string }>();
+  const pets = usePets();
+  const suggested = pets.data?.find(({ id }) => id === petId) ?? pets.data?.[0];
+  if (pets.data && suggested) return <RequestForm pets={pets.data} suggested={suggested} />;
+  return (
+    <Screen title="Talk to a vet" action={<HistoryButton />}>
+      {pets.isPending && <LoadingState />}
+      {pets.isError && <ErrorState message="Your pets could not be read." onRetry={pets.refetch} />}
+      {pets.isSuccess && (
+        <EmptyState
+          icon="paw-outline"
+          title="Add your pet first"
+          message="A name and a species are enough to call a vet."
+          action={{ label: "Add a pet", icon: "add", onPress: () => router.push("/pets/new") }}
+        />
+      )}
+      <EmergencyAdvice offerToSave />
+    </Screen>
+  );
+}

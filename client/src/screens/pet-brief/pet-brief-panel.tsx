@@ -1,0 +1,100 @@
+import {
+  describeInstant,
+  describeRule,
+  formatAge,
+  formatWeight,
+  petAge,
+  SPECIES_LABELS,
+  type Consultation,
+  type PetBrief,
+} from "@senior-pet-care/core";
+import { useQuery } from "@tanstack/react-query";
+import { useDeferredValue, type ReactElement } from "react";
+import { View } from "react-native";
+import { describeError } from "@/api";
+import { consultationsApi } from "@/calls/services";
+import { OFFLINE } from "@/calls/wording";
+import { useSession } from "@/calls/hooks";
+import { deviceTimeZone } from "@/platform/time-zone";
+import { useWeightUnit } from "@/store";
+import { Banner, Card, ErrorState, formatShortDate, LoadingState, Text } from "@/ui";
+import { RecentLogs } from "./recent-logs";
+
+function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
+  return (
+    <View>
+      <Text variant="eyebrow">{label}</Text>
+      <Text tone={value ? "main" : "secondary"}>{value || "None recorded"}</Text>
+    </View>
+  );
+}
+
+function Summary({ brief, reason }: { brief: PetBrief; reason: string | null }): ReactElement {
+  const { pet, today, logs } = brief;
+  const unit = useWeightUnit();
+  const [weighed] = logs.filter(({ weightKg }) => weightKg !== null).sort((a, b) => b.date.localeCompare(a.date));
+  const weights = [
+    weighed?.weightKg && `${formatWeight(weighed.weightKg, unit)} on ${formatShortDate(weighed.date)}`,
+    pet.weightKg && `${formatWeight(pet.weightKg, unit)} in the profile`,
+  ];
+  return (
+    <Card>
+      <View>
+        <Text variant="title" heading={2}>
+          {pet.name}
+        </Text>
+        <Text variant="caption">
+          {[SPECIES_LABELS[pet.species], pet.breed, formatAge(petAge(pet, today))].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      {Boolean(reason) && <Fact label="Reason for the call" value={reason} />}
+      <Fact label="Conditions" value={pet.conditions} />
+      <Fact label="Care plan" value={pet.carePlan} />
+      <Fact label="Weight" value={weights.filter(Boolean).join(", ")} />
+    </Card>
+  );
+}
+
+function Medications({ medications, nowMs }: Pick<PetBrief, "medications"> & { nowMs: number }): ReactElement {
+  const zone = deviceTimeZone();
+  return (
+    <Card eyebrow="Current medications">
+      {medications.length === 0 && <Text tone="secondary">None recorded</Text>}
+      {medications.map(({ reminder, lastGivenAt }) => (
+        <View key={reminder.id}>
+          <Text variant="label">{[reminder.title, reminder.dose].filter(Boolean).join(", ")}</Text>
+          <Text variant="caption">{describeRule(reminder, nowMs, zone)}</Text>
+          <Text variant="caption" tone={lastGivenAt ? "success" : "warning"}>
+            {lastGivenAt ? `Last given ${describeInstant(Date.parse(lastGivenAt), nowMs, zone)}` : "No dose recorded"}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+export function PetBriefPanel({ consultation }: { consultation: Consultation }): ReactElement {
+  const session = useSession();
+  const query = useQuery({
+    queryKey: ["pet-brief", consultation.id],
+    queryFn: async () => ({
+      brief: await consultationsApi.brief(consultation.id),
+      readAtMs: Math.round(session?.now() ?? 0),
+    }),
+    // Nothing of the pet may stay on the vet's device, so it goes with this panel.
+    gcTime: 0,
+  });
+  const loaded = useDeferredValue(query.data);
+  if (query.isError && !loaded) return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
+  if (query.isPaused && !loaded)
+    return <Banner tone="warning" title={OFFLINE} message="The record loads when you are back." />;
+  if (!loaded) return <LoadingState label="Opening the record…" />;
+  const { brief, readAtMs } = loaded;
+  return (
+    <>
+      <Summary brief={brief} reason={consultation.reason} />
+      <Medications medications={brief.medications} nowMs={readAtMs} />
+      <RecentLogs logs={brief.logs} today={brief.today} />
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import type { QueueEntry } from "@senior-pet-care/core";
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { useUser } from "@/account";
+import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
+import { hasOpenCall } from "@/calls/shown-call";
+import { useCallStart } from "@/calls/use-call-start";
+import { OFFLINE } from "@/calls/wording";
+import { useOnline } from "@/platform/network";
+import { Banner, Card, Dialog, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
+import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { RequestCard } from "./request-card";
+import { UnwrittenNotes } from "./unwritten-notes";
+
+function Availability({ available }: { available: boolean }): ReactElement {
+  const lobby = useLobby();
+  const isBusy = useCall(hasOpenCall);
+  const { start, cancel, problem } = useCallStart();
+  // Permissions are settled now, so that no prompt stands between Accept and a waiting owner.
+  function change(on: boolean): void {
+    if (on) return void start("mentioned", () => lobby?.setAvailable(true));
+    cancel();
+    lobby?.setAvailable(false);
+  }
+  const hint = isBusy ? "You are in a call. Owners see you as busy." : "Owners can call you. Keep this open.";
+  return (
+    <>
+      <Card>
+        <SwitchRow
+          label="Available"
+          hint={available ? hint : "Owners cannot call you."}
+          value={available}
+          onChange={change}
+        />
+      </Card>
+      <StartProblemBanner problem={problem} onDismiss={cancel} />
+    </>
+  );
+}
+
+function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
+  const session = useSession();
+  const queue = useLobbyView((view) => view.queue);
+  const isBusy = useCall(hasOpenCall);
+  const { start, cancel, isStarting, problem } = useCallStart();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+
+  async function accept(entry: QueueEntry): Promise<void> {
+    setChosenId(entry.id);
+    if (await start(entry.mode === "video" ? "wanted" : "none", () => session?.accept(entry))) router.navigate("/call");
+  }
+
+  return (
+    <>
+      {queue.length === 0 ? (
+        <EmptyState icon="checkmark-done" title="Nobody is waiting" message="A new request will ring and show here." />
+      ) : (
+        <>
+          <Text variant="eyebrow" heading={2}>
+            {queue.length} waiting, oldest first
+          </Text>
+          <View role="list" className="gap-3">
+            {queue.map((entry) => (
+              <RequestCard
+                key={entry.id}
+                entry={entry}
+                isAccepting={isStarting && entry.id === chosenId}
+                disabled={!isReachable || isBusy || isStarting}
+                onAccept={() => void accept(entry)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+      <Dialog visible={problem !== null} title="The call has not started" onClose={cancel}>
+        <StartProblemBanner problem={problem} onDismiss={cancel} />
+      </Dialog>
+    </>
+  );
+}
+
+export function VetQueueScreen(): ReactElement {
+  const lobby = useLobby();
+  const user = useUser();
+  const isOnline = useOnline();
+  const isReachable = useLobbyView(({ connected }) => connected) && isOnline;
+  const presence = useLobbyView((view) => view.presence);
+  return (
+    <Screen title="Queue" subtitle={user?.displayName}>
+      {!isReachable && (presence || !isOnline) && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline"
+          title={isOnline ? "Reconnecting…" : OFFLINE}
+          message="New requests cannot reach you until the connection is back."
+        />
+      )}
+      {!presence && isOnline && <LoadingState label="Connecting…" />}
+      {presence?.verified === false && (
+        <EmptyState
+          icon="shield-outline"
+          title="Your licence is not verified"
+          message="You can take calls once the service has checked it. Contact the people who set up your account."
+        />
+      )}
+      {presence?.lapsed && (
+        <Banner
+          tone="warning"
+          title="Owners could not reach you for a while"
+          message="This device went quiet, so you were not counted as online. You are back now."
+          action={{ label: "OK", onPress: () => lobby?.dismissLapse() }}
+        />
+      )}
+      {presence?.verified && (
+        <>
+          <Availability available={presence.available} />
+          {presence.available ? (
+            <Requests isReachable={isReachable} />
+          ) : (
+            <EmptyState
+              icon="moon-outline"
+              title="You are off duty"
+              message="Turn on Available to see and take requests."
+            />
+          )}
+          <UnwrittenNotes />
+        </>
+      )}
+    </Screen>
+  );
+}
