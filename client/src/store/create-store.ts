@@ -14,9 +14,14 @@ export interface StoreDependencies extends EditDependencies {
 /** One account's data on this device. */
 export type Store = Reads & Edits & Outbox & Inbox & Preferences & Pick<Database, "subscribe" | "close">;
 
+// In a browser each file operation can cross to another process, so the cost is in their number: large pages and
+// memory for scratch work cut it several times over.
+const TUNING = "PRAGMA page_size = 32768; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;";
+
 export async function createStore({ driver, ...dependencies }: StoreDependencies): Promise<Store> {
   const database = createDatabase(driver);
   try {
+    await driver.exec(TUNING);
     await migrate(database);
   } catch (error) {
     await database.close();

@@ -46,6 +46,7 @@ export async function loadPreferences({ read, write }: Database): Promise<Prefer
     preference: (preference) => decodePreference(preference, texts.getState()[preference.key]),
     async setPreference({ key }, value) {
       const text = JSON.stringify(value);
+      if (text === saved[key] && text === texts.getState()[key]) return;
       texts.setState({ [key]: text });
       try {
         await write((tx) => tx.run("REPLACE INTO preferences VALUES (?, ?)", [key, text]));

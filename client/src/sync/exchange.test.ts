@@ -112,7 +112,7 @@ describe("an exchange", () => {
     const get = vi.spyOn(http, "get").mockRejectedValueOnce(new TimedOut());
     await expect(exchange.pullPage()).rejects.toThrow(TimedOut);
     await exchange.pullPage();
-    expect(get.mock.calls.map(([, config]) => config?.params)).toMatchObject([{ limit: 1000 }, { limit: 250 }]);
+    expect(get.mock.calls.map(([, config]) => config?.params)).toMatchObject([{ limit: 2500 }, { limit: 625 }]);
   });
 
   it("keeps its changes when a captive portal answers in the server's place", async () => {

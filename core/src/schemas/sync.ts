@@ -5,7 +5,7 @@ import { idField } from "./fields";
 import { doseRecordSchema, healthLogSchema, petSchema, reminderSchema } from "./records";
 
 export const MAX_CHANGES_PER_PUSH = 200;
-export const MAX_ROWS_PER_PULL = 1000;
+export const MAX_ROWS_PER_PULL = 2500;
 
 const tombstoneSchema = z.object({ kind: z.enum(["pets", "reminders"]), id: idField });
 
