@@ -53,6 +53,8 @@ test("asks for the permission from its banner, which then goes", async () => {
 
 if (Platform.OS === "android") {
   test("R8: warns of late alerts and of a channel that is off, each with a link to its setting", async () => {
+    // The library has this method, and its own mock does not.
+    notifyKit.openAlarmPermissionSettings = jest.fn();
     jest.mocked(notifyKit.getNotificationSettings).mockResolvedValue({ android: { alarm: 0 } });
     await startWithInsulin();
     renderScreen(RemindersScreen);
