@@ -1,6 +1,8 @@
 import { type Consultation, type ConsultationStatus, OPEN_STATUSES, Refusal, type User } from "@senior-pet-care/core";
-import { and, desc, eq, getTableColumns, isNotNull, isNull, not, type SQL, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Db } from "../db/driver";
+import { builtOnce } from "../db/prepared";
 import { consultations } from "../db/schema/consultations";
 
 const MOST_LISTED = 1000;
@@ -50,8 +52,17 @@ export async function getConsultation(db: Db, party: Party, id: string): Promise
   return found;
 }
 
+const openQuery = builtOnce((db) => {
+  const isOf = (side: PgColumn): SQL | undefined => and(eq(side, sql.placeholder("userId")), hasStatus(OPEN_STATUSES));
+  return db
+    .select(consultationView)
+    .from(consultations)
+    .where(or(isOf(consultations.ownerId), isOf(consultations.vetId)))
+    .prepare("open_consultation");
+});
+
 export async function openConsultationOf(db: Db, party: Party): Promise<Consultation | null> {
-  return (await findConsultations(db, involves(party), hasStatus(OPEN_STATUSES)))[0] ?? null;
+  return (await openQuery(db).execute({ userId: party.id }))[0] ?? null;
 }
 
 /** A vet took it, and its owner still has an account to read a note in. */

@@ -1,6 +1,7 @@
 import { LIVE_STATUSES, petAge, type QueueEntry, VET_SILENCE_MS } from "@senior-pet-care/core";
-import { and, eq, gt, type SQL, sql } from "drizzle-orm";
+import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
+import { builtOnce } from "../db/prepared";
 import { vetProfiles } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
@@ -12,24 +13,32 @@ const LONGEST_QUEUE = 500;
 
 type Dependencies = Pick<Context, "db" | "now">;
 
-/** A vet in a call is still online, so that owners can queue for them. */
-export function isOnline(nowMs: number): SQL {
-  return sql`${vetProfiles.verified} and ${vetProfiles.available} and ${gt(vetProfiles.lastSeenAt, toInstant(nowMs - VET_SILENCE_MS))}`;
+function isOnlineSince(instant: string | Placeholder): SQL {
+  return sql`${vetProfiles.verified} and ${vetProfiles.available} and ${vetProfiles.lastSeenAt} > ${instant}`;
 }
 
-export function onlineVets({ db, now }: Dependencies): Promise<{ id: string; busy: boolean }[]> {
-  return db
+/** A vet in a call is still online, so that owners can queue for them. */
+export function isOnline(nowMs: number): SQL {
+  return isOnlineSince(toInstant(nowMs - VET_SILENCE_MS));
+}
+
+const onlineVetsQuery = builtOnce((db) =>
+  db
     .select({ id: vetProfiles.userId, busy: sql<boolean>`${consultations.id} is not null` })
     .from(vetProfiles)
     .leftJoin(consultations, and(eq(consultations.vetId, vetProfiles.userId), hasStatus(LIVE_STATUSES)))
-    .where(isOnline(now()));
+    .where(isOnlineSince(sql.placeholder("since")))
+    .prepare("online_vets"),
+);
+
+export function onlineVets({ db, now }: Dependencies): Promise<{ id: string; busy: boolean }[]> {
+  return onlineVetsQuery(db).execute({ since: toInstant(now() - VET_SILENCE_MS) });
 }
 
-/** Oldest first. */
-export async function waitingRequests({ db, now }: Dependencies): Promise<{ ownerId: string; entry: QueueEntry }[]> {
+const waitingQuery = builtOnce((db) => {
   const { id, reason, mode, requestedAt, offerRound } = consultations;
   const { ownerId, name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
-  const rows = await db
+  return db
     .select({
       ownerId,
       entry: { id, petName, species, reason, mode, requestedAt, offerRound },
@@ -39,7 +48,13 @@ export async function waitingRequests({ db, now }: Dependencies): Promise<{ owne
     .innerJoin(pets, eq(pets.id, consultations.petId))
     .where(hasStatus(["requested"]))
     .orderBy(requestedAt, id)
-    .limit(LONGEST_QUEUE);
+    .limit(LONGEST_QUEUE)
+    .prepare("waiting_requests");
+});
+
+/** Oldest first. */
+export async function waitingRequests({ db, now }: Dependencies): Promise<{ ownerId: string; entry: QueueEntry }[]> {
+  const rows = await waitingQuery(db).execute();
   const today = toInstant(now()).slice(0, 10);
   return rows.map(({ ownerId, entry, age }) => ({
     ownerId,

@@ -1,37 +1,31 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { ServerFrame } from "@senior-pet-care/core";
 import { onlineVets, waitingRequests } from "../calls/lobby";
 import type { Context } from "../context";
+import { batched } from "../db/batched";
 import type { Connection } from "./connection";
 import type { Directory } from "./directory";
 
 const SHOWN_REQUESTS = 100;
+// Each change of the queue is a write to every vet. Resting between rounds keeps a crowd of them from taking all the time.
+const REST_PER_VET_MS = 0.1;
+const SHORTEST_REST_MS = 2;
+const LONGEST_REST_MS = 100;
 
 /** Keeps vets' queues, owners' places and the count of vets equal to the database. */
 export class LobbyFeed {
-  private running: Promise<void> | null = null;
-  private outdated = false;
+  /** Resolves after a reading that began later than the call. However many changes come during one, the next covers all. */
+  readonly refresh = batched<void, void>(async () => {
+    await this.send();
+    const restMs = Math.min(this.directory.vets.size * REST_PER_VET_MS, LONGEST_REST_MS);
+    if (restMs >= SHORTEST_REST_MS) await sleep(restMs);
+    return [];
+  });
 
   constructor(
     private readonly context: Context,
     private readonly directory: Directory,
   ) {}
-
-  /** However many changes come during one reading, one more reading covers them all. */
-  refresh(): Promise<void> {
-    this.outdated = true;
-    return (this.running ??= this.run());
-  }
-
-  private async run(): Promise<void> {
-    try {
-      do {
-        this.outdated = false;
-        await this.send();
-      } while (this.outdated);
-    } finally {
-      this.running = null;
-    }
-  }
 
   private async send(): Promise<void> {
     const { directory } = this;
