@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { ServerFrame } from "@senior-pet-care/core";
 import { onlineVets, waitingRequests } from "../calls/lobby";
 import type { Context } from "../context";
@@ -9,7 +8,6 @@ import type { Directory } from "./directory";
 const SHOWN_REQUESTS = 100;
 // Each change of the queue is a write to every vet. Resting between rounds keeps a crowd of them from taking all the time.
 const REST_PER_VET_MS = 0.1;
-const SHORTEST_REST_MS = 2;
 const LONGEST_REST_MS = 100;
 
 /** Keeps vets' queues, owners' places and the count of vets equal to the database. */
@@ -18,13 +16,14 @@ export class LobbyFeed {
   readonly refresh = batched<void, void>(async () => {
     await this.send();
     const restMs = Math.min(this.directory.vets.size * REST_PER_VET_MS, LONGEST_REST_MS);
-    if (restMs >= SHORTEST_REST_MS) await sleep(restMs);
+    await this.rest(restMs);
     return [];
   });
 
   constructor(
     private readonly context: Context,
     private readonly directory: Directory,
+    private readonly rest: (ms: number) => Promise<void>,
   ) {}
 
   private async send(): Promise<void> {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { SECOND_MS } from "@senior-pet-care/core";
 import type { WebSocket } from "ws";
 import type { Context } from "../context";
@@ -28,7 +29,7 @@ function attach(board: Switchboard, socket: WebSocket): void {
 }
 
 export function registerSocket(app: App, context: Context): void {
-  const board = new Switchboard(context, () => performance.now());
+  const board = new Switchboard(context, () => performance.now(), sleep);
   let ticking: Promise<void> | null = null;
   const ticker = setInterval(() => (ticking ??= board.tick().finally(() => (ticking = null))), TICK_MS);
 

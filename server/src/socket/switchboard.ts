@@ -26,9 +26,10 @@ export class Switchboard {
     readonly context: Context,
     /** Unlike `context.now`, it never jumps. */
     readonly monotonicNow: () => number,
+    rest: (ms: number) => Promise<void> = () => Promise.resolve(),
   ) {
     this.calls = new CallFeed(context, this.directory);
-    this.lobby = new LobbyFeed(context, this.directory);
+    this.lobby = new LobbyFeed(context, this.directory, rest);
     this.listeningSinceMs = context.now();
     this.tickedAtMs = monotonicNow();
     this.subscriptions = [
