@@ -33,6 +33,8 @@ export function describeError(error: unknown): LoggedError {
 export function loggerOptions(config: Config): FastifyServerOptions["logger"] {
   return {
     level: config.logLevel,
+    // The WebSocket plugin logs the whole URL of a stray upgrade under this key.
+    redact: { paths: ["path"], remove: true },
     serializers: {
       err: describeError,
       // The route's pattern, since a real URL holds ids, dates and whatever a client put in its query.

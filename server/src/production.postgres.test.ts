@@ -1,4 +1,6 @@
+import { once } from "node:events";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import { WebSocket } from "ws";
 import {
   caller,
   createCertificate,
@@ -14,7 +16,8 @@ import {
 let postgres, smtp, certificate, env, server;
 
 beforeAll(async () => {
-  [postgres, smtp, certificate] = await Promise.all([startPostgres(), startSmtp(), createCertificate()]);
+  [postgres, certificate] = await Promise.all([startPostgres(), createCertificate()]);
+  smtp = await startSmtp(certificate);
   const local = await startTestServer({ databaseUrl: postgres.url });
   await local.close();
   env = productionEnv({ DATABASE_URL: postgres.url }, smtp.env, certificate.env);
@@ -78,6 +81,10 @@ describe("in production", () => {
     await queryPostgres(postgres.url, "alter table users add constraint fault check (display_name <> 'Secretive')");
     const failed = await owner.call("PUT", `/account?token=${owner.accessToken}`, { displayName: "Secretive" });
     await server.call("POST", "/auth/request-code", { email: "unknown@example.com" });
+    await once(
+      new WebSocket(`${server.socketUrl}/../info?token=${owner.accessToken}`, { ca: certificate.ca }),
+      "close",
+    );
     await server.call("GET", `/nowhere/${owner.refreshToken}`);
     await server.program.until(() => server.program.output().includes('"status":404'));
 

@@ -27,7 +27,7 @@ async function startWriting(owner) {
   let [turn, isStopped] = [0, false];
 
   async function writeOne(index) {
-    const [date, { id }] = [addCalendarDays("1950-01-01", index), petRow()];
+    const [date, { id }] = [addCalendarDays("1950-01-01", index % 25_000), petRow()];
     const isPet = index % 10 === 0;
     const reply = isPet
       ? await owner.call("PUT", "/pets", petRow({ id }))

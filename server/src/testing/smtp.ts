@@ -1,12 +1,14 @@
 import { EventEmitter, once } from "node:events";
+import { readFile } from "node:fs/promises";
 import { text as readText } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
+import type { TestCertificate } from "./certificate";
 import { freePort } from "./programs";
 
 export type TestSmtp = Awaited<ReturnType<typeof startSmtp>>;
 
 /** A real mail server on loopback that wants a password, and has no mailbox named `unknown`. `env` points a server at it. */
-export async function startSmtp() {
+export async function startSmtp(certificate?: TestCertificate) {
   const port = await freePort();
   const mail: { to: string[]; text: string }[] = [];
   const unread = new Map<string, string>();
@@ -16,6 +18,7 @@ export async function startSmtp() {
 
   async function start() {
     server = new SMTPServer({
+      ...(certificate && { secure: true, cert: certificate.ca, key: await readFile(certificate.env.TLS_KEY_FILE) }),
       disabledCommands: ["STARTTLS"],
       allowInsecureAuth: true,
       disableReverseLookup: true,
@@ -41,7 +44,8 @@ export async function startSmtp() {
   await start();
   return {
     env: {
-      SMTP_URL: `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${port}`,
+      SMTP_URL: `${certificate ? "smtps" : "smtp"}://mailer:${encodeURIComponent(password)}@127.0.0.1:${port}`,
+      NODE_EXTRA_CA_CERTS: certificate?.env.TLS_CERT_FILE,
       MAIL_FROM: "Senior Pet Care <care@example.com>",
     },
     mail,
