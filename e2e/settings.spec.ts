@@ -11,6 +11,7 @@ import {
   signIn,
   test,
 } from "./harness";
+import { connect, expectAllReleased, openParties } from "./harness/call-steps";
 
 async function deleteAccount(page: Page) {
   await page.getByRole("button", { name: "Delete my account and data" }).click();
@@ -112,4 +113,19 @@ test("a vet has Settings too, and can delete their account", async ({ open, serv
   await screenshot(page, "settings-vet");
   await deleteAccount(page);
   expect((await server.signIn(user.email)).user.role).toBe("owner");
+});
+
+test("signing out in a call warns, hangs up for both sides and closes the microphone", async ({ open, server }) => {
+  const parties = await openParties(open, server);
+  const { owner, vet, pet } = parties;
+  await connect(parties, "voice");
+  await owner.page.goBack();
+  await owner.page.getByRole("button", { name: "Settings" }).click();
+  await owner.page.getByRole("button", { name: "Sign out" }).click();
+  await expect(owner.page.getByRole("dialog")).toContainText("Your consultation will end");
+  await owner.page.getByRole("dialog").getByRole("button", { name: "Sign out" }).click();
+
+  await expect(owner.page.getByLabel("E-mail address")).toBeVisible();
+  await Promise.all([expectAllReleased(owner.page), expectAllReleased(vet.page)]);
+  expect((await owner.user.call("GET", `/consultations?petId=${pet.id}`)).body).toMatchObject([{ status: "ended" }]);
 });
