@@ -1,5 +1,5 @@
 require("tsx/cjs");
-const { spacing } = require("tailwindcss/defaultTheme");
+const { borderRadius, spacing } = require("tailwindcss/defaultTheme");
 const { colors, fontSizes } = require("./src/ui/tokens");
 
 /** What a browser needs around the app. Phones have no such elements. */
@@ -15,9 +15,11 @@ function page({ addBase, theme }) {
 }
 
 // Phones enlarge text and nothing else. With space in pixels a browser does the same, and large text keeps its room.
-const space = Object.fromEntries(
-  Object.entries(spacing).map(([step, size]) => [step, size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size]),
-);
+const inPixels = (sizes) =>
+  Object.fromEntries(
+    Object.entries(sizes).map(([step, size]) => [step, size.endsWith("rem") ? `${parseFloat(size) * 16}px` : size]),
+  );
+const space = inPixels(spacing);
 
 module.exports = {
   content: ["./src/**/*.tsx", "./src/ui/**/*.ts"],
@@ -30,6 +32,8 @@ module.exports = {
       padding: space,
       margin: space,
       gap: space,
+      minHeight: space,
+      borderRadius: inPixels(borderRadius),
       maxWidth: { column: "42rem", dialog: "32rem" },
       fontFamily: { sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' },
     },

@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { useUser } from "@/account";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
 import { CallBar } from "@/screens/call/call-bar";
@@ -18,6 +19,7 @@ preparePage();
 registerServiceWorker();
 
 export default function RootLayout(): ReactElement {
+  const user = useUser();
   return (
     <ThemeProvider value={navigationTheme}>
       <StatusBar style="light" />
@@ -30,7 +32,8 @@ export default function RootLayout(): ReactElement {
           </SafeAreaProvider>
         </StartupGate>
       </View>
-      <ConfirmHost />
+      {/* A question must not outlast the account that it was put to. */}
+      <ConfirmHost key={user?.id} />
     </ThemeProvider>
   );
 }

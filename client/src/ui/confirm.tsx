@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useEffect, type ReactElement } from "react";
 import { View } from "react-native";
 import { createStore, useStore } from "zustand";
 import { Button } from "./button";
@@ -27,9 +27,10 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-/** Shows the questions of `confirm`. Mounted once, at the root. */
+/** Shows the questions of `confirm`. Mounted once, at the root; unmounting it cancels an open question. */
 export function ConfirmHost(): ReactElement | null {
   const { open } = useStore(asking);
+  useEffect(() => () => asking.getState().open?.answer(false), []);
   if (!open) return null;
   return (
     <Dialog visible title={open.title} onClose={() => open.answer(false)}>

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { today } from "@/store";
+import { startSync } from "@/sync";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { DailyLogScreen } from "./daily-log-screen";
 
@@ -38,6 +39,23 @@ test("opens on the pet that has no log yet, and saves doses and a medication tha
   expect(await store.log(biscuit.id, today())).toMatchObject({ appetite: 5 });
 });
 
+test("ticking a dose that is hours away asks first", async () => {
+  const { store } = await signInOnDevice();
+  const { id: petId } = await store.savePet({ name: "Biscuit", species: "dog" });
+  const rule = { time: "20:00", repeat: "daily", startDate: "2026-01-01" } as const;
+  await store.saveReminder({ ...rule, petId, type: "medication", title: "Insulin" });
+  jest.useFakeTimers({ now: new Date("2026-06-10T08:00:00Z") });
+  renderScreen(DailyLogScreen);
+
+  await press(await screen.findByRole("checkbox"));
+  await press(screen.getByRole("button", { name: "Cancel" }));
+  expect(await store.doses({ from: today(), to: today() })).toEqual([]);
+
+  await press(screen.getByRole("checkbox"));
+  await press(screen.getByRole("button", { name: "Yes, it was given" }));
+  expect(await screen.findByText("Given at 08:00")).toBeOnTheScreen();
+});
+
 test("a failed save is shown, and keeps what was entered", async () => {
   const { store } = await signInOnDevice();
   await store.savePet({ name: "Biscuit", species: "dog" });
@@ -66,10 +84,12 @@ test("an edit from another device fills the untouched fields and leaves the touc
 });
 
 test("with no pet it offers to add one", async () => {
-  await signInOnDevice();
+  const { user } = await signInOnDevice();
   renderScreen(DailyLogScreen);
+  const stopSync = startSync(user);
 
   await press(await screen.findByRole("button", { name: "Add a pet" }));
+  act(stopSync);
 
   expect(screen).toHavePathname("/pets/new");
 });

@@ -26,6 +26,7 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
   const fillId = useId();
   const dayWidth = (width - 2 * INSET) / (values.length - 1);
   const sectionHeight = PLOT_HEIGHT / axis.sections;
+  const isCrowded = values.filter((value) => value !== null).length > width / 8;
   const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
   return (
     <View aria-hidden className="flex-row gap-2">
@@ -72,7 +73,7 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               color2={color}
               thickness={2}
               dataPointsColor={color}
-              dataPointsRadius={dayWidth < 6 ? 2 : 3.5}
+              dataPointsRadius={isCrowded ? 2 : 3.5}
               areaChart1
               areaGradientId={fillId}
               areaGradientComponent={() => (

@@ -72,7 +72,7 @@ export function FieldFrame({
       )}
       {trailing ? (
         <View className="flex-row flex-wrap items-center justify-end gap-2">
-          <View className="grow basis-44">{control}</View>
+          <View className="shrink grow basis-44">{control}</View>
           {trailing}
         </View>
       ) : (

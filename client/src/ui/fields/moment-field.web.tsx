@@ -17,7 +17,7 @@ export function MomentField({ mode, value, onChange, min, max, ref, ...frame }: 
           max={max ?? (mode === "date" ? "2999-12-31" : undefined)}
           onChange={(event) => onChange(event.target.value)}
           {...access}
-          className={`${fieldBox(frame.error)} w-full min-w-0 text-body text-main`}
+          className={`${fieldBox(frame.error)} w-full min-w-0 py-2.5 text-body text-main`}
         />
       )}
     </FieldFrame>

@@ -27,7 +27,7 @@ export function SelectField<Value extends string | number>({
             value={chosen?.value ?? ""}
             onChange={(event) => choose(event.target.value)}
             {...access}
-            className={`${fieldBox(frame.error)} w-full cursor-pointer appearance-none truncate pr-10 text-body ${chosen ? "text-main" : "text-muted"}`}
+            className={`${fieldBox(frame.error)} w-full cursor-pointer appearance-none truncate py-2.5 pr-10 text-body ${chosen ? "text-main" : "text-muted"}`}
           >
             {!chosen && (
               <option value="" disabled>

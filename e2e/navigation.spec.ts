@@ -1,0 +1,61 @@
+import { expect, expectAccessible, screenshot, seedLog, seedPet, test } from "./harness";
+
+test("each role reaches only its own screens", async ({ open }) => {
+  const stranger = await open.signedOut({ path: "/log" });
+  await expect(stranger.page).toHaveURL(/\/app\/sign-in$/);
+
+  const owner = await open.owner({ path: "/queue" });
+  await expect(owner.page).toHaveURL(/\/app\/pets$/);
+  const tabs = owner.page.getByRole("navigation").getByRole("button");
+  await expect(tabs).toContainText(["Pets", "Reminders", "Log", "Consult", "Settings"]);
+  await tabs.last().click();
+  await expect(tabs.last()).toHaveAttribute("aria-current", "page");
+  await expect(owner.page).toHaveTitle("Settings · Senior Pet Care");
+  await expect(owner.page.getByRole("heading", { level: 1 })).toHaveText(["Settings"]);
+
+  const vet = await open.vet({ path: "/pets/new" });
+  await expect(vet.page).toHaveURL(/\/app\/queue$/);
+});
+
+test("an unknown address leads back to the start", async ({ open }) => {
+  const { page } = await open.owner({ path: "/no/such/screen" });
+  await expect(page.getByRole("heading", { name: "Page not found" })).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: "Go to the start" }).click();
+
+  await expect(page).toHaveURL(/\/app\/pets$/);
+});
+
+test.describe("with text at 200% on a small phone", () => {
+  test.use({ serverOptions: { now: "2026-06-10T10:30:00Z" } });
+
+  test("nothing is pushed off the side of an owner's screens", async ({ open, server }) => {
+    const user = await server.signIn();
+    const pet = await seedPet(user, { name: "Sir Bartholomew Wigglesworth-Montgomery" });
+    await seedPet(user, { name: "Miso", species: "cat" });
+    for (const day of [1, 2, 9]) await seedLog(user, pet.id, `2026-06-0${day}`, { weightKg: 20 - day });
+    const { page, goto } = await open.as(user, { viewport: { width: 360, height: 740 } });
+    await expect(page.getByText(pet.name)).toBeVisible();
+
+    for (const [name, path, lastShown] of [
+      ["pets", "/pets", "Miso"],
+      ["log", "/log", "Note (optional)"],
+      ["trends", `/pets/${pet.id}/trends`, "Average 16 kg"],
+      ["settings", "/settings", "Sign out"],
+    ]) {
+      await goto(path);
+      await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
+      await expect(page.getByText(lastShown).last()).toBeVisible();
+      await screenshot(page, `large-text-${name}`);
+      const pushedOff = await page.evaluate(() =>
+        [...document.querySelectorAll("[dir=auto], input, textarea, button")]
+          .filter(
+            (element) => element.getBoundingClientRect().left < 0 || element.getBoundingClientRect().right > innerWidth,
+          )
+          .map((element) => element.outerHTML),
+      );
+      expect(pushedOff, name).toEqual([]);
+    }
+  });
+});
