@@ -24,7 +24,7 @@ mkdirSync(inRoot("node_modules/.cache"), { recursive: true });
 
 const missing = providePrograms();
 if (missing.length > 0 && process.env.CI === "true") {
-  fail(`CI leaves no test out. Install: ${missing.map(({ name }) => name).join(", ")}`);
+  fail(`CI leaves no test out. It needs: ${missing.map(({ name }) => name).join(", ")}`);
 }
 
 const testFiles = ["core/src", "client/src", "server/src", "e2e"]
@@ -48,6 +48,6 @@ if (specs.length > 0) {
 
 const total = (kind) => results.reduce((sum, result) => sum + result[kind], 0);
 console.log();
-for (const file of leftOut) console.log(`Left out ${file}: install ${needs(file).join(" and ")}`);
+for (const file of leftOut) console.log(`Left out ${file}: it needs ${needs(file).join(" and ")}`);
 console.log(`${total("passed")} passed, ${total("failed")} failed`);
 process.exitCode = total("failed") > 0 ? 1 : 0;

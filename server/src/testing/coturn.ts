@@ -6,15 +6,17 @@ import { freePort, isListening, startProgram } from "./programs";
 
 export type TestCoturn = Awaited<ReturnType<typeof startCoturn>>;
 
-/** A real relay on loopback. `env` points a server at it. */
-export async function startCoturn() {
+/** A real relay. `env` points a server at it. `through` is a command that runs it in a network namespace. */
+export async function startCoturn({ address = "127.0.0.1", through = [] as string[] } = {}) {
   const folder = await mkdtemp(join(tmpdir(), "senior-pet-care-coturn-"));
   const port = await freePort();
   const secret = randomBytes(32).toString("hex");
-  const program = startProgram("turnserver", [
+  const [command = "", ...before] = [...through, "turnserver"];
+  const program = startProgram(command, [
+    ...before,
     "-n",
-    "--listening-ip=127.0.0.1",
-    "--relay-ip=127.0.0.1",
+    `--listening-ip=${address}`,
+    `--relay-ip=${address}`,
     `--listening-port=${port}`,
     "--use-auth-secret",
     `--static-auth-secret=${secret}`,
@@ -28,12 +30,14 @@ export async function startCoturn() {
     `--pidfile=${join(folder, "pid")}`,
     `--userdb=${join(folder, "users")}`,
   ]);
-  await program.until(() => isListening(port));
+  await program.until(() =>
+    through.length > 0 ? program.output().includes("Total General servers") : isListening(port),
+  );
 
   return {
     port,
     secret,
-    env: { TURN_URLS: `turn:127.0.0.1:${port}`, TURN_SECRET: secret },
+    env: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret },
     output: program.output,
     async close() {
       await program.stop("SIGKILL");
