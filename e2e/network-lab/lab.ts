@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { connect, createServer } from "node:net";
+import { connect, createServer, type Socket } from "node:net";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { pipeline } from "node:stream";
@@ -74,13 +74,16 @@ export async function startLab(roundTripMs: number) {
       const door = createServer((visitor) =>
         pipeline(visitor, connect({ port, host: "127.0.0.1", noDelay: true }), visitor, () => undefined),
       );
+      const visitors: Socket[] = [];
+      door.on("connection", (visitor) => visitors.push(visitor));
       await once(door.listen(path), "listening");
-      undo.push(() => door.close());
       const listen = `TCP-LISTEN:${port},fork,nodelay,backlog=64`;
       await run(
         [...inside("server"), "socat", "-d", "-d", "-b", "65536", listen, `UNIX-CONNECT:${path}`],
         "listening on",
       );
+      // socat has forked for each visitor, and a fork whose phone has vanished would wait for ever.
+      undo.push(() => [door.close(), visitors.forEach((visitor) => visitor.destroy())]);
       return `http://${SERVER_ADDRESS}:${port}`;
     },
 
