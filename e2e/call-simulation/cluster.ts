@@ -15,6 +15,7 @@ import type { Timeline } from "./timeline";
 const EPOCH_MS = Date.parse("2026-06-10T02:00:00Z");
 /** Less often than in production, as the database is the slow part. That only makes catching up later. */
 const TICK_MS = 2000;
+const LOBBY_REST_MS = 1000;
 
 export interface Process {
   context: Context;
@@ -34,6 +35,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
   const config = loadConfig({ DATA_DIR: dataDir });
   const driver = await openDatabase(config.database, log);
   const base = await createContext(config, driver, log, () => EPOCH_MS + time.now());
+  const boot = (context: Context) => new Switchboard(context, time.now, () => time.sleep(LOBBY_REST_MS));
   const subscribers = [new Set(), new Set()];
   const deliver = (to: number, topic: string, message: unknown) =>
     subscribers[to].forEach((one) => one.topic === topic && one.handler(message));
@@ -54,7 +56,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
       },
     };
     const context = { ...base, bus };
-    const process = { context, board: new Switchboard(context, time.now), onCrash: new Set() };
+    const process = { context, board: boot(context), onCrash: new Set() };
     time.every(TICK_MS, () => process.board?.tick());
     return process;
   });
@@ -69,7 +71,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
       process.board.stop();
       process.board = null;
       process.onCrash.forEach((cut) => cut());
-      time.after(downMs, () => void (process.board = new Switchboard(process.context, time.now)));
+      time.after(downMs, () => void (process.board = boot(process.context)));
     },
     async addOwner(name: string) {
       const { user } = await signIn(base, `${name}@example.com`);

@@ -78,10 +78,14 @@ export function createPhone(world: World, story: Story, name: string, user) {
     });
     session.setWatching(true);
     const describe = ({ call, link }) => `${call.phase} ${call.consultation?.status ?? ""} ${link.health.kind}`;
+    function checkMicrophone() {
+      const { call } = session.store.getState();
+      if (!isEngaged(call) && run.microphones.size > 0)
+        story.fault(`${name} has a microphone open while ${call.phase}`);
+    }
     session.store.subscribe((view, before) => {
       if (describe(view) !== describe(before)) story.note(`${name} is ${describe(view)}`);
-      if (!isEngaged(view.call) && run.microphones.size > 0)
-        story.fault(`${name} has a microphone open while ${view.call.phase}`);
+      if (view.call !== before.call) time.after(0, checkMicrophone);
     });
     return Object.assign(run, { socket, lobby, session });
   }

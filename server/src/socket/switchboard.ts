@@ -26,7 +26,7 @@ export class Switchboard {
     readonly context: Context,
     /** Unlike `context.now`, it never jumps. */
     readonly monotonicNow: () => number,
-    rest: (ms: number) => Promise<void> = () => Promise.resolve(),
+    rest: (ms: number) => Promise<void>,
   ) {
     this.calls = new CallFeed(context, this.directory);
     this.lobby = new LobbyFeed(context, this.directory, rest);
@@ -49,7 +49,7 @@ export class Switchboard {
       if (this.monotonicNow() - this.tickedAtMs > LONGEST_GAP_MS) this.listeningSinceMs = this.context.now();
       await sweepDeadlines(this.context, this.context.now() - this.listeningSinceMs);
       await this.calls.catchUp();
-      await this.lobby.refresh();
+      this.refreshLobby();
       this.tickedAtMs = this.monotonicNow();
     } catch (error) {
       this.context.log.warn({ err: error }, "deadlines not swept");
