@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. It takes one call at a time: the store serialises access. */
+/** One SQLite connection. The store sees to it that nothing overlaps a transaction. */
 export interface SqlDriver {
   /** Runs any number of statements that have no parameters. */
   exec(sql: string): Promise<void>;

@@ -1,5 +1,5 @@
 import type { RecordKind } from "@senior-pet-care/core";
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import type { SqlDriver } from "@/platform/sql-driver";
 
 /** What a write can touch: a kind of record, or the queue and cursor of `sync`. */
@@ -25,9 +25,14 @@ export interface Database {
   close(): Promise<void>;
 }
 
-/** Gives callers the connection in turn, since expo-sqlite lets a transaction absorb any query that overlaps it. */
+const MAX_READERS = 32;
+
+/**
+ * A write has the connection to itself, since expo-sqlite lets a transaction absorb any query that overlaps it. Reads
+ * share it: each takes five trips to SQLite's thread, and a screen's reads should make those trips together.
+ */
 export function createDatabase(driver: SqlDriver): Database {
-  const turn = new Mutex();
+  const turn = new Semaphore(MAX_READERS);
   const listeners = new Set<(change: StoreChange) => void>();
 
   async function transact<Result>(work: () => Promise<Result>): Promise<Result> {
@@ -48,7 +53,7 @@ export function createDatabase(driver: SqlDriver): Database {
     async write(work, origin = "device") {
       const topics = new Set<Topic>();
       const touch = (...touched: Topic[]): void => touched.forEach((topic) => topics.add(topic));
-      const result = await turn.runExclusive(() => transact(() => work({ ...driver, touch })));
+      const result = await turn.runExclusive(() => transact(() => work({ ...driver, touch })), MAX_READERS);
       if (topics.size > 0) listeners.forEach((listener) => listener({ topics, origin }));
       return result;
     },
@@ -56,6 +61,6 @@ export function createDatabase(driver: SqlDriver): Database {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => turn.runExclusive(() => driver.close()),
+    close: () => turn.runExclusive(() => driver.close(), MAX_READERS),
   };
 }

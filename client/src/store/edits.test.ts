@@ -53,6 +53,16 @@ describe("saving on the device", () => {
     expect((await store.pets()).map((pet) => pet.name).sort()).toEqual(["A", "B"]);
   });
 
+  it("never shows a read the rows of a save that then fails", async () => {
+    const store = await openTestStore();
+    const pet = await store.savePet(petDraft());
+    let isSaving = true;
+    const saving = store.saveReminders([reminderDraft(pet.id), reminderDraft(pet.id, { title: "" })]);
+    void saving.catch(() => (isSaving = false));
+    while (isSaving) expect(await store.reminders()).toEqual([]);
+    await expect(saving).rejects.toMatchObject({ field: "title" });
+  });
+
   it("deletes a pet with all that is its own, and refuses to bring any of it back", async () => {
     const store = await openTestStore();
     const [gone, kept] = [await store.savePet(petDraft()), await store.savePet(petDraft({ name: "Miso" }))];

@@ -15,12 +15,23 @@ export function usePets(): UseQueryResult<Pet[]> {
   return useStoreQuery(["pets"], ["pets"], (store) => store.pets());
 }
 
+/** Picks from the list that Pet List keeps loaded, so a pet's screens open without a read. */
 export function usePet(id: string): UseQueryResult<Pet | null> {
-  return useStoreQuery(["pets"], ["pet", id], (store) => store.pet(id));
+  return useStoreQuery(
+    ["pets"],
+    ["pets"],
+    (store) => store.pets(),
+    (pets) => pets.find((pet) => pet.id === id) ?? null,
+  );
 }
 
 export function useReminders(petId?: string): UseQueryResult<Reminder[]> {
-  return useStoreQuery(["reminders", "pets"], ["reminders", petId], (store) => store.reminders(petId));
+  return useStoreQuery(
+    ["reminders", "pets"],
+    ["reminders"],
+    (store) => store.reminders(),
+    (all) => all.filter((reminder) => petId === undefined || reminder.petId === petId),
+  );
 }
 
 export function useReminder(id: string): UseQueryResult<Reminder | null> {

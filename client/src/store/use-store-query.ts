@@ -23,15 +23,16 @@ storeState.subscribe((state) => {
 });
 
 /** Reads the current store, and again whenever one of `topics` changes. `key` must hold all that `read` depends on. */
-export function useStoreQuery<Data>(
+export function useStoreQuery<Data, Part = Data>(
   topics: Topic[],
   key: unknown[],
   read: (store: Store) => Promise<Data>,
-): UseQueryResult<Data> {
+  select?: (data: Data) => Part,
+): UseQueryResult<Part> {
   const state = useStore(storeState);
   const open = state.status === "open" ? state : null;
   return useQuery(
-    { queryKey: [topics, open?.userId, ...key], queryFn: open ? () => read(open.store) : skipToken },
+    { queryKey: [topics, open?.userId, ...key], queryFn: open ? () => read(open.store) : skipToken, select },
     queries,
   );
 }

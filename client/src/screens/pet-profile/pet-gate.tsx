@@ -15,7 +15,7 @@ export function PetGate({ children }: { children: (pet: Pet) => ReactElement }):
     <Screen title="Pet" back="/pets">
       {pet.isError ? (
         <ErrorState message="This pet could not be read from this device." onRetry={() => void pet.refetch()} />
-      ) : pet.isPending || isAwaitingFirstPull ? (
+      ) : pet.isPending || pet.isFetching || isAwaitingFirstPull ? (
         <LoadingState />
       ) : (
         <EmptyState
