@@ -126,5 +126,10 @@ test("moving a dose that has alerted asks before it alerts again", async ({ open
     await button(page, choice).click();
     await expect(page.getByText(`Next: ${next}`)).toBeVisible();
     await waitUntilSetFor(page, next);
+    await page.getByText("What is due").click();
+    await expect(page.getByRole("group")).toContainText(
+      time === "09:00" ? "Alerted earlier, not recorded" : "Due later",
+    );
+    await button(page, "Back").click();
   }
 });

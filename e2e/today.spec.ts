@@ -22,7 +22,7 @@ test("Today records a dose, corrects its time, undoes it and looks back", async 
   await page.getByText("See today's doses").click();
 
   const morning = doseRow(page, "Miso, Insulin, 08:00");
-  await morning.getByRole("button", { name: "Given" }).click();
+  await morning.getByRole("button", { name: "Mark given" }).click();
   await expect(morning).toContainText(/Given at 08:2\d/);
   await morning.getByRole("button", { name: "Change time" }).click();
   await page.getByLabel("Time", { exact: true }).fill("18:10");
@@ -43,14 +43,14 @@ test("Today records a dose, corrects its time, undoes it and looks back", async 
 
   await button(page, "Previous day").click();
   await expect(page.getByRole("heading", { name: "Yesterday" })).toBeVisible();
-  await morning.getByRole("button", { name: "Given" }).click();
+  await morning.getByRole("button", { name: "Mark given" }).click();
   await expect(morning).toContainText("Given at 08:00");
   await button(page, "Back to today").click();
 
   await test.step("after midnight, last night's dose is still at hand and keeps its day", async () => {
     await runUntil(page, "2027-01-12T05:20:00Z");
     await expect(page.getByRole("heading", { name: "Last night" })).toBeVisible();
-    await dog.first().getByRole("button", { name: "Given" }).click();
+    await dog.first().getByRole("button", { name: "Mark given" }).click();
     await expect(dog).toContainText([/Given today at 00:2\d/, "Due"]);
     await screenshot(page, "today-last-night");
   });
@@ -72,6 +72,7 @@ test("after a flight, home time holds until the owner chooses", async ({ open, s
   await button(page, "Choose again").click();
   await button(page, "Use London time").click();
   await expect(page.getByText("Next: today at 20:00", { exact: true })).toBeVisible();
+  await waitUntilSetFor(page, "today at 20:00");
   await screenshot(page, "reminders");
 });
 
@@ -96,8 +97,8 @@ test("two devices share doses and reminders, and neither brings back the old one
 
   server.clock.set("2027-01-11T13:25:00Z");
   await runUntil(home.page, "2027-01-11T13:25:00Z");
-  await press(home, MORNING, "Given", "Given at");
-  await press(home, EVENING, "Given", "Given at");
+  await press(home, MORNING, "Mark given", "Given at");
+  await press(home, EVENING, "Mark given", "Given at");
   await home.goto("/reminders");
   await button(home.page, "Delete Carprofen at 23:30").click();
   await button(home.page, "Delete reminder").click();
@@ -115,4 +116,31 @@ test("two devices share doses and reminders, and neither brings back the old one
   await waitUntilSetFor(away.page, "tomorrow at 08:00");
   await runUntil(away.page, "2027-01-12T13:00:00Z");
   await expect.poll(() => shownAlerts(away.page)).toMatchObject([{ body: "2 units · Planned for 08:00" }]);
+});
+
+test("long names and doubled text fit every reminder screen", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user, { name: "Sir Bartholomew Wigglesworth the Third" });
+  const long = { title: "Methylprednisolone acetate", dose: "Half a 4 mg tablet, crushed into food", timeZone };
+  const { id } = await seedReminder(user, pet.id, { ...long, repeat: "weekly", weekdays: [1, 3, 5] });
+  const { page, goto } = await open.as(user, { path: null, timezoneId: timeZone });
+  for (const [name, path, shows] of [
+    ["reminders", "/reminders", long.title],
+    ["today", "/today", long.title],
+    ["form", `/reminders/${id}`, "Wed 13 Jan"],
+  ] as const) {
+    await goto(path);
+    await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
+    await page.getByText(shows).last().scrollIntoViewIfNeeded();
+    await screenshot(page, `large-text-${name}`);
+    const overflowing = await page
+      .getByRole("main")
+      .last()
+      .evaluate((main) =>
+        [...main.querySelectorAll("*")]
+          .filter((it) => it.getBoundingClientRect().right > innerWidth + 1)
+          .map((it) => it.textContent),
+      );
+    expect(overflowing).toEqual([]);
+  }
 });

@@ -1,4 +1,4 @@
-import { HOUR_MS, type Dose, type DoseRecord } from "@senior-pet-care/core";
+import type { Dose, DoseRecord } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { recordDose } from "@/reminders";
@@ -6,24 +6,25 @@ import type { Now } from "@/reminders/use-now";
 import { Button, ErrorState, Icon, Text } from "@/ui";
 import { useAttempt } from "../reminders/use-attempt";
 import { DoseTimeDialog } from "./dose-time-dialog";
-import { doseWords } from "./dose-words";
+import { doseWords, isAboutNow } from "./dose-words";
 
 interface DoseRowProps {
   dose: Dose;
   petName: string;
   now: Now;
+  hasAlerted: boolean;
   /** False on a day that has not come. */
   canRecord: boolean;
 }
 
-export function DoseRow({ dose, petName, now, canRecord }: DoseRowProps): ReactElement {
+export function DoseRow({ dose, petName, now, hasAlerted, canRecord }: DoseRowProps): ReactElement {
   const { failure, attempt } = useAttempt();
   const [isEditingTime, setIsEditingTime] = useState(false);
-  const { time, title, details, verb, status } = doseWords(dose, now);
+  const { time, title, details, action, status } = doseWords(dose, now, hasAlerted);
   const name = `${petName}, ${title}, ${time}`;
   const record = (next: DoseRecord["status"]) => (): Promise<void> => attempt(() => recordDose(dose, next));
   // Only a dose whose time is about now stands out: a missed one is never urged.
-  const isNow = Math.abs(dose.at.getTime() - now.nowMs) <= HOUR_MS;
+  const isNow = isAboutNow(dose, now.nowMs) && !(hasAlerted && dose.at.getTime() > now.nowMs);
 
   return (
     <View role="group" aria-label={name} className="gap-3 border-b border-line p-4">
@@ -61,9 +62,8 @@ export function DoseRow({ dose, petName, now, canRecord }: DoseRowProps): ReactE
           <View className="flex-row flex-wrap gap-3">
             <Button label="Skip" accessibilityLabel={`Skip: ${name}`} variant="ghost" onPress={record("skipped")} />
             <Button
-              label={verb}
-              accessibilityLabel={`${verb}: ${name}`}
-              icon="checkmark"
+              label={action}
+              accessibilityLabel={`${action}: ${name}`}
               variant={isNow ? "teal" : "outline"}
               onPress={record("given")}
               className="grow"

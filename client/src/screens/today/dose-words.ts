@@ -3,6 +3,7 @@ import {
   describePlannedTime,
   doseLabel,
   doseState,
+  HOUR_MS,
   wallClockAt,
   type Dose,
   type DoseState,
@@ -16,8 +17,8 @@ export interface DoseWords {
   title: string;
   /** The dose, and the planned time at home if that differs. */
   details: string[];
-  /** "Given", or "Done" for an appointment. */
-  verb: string;
+  /** The button that records it. It must not read as if the dose had been given. */
+  action: string;
   status: { label: string; tone: Tone; icon: IconName };
 }
 
@@ -28,7 +29,12 @@ const LOOKS: Record<DoseState, Omit<DoseWords["status"], "label">> = {
   skipped: { tone: "secondary", icon: "remove-circle-outline" },
 };
 
-export function doseWords(dose: Dose, { nowMs, deviceZone }: Now): DoseWords {
+export function isAboutNow({ at }: Dose, nowMs: number): boolean {
+  return Math.abs(at.getTime() - nowMs) <= HOUR_MS;
+}
+
+/** `hasAlerted` marks a dose that came due, and was then moved to a time that is still ahead. */
+export function doseWords(dose: Dose, { nowMs, deviceZone }: Now, hasAlerted: boolean): DoseWords {
   const { reminder, record } = dose;
   const state = doseState(dose, nowMs);
   const planned = wallClockAt(dose.at.getTime(), deviceZone);
@@ -39,8 +45,9 @@ export function doseWords(dose: Dose, { nowMs, deviceZone }: Now): DoseWords {
     const { date, time } = wallClockAt(Date.parse(record.at), deviceZone);
     given += date === planned.date ? ` at ${time}` : ` ${describeInstant(Date.parse(record.at), nowMs, deviceZone)}`;
   }
-  const label = { due: "Due", unrecorded: "Not recorded", skipped: "Skipped", given }[state];
-  const words = { time: planned.time, verb, status: { ...LOOKS[state], label } };
+  const due = hasAlerted ? "Alerted earlier, not recorded" : isAboutNow(dose, nowMs) ? "Due soon" : "Due later";
+  const label = { due, unrecorded: "Not recorded", skipped: "Skipped", given }[state];
+  const words = { time: planned.time, action: `Mark ${verb.toLowerCase()}`, status: { ...LOOKS[state], label } };
 
   // A record tells what was given then, whatever the reminder says now.
   if (!reminder || (record && record.label !== doseLabel(reminder))) {

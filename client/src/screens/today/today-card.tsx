@@ -2,7 +2,7 @@ import { doseKey, type Dose } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useDosesOfDay, useNow } from "@/reminders";
+import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
 import { usePets, useReminders, useToday } from "@/store";
 import { Badge, Card, Icon, Text } from "@/ui";
 import { AlertProblemBanner } from "../reminders/alert-banners";
@@ -13,7 +13,7 @@ import { useLastNight } from "./use-last-night";
 const MAX_LINES = 3;
 
 function DoseLine({ dose }: { dose: Dose }): ReactElement {
-  const { time, title, status } = doseWords(dose, useNow());
+  const { time, title, status } = doseWords(dose, useNow(), useSettledDoses().has(doseKey(dose)));
   const petName = usePets().data?.find(({ id }) => id === dose.petId)?.name;
   return (
     <View className="flex-row items-center gap-3">

@@ -10,7 +10,7 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useDosesOfDay, useNow } from "@/reminders";
+import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
 import { usePets, useReminders, useToday } from "@/store";
 import { Button, Card, EmptyState, ErrorState, formatDate, formatDay, IconButton, LoadingState, Screen } from "@/ui";
 import { TravelPrompt } from "../reminders/travel-prompt";
@@ -31,12 +31,22 @@ function DoseCard({
 }): ReactElement | null {
   const now = useNow();
   const pets = usePets().data;
+  const settled = useSettledDoses();
   if (doses.length === 0 || !pets) return null;
   return (
     <Card flush eyebrow={eyebrow}>
       {doses.map((dose) => {
         const petName = pets.find(({ id }) => id === dose.petId)?.name ?? "";
-        return <DoseRow key={doseKey(dose)} dose={dose} petName={petName} now={now} canRecord={canRecord} />;
+        return (
+          <DoseRow
+            key={doseKey(dose)}
+            dose={dose}
+            petName={petName}
+            now={now}
+            hasAlerted={settled.has(doseKey(dose))}
+            canRecord={canRecord}
+          />
+        );
       })}
     </Card>
   );

@@ -10,7 +10,7 @@ import { TodayScreen } from "./today-screen";
 test("Given records the dose in one tap", async () => {
   const { store } = await startWithInsulin();
   renderScreen(TodayScreen);
-  const given = await screen.findByRole("button", { name: "Given: Miso, Insulin, 08:00" });
+  const given = await screen.findByRole("button", { name: "Mark given: Miso, Insulin, 08:00" });
   await act(async () => fireEvent.press(given));
   expect(await screen.findByText(/^Given at/)).toBeOnTheScreen();
   expect(await store.doses({ from: "2027-01-11", to: "2027-01-11" })).toMatchObject([
