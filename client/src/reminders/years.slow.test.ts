@@ -12,6 +12,7 @@ import {
 import axios from "axios";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { createExchange } from "@/sync/exchange";
+import { testId } from "../../../core/src/reminders/testing/household";
 import { startTestServer, type TestServer } from "../../../server/src/testing";
 import { doseDraft } from "./dose-records";
 import { AlertAudit } from "./testing/alert-audit";
@@ -48,6 +49,9 @@ test.for(SEEDS)(
   { timeout: 300_000 },
   async (seed) => {
     const { random, below, pick } = seededRandom(seed);
+    // Ids decide the order of lists, so random ones would make a seed tell a new story each time.
+    let serial = seed * 1_000_000;
+    const nextId = () => testId(serial++);
     const clock = { nowMs: Date.parse("2027-01-04T12:00:00Z") };
     server.clock.set(clock.nowMs);
     const { email } = await server.signIn();
@@ -85,9 +89,10 @@ test.for(SEEDS)(
       if ((await store.reminders()).length >= 14) return withReminder(device, ({ id }) => store.deleteReminder(id));
       const pets = await store.pets();
       const pet =
-        pets.length < 2 ? await store.savePet({ name: "Miso", species: "cat", birthDate: "2012-01-01" }) : pick(pets)!;
+        pets.length < 2 ? await store.savePet({ id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" }) : pick(pets)!;
       await store.saveReminder({
         ...randomRule(device),
+        id: nextId(),
         petId: pet.id,
         title: "Insulin",
         type: pick(["medication", "medication", "treatment", "appointment"] as const)!,

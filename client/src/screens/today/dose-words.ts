@@ -34,7 +34,7 @@ export function isAboutNow({ at }: Dose, nowMs: number): boolean {
 }
 
 /** `hasAlerted` marks a dose that came due, and was then moved to a time that is still ahead. */
-export function doseWords(dose: Dose, { nowMs, deviceZone }: Now, hasAlerted: boolean): DoseWords {
+export function doseWords(dose: Dose, { nowMs, deviceZone }: Now, hasAlerted = false): DoseWords {
   const { reminder, record } = dose;
   const state = doseState(dose, nowMs);
   const planned = wallClockAt(dose.at.getTime(), deviceZone);
