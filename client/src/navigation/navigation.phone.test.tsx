@@ -5,7 +5,7 @@ import { signInOnDevice } from "@/testing/render-screen";
 
 const press = async (name: string) => {
   const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 };
 
 test("the whole app starts offline, and an owner moves between the tabs and the Daily Log", async () => {

@@ -40,7 +40,7 @@ function Form() {
   );
 }
 
-const press = (name: string) => act(async () => fireEvent.press(screen.getByRole("button", { name })));
+const press = (name: string) => act(async () => void fireEvent.press(screen.getByRole("button", { name })));
 
 async function pickMoment(label: string, moment: Date) {
   const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});

@@ -4,7 +4,7 @@ import { startSync } from "@/sync";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { DailyLogScreen } from "./daily-log-screen";
 
-const press = (element) => act(async () => fireEvent.press(element));
+const press = (element) => act(async () => void fireEvent.press(element));
 const score = async (metric: string, name: string) =>
   within(await screen.findByLabelText(metric)).getByRole("radio", { name });
 
