@@ -34,10 +34,6 @@ export function useReminders(petId?: string): UseQueryResult<Reminder[]> {
   );
 }
 
-export function useReminder(id: string): UseQueryResult<Reminder | null> {
-  return useStoreQuery(["reminders"], ["reminder", id], (store) => store.reminder(id));
-}
-
 export function useLogs(range: DayRange): UseQueryResult<HealthLog[]> {
   return useStoreQuery(["logs"], ["logs", range], (store) => store.logs(range));
 }

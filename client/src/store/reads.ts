@@ -21,8 +21,8 @@ export interface Reads {
   /** In the order they were added. */
   pets(): Promise<Pet[]>;
   pet(id: string): Promise<Pet | null>;
-  /** By time of day. Without `petId`, all pets'. */
-  reminders(petId?: string): Promise<Reminder[]>;
+  /** By time of day. */
+  reminders(): Promise<Reminder[]>;
   reminder(id: string): Promise<Reminder | null>;
   /** Oldest first. */
   logs(range: DayRange): Promise<HealthLog[]>;
@@ -49,11 +49,9 @@ export function createReads({ read }: Database): Reads {
     pets: () => read((sql) => selectRows(sql, "pets", "ORDER BY body ->> 'createdAt', key")),
     pet: (id) => read((sql) => findRow(sql, "pets", id)),
     // A pull can bring a reminder one page ahead of its pet.
-    reminders: (petId) =>
+    reminders: () =>
       read((sql) =>
-        petId === undefined
-          ? selectRows(sql, "reminders", `AND pet_id IN (SELECT key FROM records WHERE kind = 'pets') ${byTime}`)
-          : selectRows(sql, "reminders", `AND pet_id = ? ${byTime}`, [petId]),
+        selectRows(sql, "reminders", `AND pet_id IN (SELECT key FROM records WHERE kind = 'pets') ${byTime}`),
       ),
     reminder: (id) => read((sql) => findRow(sql, "reminders", id)),
     logs: (range) => inRange("logs", range),

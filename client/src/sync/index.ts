@@ -1,2 +1,2 @@
-export { flushChanges, startSync, syncNow, useSyncActivity } from "./start-sync";
+export { flushChanges, startSync, useSyncActivity } from "./start-sync";
 export { useIsAwaitingFirstPull } from "./use-first-pull";

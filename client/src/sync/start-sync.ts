@@ -5,11 +5,11 @@ import { onForeground } from "@/platform/foreground";
 import { isOnline, onNetworkChange } from "@/platform/network";
 import { currentStore } from "@/store";
 import { createExchange, type Exchange } from "./exchange";
-import { createScheduler, type Scheduler, type SyncActivity } from "./scheduler";
+import { createScheduler, type SyncActivity } from "./scheduler";
 
 export const useSyncActivity = create<SyncActivity>(() => ({ status: "idle" }));
 
-let running: { exchange: Exchange; scheduler: Scheduler } | null = null;
+let currentExchange: Exchange | null = null;
 
 /** Keeps the open store and the server in step until the returned function is called. Vets have no records. */
 export function startSync(user: User): () => void {
@@ -28,21 +28,17 @@ export function startSync(user: User): () => void {
     onForeground(scheduler.syncNow),
     scheduler.stop,
   ];
-  running = { exchange, scheduler };
+  currentExchange = exchange;
   scheduler.syncNow();
 
   return () => {
     stops.forEach((stop) => stop());
-    running = null;
+    currentExchange = null;
     useSyncActivity.setState({ status: "idle" }, true);
   };
 }
 
-export function syncNow(): void {
-  running?.scheduler.syncNow();
-}
-
 /** Resolves once the server has answered every waiting change, and rejects if it cannot be reached. */
 export async function flushChanges(): Promise<void> {
-  await running?.exchange.push();
+  await currentExchange?.push();
 }
