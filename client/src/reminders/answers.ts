@@ -25,7 +25,9 @@ async function routeOf(store: Store, alert: Alert, doses: DoseRef[]): Promise<st
   return "/pets";
 }
 
-/** Applies an answer to a reminder's alert, once however often it is reported. Resolves to the route to open, if any. */
+/**
+ * Applies an answer to a reminder's alert, once however often it is reported. Resolves to the route to open, if any.
+ */
 export async function applyAnswer(store: Store, alert: Alert, answer: AlertAnswer): Promise<string | null> {
   const { action, shownAtMs, answeredAtMs, opensApp } = answer;
   const key = `${action} ${alert.id} ${shownAtMs}`;

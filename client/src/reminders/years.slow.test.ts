@@ -89,7 +89,9 @@ test.for(SEEDS)(
       if ((await store.reminders()).length >= 14) return withReminder(device, ({ id }) => store.deleteReminder(id));
       const pets = await store.pets();
       const pet =
-        pets.length < 2 ? await store.savePet({ id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" }) : pick(pets)!;
+        pets.length < 2
+          ? await store.savePet({ id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" })
+          : pick(pets)!;
       await store.saveReminder({
         ...randomRule(device),
         id: nextId(),

@@ -3,7 +3,10 @@ import { addCalendarDays, HOUR_MS } from "../time/calendar";
 import { wallClockAt } from "../time/zones";
 import type { DoseRef } from "./doses";
 
-/** How long after its time an alert may still arrive. An inexact Android alarm can take an hour, or more on low battery. */
+/**
+ * How long after its time an alert may still arrive. An inexact Android alarm can take an hour, or more on low
+ * battery.
+ */
 export const LATE_ALERT_MS = 2 * HOUR_MS;
 
 const triggerSchema = z.union([

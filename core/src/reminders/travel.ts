@@ -23,7 +23,10 @@ export interface TravelChoice {
 
 const LONGEST_INTERVAL_MS = 366 * DAY_MS;
 
-/** The doses still to come that keep another zone's clocks. One that is off moves with the rest; an appointment stays where it was made. */
+/**
+ * The doses still to come that keep another zone's clocks. One that is off moves with the rest; an appointment stays
+ * where it was made.
+ */
 export function remindersAway(reminders: readonly Reminder[], nowMs: number, deviceZone: string): Reminder[] {
   return reminders.filter(
     (reminder) =>

@@ -52,7 +52,10 @@ function DoseCard({
   );
 }
 
-/** With `reminderId`, `date` is that dose's planned date, and the dose comes first. Without it, `date` is the day shown. */
+/**
+ * With `reminderId`, `date` is that dose's planned date, and the dose comes first. Without it, `date` is the day
+ * shown.
+ */
 export function TodayScreen(): ReactElement {
   const params = useLocalSearchParams<{ date?: string; reminderId?: string }>();
   const { deviceZone } = useNow();

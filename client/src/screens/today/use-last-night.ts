@@ -4,7 +4,10 @@ import { useToday } from "@/store";
 
 const STILL_CURRENT_MS = 8 * HOUR_MS;
 
-/** Yesterday's late doses. Just after midnight they are the ones that the owner means, and not today's of the same name. */
+/**
+ * Yesterday's late doses. Just after midnight they are the ones that the owner means, and not today's of the same
+ * name.
+ */
 export function useLastNight(): Dose[] {
   const { nowMs } = useNow();
   const { doses = [] } = useDosesOfDay(addCalendarDays(useToday(), -1));
