@@ -23,7 +23,7 @@ export type CameraNeed = "none" | "wanted" | "mentioned" | "required";
 export interface CallStart {
   isStarting: boolean;
   problem: StartProblem | null;
-  /** Asks for the devices, then runs `action`. True if it ran through and the user is still there. */
+  /** Asks for the devices, then runs `action`. True if it ran through and was not cancelled. */
   start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean>;
   /** Gives up on a permission prompt that is still open, and clears the last problem. */
   cancel(): void;
@@ -39,7 +39,7 @@ function problemOf(error: unknown): StartProblem {
 async function attempt(
   camera: CameraNeed,
   action: () => Promise<void> | void,
-  isWanted: () => boolean,
+  mayBegin: () => boolean,
 ): Promise<{ ran: boolean; problem: StartProblem | null }> {
   try {
     const access = await ensureAccess(camera !== "none");
@@ -48,7 +48,7 @@ async function attempt(
     }
     const problem: StartProblem | null =
       access.camera && access.camera !== "granted" ? { device: "camera", access: access.camera } : null;
-    if (!isWanted() || (problem && camera === "required")) return { ran: false, problem };
+    if ((problem && camera === "required") || !mayBegin()) return { ran: false, problem };
     await action();
     return { ran: true, problem: camera === "mentioned" ? problem : null };
   } catch (error) {
@@ -59,20 +59,21 @@ async function attempt(
 /** The steps that Call, Accept, Join and Available share: permissions first, and a problem that can be explained. */
 export function useCallStart(): CallStart {
   const [state, setState] = useState({ isStarting: false, problem: null as StartProblem | null });
-  const current = useRef<object | null>(null);
+  const current = useRef<{ hasBegun: boolean } | null>(null);
 
   const cancel = useCallback(() => {
     current.current = null;
     setState({ isStarting: false, problem: null });
   }, []);
-  // A prompt that is answered after its screen was left must not start a call.
-  useFocusEffect(useCallback(() => cancel, [cancel]));
+  // A prompt that is answered after its screen was left must not start a call. One that has begun is seen through.
+  useFocusEffect(useCallback(() => () => void (current.current?.hasBegun || cancel()), [cancel]));
 
   async function start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean> {
     if (current.current) return false;
-    const mine = (current.current = {});
+    const mine = { hasBegun: false };
+    current.current = mine;
     setState({ isStarting: true, problem: null });
-    const { ran, problem } = await attempt(camera, action, () => current.current === mine);
+    const { ran, problem } = await attempt(camera, action, () => (mine.hasBegun = current.current === mine));
     if (current.current !== mine) return false;
     current.current = null;
     setState({ isStarting: false, problem });

@@ -11,6 +11,7 @@ const RING_SECONDS = 10;
 
 /** Rings once for each request, and only while the vet could take it. */
 export function followQueue(lobby: Lobby, session: CallSession): () => void {
+  let isStopped = false;
   let announced = new Set<string>();
   let stopRinging: (() => void) | null = null;
 
@@ -36,6 +37,7 @@ export function followQueue(lobby: Lobby, session: CallSession): () => void {
   }
 
   function update(): void {
+    if (isStopped) return;
     const { queue, presence } = lobby.store.getState();
     const isAvailable = presence?.available === true;
     const open = isAvailable && !hasOpenCall(session.store.getState()) ? queue.map(({ id }) => id) : [];
@@ -46,11 +48,17 @@ export function followQueue(lobby: Lobby, session: CallSession): () => void {
     void setKeepAwake("queue", isAvailable && isInFront());
   }
 
-  const stops = [lobby.store.subscribe(update), session.store.subscribe(update), onVisibilityChange(update)];
+  const stops = [
+    lobby.store.subscribe(update),
+    // A phone has one audio session, so a ring waits until the call that just ended has let go of it.
+    session.store.subscribe(() => void Promise.resolve().then(update)),
+    onVisibilityChange(update),
+  ];
   withdraw();
   update();
 
   return () => {
+    isStopped = true;
     stops.forEach((stop) => stop());
     withdraw();
     void setKeepAwake("queue", false);

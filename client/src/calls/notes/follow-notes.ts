@@ -5,7 +5,7 @@ import { clearNotice, showNotice } from "@/platform/notices";
 import type { Store } from "@/store";
 import type { Lobby } from "../call-types";
 import { consultationsApi } from "../services";
-import { historyHref, historyPreference, mergeHistory, unreadNotesPreference } from "./history";
+import { belongsInHistory, historyHref, historyPreference, mergeHistory, unreadNotesPreference } from "./history";
 
 const NOTICE_ID = "consult-note";
 
@@ -55,6 +55,7 @@ export function followNotes(lobby: Lobby, store: Store): () => void {
     refresh.subscribe(() => {}),
     lobby.store.subscribe((now, before) => now.connected && !before.connected && void refresh.refetch()),
     lobby.onConsultation((consultation) => {
+      if (!belongsInHistory(consultation)) return;
       if (store.preference(historyPreference)) void keep(store, [consultation]);
       else void refresh.refetch();
     }),

@@ -14,7 +14,7 @@ export const unreadNotesPreference = definePreference("unread-notes", z.array(un
 const RECENT_MS = 3 * DAY_MS;
 
 /** A request that nobody took is no consultation. A note written during a call shows at once. */
-function belongsInHistory({ acceptedAt, status, notedAt }: Consultation): boolean {
+export function belongsInHistory({ acceptedAt, status, notedAt }: Consultation): boolean {
   return acceptedAt !== null && (!isOpen(status) || notedAt !== null);
 }
 

@@ -6,7 +6,7 @@ import { startPractice } from "@/calls/practice/practice";
 import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { Button } from "@/ui";
-import { StartProblemBanner } from "./start-problem-banner";
+import { StartProblemBanner } from "./start-problem";
 
 /** Exists only beside a local server. */
 export function PracticeButton(): ReactElement | null {

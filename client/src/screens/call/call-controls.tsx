@@ -4,8 +4,7 @@ import { ensureAccess, forgetAccess } from "@/calls/access";
 import type { CallSession } from "@/calls/call-types";
 import { useCall } from "@/calls/hooks";
 import type { DeviceProblem } from "@/calls/use-call-start";
-import { Dialog } from "@/ui";
-import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { StartProblemDialog } from "../call-shared/start-problem";
 import { CallButton } from "./call-button";
 import { SpeakerButton } from "./speaker-button";
 
@@ -62,9 +61,7 @@ export function CallControls({ session, compact = false, children }: CallControl
       />
       <SpeakerButton compact={compact} />
       {children}
-      <Dialog visible={problem !== null} title="The camera did not start" onClose={() => setProblem(null)}>
-        <StartProblemBanner problem={problem} />
-      </Dialog>
+      <StartProblemDialog problem={problem} onDismiss={() => setProblem(null)} />
     </View>
   );
 }

@@ -6,7 +6,7 @@ import type { CallStart } from "@/calls/use-call-start";
 import { Button, formatTimer, Screen, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
-import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { StartProblemBanner } from "../call-shared/start-problem";
 import { Avatar } from "./avatar";
 import { invitationTo } from "./joining";
 

@@ -9,13 +9,13 @@ import type { CallStart } from "@/calls/use-call-start";
 import { otherName, outcomeTitle, talkTimeMs } from "@/calls/wording";
 import { Button, Card, formatDuration, goBack, IconDisc, Screen, Text } from "@/ui";
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
-import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { StartProblemBanner } from "../call-shared/start-problem";
 import { NoteForm } from "../consult-note/note-form";
 
 function explain(consultation: Consultation): string {
   const { status, notedAt, startedAt } = consultation;
   const name = otherName(consultation, "owner");
-  if (status === "expired") return "Every vet was busy. You can ask again with one tap.";
+  if (status === "expired") return "One tap puts you back in the queue.";
   if (status === "cancelled") return "No vet was connected.";
   if (status === "failed") return "Move closer to your Wi-Fi or switch to mobile data, then ask again.";
   if (notedAt) return `${name} has written a note about the call.`;

@@ -9,10 +9,10 @@ import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
 import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { useOnline } from "@/platform/network";
-import { Button, Dialog, FormSegmentedControl, FormSelectField, FormTextField, Icon, Screen, Text } from "@/ui";
+import { Button, FormSegmentedControl, FormSelectField, FormTextField, Icon, Screen, Text } from "@/ui";
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
 import { PracticeButton } from "../call-shared/practice-button";
-import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { StartProblemDialog } from "../call-shared/start-problem";
 import { HistoryButton } from "./history-button";
 import { VetsOnline } from "./vets-online";
 
@@ -110,9 +110,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
         </Text>
       </View>
       {!isStuck && <EmergencyAdvice offerToSave />}
-      <Dialog visible={problem !== null} title="The call has not started" onClose={cancel}>
-        <StartProblemBanner problem={problem} onVoice={callByVoice} />
-      </Dialog>
+      <StartProblemDialog problem={problem} onVoice={callByVoice} onDismiss={cancel} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   VET_LOG_DAYS,
   type HealthLog,
   type PetBrief,
+  type ScoreMetric,
 } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -13,42 +14,44 @@ import { useWeightUnit } from "@/store";
 import { Card, formatDay, Text } from "@/ui";
 
 const LOW_SCORE = 2;
-const ROW = "gap-1 border-b border-line px-4 py-2";
-const SCORE_COLUMN = "w-[22%] items-center";
+// With large text the scores drop below their day.
+const SCORES = "grow basis-48 flex-row justify-around shrink";
+
+function Score({ metric, value }: { metric: ScoreMetric; value: number }): ReactElement {
+  const isLow = value <= LOW_SCORE;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${METRIC_LABELS[metric]} ${value} of 5`}
+      className={`w-[40px] items-center rounded-md ${isLow ? "bg-warning" : "bg-raised"}`}
+    >
+      <Text variant="label" tone={isLow ? "page" : "main"}>
+        {value}
+      </Text>
+    </View>
+  );
+}
 
 function Day({ day, log }: { day: string; log: HealthLog | undefined }): ReactElement {
   const unit = useWeightUnit();
   const details =
     log && [log.weightKg && formatWeight(log.weightKg, unit), ...log.medsGiven].filter(Boolean).join(" · ");
   return (
-    <View role="listitem" className={ROW}>
-      <View className="flex-row items-center">
-        <Text variant="caption" tone={log ? "main" : "muted"} className="flex-1">
+    <View role="listitem" className="gap-1 border-b border-line px-[16px] py-2">
+      <View className="flex-row flex-wrap items-center">
+        <Text variant="caption" tone={log ? "main" : "muted"} className="w-24">
           {day}
         </Text>
-        {!log && (
-          <Text variant="caption" tone="muted" className="w-[66%] text-center italic">
-            No log
-          </Text>
-        )}
-        {log &&
-          SCORE_METRICS.map((metric) => (
-            <View
-              key={metric}
-              accessible
-              role="img"
-              aria-label={`${METRIC_LABELS[metric]} ${log[metric]} of 5`}
-              className={SCORE_COLUMN}
-            >
-              <View
-                className={`min-w-9 items-center rounded-md ${log[metric] <= LOW_SCORE ? "bg-warning" : "bg-raised"}`}
-              >
-                <Text variant="label" tone={log[metric] <= LOW_SCORE ? "page" : "main"}>
-                  {log[metric]}
-                </Text>
-              </View>
-            </View>
-          ))}
+        <View className={SCORES}>
+          {log ? (
+            SCORE_METRICS.map((metric) => <Score key={metric} metric={metric} value={log[metric]} />)
+          ) : (
+            <Text variant="caption" tone="muted" className="italic">
+              No log
+            </Text>
+          )}
+        </View>
       </View>
       {Boolean(details) && <Text variant="caption">{details}</Text>}
       {Boolean(log?.note) && (
@@ -65,12 +68,15 @@ export function RecentLogs({ logs, today }: Pick<PetBrief, "logs" | "today">): R
   const dates = Array.from({ length: VET_LOG_DAYS }, (_, daysAgo) => addCalendarDays(today, -daysAgo));
   return (
     <Card flush eyebrow={`Last ${VET_LOG_DAYS} days`} aside={<Text variant="caption">1 is poor, 5 is good</Text>}>
-      <View aria-hidden className="flex-row justify-end border-b border-line px-4 pb-2">
-        {SCORE_METRICS.map((metric) => (
-          <Text key={metric} variant="caption" numberOfLines={1} className="w-[22%] text-center">
-            {METRIC_LABELS[metric]}
-          </Text>
-        ))}
+      <View aria-hidden className="flex-row flex-wrap border-b border-line px-[16px] pb-2">
+        <View className="w-24" />
+        <View className={SCORES}>
+          {SCORE_METRICS.map((metric) => (
+            <Text key={metric} variant="caption" numberOfLines={1} className="flex-1 text-center">
+              {METRIC_LABELS[metric]}
+            </Text>
+          ))}
+        </View>
       </View>
       <View role="list">
         {dates.map((date) => (

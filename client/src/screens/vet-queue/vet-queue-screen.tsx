@@ -8,8 +8,8 @@ import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { OFFLINE } from "@/calls/wording";
 import { useOnline } from "@/platform/network";
-import { Banner, Card, Dialog, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
-import { StartProblemBanner } from "../call-shared/start-problem-banner";
+import { Banner, Card, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
+import { StartProblemBanner, StartProblemDialog } from "../call-shared/start-problem";
 import { RequestCard } from "./request-card";
 import { UnwrittenNotes } from "./unwritten-notes";
 
@@ -48,7 +48,12 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
 
   async function accept(entry: QueueEntry): Promise<void> {
     setChosenId(entry.id);
-    if (await start(entry.mode === "video" ? "wanted" : "none", () => session?.accept(entry))) router.navigate("/call");
+    // Call opens as soon as the request is won. The camera may take much longer than the server.
+    const stop = session?.store.subscribe(({ call }, before) => {
+      if (call.phase === "live" && before.call.phase === "starting") router.navigate("/call");
+    });
+    await start(entry.mode === "video" ? "wanted" : "none", () => session?.accept(entry));
+    stop?.();
   }
 
   return (
@@ -73,9 +78,7 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
           </View>
         </>
       )}
-      <Dialog visible={problem !== null} title="The call has not started" onClose={cancel}>
-        <StartProblemBanner problem={problem} onDismiss={cancel} />
-      </Dialog>
+      <StartProblemDialog problem={problem} onDismiss={cancel} />
     </>
   );
 }

@@ -1,0 +1,42 @@
+import type { Consultation } from "@senior-pet-care/core";
+import { expect, test } from "vitest";
+import { mergeHistory } from "./history";
+
+const NOW_MS = Date.parse("2026-06-10T09:00:00Z");
+const call = (id: string, day: string, change: Partial<Consultation> = {}) =>
+  ({
+    id,
+    status: "ended",
+    requestedAt: `${day}T08:00:00Z`,
+    acceptedAt: `${day}T08:01:00Z`,
+    notedAt: null,
+    ...change,
+  }) as Consultation;
+const noted = (id: string, day: string) => call(id, day, { notedAt: `${day}T08:30:00Z` });
+const ids = (consultations: Consultation[]) => consultations.map(({ id }) => id);
+
+test("history holds the calls that a vet took, newest first", () => {
+  const incoming = [
+    call("older", "2026-05-01"),
+    call("unanswered", "2026-05-02", { status: "expired", acceptedAt: null }),
+    call("dropped", "2026-05-03", { status: "failed" }),
+    call("running", "2026-06-10", { status: "active" }),
+  ];
+  expect(ids(mergeHistory([], incoming, NOW_MS).history)).toEqual(["dropped", "older"]);
+});
+
+test("a note that came while the owner was away is news once, however long ago", () => {
+  const first = mergeHistory([call("a", "2026-03-01")], [noted("a", "2026-03-01")], NOW_MS);
+  expect(ids(first.newNotes)).toEqual(["a"]);
+  expect(mergeHistory(first.history, [noted("a", "2026-03-01")], NOW_MS).newNotes).toEqual([]);
+});
+
+test("a new device announces only recent notes", () => {
+  const { history, newNotes } = mergeHistory(null, [noted("old", "2026-03-01"), noted("new", "2026-06-09")], NOW_MS);
+  expect([ids(history), ids(newNotes)]).toEqual([["new", "old"], ["new"]]);
+});
+
+test("a late list does not take a note back", () => {
+  const kept = [noted("a", "2026-06-10")];
+  expect(mergeHistory(kept, [call("a", "2026-06-10")], NOW_MS).history).toEqual(kept);
+});
