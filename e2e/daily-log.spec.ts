@@ -90,7 +90,7 @@ test("the checklist and the dose records are one truth", async ({ open, server }
   await expect(insulin).not.toBeChecked();
 
   await goto("/today");
-  await page.getByRole("button", { name: /^Given/ }).click();
+  await page.getByRole("button", { name: /^Mark given/ }).click();
   await expect(page.getByRole("button", { name: /^Undo/ })).toBeVisible();
   await goto("/log");
   await expect(insulin).toBeChecked();
