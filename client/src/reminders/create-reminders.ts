@@ -17,7 +17,7 @@ import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts-ty
 import type { Store } from "@/store/create-store";
 import { applyAnswer } from "./answers";
 import { applyPlan, type Outcome } from "./apply-plan";
-import { homeTimeKeptInPreference, updateAlertMemory } from "./preferences";
+import { alertMemoryPreference, homeTimeKeptInPreference, updateAlertMemory } from "./preferences";
 
 export const TEST_ALERT_SECONDS = 5;
 
@@ -80,9 +80,10 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
     const household = await readHousehold(store, now());
     const nowMs = now();
     const deviceZone = timeZone();
+    const wasClockSetBack = store.preference(alertMemoryPreference).armedAtMs > nowMs;
     // Saved before the device changes: if the app dies between the two, a dose may alert twice but is never silenced.
     const memory = await updateAlertMemory(store, (old) => advanceMemory(old, household, nowMs, deviceZone));
-    const rearm = armedUnder !== JSON.stringify(access);
+    const rearm = wasClockSetBack || armedUnder !== JSON.stringify(access);
     const outcome = await applyPlan(device, { ...household, memory, nowMs, deviceZone }, { rearm, now });
     if (!outcome.failed) armedUnder = JSON.stringify(access);
     state.setState(outcome);
