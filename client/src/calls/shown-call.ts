@@ -16,9 +16,16 @@ interface ShownCall {
   isPractice: boolean;
   /** A notification was tapped. The screens act on it, as they may not be mounted yet. */
   wantsCallScreen: boolean;
+  /** The bar's Rejoin was tapped. It is not a URL parameter, so that no link can turn a camera on. */
+  wantsToJoin: boolean;
 }
 
-export const shownCall = createStore<ShownCall>(() => ({ session: null, isPractice: false, wantsCallScreen: false }));
+export const shownCall = createStore<ShownCall>(() => ({
+  session: null,
+  isPractice: false,
+  wantsCallScreen: false,
+  wantsToJoin: false,
+}));
 
 /** Whether this user already has a consultation that has not finished. */
 export function hasOpenCall({ call }: CallView): boolean {

@@ -24,6 +24,7 @@ interface Bar {
   text: string;
   action: string;
   href: Href;
+  joins?: boolean;
   /** Shows a timer that runs from this instant. */
   since?: string | null;
   onDismiss?: () => void;
@@ -39,7 +40,7 @@ function callBar(call: CallState, role: Role, isLost: boolean, onDismiss: () => 
       return { ...back, fill: "success", text: otherName(call.consultation, role), since: call.consultation.startedAt };
     case "joinable": {
       const { title, action } = invitationTo(call.consultation, call.why, role);
-      return { ...back, fill: "warning", text: title, action, href: "/call?join=now" };
+      return { ...back, fill: "warning", text: title, action, joins: true };
     }
     case "over": {
       const fill = ["expired", "failed"].includes(call.consultation.status) ? "warning" : "teal";
@@ -86,7 +87,7 @@ export function CallBar(): ReactElement | null {
   }, [wantsCallScreen]);
   if (!bar) return null;
 
-  const { fill, icon, text, action, href, since, onDismiss } = bar;
+  const { fill, icon, text, action, href, joins = false, since, onDismiss } = bar;
   // The status bar's light text needs the dark page behind it, so the colour starts below.
   return (
     <View role="region" aria-label="Consultation" aria-live="polite" style={{ paddingTop: top }}>
@@ -95,7 +96,10 @@ export function CallBar(): ReactElement | null {
           <Pressable
             role="button"
             aria-label={`${action}: ${text}`}
-            onPress={() => router.navigate(href)}
+            onPress={() => {
+              shownCall.setState({ wantsToJoin: joins });
+              router.navigate(href);
+            }}
             className={`min-h-[52px] flex-1 flex-row items-center gap-[8px] py-[6px] pl-[20px] web:focus-visible:-outline-offset-4 active:opacity-60 ${onDismiss ? "" : "pr-[20px]"}`}
           >
             <Icon name={icon} tone="page" />

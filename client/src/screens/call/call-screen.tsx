@@ -1,9 +1,11 @@
 import type { Consultation } from "@senior-pet-care/core";
-import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from "expo-router";
+import { useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useEffect, useEffectEvent, useState, type ReactElement } from "react";
+import { useStore } from "zustand";
 import { useUser } from "@/account";
 import type { CallRequest, CallSession } from "@/calls/call-types";
 import { useCall, useIsPractice, useLobbyView, useSession } from "@/calls/hooks";
+import { shownCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { OFFLINE } from "@/calls/wording";
 import { isInFront, onVisibilityChange } from "@/platform/foreground";
@@ -68,12 +70,12 @@ export function CallScreen(): ReactElement | null {
   }
 
   // The bar's Rejoin is one tap: it opens this screen, which joins at once and can explain a refusal.
-  const wantsToJoin = useLocalSearchParams<{ join?: string }>().join !== undefined;
+  const wantsToJoin = useStore(shownCall, (state) => state.wantsToJoin) && isFocused;
   const joinFromBar = useEffectEvent(join);
   useEffect(() => {
     if (!wantsToJoin) return;
     joinFromBar();
-    router.setParams({ join: undefined });
+    shownCall.setState({ wantsToJoin: false });
   }, [wantsToJoin]);
 
   async function askAgain(outcome: Consultation, request: CallRequest): Promise<void> {
