@@ -1,6 +1,6 @@
 /* global self, caches */
 // Part of the service worker. A click waits in a cache until the app has handled it, so none is lost while the app is
-// closed, starting or signed out. src/platform/alerts.web.ts reads it.
+// closed, starting or signed out. src/platform/alerts/index.web.ts reads it.
 const CLICKS = "notification-clicks";
 
 async function passOnClick({ action, notification }) {

@@ -1,8 +1,8 @@
 import { createSocket } from "../../client/src/api/socket";
-import { createCallMemory } from "../../client/src/calls/call-memory";
+import { createCallMemory } from "../../client/src/calls/session/call-memory";
 import { isEngaged } from "../../client/src/calls/call-state";
 import { createLobby } from "../../client/src/calls/create-lobby";
-import { createCallSession } from "../../client/src/calls/create-session";
+import { createCallSession } from "../../client/src/calls/session/create-session";
 import { createApi, dial, type Reach, type World } from "./network";
 
 export type Phone = ReturnType<typeof createPhone>;

@@ -1,7 +1,7 @@
 import { idField, optional, serverInfoSchema, userSchema, type User } from "@senior-pet-care/core";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { DeviceMemory } from "@/platform/device-memory";
+import type { DeviceMemory } from "@/platform/storage/device-memory";
 
 const KEY = "account";
 

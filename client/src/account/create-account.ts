@@ -2,7 +2,7 @@ import { Refusal, userSchema, type User } from "@senior-pet-care/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "@/api/create-api";
 import { Unreachable } from "@/api/errors";
-import type { DeviceMemory } from "@/platform/device-memory";
+import type { DeviceMemory } from "@/platform/storage/device-memory";
 import { type AccountState, createAccountState, signedInUser } from "./account-state";
 
 export interface Account {

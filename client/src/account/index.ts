@@ -2,7 +2,7 @@ import type { ServerInfo, User } from "@senior-pet-care/core";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { server } from "@/api";
-import { deviceMemory } from "@/platform/device-memory";
+import { deviceMemory } from "@/platform/storage/device-memory";
 import { signedInUser } from "./account-state";
 import { createAccount } from "./create-account";
 

@@ -1,4 +1,4 @@
-import { secureStorage } from "@/platform/secure-storage";
+import { secureStorage } from "@/platform/storage/secure-storage";
 import { serverUrl } from "@/platform/server-url";
 import { createApi } from "./create-api";
 import { createMemoryVault, createSecureVault } from "./token-vault";

@@ -1,6 +1,6 @@
 import { idField, signInSchema } from "@senior-pet-care/core";
 import type { z } from "zod";
-import type { SecureStorage } from "@/platform/secure-storage";
+import type { SecureStorage } from "@/platform/storage/secure-storage";
 
 const KEY = "tokens";
 const tokensSchema = signInSchema.pick({ accessToken: true, refreshToken: true }).extend({ userId: idField });

@@ -1,5 +1,5 @@
-import { askCallPermissions } from "@/platform/call-permissions";
-import type { CallAccess } from "@/platform/call-access-types";
+import { askCallPermissions } from "@/platform/calls/call-permissions";
+import type { CallAccess } from "@/platform/calls/call-access-types";
 
 const granted = { microphone: false, camera: false };
 

@@ -1,6 +1,6 @@
 import type { CallMode, Consultation, LinkHealth, QueueEntry } from "@senior-pet-care/core";
 import type { StoreApi } from "zustand/vanilla";
-import type { Capture, MediaChoices } from "@/platform/media-types";
+import type { Capture, MediaChoices } from "@/platform/calls/media-types";
 
 export interface CallRequest {
   petId: string;

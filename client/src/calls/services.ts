@@ -3,20 +3,20 @@ import { createStore } from "zustand/vanilla";
 import { accessToken, api, refreshAccessToken } from "@/api";
 import { createSocket } from "@/api/socket";
 import { systemClock as clock } from "@/platform/clock";
-import { deviceMemory } from "@/platform/device-memory";
+import { deviceMemory } from "@/platform/storage/device-memory";
 import { onForeground } from "@/platform/foreground";
 import { newLocalId, newUuid } from "@/platform/ids";
-import { openMedia } from "@/platform/media";
+import { openMedia } from "@/platform/calls/media";
 import { onNetworkChange } from "@/platform/network";
 import { serverUrl } from "@/platform/server-url";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { flushChanges } from "@/sync";
-import { createCallMemory } from "./call-memory";
+import { createCallMemory } from "./session/call-memory";
 import type { Lobby } from "./call-types";
 import { createConsultationsApi } from "./consultations-api";
 import { createLobby } from "./create-lobby";
-import { createCallSession, type RunningSession } from "./create-session";
-import { createRtcPeer } from "./rtc-peer";
+import { createCallSession, type RunningSession } from "./session/create-session";
+import { createRtcPeer } from "./connection/rtc-peer";
 
 /** A long backlog of changes must not keep a sick animal waiting. It goes on being sent meanwhile. */
 const LONGEST_FLUSH_MS = 3 * SECOND_MS;

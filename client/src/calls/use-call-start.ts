@@ -2,7 +2,7 @@ import { Refusal } from "@senior-pet-care/core";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { Unreachable } from "@/api";
-import type { Access } from "@/platform/call-access-types";
+import type { Access } from "@/platform/calls/call-access-types";
 import { isOnline } from "@/platform/network";
 import { ensureAccess, forgetAccess } from "./access";
 import { OFFLINE } from "./wording";

@@ -1,5 +1,5 @@
 import { dosesOfAlert, withSnooze, type Alert, type DoseRef } from "@senior-pet-care/core";
-import type { AlertAnswer } from "@/platform/alerts-types";
+import type { AlertAnswer } from "@/platform/alerts/types";
 import type { Store } from "@/store/create-store";
 import { doseDraft } from "./dose-records";
 import { alertMemoryPreference, updateAlertMemory } from "./preferences";

@@ -9,7 +9,7 @@ import {
   type Reach,
   openDoses,
 } from "@senior-pet-care/core";
-import type { AlertDevice, HeldAlert } from "@/platform/alerts-types";
+import type { AlertDevice, HeldAlert } from "@/platform/alerts/types";
 
 export interface Outcome {
   reach: Reach | null;

@@ -13,7 +13,7 @@ import {
 } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import { createStore as createState, type StoreApi } from "zustand/vanilla";
-import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts-types";
+import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts/types";
 import type { Store } from "@/store/create-store";
 import { applyAnswer } from "./answers";
 import { applyPlan, type Outcome } from "./apply-plan";

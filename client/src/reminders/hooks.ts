@@ -16,7 +16,7 @@ import {
 } from "@senior-pet-care/core";
 import { useMemo } from "react";
 import { useStore } from "zustand";
-import type { NotificationPermission } from "@/platform/alerts-types";
+import type { NotificationPermission } from "@/platform/alerts/types";
 import { useDoses, usePreference, useReminders, useToday } from "@/store";
 import { alertMemoryPreference } from "./preferences";
 import { reminders as service } from "./service";

@@ -1,7 +1,7 @@
 import { defaultRecordedAtMs, type Dose, type DoseRecord, type User } from "@senior-pet-care/core";
 import { account } from "@/account";
 import { alertDevice } from "@/platform/alerts";
-import type { NotificationPermission } from "@/platform/alerts-types";
+import type { NotificationPermission } from "@/platform/alerts/types";
 import { onForeground } from "@/platform/foreground";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentStore, openStore, type Store } from "@/store";

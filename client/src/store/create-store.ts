@@ -1,4 +1,4 @@
-import type { SqlDriver } from "@/platform/sql-driver";
+import type { SqlDriver } from "@/platform/storage/sql-driver";
 import { createDatabase, type Database } from "./database";
 import { createEdits, type EditDependencies, type Edits } from "./edits";
 import { createInbox, type Inbox } from "./inbox";

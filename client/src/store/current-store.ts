@@ -1,8 +1,8 @@
 import { Mutex } from "async-mutex";
 import { createStore as createState } from "zustand/vanilla";
 import { newLocalId, newUuid } from "@/platform/ids";
-import { openSqlite } from "@/platform/sqlite";
-import { acquireStorage } from "@/platform/storage-lock";
+import { openSqlite } from "@/platform/storage/sqlite";
+import { acquireStorage } from "@/platform/storage/storage-lock";
 import { createStore, type Store } from "./create-store";
 
 export type StoreState =

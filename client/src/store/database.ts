@@ -1,6 +1,6 @@
 import type { RecordKind } from "@senior-pet-care/core";
 import { Semaphore } from "async-mutex";
-import type { SqlDriver } from "@/platform/sql-driver";
+import type { SqlDriver } from "@/platform/storage/sql-driver";
 
 /** What a write can touch: a kind of record, or the queue and cursor of `sync`. */
 export type Topic = RecordKind | "sync";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
-import type { SqlDriver } from "@/platform/sql-driver";
+import type { SqlDriver } from "@/platform/storage/sql-driver";
 import { createStore } from "./create-store";
 import { definePreference, weightUnitPreference } from "./preferences";
 import { ALL_DAYS, doseDraft, logDraft, petDraft, reminderDraft } from "./testing/drafts";

@@ -1,5 +1,5 @@
 import { RECORD_KINDS, type RecordKind, type RowOf } from "@senior-pet-care/core";
-import type { SqlValue } from "@/platform/sql-driver";
+import type { SqlValue } from "@/platform/storage/sql-driver";
 import type { Sql, Transaction } from "./database";
 
 /** `clause` follows `WHERE kind = ?`. */

@@ -3,7 +3,7 @@ import { configure } from "@testing-library/react-native";
 
 configure({ asyncUtilTimeout: 30_000 });
 
-jest.mock("@/platform/sqlite", () => require("@/store/testing/sqlite-mock"));
+jest.mock("@/platform/storage/sqlite", () => require("@/store/testing/sqlite-mock"));
 
 jest.mock("expo-sqlite/kv-store", () => {
   const values = new Map<string, string>();

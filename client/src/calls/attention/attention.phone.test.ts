@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
-import { audioOutputs } from "@/platform/audio-outputs";
-import { callAudio } from "@/platform/call-audio";
-import { askCallPermissions } from "@/platform/call-permissions";
-import type { Capture } from "@/platform/media-types";
+import { audioOutputs } from "@/platform/calls/audio-outputs";
+import { callAudio } from "@/platform/calls/call-audio";
+import { askCallPermissions } from "@/platform/calls/call-permissions";
+import type { Capture } from "@/platform/calls/media-types";
 import { system } from "@/reminders/testing/jest-expo";
 import type { CallState } from "../call-types";
 import { shownCall } from "../shown-call";

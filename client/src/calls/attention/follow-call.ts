@@ -1,11 +1,11 @@
 import type { Role } from "@senior-pet-care/core";
 import { shallow } from "zustand/vanilla/shallow";
-import { callAudio } from "@/platform/call-audio";
+import { callAudio } from "@/platform/calls/call-audio";
 import { isInFront, onVisibilityChange } from "@/platform/foreground";
-import { setKeepAwake } from "@/platform/keep-awake";
-import type { Notice, OngoingCall } from "@/platform/notice-types";
-import { clearNotice, showNotice } from "@/platform/notices";
-import { onOngoingCallAction, setOngoingCall } from "@/platform/ongoing-call";
+import { setKeepAwake } from "@/platform/calls/keep-awake";
+import type { Notice, OngoingCall } from "@/platform/calls/notice-types";
+import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { onOngoingCallAction, setOngoingCall } from "@/platform/calls/ongoing-call";
 import type { CallSession, CallState, CallView } from "../call-types";
 import { hasOpenCall, shownCall } from "../shown-call";
 import { otherName, outcomeTitle } from "../wording";

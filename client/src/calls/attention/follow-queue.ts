@@ -1,8 +1,8 @@
 import { SECOND_MS } from "@senior-pet-care/core";
 import { isInFront, onVisibilityChange } from "@/platform/foreground";
-import { setKeepAwake } from "@/platform/keep-awake";
-import { clearNotice, showNotice } from "@/platform/notices";
-import { startRinging } from "@/platform/ringer";
+import { setKeepAwake } from "@/platform/calls/keep-awake";
+import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { startRinging } from "@/platform/calls/ringer";
 import type { CallSession, Lobby } from "../call-types";
 import { hasOpenCall } from "../shown-call";
 

@@ -1,7 +1,7 @@
 import type { Consultation } from "@senior-pet-care/core";
 import { queryOptions, QueryObserver, type UseQueryOptions } from "@tanstack/react-query";
 import { queryClient } from "@/api";
-import { clearNotice, showNotice } from "@/platform/notices";
+import { clearNotice, showNotice } from "@/platform/calls/notices";
 import type { Store } from "@/store";
 import type { Lobby } from "../call-types";
 import { consultationsApi } from "../services";

@@ -1,6 +1,6 @@
 import { RECONNECT_DEADLINE_MS, REQUEST_EXPIRY_MS, SECOND_MS, type Consultation } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
-import type { LocalMedia, OpenMedia } from "@/platform/media-types";
+import type { LocalMedia, OpenMedia } from "@/platform/calls/media-types";
 import type { CallSession, CallView, LinkView } from "../call-types";
 import { NO_CALL } from "../shown-call";
 

@@ -1,4 +1,4 @@
-import { openMedia } from "@/platform/media";
+import { openMedia } from "@/platform/calls/media";
 import { callServices } from "../services";
 import { shownCall } from "../shown-call";
 import { createPracticeSession } from "./practice-session";

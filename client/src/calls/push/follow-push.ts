@@ -2,7 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { Platform } from "react-native";
 import { account } from "@/account";
 import { api, queryClient } from "@/api";
-import { showNotice } from "@/platform/notices";
+import { showNotice } from "@/platform/calls/notices";
 import { localPushGateway } from "./push-gateway";
 
 /** A query, so that a registration made offline is sent when the network returns. */

@@ -1,4 +1,4 @@
-import type { Notice } from "@/platform/notice-types";
+import type { Notice } from "@/platform/calls/notice-types";
 
 /** Like any notification, it carries no health data. */
 export type PushMessage = Pick<Notice, "title" | "body" | "href">;

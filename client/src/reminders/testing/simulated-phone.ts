@@ -1,6 +1,6 @@
 import type { Alert } from "@senior-pet-care/core";
 import type * as Expo from "expo-notifications";
-import { createNativeAlerts, type NativeAlerts } from "@/platform/alerts-native";
+import { createNativeAlerts, type NativeAlerts } from "@/platform/alerts/native";
 import type { Store } from "@/store/create-store";
 import { openTestStore } from "@/store/testing/test-store";
 import { createReminders, type Reminders } from "../create-reminders";

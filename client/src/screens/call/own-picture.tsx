@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useCall } from "@/calls/hooks";
-import { VideoView } from "@/platform/video-view";
+import { VideoView } from "@/platform/calls/video-view";
 
 /** Fills its parent while the camera runs. The front camera is shown as a mirror, as people expect. */
 export function OwnPicture(): ReactElement | null {

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useStore } from "zustand";
-import { audioOutputs, type AudioOutput } from "@/platform/audio-outputs";
-import { callAudio } from "@/platform/call-audio";
+import { audioOutputs, type AudioOutput } from "@/platform/calls/audio-outputs";
+import { callAudio } from "@/platform/calls/call-audio";
 import { Card, Dialog, ErrorState, ListRow, type IconName } from "@/ui";
 import { CallButton } from "./call-button";
 

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useCall, useIsPractice } from "@/calls/hooks";
 import { otherName } from "@/calls/wording";
-import { VideoView } from "@/platform/video-view";
+import { VideoView } from "@/platform/calls/video-view";
 import { Badge, formatTimer, goBack, Icon, IconButton, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
 import { Avatar } from "./avatar";

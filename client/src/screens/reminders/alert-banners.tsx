@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
-import { openAlertChannelSettings, openExactAlarmSettings } from "@/platform/alerts-settings";
+import { openAlertChannelSettings, openExactAlarmSettings } from "@/platform/alerts/settings";
 import { openSystemSettings } from "@/platform/system-settings";
 import { reminders } from "@/reminders/service";
 import { Banner, type ButtonProps } from "@/ui";

@@ -1,6 +1,6 @@
 import { rmSync } from "node:fs";
 import sqlite from "node-sqlite3-wasm";
-import type { SqlDriver } from "@/platform/sql-driver";
+import type { SqlDriver } from "@/platform/storage/sql-driver";
 
 /** Real SQLite for Node. Without a path it lives in memory. */
 export function openNodeDriver(path?: string): SqlDriver {

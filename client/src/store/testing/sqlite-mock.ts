@@ -1,4 +1,4 @@
-import type { SqlDriver } from "@/platform/sql-driver";
+import type { SqlDriver } from "@/platform/storage/sql-driver";
 import { openNodeDriver } from "./node-driver";
 
 /** Stands in for `@/platform/sqlite` under jest. */

@@ -1,13 +1,13 @@
 import type { Consultation, Role, ServerFrame } from "@senior-pet-care/core";
 import type { ServerSocket } from "@/api/socket";
 import type { Clock } from "@/platform/clock";
-import type { Capture, LocalMedia, MediaChoices, OpenMedia } from "@/platform/media-types";
-import type { LinkView } from "./call-types";
-import type { ConsultationsApi } from "./consultations-api";
-import { Link } from "./link";
-import { type OfferParking, parkOffer } from "./offer-parking";
-import type { CreatePeer } from "./peer";
-import { Room, type RoomGrant } from "./room";
+import type { Capture, LocalMedia, MediaChoices, OpenMedia } from "@/platform/calls/media-types";
+import type { LinkView } from "../call-types";
+import type { ConsultationsApi } from "../consultations-api";
+import { Link } from "../connection/link";
+import { type OfferParking, parkOffer } from "../connection/offer-parking";
+import type { CreatePeer } from "../connection/peer";
+import { Room, type RoomGrant } from "../connection/room";
 
 export interface CallDependencies {
   role: Role;

@@ -1,6 +1,6 @@
 import { DeviceEventEmitter } from "react-native";
 import type { Holds } from "./create-open-media";
-import { onForeground } from "./foreground";
+import { onForeground } from "../foreground";
 
 /** What a phone call causes. A music player's lasting loss of focus leaves the microphone ours. */
 const TAKEN = "AUDIOFOCUS_LOSS_TRANSIENT";

@@ -9,14 +9,14 @@ import {
 } from "@senior-pet-care/core";
 import { shallow } from "zustand/vanilla/shallow";
 import { createStore } from "zustand/vanilla";
-import type { MediaChoices } from "@/platform/media-types";
+import type { MediaChoices } from "@/platform/calls/media-types";
 import type { CallMemory } from "./call-memory";
-import { type CallEvent, callId, IDLE, isEngaged, nextCallState } from "./call-state";
-import type { CallSession, CallView, LinkView, Lobby } from "./call-types";
+import { type CallEvent, callId, IDLE, isEngaged, nextCallState } from "../call-state";
+import type { CallSession, CallView, LinkView, Lobby } from "../call-types";
 import { type CallDependencies, Engagement } from "./engagement";
 import { createExits } from "./exits";
-import { createPreparedAnswers } from "./prepared-answers";
-import type { RoomGrant } from "./room";
+import { createPreparedAnswers } from "../connection/prepared-answers";
+import type { RoomGrant } from "../connection/room";
 
 export interface SessionDependencies extends CallDependencies {
   lobby: Lobby;

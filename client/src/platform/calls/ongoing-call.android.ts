@@ -7,7 +7,7 @@ import notifyKit, {
   EventType,
   type Event,
 } from "react-native-notify-kit";
-import { isInFront } from "./foreground";
+import { isInFront } from "../foreground";
 import { ONGOING_CALL_ID, type OngoingCall, type OngoingCallAction } from "./notice-types";
 
 const { FOREGROUND_SERVICE_TYPE_CAMERA, FOREGROUND_SERVICE_TYPE_MICROPHONE } = AndroidForegroundServiceType;

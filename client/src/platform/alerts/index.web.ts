@@ -1,7 +1,7 @@
 import { LATE_ALERT_MS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
-import { ALERT_BUTTONS, readAction, readNotificationData } from "./alerts-content";
-import { ALERT_ID_PREFIX, type AlertDevice, type AlertListeners, type NotificationPermission } from "./alerts-types";
+import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
+import { ALERT_ID_PREFIX, type AlertDevice, type AlertListeners, type NotificationPermission } from "./types";
 
 /** public/notification-clicks.js leaves each click in this cache, and says so on the channel of the same name. */
 const CLICKS = "notification-clicks";

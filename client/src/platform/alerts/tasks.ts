@@ -2,8 +2,8 @@ import * as BackgroundTask from "expo-background-task";
 import { registerTaskAsync, type NotificationTaskPayload } from "expo-notifications";
 import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
-import { alertDevice } from "./alerts";
-import type { AlertAnswer } from "./alerts-types";
+import { alertDevice } from "./index";
+import type { AlertAnswer } from "./types";
 
 const ANSWER_TASK = "reminders-answer";
 const TOP_UP_TASK = "reminders-top-up";

@@ -16,8 +16,8 @@ import {
 } from "@senior-pet-care/core";
 import type { ServerSocket } from "@/api/socket";
 import type { Clock } from "@/platform/clock";
-import type { Capture } from "@/platform/media-types";
-import type { LinkView } from "./call-types";
+import type { Capture } from "@/platform/calls/media-types";
+import type { LinkView } from "../call-types";
 import { createMediaWatch, NOTHING_RECEIVED } from "./media-watch";
 import { Negotiation } from "./negotiation";
 import type { CreatePeer } from "./peer";

@@ -1,5 +1,5 @@
 import type { IceConfig } from "@senior-pet-care/core";
-import { createConnection, sendKeyFrame, streamOf } from "@/platform/webrtc";
+import { createConnection, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
 import type { CreatePeer, PeerSample } from "./peer";
 
 const configOf = (ice: IceConfig): RTCConfiguration => ({

@@ -1,7 +1,7 @@
 import * as expo from "expo-notifications";
 import { Platform } from "react-native";
-import { createNativeAlerts } from "./alerts-native";
-import { allowsExactAlarms } from "./alerts-settings";
+import { createNativeAlerts } from "./native";
+import { allowsExactAlarms } from "./settings";
 
 export const alertDevice = createNativeAlerts({
   expo,

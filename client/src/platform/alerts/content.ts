@@ -1,6 +1,6 @@
 import { alertSchema, SNOOZE_MINUTES, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
-import type { AlertAnswer } from "./alerts-types";
+import type { AlertAnswer } from "./types";
 
 const SNOOZE = { action: "snooze", title: `Snooze ${SNOOZE_MINUTES} min` };
 

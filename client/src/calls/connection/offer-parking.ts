@@ -1,5 +1,5 @@
 import { Mutex } from "async-mutex";
-import type { ConsultationsApi } from "./consultations-api";
+import type { ConsultationsApi } from "../consultations-api";
 import type { Negotiation } from "./negotiation";
 
 export interface OfferParking {

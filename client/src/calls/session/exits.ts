@@ -9,7 +9,7 @@ import {
 } from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
 import type { CallMemory } from "./call-memory";
-import type { ConsultationsApi } from "./consultations-api";
+import type { ConsultationsApi } from "../consultations-api";
 
 const RETRY_MS = 3 * SECOND_MS;
 

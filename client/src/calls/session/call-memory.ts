@@ -1,7 +1,7 @@
 import { type Exit, EXITS } from "@senior-pet-care/core";
 import { z } from "zod";
-import type { DeviceMemory } from "@/platform/device-memory";
-import type { MediaChoices } from "@/platform/media-types";
+import type { DeviceMemory } from "@/platform/storage/device-memory";
+import type { MediaChoices } from "@/platform/calls/media-types";
 
 const KEY = "calls";
 

@@ -1,5 +1,5 @@
 import type { QueueEntry } from "@senior-pet-care/core";
-import type { ConsultationsApi } from "./consultations-api";
+import type { ConsultationsApi } from "../consultations-api";
 import { Handshake } from "./handshake";
 import type { CreatePeer } from "./peer";
 

@@ -1,7 +1,7 @@
 import { ANDROID_LIMITS, IOS_LIMITS, SECOND_MS, type AlertTrigger } from "@senior-pet-care/core";
 import type * as Expo from "expo-notifications";
-import { ALERT_BUTTONS, readAction, readNotificationData } from "./alerts-content";
-import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert } from "./alerts-types";
+import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
+import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert } from "./types";
 
 export const ALERT_CHANNEL_ID = "reminders";
 

@@ -1,5 +1,5 @@
 import notifyKit, { AndroidNotificationSetting } from "react-native-notify-kit";
-import { ALERT_CHANNEL_ID } from "./alerts-native";
+import { ALERT_CHANNEL_ID } from "./native";
 
 /** expo-notifications has no such check, and falls back to inexact alarms in silence. */
 export async function allowsExactAlarms(): Promise<boolean> {
