@@ -12,7 +12,7 @@ interface Owed {
   key: string;
   atMs: number;
   deadlineMs: number;
-  /** `optional` lies beyond the stated reach. `closed` was recorded or switched off while its alert was on its way. */
+  /** `optional` may or may not come. `closed` was recorded or switched off while its alert was on its way. */
   status: "owed" | "optional" | "closed";
 }
 
@@ -44,7 +44,11 @@ export class AlertAudit {
   /** The app has just run to the end: from now on it answers for what its store holds. */
   async appRan() {
     const { store, state, clock, system } = this.phone;
+    const before = new Set(this.reminders.map((reminder) => JSON.stringify(reminder)));
     this.reminders = await store.reminders();
+    // An edited appointment's late alert may give way to the alert for its new time.
+    const edited = this.reminders.filter((it) => it.type === "appointment" && !before.has(JSON.stringify(it)));
+    for (const entry of this.owed) if (edited.some(({ id }) => entry.key.startsWith(id))) entry.status = "optional";
     this.records = await store.doses({
       from: new Date(clock.nowMs - 5 * DAY_MS).toISOString().slice(0, 10),
       to: "2999-12-31",
@@ -57,7 +61,8 @@ export class AlertAudit {
     this.isSilenced = false;
     this.graceMs = system.os === "android" && !system.exactAllowed ? HOUR_MS : 2000;
     for (const entry of this.owed) if (entry.key !== "last" && !this.isOpen(entry.key)) entry.status = "closed";
-    this.owed = this.owed.filter(({ key }) => key !== "last");
+    // What lies ahead again, after the clock went back, is worked out anew.
+    this.owed = this.owed.filter(({ key, atMs }) => key !== "last" && atMs <= clock.nowMs);
     for (const key of this.snoozes.keys()) if (!this.isOpen(key)) this.snoozes.delete(key);
     if (state.failed) this.faults.push("The reconciler failed");
     if (this.reach && this.reach.lastAtMs < clock.nowMs + 3 * DAY_MS) this.faults.push("The reach is under three days");
