@@ -3,7 +3,7 @@ const { getAndroidPreset, getIOSPreset } = require("jest-expo/config");
 process.env.EXPO_PUBLIC_SERVER_URL = "https://server.test";
 
 // These ship only as ES modules or as JSX.
-const UNCOMPILED = ["nativewind", "gifted-charts-core", "nanoid", "temporal-", "@hookform"];
+const UNCOMPILED = ["nativewind", "gifted-charts-core", "nanoid", "@hookform"];
 
 const SCRIPTS = "\\.[jt]sx?$";
 

@@ -2,7 +2,6 @@ import type { DoseRecord, Reminder } from "../schemas/records";
 import { addCalendarDays, HOUR_MS, type CalendarDate } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { occurrences } from "./occurrences";
-import { quickInstantOf } from "./offsets";
 
 export interface DoseRef {
   reminderId: string;
@@ -45,7 +44,7 @@ export function defaultRecordedAtMs(dose: Pick<Dose, "at">, nowMs: number): numb
 }
 
 export function plannedInstant(reminder: Reminder, date: CalendarDate, deviceZone: string): number {
-  return quickInstantOf(date, reminder.time, reminder.timeZone ?? deviceZone);
+  return instantOf(date, reminder.time, reminder.timeZone ?? deviceZone);
 }
 
 /**

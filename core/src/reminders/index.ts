@@ -5,7 +5,6 @@ export type { Reach } from "./dated-alerts";
 export * from "./doses";
 export * from "./memory";
 export * from "./occurrences";
-export { clocksAgree } from "./offsets";
 export * from "./plan";
 export * from "./rule";
 export * from "./travel";

@@ -1,6 +1,5 @@
-import { Temporal } from "temporal-polyfill";
 import { addCalendarDays, DAY_MS, type CalendarDate } from "../time/calendar";
-import { quickInstantOf } from "./offsets";
+import { instantOf } from "../time/zones";
 import { LAST_DATE, plannedDateFrom, type RepeatRule } from "./rule";
 
 export interface Occurrence {
@@ -19,7 +18,7 @@ export function* occurrencesFrom(rule: RepeatRule, fromMs: number, deviceZone: s
   const dayBefore = new Date(Math.max(fromMs - DAY_MS, EARLIEST_MS)).toISOString().slice(0, 10);
   let date = plannedDateFrom(rule, dayBefore);
   while (date !== null) {
-    const atMs = quickInstantOf(date, rule.time, rule.timeZone ?? deviceZone);
+    const atMs = instantOf(date, rule.time, rule.timeZone ?? deviceZone);
     if (atMs >= fromMs) yield { date, at: new Date(atMs) };
     date = plannedDateFrom(rule, addCalendarDays(date, 1));
   }
@@ -30,7 +29,7 @@ export function occurrences(
   rule: RepeatRule,
   from: Date,
   to: Date,
-  deviceZone: string = Temporal.Now.timeZoneId(),
+  deviceZone: string = Intl.DateTimeFormat().resolvedOptions().timeZone,
 ): Occurrence[] {
   if (Number.isNaN(from.getTime()) || Number.isNaN(to.getTime())) throw new RangeError("Give two valid dates");
   const due: Occurrence[] = [];

@@ -3,7 +3,7 @@ import { weekdayOf, type CalendarDate } from "../time/calendar";
 import type { Alert } from "./alert";
 import { sharedAlert, singleAlert, type AlertItem } from "./alert-text";
 import { nextOccurrence } from "./occurrences";
-import { meetsClockChange } from "./offsets";
+import { meetsClockChange } from "../time/zones";
 
 export interface PetReminder {
   reminder: Reminder;

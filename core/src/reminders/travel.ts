@@ -3,7 +3,7 @@ import { DAY_MS } from "../time/calendar";
 import { medicineKey } from "./courses";
 import { doseKey, type DoseRef } from "./doses";
 import { nextOccurrence, occurrences, type Occurrence } from "./occurrences";
-import { clocksAgree } from "./offsets";
+import { clocksAgree } from "../time/zones";
 
 export interface TravelOutcome {
   /** Null if no dose would be left. */

@@ -1,6 +1,5 @@
 import { calendarDaysBetween, weekdayOf, type CalendarDate } from "../time/calendar";
-import { wallClockAt } from "../time/zones";
-import { clocksAgree } from "./offsets";
+import { clocksAgree, wallClockAt } from "../time/zones";
 import type { RepeatRule } from "./rule";
 
 /** Indexed as `weekdays` are: 0 is Sunday. */
