@@ -1,0 +1,85 @@
+import { addCalendarDays, type Pet, type Reminder } from "@senior-pet-care/core";
+import { doseRow, save } from "../../server/src/records/testing/rows";
+import type { TestUser } from "../../server/src/testing";
+import { seedLog, seedPet, seedReminder } from "./seed";
+
+const TODAY = "2026-06-10";
+/** In UTC, just as the evening doses fall due. */
+export const HOUSEHOLD_NOW = `${TODAY}T19:55:00Z`;
+
+const daysAgo = (days: number): string => addCalendarDays(TODAY, -days);
+
+/** One digit a day, ending yesterday. A dot is a day with no log. */
+const SCORES = {
+  cat: {
+    appetite: "44544.4445444454.444544443322322",
+    mobility: "44443.4444344444.443444443443434",
+    mood: "45444.5444454444.454444544434434",
+  },
+  dog: {
+    appetite: "5554555.5555455555.5554555555455",
+    mobility: "2232233.3323333343.3433443444344",
+    mood: "4344444.4444544454.4455445545455",
+  },
+};
+
+const DOG_NOTES: Record<number, string> = { 1: "Managed the back step alone" };
+const CAT_NOTES: Record<number, string> = { 1: "Left half her dinner again", 3: "Drinking more than usual" };
+
+async function seedMonth(owner: TestUser, pet: Pet, loses: number, notes: Record<number, string>): Promise<void> {
+  const { appetite, mobility, mood } = SCORES[pet.species === "cat" ? "cat" : "dog"];
+  for (const [day, digit] of [...appetite].entries()) {
+    if (digit === ".") continue;
+    const ago = appetite.length - day;
+    const weightKg = ago % 7 === 1 ? Number((pet.weightKg! - loses * (day / appetite.length) ** 2).toFixed(2)) : null;
+    const scores = { appetite: Number(digit), mobility: Number(mobility[day]), mood: Number(mood[day]) };
+    await seedLog(owner, pet.id, daysAgo(ago), { ...scores, weightKg, note: notes[ago] ?? null });
+  }
+}
+
+/** Each dose of the last two weeks, up to this morning's. */
+async function seedDosesGiven(owner: TestUser, reminder: Reminder): Promise<void> {
+  const { title, dose, time, startDate, intervalDays } = reminder;
+  const changes = [];
+  for (let date = startDate; date <= TODAY; date = addCalendarDays(date, intervalDays ?? 1)) {
+    const at = new Date(Date.parse(`${date}T${time}:00Z`) + 4 * 60_000).toISOString();
+    if (date < daysAgo(14) || at > HOUSEHOLD_NOW) continue;
+    changes.push(save("doses", doseRow(reminder, { date, at, label: `${title} · ${dose} · ${time}` })));
+  }
+  const { status, body } = await owner.call("POST", "/sync", { changes });
+  if (status !== 200) throw new Error(`POST /sync answered ${status}: ${JSON.stringify(body)}`);
+}
+
+/** A month in the life of a diabetic cat who is going off her food, and of an arthritic dog who is on the mend. */
+export async function seedHousehold(owner: TestUser): Promise<{ cat: Pet; dog: Pet }> {
+  const cat = await seedPet(owner, {
+    name: "Miso",
+    species: "cat",
+    breed: "Shorthair",
+    birthDate: "2010-03-14",
+    weightKg: 4.4,
+    conditions: "Diabetes, early kidney disease",
+    carePlan: "Renal food twice a day, insulin after each meal. Weigh weekly.",
+  });
+  const dog = await seedPet(owner, {
+    breed: "Beagle",
+    weightKg: 12.6,
+    conditions: "Arthritis in both hips",
+    carePlan: "Two short walks a day. Use the ramp for the car.",
+  });
+  await seedMonth(owner, cat, 0.18, CAT_NOTES);
+  await seedMonth(owner, dog, 0.3, DOG_NOTES);
+
+  const taper = { title: "Prednisolone", time: "12:00" };
+  const fluids = { type: "treatment", title: "Fluids", repeat: "everyN", intervalDays: 3 } as const;
+  const running = [
+    await seedReminder(owner, cat.id, { dose: "2 units" }),
+    await seedReminder(owner, cat.id, { dose: "2 units", time: "20:00" }),
+    await seedReminder(owner, cat.id, { ...fluids, dose: "100 ml", time: "21:00", startDate: daysAgo(30) }),
+    await seedReminder(owner, cat.id, { ...taper, dose: "2.5 mg", startDate: daysAgo(4), endDate: daysAgo(-2) }),
+    await seedReminder(owner, dog.id, { title: "Meloxicam", dose: "0.8 ml with food", time: "20:00" }),
+  ];
+  for (const reminder of running) await seedDosesGiven(owner, reminder);
+  await seedReminder(owner, cat.id, { ...taper, dose: "1 mg", startDate: daysAgo(-3), endDate: daysAgo(-9) });
+  return { cat, dog };
+}
