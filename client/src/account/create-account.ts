@@ -1,4 +1,4 @@
-import { Refusal, userSchema, type User } from "@senior-pet-care/core";
+import { isRefusal, Refusal, userSchema, type User } from "@senior-pet-care/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api } from "@/api/create-api";
 import { Unreachable } from "@/api/errors";
@@ -93,7 +93,7 @@ export function createAccount({ server, memory }: { server: Api; memory: DeviceM
     },
     deleteAccount: async () => {
       await server.http.delete("/account").catch((error: unknown) => {
-        if (!(error instanceof Refusal && error.code === "account-deleted")) throw error;
+        if (!isRefusal(error, "account-deleted")) throw error;
       });
       evict({ deleted: true });
       await revokeIfDue().catch(tryLater);

@@ -1,5 +1,6 @@
-import { Refusal, type ServerInfo, serverInfoSchema, signInSchema, type User } from "@senior-pet-care/core";
+import { isRefusal, Refusal, type ServerInfo, serverInfoSchema, signInSchema, type User } from "@senior-pet-care/core";
 import axios, { type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+import { createListeners } from "@/lib/listeners";
 import { createHttp, withinDeadline } from "./http";
 import type { TokenVault } from "./token-vault";
 
@@ -28,11 +29,10 @@ export interface Api {
 }
 
 const signedOut = (): Refusal => new Refusal("unauthenticated", "Sign in again to continue.");
-const isRefusal = (error: unknown, code: Refusal["code"]): boolean => error instanceof Refusal && error.code === code;
 
 export function createApi({ serverUrl, vault }: { serverUrl: string; vault: TokenVault }): Api {
   const open = createHttp(serverUrl);
-  const listeners: ((event: SignInEvent) => void)[] = [];
+  const events = createListeners<SignInEvent>();
   let session: Session | null = null;
 
   async function post(path: string, body: object): Promise<unknown> {
@@ -42,7 +42,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
   function refuse(refused: Session, accountDeleted: boolean): void {
     if (session !== refused) return;
     session = null;
-    for (const listener of listeners) listener({ type: "refused", accountDeleted });
+    events.tell({ type: "refused", accountDeleted });
   }
 
   async function refresh(owner: Session): Promise<string> {
@@ -52,7 +52,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
       // Tabs share the cookie, so another tab may have put a different account in it.
       if (session !== owner || user.id !== owner.userId) throw signedOut();
       await vault.write({ ...tokens, userId: user.id });
-      if (session === owner) for (const listener of listeners) listener({ type: "refreshed", user });
+      if (session === owner) events.tell({ type: "refreshed", user });
       return tokens.accessToken;
     } catch (error) {
       if (isRefusal(error, "unauthenticated")) refuse(owner, false);
@@ -119,8 +119,6 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
       await post("/auth/sign-out", { refreshToken: (await vault.read())?.refreshToken });
       await vault.write(null);
     },
-    onSignInEvent: (listener) => {
-      listeners.push(listener);
-    },
+    onSignInEvent: events.add,
   };
 }

@@ -7,7 +7,7 @@ import {
   serverFrameSchema,
 } from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
-import { createListeners } from "./listeners";
+import { createListeners } from "@/lib/listeners";
 
 /** A socket that lost its network never closes, so one that is quiet for this long must answer a ping. */
 const QUIET_MS = 12 * SECOND_MS;

@@ -1,6 +1,6 @@
 import type { Consultation } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
-import { createListeners } from "@/api/listeners";
+import { createListeners } from "@/lib/listeners";
 import type { ServerSocket } from "@/api/socket";
 import type { Lobby, LobbyView } from "./call-types";
 

@@ -1,9 +1,10 @@
 import { CONNECTING } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
+import { IDLE } from "./call-state";
 import type { CallSession, CallView } from "./call-types";
 
 export const NO_CALL: CallView = {
-  call: { phase: "idle" },
+  call: IDLE,
   choices: { muted: false, cameraOn: false },
   capture: null,
   link: { health: CONNECTING, remoteStream: null, other: null, weak: false, videoPaused: false },

@@ -1,5 +1,6 @@
 import type { RecordKind } from "@senior-pet-care/core";
 import { Semaphore } from "async-mutex";
+import { createListeners } from "@/lib/listeners";
 import type { SqlDriver } from "@/platform/storage/sql-driver";
 
 /** What a write can touch: a kind of record, or the queue and cursor of `sync`. */
@@ -33,7 +34,7 @@ const MAX_READERS = 32;
  */
 export function createDatabase(driver: SqlDriver): Database {
   const turn = new Semaphore(MAX_READERS);
-  const listeners = new Set<(change: StoreChange) => void>();
+  const changes = createListeners<StoreChange>();
 
   async function transact<Result>(work: () => Promise<Result>): Promise<Result> {
     await driver.exec("BEGIN");
@@ -54,13 +55,10 @@ export function createDatabase(driver: SqlDriver): Database {
       const topics = new Set<Topic>();
       const touch = (...touched: Topic[]): void => touched.forEach((topic) => topics.add(topic));
       const result = await turn.runExclusive(() => transact(() => work({ ...driver, touch })), MAX_READERS);
-      if (topics.size > 0) listeners.forEach((listener) => listener({ topics, origin }));
+      if (topics.size > 0) changes.tell({ topics, origin });
       return result;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    subscribe: changes.add,
     close: () => turn.runExclusive(() => driver.close(), MAX_READERS),
   };
 }

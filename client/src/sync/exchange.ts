@@ -1,6 +1,6 @@
 import {
   MAX_ROWS_PER_PULL,
-  Refusal,
+  isRefusal,
   type Change,
   type ChangeOutcome,
   type PullPage,
@@ -32,7 +32,7 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
     try {
       return (await http.post<PushReply>("/sync", { changes })).data.outcomes;
     } catch (error) {
-      if (!(error instanceof Refusal && (error.code === "invalid" || error.code === "too-large"))) throw error;
+      if (!isRefusal(error, "invalid", "too-large")) throw error;
       if (changes.length === 1) return [{ result: "refused", refusal: error.body }];
       // The whole request was turned down: halving it finds the change at fault, and lets the others through.
       const half = Math.ceil(changes.length / 2);

@@ -49,3 +49,7 @@ export class Refusal extends Error {
     return { error: this.code, message: this.message, field: this.field };
   }
 }
+
+export function isRefusal(error: unknown, ...codes: [ErrorCode, ...ErrorCode[]]): error is Refusal {
+  return error instanceof Refusal && codes.includes(error.code);
+}

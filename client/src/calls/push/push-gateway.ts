@@ -1,3 +1,4 @@
+import { createListeners } from "@/lib/listeners";
 import type { Notice } from "@/platform/calls/notice-types";
 
 /** Like any notification, it carries no health data. */
@@ -9,20 +10,16 @@ export interface PushGateway {
   onMessage(listener: (message: PushMessage) => void): () => void;
 }
 
-export const LOCAL_PUSH_TOKEN = "local-push-token";
+const LOCAL_PUSH_TOKEN = "local-push-token";
 
-const listeners = new Set<(message: PushMessage) => void>();
+const messages = createListeners<PushMessage>();
 
 /** The stand-in for a local server: its token is fixed, and its messages come from a button in Settings. */
 export const localPushGateway: PushGateway = {
   register: async () => LOCAL_PUSH_TOKEN,
-  onMessage(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  },
+  onMessage: messages.add,
 };
 
 export function fireTestPush(): void {
-  const message = { title: "Test push", body: "Push messages reach this device", href: "/" };
-  listeners.forEach((listener) => listener(message));
+  messages.tell({ title: "Test push", body: "Push messages reach this device", href: "/" });
 }

@@ -1,9 +1,9 @@
 import {
-  CONNECTING,
   type Consultation,
   type Exit,
   hangUpExit,
   isOpen,
+  isRefusal,
   Refusal,
   type ServerFrame,
 } from "@senior-pet-care/core";
@@ -13,6 +13,7 @@ import type { MediaChoices } from "@/platform/calls/media-types";
 import type { CallMemory } from "./call-memory";
 import { type CallEvent, callId, IDLE, isEngaged, nextCallState } from "../call-state";
 import type { CallSession, CallView, LinkView, Lobby } from "../call-types";
+import { NO_CALL } from "../shown-call";
 import { type CallDependencies, Engagement } from "./engagement";
 import { createExits } from "./exits";
 import { createPreparedAnswers } from "../connection/prepared-answers";
@@ -34,8 +35,6 @@ export interface RunningSession extends CallSession {
   stop(): void;
 }
 
-const NO_LINK: LinkView = { health: CONNECTING, remoteStream: null, other: null, weak: false, videoPaused: false };
-
 function isSameView({ health, other, ...rest }: LinkView, b: LinkView): boolean {
   return (
     shallow(health, b.health) && shallow(other, b.other) && shallow({ ...rest, health: b.health, other: b.other }, b)
@@ -45,13 +44,7 @@ function isSameView({ health, other, ...rest }: LinkView, b: LinkView): boolean 
 /** Runs the pure call state: each change of it is followed by taking or releasing what the new phase needs. */
 export function createCallSession(dependencies: SessionDependencies): RunningSession {
   const { role, api, socket, clock, memory, lobby } = dependencies;
-  const store = createStore<CallView>(() => ({
-    call: IDLE,
-    choices: { muted: false, cameraOn: false },
-    capture: null,
-    link: NO_LINK,
-    place: null,
-  }));
+  const store = createStore<CallView>(() => NO_CALL);
   const exits = createExits({ api, memory, clock, onFinished: hear });
   const prepared = createPreparedAnswers(api, dependencies.createPeer);
   /** News of these can only be late. */
@@ -70,7 +63,7 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
       engagement.release(event.type === "exit" && event.exit === "end");
       engagement = null;
     }
-    store.setState(engagement ? { call } : { call, capture: null, link: NO_LINK, place: null });
+    store.setState(engagement ? { call } : { call, capture: null, link: NO_CALL.link, place: null });
     advance();
   }
 
@@ -127,7 +120,7 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
       hear(await api.get(id));
     } catch (error) {
       if (stopped || callId(store.getState().call) !== id) return;
-      if (error instanceof Refusal && error.code === "not-found") leave();
+      if (isRefusal(error, "not-found")) leave();
       else clock.after(2000, () => void catchUp(id));
     }
   }
@@ -230,7 +223,7 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
     stop() {
       engagement?.release(false);
       engagement = null;
-      store.setState({ call: IDLE, capture: null, link: NO_LINK });
+      store.setState({ call: IDLE, capture: null, link: NO_CALL.link });
       stopped = true;
       exits.stop();
       prepared.follow([]);

@@ -4,7 +4,7 @@ import {
   hangUpExit,
   isOpen,
   nextStatus,
-  Refusal,
+  isRefusal,
   SECOND_MS,
 } from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
@@ -32,9 +32,6 @@ interface ExitDependencies {
   clock: Clock;
   onFinished(consultation: Consultation): void;
 }
-
-const isRefusal = (error: unknown, ...codes: Refusal["code"][]): boolean =>
-  error instanceof Refusal && codes.includes(error.code);
 
 export function createExits({ api, memory, clock, onFinished }: ExitDependencies): Exits {
   const left = new Map(Object.entries(memory.exits()));

@@ -7,6 +7,7 @@ import notifyKit, {
   EventType,
   type Event,
 } from "react-native-notify-kit";
+import { createListeners } from "@/lib/listeners";
 import { isInFront } from "../foreground";
 import { ONGOING_CALL_ID, type OngoingCall, type OngoingCallAction } from "./notice-types";
 
@@ -14,7 +15,7 @@ const { FOREGROUND_SERVICE_TYPE_CAMERA, FOREGROUND_SERVICE_TYPE_MICROPHONE } = A
 const HANG_UP = "hang-up";
 
 const turns = new Mutex();
-const listeners = new Set<(action: OngoingCallAction) => void>();
+const actions = createListeners<OngoingCallAction>();
 let wanted: OngoingCall | null = null;
 let service: { types: AndroidForegroundServiceType[]; runners: (() => void)[] } | null = null;
 
@@ -25,9 +26,9 @@ notifyKit.registerForegroundService(
 
 async function handle({ type, detail }: Event): Promise<void> {
   if (detail.notification?.id !== ONGOING_CALL_ID) return;
-  if (type === EventType.PRESS) listeners.forEach((listener) => listener("open"));
+  if (type === EventType.PRESS) actions.tell("open");
   if (type === EventType.ACTION_PRESS && detail.pressAction?.id === HANG_UP) {
-    listeners.forEach((listener) => listener("hang-up"));
+    actions.tell("hang-up");
   }
 }
 notifyKit.onBackgroundEvent(handle);
@@ -85,6 +86,5 @@ export function setOngoingCall(call: OngoingCall | null): Promise<void> {
 }
 
 export function onOngoingCallAction(listener: (action: OngoingCallAction) => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  return actions.add(listener);
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { Refusal, verifyBody } from "@senior-pet-care/core";
+import { isRefusal, verifyBody } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -23,7 +23,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     try {
       await account.signIn(email, code);
     } catch (error) {
-      const isWrongCode = error instanceof Refusal && error.code === "code-invalid";
+      const isWrongCode = isRefusal(error, "code-invalid");
       setError(isWrongCode ? "code" : "root", { message: describeError(error) }, { shouldFocus: true });
     }
   });

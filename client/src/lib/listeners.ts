@@ -9,7 +9,7 @@ export function createListeners<Event = void>(): Listeners<Event> {
   return {
     add(listener) {
       listeners.add(listener);
-      return () => listeners.delete(listener);
+      return () => void listeners.delete(listener);
     },
     tell: (event) => [...listeners].forEach((listener) => listener(event)),
   };
