@@ -107,7 +107,7 @@ export function createPeers({ time }: World) {
         if (other) peer.bytes++;
         else peer.wasCut = true;
         if (other?.stream) peer.sounds += 8;
-        return { bytesReceived: peer.bytes, sound: { received: peer.sounds, lost: 0 } };
+        return { bytesReceived: peer.bytes, checksAnswered: 0, sound: { received: peer.sounds, lost: 0 } };
       },
       close() {
         peer.closed = true;

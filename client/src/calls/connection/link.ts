@@ -57,6 +57,7 @@ export class Link {
   private otherHeardAtMs = -Infinity;
   private lastStamp = 0;
   private phase: "preparing" | "running" | "checking" | "closed" = "preparing";
+  private cancelKeyFrame = (): void => undefined;
   private cancelCheck = (): void => undefined;
 
   constructor(private readonly dependencies: LinkDependencies) {
@@ -148,16 +149,13 @@ export class Link {
     if (hasLinkFailed(this.health, nowMs)) return onOver(this.health.kind === "alone" ? "end" : "fail");
 
     room.report(receiving);
-    if (receiving && before !== "up" && before !== "connecting") this.refreshPicture();
+    if (this.reading.pathReturned) this.refreshPicture();
     if (!receiving && socket.isOpen && nowMs - socket.heardAtMs > PROBE_MS) socket.probe(PROBE_MS);
     if (receiving || (socket.isOpen && isReachable(otherHeardAtMs, nowMs))) this.negotiation.mend(receiving);
     this.yieldToSound(nowMs);
     this.speak(before === "up" && !receiving);
     this.show();
-    this.cancelCheck = clock.after(
-      this.health.kind === "reconnecting" ? EAGER_CHECK_MS : CHECK_MS,
-      () => void this.check(),
-    );
+    this.cancelCheck = clock.after("lostAtMs" in this.health ? EAGER_CHECK_MS : CHECK_MS, () => void this.check());
   }
 
   private yieldToSound(nowMs: number): void {
@@ -177,7 +175,8 @@ export class Link {
     const { handshake } = this.negotiation;
     const send = (): void => handshake?.step(() => handshake.peer.sendKeyFrame());
     send();
-    this.dependencies.clock.after(SECOND_KEY_FRAME_MS, send);
+    this.cancelKeyFrame();
+    this.cancelKeyFrame = this.dependencies.clock.after(SECOND_KEY_FRAME_MS, send);
   }
 
   /** The status goes directly each second, and through the server when it changes or while media is down. */
@@ -216,7 +215,7 @@ export class Link {
     const isBack =
       !isReachable(this.otherHeardAtMs, nowMs) && (this.health.kind === "reconnecting" || this.health.kind === "alone");
     this.otherHeardAtMs = nowMs;
-    if (isBack) this.negotiation.hurry();
+    if (isBack) this.negotiation.otherReturned();
     if (signal.kind === "status") this.takeStatus(signal);
     else this.negotiation.take(signal);
     if (signal.kind === "need-offer") void this.check();

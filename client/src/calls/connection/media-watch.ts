@@ -7,6 +7,8 @@ const QUIET_MS = 300;
 
 export interface MediaReading {
   receiving: boolean;
+  /** Nothing was arriving, and now something is, or is about to. */
+  pathReturned: boolean;
   /** No sound just now, so only the message channel can show that the connection lives. */
   quiet: boolean;
   soundStopped: boolean;
@@ -15,6 +17,7 @@ export interface MediaReading {
 
 export const NOTHING_RECEIVED: MediaReading = {
   receiving: false,
+  pathReturned: false,
   quiet: true,
   soundStopped: false,
   poorReception: false,
@@ -25,13 +28,16 @@ export const NOTHING_RECEIVED: MediaReading = {
  * connection that received anything meanwhile counts as healthy.
  */
 export function createMediaWatch(): (sample: PeerSample, nowMs: number) => MediaReading {
-  let last: PeerSample = { bytesReceived: 0, sound: { received: 0, lost: 0 } };
+  let last: PeerSample = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0, lost: 0 } };
   let bytesAtMs = -Infinity;
   let soundAtMs = -Infinity;
   let receivingSinceMs = Infinity;
   let reception = GOOD_RECEPTION;
 
   return (sample, nowMs) => {
+    const wasStalled = last.bytesReceived > 0 && receivingSinceMs === Infinity;
+    const pathReturned =
+      wasStalled && (sample.bytesReceived > last.bytesReceived || sample.checksAnswered > last.checksAnswered);
     if (sample.bytesReceived > last.bytesReceived) bytesAtMs = nowMs;
     if (sample.sound.received > last.sound.received) soundAtMs = nowMs;
     last = sample;
@@ -40,6 +46,7 @@ export function createMediaWatch(): (sample: PeerSample, nowMs: number) => Media
     reception = receiving ? nextReception(reception, sample.sound) : GOOD_RECEPTION;
     return {
       receiving,
+      pathReturned,
       quiet: nowMs - soundAtMs > QUIET_MS,
       soundStopped: nowMs - Math.max(soundAtMs, receivingSinceMs) > ON_HOLD_MS,
       poorReception: reception.poor,

@@ -25,6 +25,7 @@ export class Negotiation {
   private ice: IceConfig | null = null;
   private attempt = 0;
   private nextRepairAtMs = Infinity;
+  private repairedAtMs = -Infinity;
   private pleaAtMs = -Infinity;
 
   constructor(private readonly dependencies: NegotiationDependencies) {}
@@ -62,6 +63,11 @@ export class Negotiation {
     this.nextRepairAtMs = -Infinity;
   }
 
+  /** Its first word may be no more than its answer to a repair that is under way, which must not be cut short. */
+  otherReturned(): void {
+    if (this.dependencies.clock.now() - this.repairedAtMs > PLEA_LIFE_MS) this.hurry();
+  }
+
   /** The vet's side: tells the owner that nothing arrives. */
   plead(): void {
     const { role, send, stamp } = this.dependencies;
@@ -77,6 +83,7 @@ export class Negotiation {
     if (role !== "owner" || !ice || nowMs < this.nextRepairAtMs) return;
     if (receiving && nowMs - this.pleaAtMs > PLEA_LIFE_MS) return this.hurry();
     const { step, waitMs } = repairFor(this.attempt++);
+    this.repairedAtMs = nowMs;
     this.nextRepairAtMs = nowMs + waitMs;
     if (step === "rebuild" || !handshake?.everAnswered || handshake.broken) return this.open();
     handshake.step(async () => handshake.peer.setIce(ice));

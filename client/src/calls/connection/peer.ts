@@ -10,6 +10,8 @@ export interface PeerSample {
   /** Everything that the other side sent, so a muted microphone and a closed camera still count. */
   bytesReceived: number;
   sound: PacketCounts;
+  /** ICE checks that were answered. Each shows that what we send arrives, a little before media comes back. */
+  checksAnswered: number;
 }
 
 /** One WebRTC connection, with sound, picture and a small message channel always negotiated. */

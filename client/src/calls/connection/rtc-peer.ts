@@ -9,10 +9,11 @@ const configOf = (ice: IceConfig): RTCConfiguration => ({
 });
 
 function sampleOf(report: RTCStatsReport): PeerSample {
-  const sample = { bytesReceived: 0, sound: { received: 0, lost: 0 } };
-  report.forEach((entry: RTCInboundRtpStreamStats) => {
+  const sample = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0, lost: 0 } };
+  report.forEach((entry: RTCInboundRtpStreamStats & Partial<RTCIceCandidatePairStats>) => {
     const isSound = entry.type === "inbound-rtp" && entry.kind === "audio";
     if (isSound) sample.sound = { received: entry.packetsReceived ?? 0, lost: entry.packetsLost ?? 0 };
+    sample.checksAnswered += Number(entry.responsesReceived ?? 0);
     // Not every browser reports the transport, whose total alone includes the message channel.
     if (entry.type === "transport" || entry.type === "inbound-rtp")
       sample.bytesReceived += Number(entry.bytesReceived ?? 0);
