@@ -1,12 +1,13 @@
-import { afterEach, beforeEach, expect, test } from "vitest";
+import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
 import { openSocket } from "../socket/testing/test-socket";
 import { startTestServer, type TestServer } from "../testing";
 import { sweepDeadlines } from "./deadlines";
-import { acceptedCall, activeCall, joinRoom, onlineVet, ownerWithPet } from "./testing/scenes";
+import { acceptedCall, activeCall, clearScene, joinRoom, onlineVet, ownerWithPet } from "./testing/scenes";
 
 let server: TestServer;
-beforeEach(async () => void (server = await startTestServer()));
-afterEach(() => server.close());
+beforeAll(async () => void (server = await startTestServer()));
+afterEach(() => clearScene(server));
+afterAll(() => server.close());
 
 /** Closes a socket, and waits until the server has seen it go. */
 async function hangUpSocket({ ws, closed }: Awaited<ReturnType<typeof openSocket>>) {

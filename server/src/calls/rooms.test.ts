@@ -1,10 +1,10 @@
 import { createHmac } from "node:crypto";
 import { sql } from "drizzle-orm";
-import { afterEach, beforeEach, expect, test, vi } from "vitest";
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from "vitest";
 import { MAX_FRAMES_PER_WINDOW, MAX_SOCKETS_PER_USER } from "../limits";
 import { openSocket } from "../socket/testing/test-socket";
 import { readAllTables, startTestServer, type TestServer } from "../testing";
-import { acceptedCall, activeCall, joinRoom, onlineVet, ownerWithPet } from "./testing/scenes";
+import { acceptedCall, activeCall, clearScene, joinRoom, onlineVet, ownerWithPet } from "./testing/scenes";
 
 const TURN_SECRET = "a-secret-shared-with-the-relay-0123456789";
 const ADDRESS = "192.0.2.77";
@@ -23,8 +23,9 @@ const sdp = [
 const status = { kind: "status", at: 1, muted: true, sendingVideo: false, onHold: false, poorReception: false };
 
 let server: TestServer;
-beforeEach(async () => void (server = await startTestServer({ env: { TURN_URLS: "turn:127.0.0.1:9", TURN_SECRET } })));
-afterEach(() => server.close());
+beforeAll(async () => void (server = await startTestServer({ env: { TURN_URLS: "turn:127.0.0.1:9", TURN_SECRET } })));
+afterEach(() => clearScene(server));
+afterAll(() => server.close());
 
 test("the owner's address reaches the winning vet alone, and is not kept", async () => {
   const [vet, loser, owner] = [await onlineVet(server), await onlineVet(server), await ownerWithPet(server)];
@@ -58,10 +59,11 @@ test("the room token comes with relay credentials that last an hour", async () =
 });
 
 test("a consultation fails if its room token cannot be issued", async () => {
+  onTestFinished(() => void vi.restoreAllMocks());
   vi.spyOn(server.context.log, "error").mockImplementation(() => undefined);
-  server.context.relay.iceConfig = () => {
+  vi.spyOn(server.context.relay, "iceConfig").mockImplementation(() => {
     throw new Error("No credentials");
-  };
+  });
   const { owner } = await acceptedCall(server);
   expect((await owner.socket.next("call:ended")).consultation.status).toBe("failed");
 });

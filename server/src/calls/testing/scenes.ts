@@ -1,6 +1,16 @@
+import { once } from "node:events";
+import { users } from "../../db/schema/accounts";
+import { consultations } from "../../db/schema/consultations";
 import { petRow } from "../../records/testing/rows";
 import { openSocket, type TestSocket } from "../../socket/testing/test-socket";
 import type { TestServer } from "../../testing";
+
+/** Leaves no socket, person or consultation, so that a file's tests can share one server: starting it takes a second. */
+export async function clearScene({ app, context }: TestServer) {
+  await Promise.all([...app.websocketServer.clients].map((socket) => (socket.terminate(), once(socket, "close"))));
+  await context.db.delete(consultations);
+  await context.db.delete(users);
+}
 
 export async function onlineVet(server: TestServer, displayName = "Dr Test") {
   const user = await server.signInVet({ displayName });
