@@ -1,18 +1,18 @@
 import websocket from "@fastify/websocket";
-import { Refusal } from "@senior-pet-care/core";
 import Fastify, { LogController } from "fastify";
 import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import { startPruning } from "./account/pruning";
-import { addSampleVets, eraseSampleVets } from "./account/sample-vets";
+import { addSampleVets } from "./account/sample-vets";
 import type { Config } from "./config";
 import { createContext, type Context } from "./context";
 import { openDatabase } from "./db/open";
+import { eraseSampleVets } from "./erasure/erase-sample-vets";
 import { registerAccountRoutes } from "./http/account-routes";
 import type { App } from "./http/app-type";
 import { registerAuthRoutes } from "./http/auth-routes";
 import { finishRequestsBeforeClose } from "./http/drain";
 import { registerConsultationRoutes } from "./http/consultation-routes";
-import { sendError } from "./http/errors";
+import { noSuchRoute, sendError } from "./http/errors";
 import { registerGuard } from "./http/guard";
 import { acceptOnlyJson } from "./http/json";
 import { registerOpenApi } from "./http/openapi";
@@ -45,7 +45,7 @@ function createApp(config: Config): App {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(() => Promise.reject(new Refusal("not-found", "There is nothing at this address.")));
+  app.setNotFoundHandler(() => Promise.reject(noSuchRoute()));
   app.addHook("onResponse", (request, reply, done) => {
     request.log.info({ req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) }, "request");
     done();

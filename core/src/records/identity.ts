@@ -1,9 +1,6 @@
 import type { z } from "zod";
-import { doseRecordSchema, healthLogSchema, petSchema, reminderSchema } from "../schemas/records";
+import { doseRecordSchema, healthLogSchema, petSchema, type RECORD_KINDS, reminderSchema } from "../schemas/records";
 import type { CalendarDate } from "../time/calendar";
-
-/** In the order that changes are sent: a pet before what belongs to it. */
-export const RECORD_KINDS = ["pets", "reminders", "logs", "doses"] as const;
 
 export const RECORD_SCHEMAS = {
   pets: petSchema,

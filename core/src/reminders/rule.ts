@@ -1,4 +1,4 @@
-import type { Reminder } from "../schemas/records";
+import { INTERVAL_MESSAGE, type Reminder } from "../schemas/records";
 import { addCalendarDays, calendarDaysBetween, weekdayOf, type CalendarDate } from "../time/calendar";
 
 /** The fields of a reminder that decide when it is due. */
@@ -42,7 +42,7 @@ export function ruleProblem(rule: RepeatRule): RuleProblem | null {
     return { field: "weekdays", message: "Choose at least one day" };
   }
   if (rule.repeat === "everyN" && !rule.intervalDays) {
-    return { field: "intervalDays", message: "Enter a number of days from 1 to 365" };
+    return { field: "intervalDays", message: INTERVAL_MESSAGE };
   }
   if (rule.endDate && rule.endDate < rule.startDate) {
     return { field: "endDate", message: "Choose an end date on or after the start date" };

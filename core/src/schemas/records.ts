@@ -12,16 +12,17 @@ import {
 
 export const SPECIES = ["dog", "cat", "other"] as const;
 export const REMINDER_TYPES = ["medication", "treatment", "appointment"] as const;
+/** In the order that changes are sent: a pet before what belongs to it. */
+export const RECORD_KINDS = ["pets", "reminders", "logs", "doses"] as const;
+
 export const REPEAT_KINDS = ["once", "daily", "weekly", "everyN"] as const;
 
 export const weightKgField = z
   .number("Enter a weight")
   .positive("Enter a weight above zero")
   .max(1500, "Check the weight: it is too high");
-const scoreField = z
-  .int("Choose a score from 1 to 5")
-  .min(1, "Choose a score from 1 to 5")
-  .max(5, "Choose a score from 1 to 5");
+const SCORE_MESSAGE = "Choose a score from 1 to 5";
+const scoreField = z.int(SCORE_MESSAGE).min(1, SCORE_MESSAGE).max(5, SCORE_MESSAGE);
 export const MEDICATION_MAX_LENGTH = 250;
 const medicationLabelField = requiredText(MEDICATION_MAX_LENGTH, "Enter the medication");
 
@@ -57,7 +58,7 @@ export const healthLogSchema = z.object({
   updatedAt: instantField,
 });
 
-const INTERVAL_MESSAGE = "Enter a number of days from 1 to 365";
+export const INTERVAL_MESSAGE = "Enter a number of days from 1 to 365";
 
 export const reminderSchema = z.object({
   id: idField,

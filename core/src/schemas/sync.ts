@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { RECORD_KINDS } from "../records/identity";
 import { errorBodySchema } from "./errors";
 import { idField } from "./fields";
-import { doseRecordSchema, healthLogSchema, petSchema, reminderSchema } from "./records";
+import { doseRecordSchema, healthLogSchema, petSchema, RECORD_KINDS, reminderSchema } from "./records";
 
 export const MAX_CHANGES_PER_PUSH = 200;
 export const MAX_ROWS_PER_PULL = 2500;

@@ -1,5 +1,5 @@
 import { deviceTokenBody, profileBody, userSchema } from "@senior-pet-care/core";
-import { eraseAccount } from "../account/erasure";
+import { eraseAccount } from "../erasure/erase-account";
 import { saveDeviceToken, setDisplayName } from "../account/profile";
 import type { Context } from "../context";
 import type { App } from "./app-type";

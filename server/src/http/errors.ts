@@ -7,6 +7,8 @@ import { isDatabaseUnavailable, sqlStateOf } from "../db/errors";
 
 const FOREIGN_KEY_VIOLATION = "23503";
 
+export const noSuchRoute = (): Refusal => new Refusal("not-found", "There is nothing at this address.");
+
 function invalid(message: string | undefined, path: PropertyKey[]): Refusal {
   const field = path.map(String).findLast((part) => !/^\d*$/.test(part));
   return new Refusal("invalid", message ?? "The request is not valid.", field);
@@ -24,9 +26,9 @@ export function toRefusal(error: unknown): Refusal {
   if (sqlStateOf(error) === FOREIGN_KEY_VIOLATION) return new Refusal("not-found", "That no longer exists.");
 
   const status = (error as Partial<FastifyError> | null)?.statusCode ?? 500;
-  if (status === 404) return new Refusal("not-found", "There is nothing at this address.");
+  if (status === 404) return noSuchRoute();
   if (status === 413) return new Refusal("too-large", "The request is too large.");
-  if (status < 500) return new Refusal("invalid", "The request is not valid.");
+  if (status < 500) return invalid(undefined, []);
   return new Refusal("internal", "Something went wrong on our side. Try again.");
 }
 

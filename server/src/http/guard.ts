@@ -21,13 +21,15 @@ export function bearerToken(request: FastifyRequest): string | undefined {
   return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 }
 
+export const onlyVets = (): Refusal => new Refusal("forbidden", "Only a vet can do this.");
+export const unverified = (): Refusal =>
+  new Refusal("unverified", "Your licence is not verified. Contact the service's operator.");
+
 export function requireAccess(user: SignedInUser, access: Exclude<Access, "public">): void {
   if (access === "user") return;
   if (access === "owner" && user.role !== "owner") throw new Refusal("forbidden", "Only a pet owner can do this.");
-  if (access !== "owner" && user.role !== "vet") throw new Refusal("forbidden", "Only a vet can do this.");
-  if (access === "verified-vet" && !user.verified) {
-    throw new Refusal("unverified", "Your licence is not verified. Contact the service's operator.");
-  }
+  if (access !== "owner" && user.role !== "vet") throw onlyVets();
+  if (access === "verified-vet" && !user.verified) throw unverified();
 }
 
 /** Runs before the body is read, so a stranger's upload costs nothing. */

@@ -11,6 +11,7 @@ import { announce } from "../calls/events";
 import { setAvailable, vetReturned } from "../calls/lobby";
 import { markSideSeen, takeSeat } from "../calls/rooms";
 import { toRefusal } from "../http/errors";
+import { onlyVets, unverified } from "../http/guard";
 import { parseJson } from "../http/json";
 import { FRAME_WINDOW_MS, MAX_FRAMES_PER_WINDOW, MAX_WAITING_FRAMES } from "../limits";
 import { Connection, type Line } from "./connection";
@@ -141,10 +142,10 @@ export class Conversation {
   }
 
   private async setPresence(connection: Connection, { available }: Frame<"presence">): Promise<void> {
-    if (connection.user.role !== "vet") throw new Refusal("forbidden", "Only a vet can do this.");
+    if (connection.user.role !== "vet") throw onlyVets();
     if (await setAvailable(this.board.context, connection.user.id, available)) return;
     connection.send({ type: "presence", available: false, verified: false, lapsed: false });
-    throw new Refusal("unverified", "Your licence is not verified. Contact the service's operator.");
+    throw unverified();
   }
 
   private async join(connection: Connection, frame: Frame<"room:join">): Promise<void> {

@@ -1,9 +1,9 @@
 import { eq } from "drizzle-orm";
+import { ACCOUNT_CHANGED, erasedIdHash, type AccountChange } from "../account/authenticate";
+import { forgetAddress } from "../account/codes";
 import { eraseConsultations } from "../calls/erasure";
 import type { Context } from "../context";
 import { erasedAccounts, users } from "../db/schema/accounts";
-import { ACCOUNT_CHANGED, erasedIdHash, type AccountChange } from "./authenticate";
-import { forgetAddress } from "./codes";
 
 /** Removes the person in one transaction. Records, profile, device tokens and sign-ins cascade from the user's row. */
 export async function eraseAccount(context: Context, userId: string): Promise<void> {
