@@ -1,7 +1,6 @@
 import { MINUTE_MS } from "@senior-pet-care/core";
 import { useSyncExternalStore } from "react";
-import { deviceTimeZone } from "@/platform/time-zone";
-import { onEachMinute } from "@/store";
+import { onEachMinute, shownTimeZone } from "@/store";
 
 export interface Now {
   /** The start of the current minute. */
@@ -13,5 +12,5 @@ const currentMinuteMs = (): number => Math.floor(Date.now() / MINUTE_MS) * MINUT
 
 export function useNow(): Now {
   const nowMs = useSyncExternalStore(onEachMinute, currentMinuteMs);
-  return { nowMs, deviceZone: useSyncExternalStore(onEachMinute, deviceTimeZone) };
+  return { nowMs, deviceZone: useSyncExternalStore(onEachMinute, shownTimeZone) };
 }

@@ -15,8 +15,10 @@ export interface StoreDependencies extends EditDependencies {
 export type Store = Reads & Edits & Outbox & Inbox & Preferences & Pick<Database, "subscribe" | "close">;
 
 // In a browser each file operation can cross to another process, so the cost is in their number: large pages and
-// memory for scratch work cut it several times over.
-const TUNING = "PRAGMA page_size = 32768; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;";
+// memory for scratch work cut it several times over. With a write-ahead log, a commit is one flush to disk; the log
+// is kept short because a start after an unclean close reads all of it.
+const TUNING = `PRAGMA page_size = 32768; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY;
+  PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA wal_autocheckpoint = 100;`;
 
 export async function createStore({ driver, ...dependencies }: StoreDependencies): Promise<Store> {
   const database = createDatabase(driver);

@@ -1,6 +1,6 @@
 import type { CalendarDate, DoseRecord, HealthLog, Pet, Reminder, WeightUnit } from "@senior-pet-care/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useCallback, useMemo, useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { currentStore, storeState, type StoreState } from "./current-store";
 import { decodePreference, weightUnitPreference, type Preference } from "./preferences";
@@ -54,9 +54,8 @@ export function usePreference<Value>(preference: Preference<Value>): [Value, (va
   const texts = useStore(storeState, (state) => (state.status === "open" ? state.store.preferenceTexts : null));
   const subscribe = useCallback((notify: () => void) => texts?.subscribe(notify) ?? (() => undefined), [texts]);
   const text = useSyncExternalStore(subscribe, () => texts?.getState()[preference.key]);
-  const value = useMemo(() => decodePreference(preference, text), [preference, text]);
   const setValue = useCallback((next: Value) => currentStore().setPreference(preference, next), [preference]);
-  return [value, setValue];
+  return [decodePreference(preference, text), setValue];
 }
 
 export function useWeightUnit(): WeightUnit {

@@ -7,4 +7,4 @@ export type { RefusedChange } from "./outbox";
 export { definePreference, weightUnitPreference, type Preference } from "./preferences";
 export type { DayRange } from "./reads";
 export { useStoreQuery } from "./use-store-query";
-export { onEachMinute, today, useToday } from "./use-today";
+export { onEachMinute, shownTimeZone, today, useToday } from "./use-today";

@@ -30,10 +30,17 @@ export interface Preferences {
   preferenceTexts: StoreApi<Record<string, string | undefined>>;
 }
 
-export function decodePreference<Value>({ schema, fallback }: Preference<Value>, text: string | undefined): Value {
-  if (text === undefined) return fallback;
-  const parsed = schema.safeParse(JSON.parse(text));
-  return parsed.success ? parsed.data : fallback;
+const lastDecoded = new WeakMap<Preference<unknown>, { text: string; value: unknown }>();
+
+/** Every reader of one text gets the same value, so none may change it. */
+export function decodePreference<Value>(preference: Preference<Value>, text: string | undefined): Value {
+  if (text === undefined) return preference.fallback;
+  const last = lastDecoded.get(preference);
+  if (last?.text === text) return last.value as Value;
+  const parsed = preference.schema.safeParse(JSON.parse(text));
+  const value = parsed.success ? parsed.data : preference.fallback;
+  lastDecoded.set(preference, { text, value });
+  return value;
 }
 
 export async function loadPreferences({ read, write }: Database): Promise<Preferences> {

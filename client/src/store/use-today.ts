@@ -3,12 +3,23 @@ import { useSyncExternalStore } from "react";
 import { onForeground } from "@/platform/foreground";
 import { deviceTimeZone } from "@/platform/time-zone";
 
+let zoneOfThisTask: string | null = null;
+
+/** Asking the system is slow and a render asks dozens of times, so one answer serves until the running code returns. */
+export function shownTimeZone(): string {
+  if (zoneOfThisTask === null) {
+    zoneOfThisTask = deviceTimeZone();
+    void Promise.resolve().then(() => (zoneOfThisTask = null));
+  }
+  return zoneOfThisTask;
+}
+
 let lastReading = { minute: NaN, timeZone: "", date: "" };
 
 /** The day on the owner's calendar. Every render asks, so the conversion is done once a minute. */
 export function today(): CalendarDate {
   const minute = Math.floor(Date.now() / MINUTE_MS);
-  const timeZone = deviceTimeZone();
+  const timeZone = shownTimeZone();
   if (minute !== lastReading.minute || timeZone !== lastReading.timeZone) {
     lastReading = { minute, timeZone, date: wallClockAt(minute * MINUTE_MS, timeZone).date };
   }

@@ -50,8 +50,10 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
         >
           {width > 0 && (
             <LineChart
-              data={fillOutline(aboveAxis, dayWidth)}
-              data2={aboveAxis.map((value) => ({ value: value ?? undefined }))}
+              // The library makes three views for each point of its first series, so that is the mean, which has two.
+              data={[{ value: mean - axis.low, spacing: width - 2 * INSET }, { value: mean - axis.low, spacing: 0 }]}
+              data2={fillOutline(aboveAxis, dayWidth)}
+              data3={aboveAxis.map((value) => ({ value: value ?? undefined }))}
               interpolateMissingValues={false}
               width={width}
               height={PLOT_HEIGHT}
@@ -68,13 +70,17 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               xAxisColor={colors["line-strong"]}
               rulesType="solid"
               rulesColor={colors.line}
-              color1="transparent"
+              color1={colors.muted}
+              thickness1={1}
+              strokeDashArray1={[4, 4]}
               hideDataPoints1
-              color2={color}
-              thickness={2}
+              color2="transparent"
+              hideDataPoints2
+              color3={color}
+              thickness3={2}
               dataPointsColor={color}
               dataPointsRadius={isCrowded ? 2 : 3.5}
-              areaChart1
+              areaChart2
               areaGradientId={fillId}
               areaGradientComponent={() => (
                 <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
@@ -82,16 +88,6 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
                   <Stop offset="1" stopColor={color} stopOpacity={0.03} />
                 </LinearGradient>
               )}
-              showReferenceLine1
-              referenceLine1Position={mean - axis.low}
-              referenceLine1Config={{
-                type: "dashed",
-                color: colors.muted,
-                thickness: 1,
-                dashWidth: 4,
-                dashGap: 4,
-                width,
-              }}
             />
           )}
         </View>
