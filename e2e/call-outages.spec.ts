@@ -98,3 +98,19 @@ test("C3: three minutes of frozen timers neither end a healthy call nor put its 
   await expect(owner.page.getByText("Reconnecting…")).toBeHidden();
   expect(await statusOf(owner)).toBe("active");
 });
+
+test("a picture that starts small is sent at full size once the call is steady", async ({ open, server }) => {
+  const parties = await openParties(open, server);
+  await connect(parties);
+  for (const { page } of [parties.owner, parties.vet]) {
+    const scales = () =>
+      page.evaluate(() =>
+        window.openedPeers
+          .at(-1)
+          .getSenders()
+          .filter(({ track }) => track?.kind === "video")
+          .map((sender) => sender.getParameters().encodings[0].scaleResolutionDownBy),
+      );
+    await expect.poll(scales).toEqual([1]);
+  }
+});

@@ -20,7 +20,7 @@ import type { Capture } from "@/platform/calls/media-types";
 import type { LinkView } from "../call-types";
 import { createMediaWatch, NOTHING_RECEIVED } from "./media-watch";
 import { Negotiation } from "./negotiation";
-import type { CreatePeer } from "./peer";
+import type { CreatePeer, Picture } from "./peer";
 import type { Room } from "./room";
 
 const CHECK_MS = 150;
@@ -51,6 +51,7 @@ export class Link {
   private watch = createMediaWatch();
   private reading = NOTHING_RECEIVED;
   private pause = VIDEO_RUNNING;
+  private picture: Picture = "small";
   private own: { capture: Capture; muted: boolean } | null = null;
   private other: PeerStatus | null = null;
   private said = { text: "", atMs: -Infinity };
@@ -152,22 +153,24 @@ export class Link {
     if (this.reading.pathReturned) this.refreshPicture();
     if (!receiving && socket.isOpen && nowMs - socket.heardAtMs > PROBE_MS) socket.probe(PROBE_MS);
     if (receiving || (socket.isOpen && isReachable(otherHeardAtMs, nowMs))) this.negotiation.mend(receiving);
-    this.yieldToSound(nowMs);
+    this.fitPicture(nowMs);
     this.speak(before === "up" && !receiving);
     this.show();
     this.cancelCheck = clock.after("lostAtMs" in this.health ? EAGER_CHECK_MS : CHECK_MS, () => void this.check());
   }
 
-  private yieldToSound(nowMs: number): void {
-    const wasPaused = this.pause.paused;
+  /** Sound wins over picture. And a new or returning picture starts small, as its first frame then crosses sooner. */
+  private fitPicture(nowMs: number): void {
+    const before = this.picture;
     this.pause = nextVideoPause(this.pause, this.other?.poorReception ?? false, nowMs);
-    if (this.pause.paused !== wasPaused) this.sendMedia();
+    this.picture = this.pause.paused ? "none" : this.reading.steady ? "full" : "small";
+    if (this.picture !== before) this.sendMedia();
   }
 
   private sendMedia(): void {
     const { handshake } = this.negotiation;
     handshake?.step(async () => {
-      if (this.own) await handshake.peer.sendMedia(this.own.capture.stream, !this.pause.paused);
+      if (this.own) await handshake.peer.sendMedia(this.own.capture.stream, this.picture);
     });
   }
 

@@ -4,6 +4,7 @@ import type { PeerSample } from "./peer";
 /** A phone call on the other side stops its sound, while the connection lives on. */
 const ON_HOLD_MS = 3 * SECOND_MS;
 const QUIET_MS = 300;
+const STEADY_MS = SECOND_MS;
 
 export interface MediaReading {
   receiving: boolean;
@@ -11,6 +12,8 @@ export interface MediaReading {
   pathReturned: boolean;
   /** No sound just now, so only the message channel can show that the connection lives. */
   quiet: boolean;
+  /** Media has been arriving for a while. */
+  steady: boolean;
   soundStopped: boolean;
   poorReception: boolean;
 }
@@ -19,6 +22,7 @@ export const NOTHING_RECEIVED: MediaReading = {
   receiving: false,
   pathReturned: false,
   quiet: true,
+  steady: false,
   soundStopped: false,
   poorReception: false,
 };
@@ -48,6 +52,7 @@ export function createMediaWatch(): (sample: PeerSample, nowMs: number) => Media
       receiving,
       pathReturned,
       quiet: nowMs - soundAtMs > QUIET_MS,
+      steady: nowMs - receivingSinceMs > STEADY_MS,
       soundStopped: nowMs - Math.max(soundAtMs, receivingSinceMs) > ON_HOLD_MS,
       poorReception: reception.poor,
     };

@@ -14,6 +14,9 @@ export interface PeerSample {
   checksAnswered: number;
 }
 
+/** `small` is half the width and height. */
+export type Picture = "none" | "small" | "full";
+
 /** One WebRTC connection, with sound, picture and a small message channel always negotiated. */
 export interface Peer {
   /** With the candidates gathered so far. */
@@ -27,7 +30,7 @@ export interface Peer {
   addCandidate(candidate: Candidate): Promise<void>;
   /** Fresh relay credentials, for the next restart. */
   setIce(ice: IceConfig): void;
-  sendMedia(stream: MediaStream, withVideo: boolean): Promise<void>;
+  sendMedia(stream: MediaStream, picture: Picture): Promise<void>;
   sendKeyFrame(): Promise<void>;
   /** May be lost. */
   sendMessage(text: string): void;

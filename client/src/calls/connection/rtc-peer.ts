@@ -61,6 +61,15 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     if (sender.track !== track) throw new Error(`The ${kind} track was not attached`);
   }
 
+  async function scalePicture(downBy: number): Promise<void> {
+    const sender = senderOf("video");
+    const parameters = sender?.getParameters();
+    const [encoding] = parameters?.encodings ?? [];
+    if (!parameters || !encoding || (encoding.scaleResolutionDownBy ?? 1) === downBy) return;
+    encoding.scaleResolutionDownBy = downBy;
+    await sender?.setParameters(parameters);
+  }
+
   return {
     get localSdp() {
       return connection.localDescription?.sdp ?? "";
@@ -82,10 +91,11 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     takeAnswer: (sdp) => takeDescription({ type: "answer", sdp }),
     addCandidate: (candidate) => connection.addIceCandidate(candidate),
     setIce: (fresh) => connection.setConfiguration(configOf(fresh)),
-    async sendMedia(stream, withVideo) {
+    async sendMedia(stream, picture) {
       await Promise.all([
         sendTrack("audio", stream.getAudioTracks()[0] ?? null),
-        sendTrack("video", withVideo ? (stream.getVideoTracks()[0] ?? null) : null),
+        sendTrack("video", picture === "none" ? null : (stream.getVideoTracks()[0] ?? null)),
+        scalePicture(picture === "small" ? 2 : 1),
       ]);
     },
     async sendKeyFrame() {
