@@ -35,6 +35,7 @@ async function move(state: "active" | "background") {
 }
 
 function expectNothingLeft() {
+  expect(phone.screenHeld).toBe(false);
   expect({ ...service, audio: phone.audio, awake: [...phone.awake], ringing: phone.ringing, tray: tray() }).toEqual({
     ...{ notification: null, types: [], runners: 0, audio: null, awake: [], ringing: false, tray: [] },
   });
@@ -183,4 +184,11 @@ test("a vet's phone rings once for a request, says nothing of the pet, and never
 
   await enter(over("ended"));
   expect(phone.ringing).toBe(true);
+});
+
+test("an available vet's screen stays on after a call, as locking would take them offline", async () => {
+  calls.lobby.store.setState({ presence: { available: true, verified: true, lapsed: false } });
+  await enter(LIVE);
+  await enter(over("ended"));
+  expect([phone.screenHeld, [...phone.awake]]).toEqual([true, ["queue"]]);
 });

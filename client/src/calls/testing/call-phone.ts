@@ -20,6 +20,8 @@ const fresh = () => ({
   headset: null as "BLUETOOTH" | "WIRED_HEADSET" | null,
   ringing: false,
   awake: new Set<string>(),
+  /** The one switch that expo-keep-awake and incall-manager both set. */
+  screenHeld: false,
   /** Calls that would crash a real phone, or silence its call. */
   violations: [] as string[],
 });
@@ -115,9 +117,14 @@ const inCallManager = {
     if (Platform.OS === "ios" && AppState.currentState === "background") phone.violations.push("Audio began unseen");
     defaultRoute = media === "video" ? "SPEAKER_PHONE" : "EARPIECE";
     phone.audio ??= { route: defaultRoute, chosen: null };
+    phone.screenHeld = true;
     reroute();
   },
-  stop: () => (phone.audio = null),
+  stop() {
+    phone.audio = null;
+    // It runs on a thread of its own.
+    void Promise.resolve().then(() => (phone.screenHeld = false));
+  },
   setForceSpeakerphoneOn(flag: -1 | 0 | 1) {
     const off = Platform.OS === "android" ? "EARPIECE" : (phone.headset ?? "EARPIECE");
     phone.audio!.chosen = flag === 1 ? "SPEAKER_PHONE" : flag === -1 ? off : null;
@@ -125,7 +132,7 @@ const inCallManager = {
   },
   async chooseAudioRoute(route: string) {
     if (Platform.OS === "ios") throw new Error("chooseAudioRoute is Android's");
-    phone.audio!.chosen = route;
+    if (phone.audio) phone.audio.chosen = route;
     return reroute();
   },
   getIsWiredHeadsetPluggedIn: async () => phone.headset === "WIRED_HEADSET",
@@ -142,8 +149,14 @@ const inCallManager = {
 export const expoAudio = { requestRecordingPermissionsAsync: async () => ({ granted: ask("microphone") }) };
 export const expoCamera = { Camera: { requestCameraPermissionsAsync: async () => ({ granted: ask("camera") }) } };
 export const expoKeepAwake = {
-  activateKeepAwakeAsync: async (tag: string) => void phone.awake.add(tag),
-  deactivateKeepAwake: async (tag: string) => void phone.awake.delete(tag),
+  async activateKeepAwakeAsync(tag: string) {
+    if (phone.awake.size === 0) phone.screenHeld = true;
+    phone.awake.add(tag);
+  },
+  async deactivateKeepAwake(tag: string) {
+    phone.awake.delete(tag);
+    if (phone.awake.size === 0) phone.screenHeld = false;
+  },
 };
 
 const ANDROID_NAMES: Record<string, Permission> = {

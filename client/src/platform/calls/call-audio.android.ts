@@ -1,6 +1,7 @@
 import { DeviceEventEmitter, type EmitterSubscription } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import { audioOutputs, NO_OUTPUTS, type AudioOutput, type CallAudio } from "./audio-outputs";
+import { renewKeepAwake } from "./keep-awake";
 
 const ROUTES: AudioOutput[] = [
   { id: "BLUETOOTH", label: "Bluetooth", kind: "headset" },
@@ -43,6 +44,8 @@ export const callAudio: CallAudio = {
   stop() {
     routes?.remove();
     InCallManager.stop();
+    // Stopping reports nothing, but this choice of no route waits its turn behind it.
+    void select("NONE").then(renewKeepAwake);
     audioOutputs.setState(NO_OUTPUTS);
   },
 };

@@ -1,6 +1,7 @@
 import { NativeEventEmitter, NativeModules, type EmitterSubscription } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import { audioOutputs, NO_OUTPUTS, type AudioOutput, type CallAudio } from "./audio-outputs";
+import { renewKeepAwake } from "./keep-awake";
 
 // With the speaker off, iOS itself picks a headset over the earpiece.
 const SPEAKER: AudioOutput = { id: "speaker", label: "Speaker", kind: "speaker" };
@@ -34,6 +35,8 @@ export const callAudio: CallAudio = {
     headset?.remove();
     headset = null;
     InCallManager.stop();
+    // Stopping reports nothing, but this question waits its turn behind it.
+    void InCallManager.getIsWiredHeadsetPluggedIn().then(renewKeepAwake);
     audioOutputs.setState(NO_OUTPUTS);
   },
 };

@@ -14,3 +14,14 @@ export function setKeepAwake(reason: "call" | "queue", on: boolean): Promise<voi
     else held.delete(reason);
   });
 }
+
+/**
+ * A phone has one switch for this, and the end of a call's audio turns it off. expo-keep-awake turns it on only for the
+ * first holder, so everyone lets go and takes hold again.
+ */
+export function renewKeepAwake(): Promise<void> {
+  return turns.runExclusive(async () => {
+    await Promise.allSettled([...held].map((reason) => deactivateKeepAwake(reason)));
+    await Promise.allSettled([...held].map((reason) => activateKeepAwakeAsync(reason)));
+  });
+}
