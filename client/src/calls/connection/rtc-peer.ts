@@ -1,5 +1,5 @@
 import type { IceConfig } from "@senior-pet-care/core";
-import { createConnection, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
+import { createConnection, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
 import type { CreatePeer, PeerSample } from "./peer";
 
 const configOf = (ice: IceConfig): RTCConfiguration => ({
@@ -30,6 +30,7 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     maxRetransmits: 0,
   });
   let remoteStream: MediaStream | null = null;
+  let isClosed = false;
 
   connection.onicecandidate = ({ candidate }) => {
     if (!candidate?.candidate) return;
@@ -50,6 +51,8 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
 
   async function takeDescription(description: RTCSessionDescriptionInit): Promise<void> {
     await connection.setRemoteDescription(description);
+    // A browser drops the steps of a closed connection, but a phone finishes them.
+    if (isClosed) throw new Error("The connection is closed");
     remoteStream ??= streamOf(connection.getReceivers().map(({ track }) => track));
   }
 
@@ -106,6 +109,11 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
       if (channel.readyState === "open") channel.send(text);
     },
     sample: async () => sampleOf(await connection.getStats()),
-    close: () => connection.close(),
+    close() {
+      isClosed = true;
+      if (remoteStream) releaseStream(remoteStream);
+      remoteStream = null;
+      connection.close();
+    },
   };
 };

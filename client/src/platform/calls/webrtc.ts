@@ -11,6 +11,11 @@ export function streamOf(tracks: MediaStreamTrack[]): MediaStream {
   return new native.MediaStream(tracks as unknown as native.MediaStreamTrack[]) as unknown as MediaStream;
 }
 
+/** Call it before the connection closes: Android would otherwise free the stream's tracks a second time. */
+export function releaseStream(stream: MediaStream): void {
+  (stream as unknown as native.MediaStream).release(false);
+}
+
 /** The library cannot ask for one, but an encoding that is switched back on starts with a key frame. */
 export async function sendKeyFrame(sender: RTCRtpSender): Promise<void> {
   for (const active of [false, true]) {

@@ -1,0 +1,53 @@
+import { NativeModules } from "react-native";
+import { phone, resetPhone } from "../testing/call-phone";
+import { createRtcPeer } from "./rtc-peer";
+
+const ICE = { iceServers: [], iceTransportPolicy: "all" };
+const rtpParameters = { codecs: [], headerExtensions: [], rtcp: {}, encodings: [] };
+const transceiverOf = (kind: string) => ({
+  direction: "recvonly",
+  sender: { id: `${kind}-sender`, rtpParameters },
+  receiver: { id: kind, rtpParameters, track: { id: kind, kind, remote: true, readyState: "live" } },
+});
+const described = (type: string) => ({ sdpInfo: { type, sdp: `the ${type}` }, transceiversInfo: [] });
+let steps: string[];
+
+beforeEach(() => {
+  resetPhone();
+  steps = [];
+  // The library logs every step.
+  jest.spyOn(console, "log").mockImplementation(() => {});
+  // The native half of a connection, beneath the library's own JavaScript.
+  Object.assign(NativeModules.WebRTCModule, {
+    peerConnectionInit: () => true,
+    createDataChannel: () => ({ reactTag: "status", readyState: "connecting" }),
+    peerConnectionSetRemoteDescription: async () => ({
+      ...described("offer"),
+      newTransceivers: ["audio", "video"].map((kind, order) => ({
+        transceiverOrder: order,
+        transceiver: transceiverOf(kind),
+      })),
+    }),
+    transceiverSetDirection: async (_peer, sender, direction) => steps.push(`${sender} ${direction}`),
+    peerConnectionSetLocalDescription: async () => (steps.push("answer"), described("answer")),
+    peerConnectionClose: () => steps.push(`close with ${phone.streams.size} streams`),
+  });
+});
+
+test("an answer promises to send, and the other side's stream is freed before the connection", async () => {
+  const peer = createRtcPeer(ICE, {});
+  await peer.answer("the offer");
+  expect([peer.localSdp, peer.remoteStream.getTracks().length, phone.streams.size]).toEqual(["the answer", 2, 1]);
+
+  peer.close();
+  expect(steps).toEqual(["audio-sender sendrecv", "video-sender sendrecv", "answer", "close with 0 streams"]);
+});
+
+test("a connection that is closed while it takes an offer goes no further", async () => {
+  const peer = createRtcPeer(ICE, {});
+  const answering = peer.answer("the offer");
+  peer.close();
+
+  await expect(answering).rejects.toThrow("closed");
+  expect([steps, phone.streams.size]).toEqual([["close with 0 streams"], 0]);
+});
