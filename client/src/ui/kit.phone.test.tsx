@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getCalendars } from "expo-localization";
 import { useForm } from "react-hook-form";
 import { Platform } from "react-native";
 import { z } from "zod";
@@ -62,17 +63,19 @@ beforeEach(async () => {
   renderScreen(Form);
 });
 
-test("the phone's own pickers fill the form with plain dates, times and values", async () => {
+test("the phone's own pickers fill the form with plain values, also in a zone that the app did not start in", async () => {
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone: "Pacific/Marquesas" }]);
+  const there = (wallTime: string) => new Date(`${wallTime}-09:30`);
   fireEvent.changeText(screen.getByLabelText("Name"), "Biscuit");
-  const dayPicker = await pickMoment("Day", new Date(2026, 2, 9, 23, 59));
-  const timePicker = await pickMoment("Time", new Date(2001, 0, 15, 20, 5));
+  const dayPicker = await pickMoment("Day", there("2026-03-09T23:59"));
+  const timePicker = await pickMoment("Time", there("2025-01-15T20:05"));
   if (Platform.OS === "ios") await press("Species");
   await act(async () => screen.UNSAFE_getByType(Picker).props.onValueChange("cat", 1));
   if (Platform.OS === "ios") await press("Done");
   await press("Save");
 
-  expect(dayPicker).toMatchObject({ value: new Date(2026, 2, 8), maximumDate: new Date(2026, 2, 31, 23, 59, 59) });
-  expect([timePicker.value.getHours(), timePicker.value.getMinutes()]).toEqual([2, 30]);
+  expect(dayPicker).toMatchObject({ value: there("2026-03-08T12:00"), maximumDate: there("2026-03-31T23:59") });
+  expect(timePicker.value).toEqual(there("2025-01-15T02:30"));
   expect(onSave).toHaveBeenCalledWith({ name: "Biscuit", day: "2026-03-09", time: "20:05", species: "cat" });
   await waitFor(() => expect(screen).toHavePathname("/"));
 });

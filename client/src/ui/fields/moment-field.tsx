@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format, parse, parseISO } from "date-fns";
+import { instantOf, wallClockAt } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
+import { deviceTimeZone } from "@/platform/time-zone";
 import { Button } from "../button";
 import { Dialog } from "../dialog";
 import { formatDate } from "../format";
@@ -9,28 +10,32 @@ import type { MomentFieldProps } from "./moment-field-props";
 import { PickerButton } from "./picker-button";
 
 const MODES = {
-  date: { pattern: "yyyy-MM-dd", icon: "calendar-outline", inWords: formatDate },
-  time: { pattern: "HH:mm", icon: "time-outline", inWords: String },
+  date: { icon: "calendar-outline", inWords: formatDate },
+  time: { icon: "time-outline", inWords: String },
 } as const;
 
 // A day on which no zone changes its clocks, so that every wall time exists.
-const PLAIN_DAY = new Date(2001, 0, 15);
+const PLAIN_DAY = "2025-01-15";
+
+// The system's pickers follow the phone into a new zone, and Hermes's Date does not, so its local fields are never read.
+const momentAt = (date: string, time: string): Date => new Date(instantOf(date, time, deviceTimeZone()));
 
 export function MomentField({ mode, value, onChange, min, max, clearable, ...frame }: MomentFieldProps): ReactElement {
-  const { pattern, icon, inWords } = MODES[mode];
-  const [draft, setDraft] = useState<Date | null>(null);
-  const limits = {
-    minimumDate: min ? parseISO(min) : undefined,
-    maximumDate: max ? parseISO(`${max}T23:59:59`) : undefined,
-  };
+  const { icon, inWords } = MODES[mode];
+  const [draft, setDraft] = useState<{ value: Date; minimumDate?: Date; maximumDate?: Date } | null>(null);
 
   const choose = (moment: Date): void => {
     setDraft(null);
-    onChange(format(moment, pattern));
+    onChange(wallClockAt(moment.getTime(), deviceTimeZone())[mode]);
   };
   const open = (): void => {
-    const start = value ? parse(value, pattern, PLAIN_DAY) : new Date(Math.max(Date.now(), +(limits.minimumDate ?? 0)));
-    if (Platform.OS === "ios") return setDraft(start);
+    const limits = {
+      minimumDate: min ? momentAt(min, "00:00") : undefined,
+      maximumDate: max ? momentAt(max, "23:59") : undefined,
+    };
+    const chosen = value && (mode === "date" ? momentAt(value, "12:00") : momentAt(PLAIN_DAY, value));
+    const start = chosen || new Date(Math.max(Date.now(), +(limits.minimumDate ?? 0)));
+    if (Platform.OS === "ios") return setDraft({ value: start, ...limits });
     DateTimePickerAndroid.open({
       mode,
       value: start,
@@ -55,12 +60,11 @@ export function MomentField({ mode, value, onChange, min, max, clearable, ...fra
             mode={mode}
             display="spinner"
             themeVariant="dark"
-            value={draft}
-            {...limits}
-            onValueChange={(_event, moment) => setDraft(moment)}
+            {...draft}
+            onValueChange={(_event, moment) => setDraft({ ...draft, value: moment })}
             style={{ alignSelf: "center" }}
           />
-          <Button label="Done" onPress={() => choose(draft)} />
+          <Button label="Done" onPress={() => choose(draft.value)} />
         </Dialog>
       )}
     </>
