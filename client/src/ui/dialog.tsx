@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { Text } from "./text";
+
+// iOS refuses to present a dialog while another is fading out, and one question can follow another at once.
+const ANIMATION = Platform.OS === "ios" ? "none" : "fade";
 
 interface DialogProps {
   visible: boolean;
@@ -16,7 +19,7 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent animationType="fade" aria-label={title} onRequestClose={onClose}>
+    <Modal transparent statusBarTranslucent animationType={ANIMATION} aria-label={title} onRequestClose={onClose}>
       <View className="flex-1 bg-shade/60" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-5">
