@@ -2,14 +2,16 @@ import { requireNativeModule, type NativeModule } from "expo";
 import { AppState } from "react-native";
 import type { Holds } from "./create-open-media";
 
-type Interruptions = InstanceType<typeof NativeModule<{ onChange: (event: { interrupted: boolean }) => void }>>;
+type Interruptions = InstanceType<
+  typeof NativeModule<{ onAudioInterruption: (event: { interrupted: boolean }) => void }>
+>;
 
 /** iOS freezes the camera of an app in the background, and gives the microphone to a phone call. */
 export function watchHolds(listener: (holds: Holds) => void): () => void {
   let holds: Holds = { camera: false, microphone: false };
   const report = (change: Partial<Holds>): void => listener((holds = { ...holds, ...change }));
   const subscriptions = [
-    requireNativeModule<Interruptions>("AudioInterruptions").addListener("onChange", ({ interrupted }) =>
+    requireNativeModule<Interruptions>("AudioInterruptions").addListener("onAudioInterruption", ({ interrupted }) =>
       report({ microphone: interrupted }),
     ),
     AppState.addEventListener("change", (state) => {
