@@ -23,6 +23,19 @@ export default defineConfig(
     rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
   },
   { files: ["client/src/**"], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ["client/src/**", "core/src/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        ...["toSorted", "groupBy", "fromAsync", "formatToParts"].map((property) => ({
+          property,
+          message: "Hermes, the phones' engine, lacks it or gets it wrong, and no test here runs on Hermes.",
+        })),
+      ],
+    },
+  },
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
   { files: ["client/*.js", ...TESTS], rules: { "@typescript-eslint/no-require-imports": "off" } },
 );
