@@ -22,6 +22,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     infoPlist: {
       UIBackgroundModes: ["audio"],
+      NSLocalNetworkUsageDescription: "A call connects directly when the other side is on the same network.",
       // Plain HTTP only to a development server on the same network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
     },

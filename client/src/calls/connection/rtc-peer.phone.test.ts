@@ -2,6 +2,12 @@ import { NativeModules } from "react-native";
 import { phone, resetPhone } from "../testing/call-phone";
 import { createRtcPeer } from "./rtc-peer";
 
+// The library logs every step, to the console that it found on loading.
+jest.mock("react-native-webrtc", () => {
+  jest.spyOn(console, "log").mockImplementation(() => {});
+  return jest.requireActual("react-native-webrtc");
+});
+
 const ICE = { iceServers: [], iceTransportPolicy: "all" };
 const rtpParameters = { codecs: [], headerExtensions: [], rtcp: {}, encodings: [] };
 const transceiverOf = (kind: string) => ({
@@ -15,8 +21,6 @@ let steps: string[];
 beforeEach(() => {
   resetPhone();
   steps = [];
-  // The library logs every step.
-  jest.spyOn(console, "log").mockImplementation(() => {});
   // The native half of a connection, beneath the library's own JavaScript.
   Object.assign(NativeModules.WebRTCModule, {
     peerConnectionInit: () => true,
