@@ -3,6 +3,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
 import typescript from "typescript-eslint";
+import { importDirections } from "./scripts/lib/import-directions.js";
 
 const TESTS = ["**/*.test.*", "**/*.spec.*", "**/testing/**", "e2e/**"];
 
@@ -21,6 +22,12 @@ export default defineConfig(
     files: ["**/*.{ts,tsx}"],
     ignores: TESTS,
     rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
+  },
+  {
+    files: ["{core,client,server}/src/**"],
+    ignores: TESTS,
+    plugins: { project: { rules: { "import-directions": importDirections } } },
+    rules: { "project/import-directions": "error" },
   },
   { files: ["client/src/**"], ignores: TESTS, extends: [reactHooks.configs.flat.recommended] },
   {
