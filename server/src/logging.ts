@@ -12,7 +12,7 @@ interface LoggedError {
 const CODES_WITH_SAFE_MESSAGES = /^(08|28|42|53|57|ECONN|ETIMEDOUT|ENOTFOUND|ESOCKET|ETLS)/;
 
 /** Drivers, parsers and mail servers quote their input in messages, so only what is known to be harmless is kept. */
-export function describeError(error: unknown): LoggedError {
+function describeError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error, message: "", stack: "" };
   const { code, constraint, query, responseCode } = error as Error & Record<string, unknown>;
   const isSafe = code === undefined ? error instanceof TypeError : CODES_WITH_SAFE_MESSAGES.test(String(code));

@@ -1,7 +1,7 @@
 import axios, { type AxiosInstance, isAxiosError } from "axios";
 import { errorOf, TimedOut } from "./errors";
 
-export const DEADLINE_MS = 15_000;
+const DEADLINE_MS = 15_000;
 
 /** An axios instance that fails with `Refusal` or `Unreachable`, and knows nothing of sign-in. */
 export function createHttp(serverUrl: string): AxiosInstance {

@@ -1,7 +1,7 @@
 import type { Consultation, Role } from "@senior-pet-care/core";
 
 export const OFFLINE = "You're offline";
-export const NO_VET_ANSWERED = "No vet could answer, try again";
+const NO_VET_ANSWERED = "No vet could answer, try again";
 
 export function otherName(consultation: Consultation, role: Role): string {
   return role === "vet" ? consultation.ownerName : (consultation.vetName ?? "The vet");

@@ -1,4 +1,3 @@
-export { doseDraft } from "./dose-records";
 export * from "./hooks";
 export { cancelAllAlerts, recordDose, requestNotificationPermission, startReminders } from "./service";
 export { useNotificationRoute } from "./use-notification-route";

@@ -1,10 +1,7 @@
 export type { Store } from "./create-store";
 export { clearStore, closeStore, currentStore, openStore } from "./current-store";
-export type { StoreChange } from "./database";
-export type { DoseDraft, LogDraft, PetDraft, ReminderDraft } from "./edits";
 export * from "./hooks";
 export type { RefusedChange } from "./outbox";
-export { definePreference, weightUnitPreference, type Preference } from "./preferences";
-export type { DayRange } from "./reads";
+export { weightUnitPreference } from "./preferences";
 export { useStoreQuery } from "./use-store-query";
 export { onEachMinute, shownTimeZone, today, useToday } from "./use-today";

@@ -1,7 +1,12 @@
-import { calendarDaysBetween, MINUTE_MS, SECOND_MS, wallClockAt, type CalendarDate } from "@senior-pet-care/core";
+import {
+  calendarDaysBetween,
+  describeDay,
+  MINUTE_MS,
+  SECOND_MS,
+  wallClockAt,
+  type CalendarDate,
+} from "@senior-pet-care/core";
 import { format, parseISO } from "date-fns";
-
-const NEARBY_DAYS: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
 /** "6 Jan 2027" */
 export function formatDate(date: CalendarDate): string {
@@ -15,9 +20,9 @@ export function formatShortDate(date: CalendarDate): string {
 
 /** "Today", "Yesterday", "Tomorrow", "Wed 6 Jan", or the full date in another year. */
 export function formatDay(date: CalendarDate, today: CalendarDate): string {
-  const nearby = NEARBY_DAYS[calendarDaysBetween(today, date)];
-  if (nearby) return nearby;
-  return date.slice(0, 4) === today.slice(0, 4) ? format(parseISO(date), "EEE d MMM") : formatDate(date);
+  const isNear = Math.abs(calendarDaysBetween(today, date)) <= 1;
+  if (!isNear && date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date);
+  return describeDay(date, today).replace(/^./, (letter) => letter.toUpperCase());
 }
 
 /** "6 Jan 2027, 08:05". Times are on the 24-hour clock throughout, so a dose's time cannot be misread. */

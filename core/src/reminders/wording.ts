@@ -14,7 +14,7 @@ export function listInWords(items: readonly string[]): string {
 }
 
 /** "Tue 9 Mar", with the year unless it is that of `today`. */
-export function describeDate(date: CalendarDate, today: CalendarDate): string {
+function describeDate(date: CalendarDate, today: CalendarDate): string {
   const year = date.slice(0, 4) === today.slice(0, 4) ? "" : ` ${date.slice(0, 4)}`;
   const weekday = WEEKDAY_NAMES[weekdayOf(date)]?.slice(0, 3);
   return `${weekday} ${Number(date.slice(8))} ${MONTH_NAMES[Number(date.slice(5, 7)) - 1]}${year}`;

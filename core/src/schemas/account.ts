@@ -12,7 +12,7 @@ export const emailField = z
   );
 
 /** A pasted code may hold spaces, or the full-width digits of an East Asian keyboard. */
-export const codeField = z
+const codeField = z
   .string("Enter the 6-digit code")
   .max(64)
   .normalize("NFKC")

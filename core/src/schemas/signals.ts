@@ -23,7 +23,7 @@ export const offerSchema = z.object({ kind: z.literal("offer"), link: roundField
 export const answerSchema = z.object({ kind: z.literal("answer"), round: roundField, sdp: sdpField });
 
 /** All of a round's candidates so far, so that the latest message makes up for any lost one. */
-export const candidatesSchema = z.object({
+const candidatesSchema = z.object({
   kind: z.literal("candidates"),
   round: roundField,
   candidates: candidateList,

@@ -6,7 +6,7 @@ import { getConsultation, hasStatus, involves, notFound, type Party } from "./co
 import { announce } from "./events";
 
 /** Removes every line of a session description that can hold a network address. */
-export function withoutAddresses(sdp: string): string {
+function withoutAddresses(sdp: string): string {
   return sdp
     .replace(/^a=(candidate|remote-candidates|end-of-candidates|rtcp:).*\r?\n?/gm, "")
     .replace(/^([co]=.*)IN IP[46] \S+/gm, "$1IN IP4 0.0.0.0")

@@ -4,7 +4,7 @@ import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/r
 import type { Json, Reply } from "./http";
 import type { TestServer, TestUser } from "./test-server";
 
-export async function bodyOf(reply: Promise<Reply>): Promise<Json> {
+async function bodyOf(reply: Promise<Reply>): Promise<Json> {
   const { status, body } = await reply;
   if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
   return body;

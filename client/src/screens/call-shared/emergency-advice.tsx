@@ -1,8 +1,7 @@
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { clinicPhonePreference } from "@/account";
-import { telephoneUrl } from "@/account/clinic-phone";
+import { clinicPhonePreference, telephoneUrl } from "@/account";
 import { usePreference } from "@/store";
 import { Banner, Button, Text } from "@/ui";
 

@@ -1,9 +1,8 @@
 import { doseLabel, HOUR_MS, type Dose } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { recordDose, useNow } from "@/reminders";
-import { useAttempt } from "@/screens/reminders/use-attempt";
 import { doseWords } from "@/screens/today/dose-words";
-import { CheckboxRow, confirm, ErrorState } from "@/ui";
+import { CheckboxRow, confirm, ErrorState, useAttempt } from "@/ui";
 
 export function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
   const now = useNow();

@@ -13,10 +13,10 @@ import {
   goBack,
   Screen,
   Text,
+  useAttempt,
   useLeaveGuard,
 } from "@/ui";
 import { REMINDER_TYPE_LOOKS } from "../reminders/reminder-types";
-import { useAttempt } from "../reminders/use-attempt";
 import { reminderFormSchema, type ReminderValues } from "./form-values";
 import { saveReminders } from "./save-reminders";
 import { ScheduleFields } from "./schedule-fields";

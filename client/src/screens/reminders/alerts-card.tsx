@@ -6,8 +6,7 @@ import { alertDevice } from "@/platform/alerts";
 import { useNow } from "@/reminders";
 import { TEST_ALERT_SECONDS } from "@/reminders/create-reminders";
 import { reminders, requestNotificationPermission } from "@/reminders/service";
-import { Button, Card, ErrorState, Icon, Text } from "@/ui";
-import { useAttempt } from "./use-attempt";
+import { Button, Card, ErrorState, Icon, Text, useAttempt } from "@/ui";
 
 /** Says how far alerts can be relied on if the app is left closed. */
 export function ReachNote(): ReactElement | null {

@@ -4,10 +4,9 @@ import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import type { Now } from "@/reminders/use-now";
 import { currentStore } from "@/store";
-import { ErrorState, IconButton, IconDisc, Switch, Text } from "@/ui";
+import { ErrorState, IconButton, IconDisc, Switch, Text, useAttempt } from "@/ui";
 import { deleteReminder } from "./delete-reminder";
 import { REMINDER_TYPE_LOOKS } from "./reminder-types";
-import { useAttempt } from "./use-attempt";
 
 interface ReminderRowProps extends Now {
   reminder: Reminder;

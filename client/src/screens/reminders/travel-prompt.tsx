@@ -4,8 +4,7 @@ import { View } from "react-native";
 import { useNow, useSettledDoses } from "@/reminders";
 import { homeTimeKeptInPreference } from "@/reminders/preferences";
 import { currentStore, usePets, usePreference, useReminders } from "@/store";
-import { Banner, Button, ErrorState, formatDuration, Text } from "@/ui";
-import { useAttempt } from "./use-attempt";
+import { Banner, Button, ErrorState, formatDuration, Text, useAttempt } from "@/ui";
 
 function Outcome({ label, nextAtMs, gapMs }: TravelOutcome & { label: string }): ReactElement {
   const { nowMs, deviceZone } = useNow();

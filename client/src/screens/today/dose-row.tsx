@@ -3,8 +3,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { recordDose } from "@/reminders";
 import type { Now } from "@/reminders/use-now";
-import { Button, ErrorState, Icon, Text } from "@/ui";
-import { useAttempt } from "../reminders/use-attempt";
+import { Button, ErrorState, Icon, Text, useAttempt } from "@/ui";
 import { DoseTimeDialog } from "./dose-time-dialog";
 import { doseWords, isAboutNow } from "./dose-words";
 

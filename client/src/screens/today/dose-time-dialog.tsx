@@ -6,8 +6,7 @@ import { z } from "zod";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { recordDose } from "@/reminders";
 import { useToday } from "@/store";
-import { Button, Dialog, ErrorState, FormDateField, FormTimeField } from "@/ui";
-import { useAttempt } from "../reminders/use-attempt";
+import { Button, Dialog, ErrorState, FormDateField, FormTimeField, useAttempt } from "@/ui";
 
 const givenAtSchema = z
   .object({ date: dateField, time: wallTimeField })

@@ -13,7 +13,7 @@ import { useState, type ReactElement } from "react";
 import { PetGate } from "@/screens/pet-profile/pet-gate";
 import { useLogs, useToday, useWeightUnit } from "@/store";
 import { Banner, EmptyState, ErrorState, LoadingState, Screen, SegmentedControl } from "@/ui";
-import { ChartCard } from "./chart-card";
+import { TrendCard } from "./trend-card";
 
 const LONGEST_RANGE_DAYS = 90;
 const RANGES = [7, 30, LONGEST_RANGE_DAYS].map((days) => ({ value: days, label: `${days} days` }));
@@ -47,7 +47,7 @@ function Trends({ petId, logs, today }: { petId: string; logs: HealthLog[]; toda
         <>
           <SegmentedControl label="Range" hideLabel options={RANGES} value={days} onChange={setDays} />
           {METRICS.map((metric) => (
-            <ChartCard key={metric} metric={metric} logs={logs} today={today} days={days} unit={unit} />
+            <TrendCard key={metric} metric={metric} logs={logs} today={today} days={days} unit={unit} />
           ))}
         </>
       )}

@@ -24,7 +24,7 @@ const ICONS: Record<Metric, IconName> = {
   weight: "scale-outline",
 };
 
-interface ChartCardProps {
+interface TrendCardProps {
   metric: Metric;
   logs: readonly TrendLog[];
   today: CalendarDate;
@@ -32,7 +32,7 @@ interface ChartCardProps {
   unit: WeightUnit;
 }
 
-export function ChartCard({ metric, logs, today, days, unit }: ChartCardProps): ReactElement {
+export function TrendCard({ metric, logs, today, days, unit }: TrendCardProps): ReactElement {
   const isWeight = metric === "weight";
   const plotted = (value: number): number => (isWeight ? weightIn(value, unit) : value);
   const inWords = (value: number): string => (isWeight ? formatWeight(value, unit) : String(Number(value.toFixed(1))));
