@@ -9,7 +9,6 @@ export type Timeline = ReturnType<typeof createTimeline>;
 export function createTimeline() {
   const batches = new Map<number, Set<() => unknown>>();
   let grain = 0;
-  let stopped = false;
 
   function after(delayMs: number, run: () => unknown) {
     const due = grain + Math.max(1, Math.ceil(delayMs / GRAIN_MS));
@@ -31,6 +30,7 @@ export function createTimeline() {
       return () => cancel();
     },
     async runUntil<Result>(story: Promise<Result>): Promise<Result> {
+      let stopped = false;
       void Promise.allSettled([story]).then(() => (stopped = true));
       while (!stopped) {
         for (const event of batches.get(++grain) ?? []) {

@@ -8,7 +8,7 @@ export type CallEvent =
   | { type: "news"; consultation: Consultation; attended: boolean }
   | { type: "join" }
   | { type: "step-out"; id: string; why: Absence }
-  | { type: "exit"; exit: Exit; at: string }
+  | { type: "exit"; exit: Exit | "expire"; at: string }
   | { type: "dismiss" };
 
 export const IDLE: CallState = { phase: "idle" };

@@ -102,7 +102,7 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
     dispatch({ type: "news", consultation, attended: watching || role === "vet" });
   }
 
-  function leave(exit?: Exit): void {
+  function leave(exit?: Exit | "expire"): void {
     const { call } = store.getState();
     if (call.phase === "idle" || call.phase === "over") return;
     const [id, status] =
@@ -111,7 +111,7 @@ export function createCallSession(dependencies: SessionDependencies): RunningSes
         : [call.consultation.id, call.consultation.status];
     const chosen = exit ?? hangUpExit(status);
     dispatch({ type: "exit", exit: chosen, at: new Date(now()).toISOString() });
-    exits.add(id, chosen);
+    exits.add(id, chosen === "expire" ? "cancel" : chosen);
   }
 
   /** The server's word on a consultation that ended while this app could not hear. */

@@ -1,4 +1,4 @@
-import type { Consultation, Role, ServerFrame } from "@senior-pet-care/core";
+import { type Consultation, REQUEST_EXPIRY_MS, type Role, SECOND_MS, type ServerFrame } from "@senior-pet-care/core";
 import type { ServerSocket } from "@/api/socket";
 import type { Clock } from "@/platform/clock";
 import type { Capture, LocalMedia, MediaChoices, OpenMedia } from "@/platform/calls/media-types";
@@ -8,6 +8,9 @@ import { Link } from "../connection/link";
 import { type OfferParking, parkOffer } from "../connection/offer-parking";
 import type { CreatePeer } from "../connection/peer";
 import { Room, type RoomGrant } from "../connection/room";
+
+/** How long after a deadline the server has surely announced it. */
+const SERVERS_WORD_MS = 5 * SECOND_MS;
 
 export interface CallDependencies {
   role: Role;
@@ -22,7 +25,7 @@ export interface CallDependencies {
 export interface EngagementEvents {
   onMedia(capture: Capture, choices: MediaChoices): void;
   onLink(view: LinkView): void;
-  onOver(exit: "end" | "fail"): void;
+  onOver(exit: "end" | "fail" | "expire"): void;
 }
 
 /** All that this app holds for one consultation: microphone, camera, seat and connection. `release` frees it all. */
@@ -31,6 +34,7 @@ export class Engagement {
   private readonly room: Room;
   private media: LocalMedia | null = null;
   private parking: OfferParking | null = null;
+  private cancelExpiry: (() => void) | null = null;
   private released = false;
 
   constructor(
@@ -89,8 +93,10 @@ export class Engagement {
     if (this.takeOver && !this.media) return;
     if (consultation.status === "requested") {
       this.parking ??= parkOffer(this.id, this.link.negotiation, this.dependencies.api);
+      this.cancelExpiry ??= this.expireUnheard(consultation);
       return;
     }
+    this.cancelExpiry?.();
     this.parking?.stop();
     this.link.started = consultation.status === "active";
     if (grant?.consultationId === this.id) {
@@ -115,11 +121,19 @@ export class Engagement {
 
   release(sayBye: boolean): void {
     this.released = true;
+    this.cancelExpiry?.();
     this.parking?.stop();
     this.media?.release();
     this.media = null;
     this.link.close(sayBye);
     this.room.leave();
+  }
+
+  /** An owner who is offline when the request expires is never told, and must not wait with the microphone open. */
+  private expireUnheard({ requestedAt }: Consultation): () => void {
+    const { clock, socket } = this.dependencies;
+    const leftMs = Date.parse(requestedAt) + REQUEST_EXPIRY_MS - (clock.now() + socket.clockOffsetMs);
+    return clock.after(leftMs + SERVERS_WORD_MS, () => this.events.onOver("expire"));
   }
 
   private choose(change: Partial<MediaChoices>): void {
