@@ -1,43 +1,57 @@
-import { ABSENCE_DEADLINE_MS, SECOND_MS } from "@senior-pet-care/core";
-import { lte, sql } from "drizzle-orm";
+import { ABSENCE_DEADLINE_MS, OPEN_STATUSES, SECOND_MS, type Transition } from "@senior-pet-care/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
 import { hasStatus } from "./consultations";
-import { moveAndAnnounce } from "./moves";
-import { startJoinedCalls } from "./rooms";
+import { moveAndAnnounce, transitionSql } from "./moves";
+import { bothSeen } from "./rooms";
 
 /** A side that was seen this recently is still there. It is also long enough for apps to find a restarted server. */
 const STILL_THERE_MS = 15 * SECOND_MS;
 
-/**
- * Fires every deadline that has passed, cancels requests for deleted pets, and fails the calls of withdrawn vets.
- * Any process may.
- * `uptimeMs` is how long this one has been able to hear and
- * record the sides without a break, since nobody is absent from a server that was not listening.
- */
+interface Rule {
+  transition: Transition;
+  when: SQL;
+  /** How long this process must have been listening, since nobody is absent from a server that was not. */
+  uptimeMs?: number;
+}
+
+function rulesAt(nowMs: number): Rule[] {
+  const ago = (ms: number): string => toInstant(nowMs - ms);
+  const isDue = sql`deadline_at <= ${ago(0)}`;
+  const [first, last] = [sql`least(owner_seen_at, vet_seen_at)`, sql`greatest(owner_seen_at, vet_seen_at)`];
+  return [
+    { transition: "expire", when: isDue },
+    { transition: "cancel", when: sql`not exists (select from pets where pets.id = consultations.pet_id)` },
+    { transition: "fail", when: sql`not exists (select from vet_profiles where user_id = vet_id and verified)` },
+    { transition: "bothJoined", when: bothSeen },
+    { transition: "fail", when: isDue, uptimeMs: STILL_THERE_MS },
+    {
+      transition: "fail",
+      when: sql`status = 'active' and ${last} <= ${ago(ABSENCE_DEADLINE_MS)}`,
+      uptimeMs: ABSENCE_DEADLINE_MS,
+    },
+    {
+      transition: "end",
+      when: sql`status = 'active' and ${first} <= ${ago(ABSENCE_DEADLINE_MS)} and ${last} > ${ago(STILL_THERE_MS)}`,
+      uptimeMs: ABSENCE_DEADLINE_MS,
+    },
+  ];
+}
+
+/** Makes every move that nobody asks for; any process may. Most seconds have none, which one read finds out. */
 export async function sweepDeadlines(context: Context, uptimeMs: number): Promise<void> {
   const nowMs = context.now();
-  const isDue = lte(consultations.deadlineAt, toInstant(nowMs));
-  await moveAndAnnounce(context, "expire", isDue);
-  await moveAndAnnounce(context, "cancel", sql`not exists (select from pets where pets.id = ${consultations.petId})`);
-  await moveAndAnnounce(
-    context,
-    "fail",
-    sql`not exists (select from vet_profiles where user_id = ${consultations.vetId} and verified)`,
+  const rules = rulesAt(nowMs).filter((rule) => uptimeMs >= (rule.uptimeMs ?? 0));
+  const tests = rules.map(
+    ({ transition, when }) => sql`bool_or(${transitionSql(transition, nowMs).allowed} and ${when})`,
   );
-  await startJoinedCalls(context);
-  if (uptimeMs >= STILL_THERE_MS) await moveAndAnnounce(context, "fail", hasStatus(["accepted"]), isDue);
-  if (uptimeMs < ABSENCE_DEADLINE_MS) return;
-
-  const sides = sql`${consultations.ownerSeenAt}, ${consultations.vetSeenAt}`;
-  const absentSince = toInstant(nowMs - ABSENCE_DEADLINE_MS);
-  const isActive = hasStatus(["active"]);
-  await moveAndAnnounce(context, "fail", isActive, sql`greatest(${sides}) <= ${absentSince}`);
-  await moveAndAnnounce(
-    context,
-    "end",
-    isActive,
-    sql`least(${sides}) <= ${absentSince} and greatest(${sides}) > ${toInstant(nowMs - STILL_THERE_MS)}`,
-  );
+  const [found] = await context.db
+    .select({ applies: sql<(boolean | null)[]>`to_json(array[${sql.join(tests, sql`, `)}])` })
+    .from(consultations)
+    .where(hasStatus(OPEN_STATUSES));
+  for (const [index, { transition, when }] of rules.entries()) {
+    if (found?.applies[index]) await moveAndAnnounce(context, transition, when);
+  }
 }

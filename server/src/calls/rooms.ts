@@ -7,7 +7,7 @@ import {
   type Role,
   type ServerFrame,
 } from "@senior-pet-care/core";
-import { and, eq, isNotNull, isNull, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, isNull, or, sql } from "drizzle-orm";
 import { keyedHash } from "../account/secret";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
@@ -71,15 +71,11 @@ export async function takeSeat(
     return { consultationId, otherId: null };
   }
   if (takeOver) announce(context, { kind: "seat-taken", consultationId, userId: party.id, seat });
-  if (taken.canStart) await startJoinedCalls(context, isThis);
+  if (taken.canStart) await moveAndAnnounce(context, "bothJoined", bothSeen, isThis);
   return { consultationId, otherId: taken.otherId };
 }
 
-const bothSeen = and(isNotNull(consultations.ownerSeenAt), isNotNull(consultations.vetSeenAt));
-
-export async function startJoinedCalls(context: Context, only?: SQL): Promise<void> {
-  await moveAndAnnounce(context, "bothJoined", bothSeen, only);
-}
+export const bothSeen = sql`owner_seen_at is not null and vet_seen_at is not null`;
 
 /** The sightings are by consultation. */
 export async function markSideSeen({ db }: Context, role: Role, sightings: Sighting[]): Promise<void> {
