@@ -1,5 +1,6 @@
 import { LATE_ALERT_MS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
+import { canNotify, closeInBrowser, showInBrowser } from "../browser-notifications";
 import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
 import { ALERT_ID_PREFIX, type AlertDevice, type AlertListeners, type NotificationPermission } from "./types";
 
@@ -10,29 +11,23 @@ const MAX_WAIT_MS = 5 * SECOND_MS;
 
 const clickSchema = z.object({ action: z.string(), data: z.unknown(), shownAtMs: z.number(), clickedAtMs: z.number() });
 
-const isSupported = "Notification" in globalThis && "serviceWorker" in navigator;
 const pending = new Map<string, { alert: Alert; atMs: number }>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 let listeners: AlertListeners | undefined;
 
 function permission(): NotificationPermission {
-  if (!isSupported) return "unsupported";
+  if (!canNotify) return "unsupported";
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
-async function show(alert: Alert): Promise<void> {
-  if (permission() !== "granted") return;
-  // Only a service worker's notifications can have buttons, or appear at all on a phone's browser.
-  const registration = await navigator.serviceWorker.ready;
+function show(alert: Alert): Promise<void> {
   const options = {
     body: alert.body,
     tag: ALERT_ID_PREFIX + alert.id,
     data: { alert },
     actions: ALERT_BUTTONS[alert.kind],
-    requireInteraction: true,
-    renotify: true,
   };
-  await registration.showNotification(alert.title, options);
+  return showInBrowser(alert.title, options);
 }
 
 function showDue(): void {
@@ -55,7 +50,7 @@ function wakeForNext(): void {
 }
 
 async function ownNotifications(): Promise<Notification[]> {
-  const registration = isSupported ? await navigator.serviceWorker.getRegistration() : undefined;
+  const registration = canNotify ? await navigator.serviceWorker.getRegistration() : undefined;
   const all = registration?.active ? await registration.getNotifications() : [];
   return all.filter(({ tag }) => tag.startsWith(ALERT_ID_PREFIX));
 }
@@ -85,7 +80,7 @@ export const alertDevice: AlertDevice = {
   needsOpenApp: true,
   access: async () => ({ permission: permission(), channelOn: true, exact: true }),
   async requestPermission() {
-    if (isSupported) await Notification.requestPermission();
+    if (canNotify) await Notification.requestPermission();
   },
   pending: async () => [...pending.values()].map(({ alert }) => ({ id: alert.id, alert })),
   async schedule(alert) {
@@ -103,14 +98,10 @@ export const alertDevice: AlertDevice = {
       // Only a repeating trigger's doses depend on this.
       shownAtMs: 0,
     })),
-  async dismiss(id) {
-    for (const notification of await ownNotifications()) {
-      if (notification.tag === ALERT_ID_PREFIX + id) notification.close();
-    }
-  },
+  dismiss: (id) => closeInBrowser(ALERT_ID_PREFIX + id),
   listen(next) {
     listeners = next;
-    if (!isSupported) return;
+    if (!canNotify) return;
     const deliver = (): void => void navigator.locks.request(CLICKS, () => deliverClicks(next)).catch(console.error);
     new BroadcastChannel(CLICKS).addEventListener("message", deliver);
     deliver();
