@@ -1,10 +1,9 @@
 import { MINUTE_MS } from "@senior-pet-care/core";
 import type { TestUser } from "../server/src/testing";
-import { clickAlert } from "./reminder-steps";
-import { expect, screenshot, seedPet, test as base } from "./harness";
+import { clickAlert } from "./harness/reminder-steps";
+import { button, expect, screenshot, seedPet, test as base } from "./harness";
 import {
   acceptCall,
-  button,
   expectAllReleased,
   expectBothWays,
   expectSound,

@@ -1,13 +1,5 @@
-import { expect, test } from "./harness";
-import {
-  button,
-  connect,
-  expectAllReleased,
-  expectBothWays,
-  expectMore,
-  heading,
-  openParties,
-} from "./harness/call-steps";
+import { button, expect, test } from "./harness";
+import { connect, expectAllReleased, expectBothWays, expectMore, heading, openParties } from "./harness/call-steps";
 
 const statusOf = async ({ user }) => (await user.call("GET", "/consultations")).body[0].status;
 

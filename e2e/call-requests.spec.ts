@@ -1,8 +1,7 @@
 import { REQUEST_EXPIRY_MS } from "@senior-pet-care/core";
-import { expect, expectAccessible, screenshot, seedPet, test } from "./harness";
+import { button, expect, expectAccessible, screenshot, seedPet, test } from "./harness";
 import {
   acceptCall,
-  button,
   connect,
   expectAllReleased,
   expectBothWays,

@@ -1,8 +1,7 @@
 import { addCalendarDays } from "@senior-pet-care/core";
-import { DESKTOP, expect, expectAccessible, PHONE, screenshot, seedLog, seedReminder, test } from "./harness";
+import { button, DESKTOP, expect, expectAccessible, PHONE, screenshot, seedLog, seedReminder, test } from "./harness";
 import {
   acceptCall,
-  button,
   connect,
   expectAllReleased,
   expectBothWays,

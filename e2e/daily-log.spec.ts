@@ -1,10 +1,9 @@
 import type { Page } from "@playwright/test";
-import { expect, expectAccessible, screenshot, seedLog, seedPet, seedReminder, test } from "./harness";
+import { button, expect, expectAccessible, screenshot, seedLog, seedPet, seedReminder, test } from "./harness";
 
 const TODAY = "2026-06-10";
 test.use({ serverOptions: { now: `${TODAY}T10:30:00Z` } });
 
-const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 const score = (page: Page, metric: string, value: number) =>
   page.getByRole("radiogroup", { name: metric }).getByRole("radio", { name: String(value) });
 const logsOf = async (user, pet) => (await user.call("GET", `/pets/${pet.id}/logs`)).body;

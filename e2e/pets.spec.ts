@@ -1,9 +1,8 @@
 import type { Page } from "@playwright/test";
-import { expect, expectAccessible, screenshot, seedLog, seedPet, seedReminder, test } from "./harness";
+import { button, expect, expectAccessible, screenshot, seedLog, seedPet, seedReminder, test } from "./harness";
 
 test.use({ serverOptions: { now: "2026-06-10T10:30:00Z" } });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 const petCards = (page: Page) => page.getByRole("button", { name: /Log (missing|done)/ });
 
 test("Acceptance 1: First pet", async ({ open }) => {

@@ -2,11 +2,10 @@ import { setTimeout as sleep } from "node:timers/promises";
 import type { Page } from "@playwright/test";
 import type { Role } from "@senior-pet-care/core";
 import { startTestServer, type TestServer } from "../server/src/testing";
-import { expect, openDevice, screenshot, test as base } from "./harness";
+import { button, expect, openDevice, screenshot, test as base } from "./harness";
 import {
   acceptCall,
   AUDIBLE,
-  button,
   connect,
   expectAllReleased,
   expectBothWays,

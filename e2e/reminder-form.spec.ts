@@ -1,5 +1,5 @@
-import { expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
-import { button, runUntil, shownAlerts, waitUntilSetFor } from "./reminder-steps";
+import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { runUntil, shownAlerts, waitUntilSetFor } from "./harness/reminder-steps";
 
 test.use({ serverOptions: { now: "2027-01-11T07:00:00Z" } });
 

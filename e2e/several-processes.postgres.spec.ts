@@ -2,8 +2,8 @@ import { once } from "node:events";
 import { type AddressInfo, connect, createServer } from "node:net";
 import { pipeline } from "node:stream";
 import { type ServerProcess, spawnServer, startPostgres } from "../server/src/testing";
-import { expect, openDevice, test } from "./harness";
-import { acceptCall, button, expectBothWays, heading, openParties, requestCall } from "./harness/call-steps";
+import { button, expect, openDevice, test } from "./harness";
+import { acceptCall, expectBothWays, heading, openParties, requestCall } from "./harness/call-steps";
 
 /** A load balancer that sends everything to the first of its processes that is running. */
 async function balance(...processes: ServerProcess[]) {

@@ -1,9 +1,7 @@
 import type { Page } from "@playwright/test";
-import { expect, expectAccessible, screenshot, seedPet, test } from "./harness";
+import { button, expect, expectAccessible, screenshot, seedPet, test } from "./harness";
 
 test.use({ serverOptions: { now: "2026-06-10T10:30:00Z" } });
-
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 
 async function addPet(page: Page, name: string, bornOn = "2012-09-01") {
   await button(page, /^Add( pet)?$/).click();

@@ -1,6 +1,6 @@
 import type { TestServer } from "../server/src/testing";
-import { expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
-import { button, doseRow, runUntil, shownAlerts, waitUntilSetFor } from "./reminder-steps";
+import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { doseRow, runUntil, shownAlerts, waitUntilSetFor } from "./harness/reminder-steps";
 
 test.use({ serverOptions: { now: "2027-01-11T13:20:00Z" } });
 

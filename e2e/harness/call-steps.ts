@@ -4,6 +4,7 @@ import type { TestServer } from "../../server/src/testing";
 import type { Device, DeviceOptions } from "./device";
 import type { Open, Person } from "./fixtures";
 import { seedPet } from "./seed";
+import { button } from "./steps";
 
 declare global {
   interface Window {
@@ -12,7 +13,6 @@ declare global {
   }
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 export const heading = (page: Page, name: string | RegExp) => page.getByRole("heading", { name, exact: true });
 
 /** Call it before the app loads. It notes every connection and track that the app opens, and changes nothing. */

@@ -5,9 +5,10 @@ import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import { expect, type Browser } from "@playwright/test";
-import { acceptCall, button, expectBothWays, goAvailable, observeMedia, requestCall } from "./call-steps";
+import { acceptCall, expectBothWays, goAvailable, observeMedia, requestCall } from "./call-steps";
 import { openDevice, type Device } from "./device";
 import { addPet, enterCode, requestCode } from "./steps";
+import { button } from "./steps";
 
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 

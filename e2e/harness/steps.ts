@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
 
+export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
+
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByLabel("E-mail address").fill(email);
   await page.getByRole("button", { name: "Send code" }).click();

@@ -6,11 +6,12 @@ import { fileURLToPath } from "node:url";
 import { chromium, expect, type Browser, type Page } from "@playwright/test";
 import { SAMPLE_VETS } from "../../server/src/account/sample-vets";
 import { startTestServer } from "../../server/src/testing";
-import { acceptCall, button, expectBothWays, goAvailable, observeMedia } from "../harness/call-steps";
+import { acceptCall, expectBothWays, goAvailable, observeMedia } from "../harness/call-steps";
 import { launchOptions } from "../harness/chromium";
 import { openDevice } from "../harness/device";
 import { HOUSEHOLD_NOW, seedHousehold } from "../harness/household";
 import { CAMERA_SIZE, CAT, VET } from "./camera-pictures";
+import { button } from "../harness/steps";
 
 const LAPTOP = { width: 1280, height: 800 };
 

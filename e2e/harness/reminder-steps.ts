@@ -1,7 +1,6 @@
 import { expect, type Page } from "@playwright/test";
-import type { Device } from "./harness";
+import type { Device } from "./device";
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 export const doseRow = (page: Page, name: string) => page.getByRole("group", { name });
 
 /** The real notifications that the browser is showing for the app. */
