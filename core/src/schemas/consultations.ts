@@ -41,7 +41,7 @@ export const consultationSchema = z.object({
 });
 
 export const consultRequestBody = z.object({
-  id: idField.optional(),
+  id: idField.nullish(),
   petId: idField,
   mode: z.enum(CALL_MODES, "Choose voice or video"),
   reason: textField(500).default(""),

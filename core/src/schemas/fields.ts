@@ -26,7 +26,8 @@ export function optional<Field extends z.ZodType>(field: Field): z.ZodDefault<z.
 const RANGE_MESSAGE = "Choose a year from 1900 to 2999";
 const isInRange = (text: string): boolean => text >= "1900" && text < "3000";
 
-export const idField = z.uuid("Use a UUID").toLowerCase();
+/** Any UUID that PostgreSQL takes, whatever its version: an operator may make up a vet's. */
+export const idField = z.guid("Use a UUID").toLowerCase();
 
 export const dateField = z.iso.date("Choose a date").refine(isInRange, RANGE_MESSAGE);
 
@@ -35,7 +36,7 @@ export const wallTimeField = z.string("Choose a time").regex(/^([01]\d|2[0-3]):[
 /** Any ISO 8601 offset goes in; UTC with milliseconds comes out, so instants sort as text. */
 export const instantField = z.iso
   .datetime({ offset: true, abort: true, error: "Use an ISO 8601 date and time" })
-  .refine(isInRange, { abort: true, error: RANGE_MESSAGE })
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine(isInRange, RANGE_MESSAGE);
 
 export const timeZoneField = z.string().max(64, { abort: true }).refine(isTimeZone, "Use an IANA time zone name");

@@ -102,6 +102,6 @@ export type Reminder = z.output<typeof reminderSchema>;
 export type DoseRecord = z.output<typeof doseRecordSchema>;
 
 /** The bodies and replies of the one-row routes. */
-export const petBody = petSchema.partial({ createdAt: true });
+export const petBody = petSchema.extend({ createdAt: optional(instantField) });
 export const ownedPetSchema = petSchema.extend({ ownerId: idField });
-export const logBody = healthLogSchema.omit({ petId: true, date: true }).partial({ id: true });
+export const logBody = healthLogSchema.omit({ petId: true, date: true }).extend({ id: optional(idField) });

@@ -43,18 +43,18 @@ export async function requestConsultation(
   request: ConsultRequest,
 ): Promise<Consultation> {
   const { db } = context;
-  const { id = randomUUID(), ...asked } = request;
+  const id = request.id ?? randomUUID();
   const nowMs = context.now();
   const [pet] = await db
     .select({ hasVet: sql<boolean>`exists (select from ${vetProfiles} where ${isOnline(nowMs)})` })
     .from(pets)
-    .where(and(eq(pets.id, asked.petId), eq(pets.ownerId, owner.id)));
+    .where(and(eq(pets.id, request.petId), eq(pets.ownerId, owner.id)));
 
   if (pet?.hasVet) {
     const times = { requestedAt: toInstant(nowMs), deadlineAt: toInstant(nowMs + REQUEST_EXPIRY_MS) };
     const [created] = await db
       .insert(consultations)
-      .values({ id, ...asked, ...times, ownerId: owner.id, status: "requested", roomName: `room-${id}` })
+      .values({ ...request, id, ...times, ownerId: owner.id, status: "requested", roomName: `room-${id}` })
       .onConflictDoNothing()
       .returning(consultationView);
     if (created) announce(context, { kind: "moved", consultation: created });
