@@ -34,8 +34,11 @@ test("opens on the pet that has no log yet, and saves doses and a medication tha
   expect(await store.log(miso.id, today())).toMatchObject({
     appetite: 3,
     weightKg: 4.5,
-    medsGiven: ["Insulin · 2 units · 00:00", "Fish oil"],
+    medsGiven: ["Fish oil"],
   });
+  expect(await store.doses({ from: today(), to: today() })).toMatchObject([
+    { label: "Insulin · 2 units · 00:00", status: "given" },
+  ]);
   expect(await store.log(biscuit.id, today())).toMatchObject({ appetite: 5 });
 });
 

@@ -50,12 +50,7 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
   const leave = useLeaveGuard(isDirty);
 
   const save = useMutation({
-    mutationFn: async (checked: CheckedLog) => {
-      const store = currentStore();
-      await store.saveLog(
-        logDraft(day, checked, await store.doses({ petId: day.petId, from: day.date, to: day.date })),
-      );
-    },
+    mutationFn: (checked: CheckedLog) => currentStore().saveLog(logDraft(day, checked)),
     onSuccess: () => leave(() => goBack()),
   });
 

@@ -76,18 +76,15 @@ export function withTypedMedication({ additions, newMedication }: Medications): 
     : [...additions, { label, isGiven: true }];
 }
 
-export function logDraft(
-  day: { petId: string; date: CalendarDate },
-  checked: CheckedLog,
-  doses: DoseRecord[],
-): LogDraft {
+/** Planned doses stay in their dose records alone. A copy here would be listed as a second dose once one is corrected. */
+export function logDraft(day: { petId: string; date: CalendarDate }, checked: CheckedLog): LogDraft {
   const ownEntries = withTypedMedication(checked).flatMap(({ label, isGiven }) => (isGiven ? [label] : []));
   return {
     ...day,
     appetite: checked.appetite,
     mobility: checked.mobility,
     mood: checked.mood,
-    medsGiven: medsGivenOn({ ...day, medsGiven: ownEntries }, doses),
+    medsGiven: ownEntries,
     weightKg: checked.weight,
     note: checked.note || null,
   };
