@@ -82,6 +82,7 @@ export function createAccount({ server, memory }: { server: Api; memory: DeviceM
         resident: { user, email },
         signedIn: true,
         deleted: false,
+        mustResend: true,
         mustCancelAlarms: mustCancelAlarms || displaced !== null,
         // The same address with a new id: the account that was here has been deleted.
         mustErase: displaced?.email === email ? [...mustErase, displaced.user.id] : mustErase,

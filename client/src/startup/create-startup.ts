@@ -2,13 +2,14 @@ import type { User } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type AccountState, signedInUser } from "@/account/account-state";
+import type { Store } from "@/store/create-store";
 
 /** Runs while a user is signed in and their store is open. It returns the function that stops it. */
 export type Feature = (user: User) => () => void;
 
 export interface Device {
   /** Waits for as long as another tab holds the store. */
-  openStore(userId: string): Promise<unknown>;
+  openStore(userId: string): Promise<Pick<Store, "queueRecentAgain">>;
   closeStore(): Promise<void>;
   clearStore(userId: string): Promise<void>;
   cancelAlarms(): Promise<void>;
@@ -52,10 +53,12 @@ export function createStartup(account: StoreApi<AccountState>, device: Device, f
   }
 
   async function start(user: User): Promise<void> {
-    await device.openStore(user.id);
+    const store = await device.openStore(user.id);
     running = { userId: user.id, stops: [] };
+    if (account.getState().mustResend) await store.queueRecentAgain();
     // Sync must not send this store's rows with the tokens of whoever signed in while it opened.
     if (signedInUser(account.getState())?.id !== user.id) return stop();
+    if (account.getState().mustResend) account.setState({ mustResend: false });
     for (const feature of features) running.stops.push(feature(user));
     state.setState({ userId: user.id, phase: "ready" });
   }

@@ -12,6 +12,9 @@ import { putRow, removeRow } from "./rows";
 
 // At four bytes a character, a request stays under the megabyte that servers and proxies commonly allow.
 const MAX_BATCH_CHARACTERS = 200_000;
+// Twice the age of the oldest backup that an operator may keep, since a change made offline arrives after its stamp.
+const RECENT_DAYS = 60;
+const STAMP_DAY = "julianday(body ->> 'updatedAt')";
 
 export interface QueuedChange {
   changeId: string;
@@ -40,6 +43,8 @@ export interface Outbox {
   retryRefused(): Promise<void>;
   /** Returns the record to what the server has, which may be nothing. */
   discardRefused(changeId: string): Promise<void>;
+  /** Queues whatever a server that was restored from a backup may lack. Where it has the row, nothing changes. */
+  queueRecentAgain(): Promise<void>;
 }
 
 interface Entry {
@@ -115,6 +120,17 @@ export function createOutbox({ read, write }: Database): Outbox {
       write(async (tx) => {
         await tx.run("UPDATE outbox SET refusal = NULL", []);
         tx.touch("sync");
+      }),
+    queueRecentAgain: () =>
+      write(async (tx) => {
+        const queued = await tx.run(
+          `INSERT INTO outbox (kind, key, pet_id, change_id, server_body)
+           SELECT kind, key, pet_id, hex(randomblob(16)), body FROM records
+           WHERE kind IN ('pets', 'reminders') OR ${STAMP_DAY} >= (SELECT max(${STAMP_DAY}) - ${RECENT_DAYS} FROM records)
+           ON CONFLICT DO NOTHING`,
+          [],
+        );
+        if (queued > 0) tx.touch("sync");
       }),
     discardRefused: (changeId) =>
       write(async (tx) => {

@@ -15,8 +15,8 @@ import { Killed, openUnreliableDevice, type UnreliableDevice } from "./testing/u
 const STEPS = 250;
 const CLOCK_ERRORS_MS = [0, -2 * DAY_MS, 3 * HOUR_MS];
 const NETWORK = [undefined, undefined, undefined, undefined, "reply-lost", "request-lost", "request-late"] as const;
-// A fast clock is most dangerous when it sends a change twice. Its late requests cannot be ordered: see docs/sync.md.
-const FAST_CLOCK_NETWORK = [undefined, "reply-lost", "reply-lost", "reply-lost", "request-lost"] as const;
+// A fast clock is most dangerous when it sends a change twice.
+const FAST_CLOCK_NETWORK = [undefined, undefined, "reply-lost", "reply-lost", "request-lost", "request-late"] as const;
 const DATES = ["2025-06-01", "2026-03-01"];
 
 let server: TestServer;
@@ -130,6 +130,8 @@ it.each([1, 2, 3, 4])(
       const { push, pullPage } = device.exchange;
       const sync = () => syncFully(device.exchange);
       await pick([editHere, editHere, editHere, push, sync, sync, pullPage, deliverLate])().catch(async (error) => {
+        // A fast clock's request that outlives the app cannot be ordered: see docs/sync.md.
+        if (error instanceof Killed && device === devices[2]) device.lateRequests.length = 0;
         if (error instanceof Killed) await device.relaunch();
         else if (!(error instanceof Unreachable)) throw error;
       });

@@ -1,4 +1,4 @@
-import { addCalendarDays, MAX_CHANGES_PER_PUSH, Refusal } from "@senior-pet-care/core";
+import { addCalendarDays, HOUR_MS, MAX_CHANGES_PER_PUSH, Refusal } from "@senior-pet-care/core";
 import type { AxiosInstance } from "axios";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 import { TimedOut } from "@/api/errors";
@@ -94,6 +94,18 @@ describe("an exchange", () => {
     expect(await contentsOf(first.store)).toEqual(await contentsOf(second.store));
   });
 
+  it("keeps a fast clock's later edit when the request that it gave up on arrives after all", async () => {
+    const { store, http, sync } = await device(undefined, () => server.clock.now() + HOUR_MS);
+    const pet = await store.savePet(petDraft({ name: "Earlier" }));
+    const post = vi.spyOn(http, "post").mockRejectedValueOnce(new TimedOut());
+    await expect(sync()).rejects.toThrow(TimedOut);
+    await store.savePet({ ...pet, name: "Later" });
+    await sync();
+    await http.post(...post.mock.calls[0]!);
+    await sync();
+    expect(await store.pets()).toMatchObject([{ name: "Later" }]);
+  });
+
   it("sends a long backlog of the largest logs in requests that the server accepts", async () => {
     const { store, http, sync } = await device();
     const post = vi.spyOn(http, "post");
@@ -113,6 +125,22 @@ describe("an exchange", () => {
     await expect(exchange.pullPage()).rejects.toThrow(TimedOut);
     await exchange.pullPage();
     expect(get.mock.calls.map(([, config]) => config?.params)).toMatchObject([{ limit: 2500 }, { limit: 625 }]);
+  });
+
+  it("gets a backlog over a link that is too slow to carry it in one request", async () => {
+    const { store, http, exchange } = await device();
+    const post = http.post.bind(http);
+    vi.spyOn(http, "post").mockImplementation((async (url, body) => {
+      if (JSON.stringify(body).length > 5000) throw new TimedOut();
+      return post(url, body);
+    }) as AxiosInstance["post"]);
+    const pet = await store.savePet(petDraft());
+    for (let day = 0; day < 30; day++) {
+      await store.saveLog(logDraft(pet.id, { date: addCalendarDays("2026-01-01", day) }));
+    }
+    await expect(exchange.push()).rejects.toThrow(TimedOut);
+    await Promise.allSettled([exchange.push()]);
+    expect(await store.unsentCount()).toBe(0);
   });
 
   it("keeps its changes when a captive portal answers in the server's place", async () => {

@@ -1,4 +1,5 @@
 import {
+  MAX_CHANGES_PER_PUSH,
   MAX_ROWS_PER_PULL,
   isRefusal,
   type Change,
@@ -10,8 +11,12 @@ import { Mutex } from "async-mutex";
 import type { AxiosInstance } from "axios";
 import { TimedOut } from "@/api/errors";
 import type { Store } from "@/store/create-store";
+import type { QueuedChange } from "@/store/outbox";
 
+const MIN_CHANGES_PER_PUSH = 10;
 const MIN_ROWS_PER_PULL = 50;
+/** After a timeout. On a link too slow for a full request, trying the same again would never end. */
+const SHRINK_BY = 4;
 
 export interface Exchange {
   /** Resolves when every queued change has been taken or refused. */
@@ -26,7 +31,11 @@ export interface Exchange {
  */
 export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "post">): Exchange {
   const turn = new Mutex();
-  let limit = MAX_ROWS_PER_PULL;
+  let pushLimit = MAX_CHANGES_PER_PUSH;
+  let pullLimit = MAX_ROWS_PER_PULL;
+  // A request that was given up on may still arrive, and from a fast clock it would beat the edits that followed it.
+  // So it goes again as it was, before them: the server then knows it for a repeat.
+  let unanswered: QueuedChange[] = [];
 
   async function send(changes: Change[]): Promise<ChangeOutcome[]> {
     try {
@@ -41,20 +50,30 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
   }
 
   async function push(): Promise<void> {
-    for (let batch = await store.nextBatch(); batch.length > 0; batch = await store.nextBatch()) {
-      await store.settle(batch, await send(batch.map((queued) => queued.change)));
+    for (;;) {
+      if (unanswered.length === 0) unanswered = await store.nextBatch();
+      if (unanswered.length === 0) break;
+      const part = unanswered.slice(0, pushLimit);
+      const outcomes = await send(part.map((queued) => queued.change)).catch((error: unknown) => {
+        if (error instanceof TimedOut) pushLimit = Math.max(MIN_CHANGES_PER_PUSH, Math.floor(part.length / SHRINK_BY));
+        throw error;
+      });
+      await store.settle(part, outcomes);
+      unanswered = unanswered.slice(part.length);
     }
+    pushLimit = MAX_CHANGES_PER_PUSH;
   }
 
   async function pullPage(): Promise<boolean> {
     const cursor = (await store.cursor()) ?? undefined;
-    const { data: page } = await http.get<PullPage>("/sync", { params: { cursor, limit } }).catch((error: unknown) => {
-      // On a link too slow for a full page, asking for the same again would never end.
-      if (error instanceof TimedOut) limit = Math.max(MIN_ROWS_PER_PULL, Math.floor(limit / 4));
-      throw error;
-    });
+    const { data: page } = await http
+      .get<PullPage>("/sync", { params: { cursor, limit: pullLimit } })
+      .catch((error: unknown) => {
+        if (error instanceof TimedOut) pullLimit = Math.max(MIN_ROWS_PER_PULL, Math.floor(pullLimit / SHRINK_BY));
+        throw error;
+      });
     if (page.cursor !== cursor) await store.applyPage(page);
-    if (!page.more) limit = MAX_ROWS_PER_PULL;
+    if (!page.more) pullLimit = MAX_ROWS_PER_PULL;
     return page.more;
   }
 
