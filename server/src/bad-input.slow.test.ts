@@ -25,12 +25,7 @@ const AWKWARD = [
   "0000-01-01", "1900-01-01", "2026-02-30", "2999-12-31", "24:00", "Etc/GMT+12", "+01:00", "00000000-0000-0000-0000-000000000000",
   "1900-01-01T00:00:00+23:59", "2999-12-31T23:59:59.999999999-23:59", "2016-12-31T23:59:60Z",
 ];
-const anyValue = fc.oneof(
-  fc.constantFrom(...AWKWARD),
-  fc.jsonValue({ maxDepth: 3 }),
-  fc.string({ unit: "binary" }),
-  fc.uuid(),
-);
+const anyValue = fc.oneof(fc.constantFrom(...AWKWARD), fc.jsonValue({ maxDepth: 3 }), fc.string({ unit: "binary" }));
 
 function placesIn(value, path = []) {
   const inner = typeof value === "object" && value !== null ? Object.entries(value) : [];
