@@ -66,7 +66,7 @@ test("Acceptance 8: Full consultation", async ({ open, server }) => {
     for (const text of [
       "Arthritis",
       "Two short walks a day",
-      "Meloxicam, 1 ml",
+      "1 ml · Every day at 08:00",
       "No dose recorded",
       "Left his dinner",
     ]) {
@@ -104,7 +104,7 @@ test("Acceptance 8: Full consultation", async ({ open, server }) => {
     await expect(vet.page.getByText("Notes to write")).toBeHidden();
 
     await expect.poll(() => notificationTitles(owner.page)).toEqual(["Your vet's note is ready"]);
-    await button(owner.page, "Read: New note from Dr Test").click();
+    await button(owner.page, "Read New note from Dr Test").click();
     await expect(owner.page).toHaveURL(new RegExp(`/pets/${pet.id}/history$`));
     await expect(owner.page.getByText("Likely a sore tooth. Soft food for now.")).toBeVisible();
     await expect(owner.page.getByText(/Dr Test · \d+ (s|min)/)).toBeVisible();
@@ -185,7 +185,7 @@ test("a voice call opens no camera until one is turned on, and each side sees th
     await expect(vet.page.getByText("Notes to write")).toBeHidden();
 
     await owner.goto("/pets");
-    await expect(button(owner.page, "Read: New note from Dr Test")).toBeVisible();
+    await expect(button(owner.page, "Read New note from Dr Test")).toBeVisible();
     await screenshot(owner.page, "note-bar");
   });
 

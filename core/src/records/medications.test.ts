@@ -25,6 +25,14 @@ describe("the medications given on a day", () => {
     expect(medsGivenOn(log("Fish oil"), [dose({})])).toEqual([insulin, "Fish oil"]);
   });
 
+  it("are in the order that they were given", () => {
+    const doses = [
+      dose({ label: "Evening", at: "2026-03-10T20:00:00.000Z" }),
+      dose({ label: "Morning", at: "2026-03-10T08:00:00.000Z" }),
+    ];
+    expect(medsGivenOn(log(), doses)).toEqual(["Morning", "Evening"]);
+  });
+
   it("list a dose once when the log holds it too", () => {
     expect(medsGivenOn(log(insulin), [dose({})])).toEqual([insulin]);
   });

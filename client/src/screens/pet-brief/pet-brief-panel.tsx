@@ -18,6 +18,7 @@ import { useSession } from "@/calls/hooks";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { useWeightUnit } from "@/store";
 import { Banner, Card, ErrorState, formatShortDate, LoadingState, Text } from "@/ui";
+import { medicinesOf } from "./medicines";
 import { RecentLogs } from "./recent-logs";
 
 function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
@@ -60,10 +61,16 @@ function Medications({ medications, nowMs }: Pick<PetBrief, "medications"> & { n
   return (
     <Card eyebrow="Current medications">
       {medications.length === 0 && <Text tone="secondary">None recorded</Text>}
-      {medications.map(({ reminder, lastGivenAt }) => (
-        <View key={reminder.id}>
-          <Text variant="label">{[reminder.title, reminder.dose].filter(Boolean).join(", ")}</Text>
-          <Text variant="caption">{describeRule(reminder, nowMs, zone)}</Text>
+      {medicinesOf(medications).map(({ title, schedules, lastGivenAt }) => (
+        <View key={title}>
+          <Text variant="label">{title}</Text>
+          {schedules.map((reminder) => (
+            <Text key={reminder.id} variant="caption">
+              {[reminder.dose, describeRule(reminder, nowMs, zone), !reminder.enabled && "Reminder off"]
+                .filter(Boolean)
+                .join(" · ")}
+            </Text>
+          ))}
           <Text variant="caption" tone={lastGivenAt ? "success" : "warning"}>
             {lastGivenAt ? `Last given ${describeInstant(Date.parse(lastGivenAt), nowMs, zone)}` : "No dose recorded"}
           </Text>
