@@ -28,9 +28,11 @@ export function Sparkline({ values, tone, scale = "score", height = 40 }: Sparkl
   const last = values.findLastIndex((value) => value !== null);
   const steps = values.flatMap((value, index) => (value === null ? [] : [{ index, at: `${x(index)} ${y(value)}` }]));
   const line = steps.map(({ index, at }) => `${isKnown(index - 1) ? "L" : "M"}${at}`).join("");
-  // A day with a gap on both sides has no line, so it gets a dot, as does the last.
+  // A day with a gap on both sides has no line, so it gets a dot on a stem. The last gets a dot too.
+  const isLone = (index: number): boolean => !isKnown(index - 1) && !isKnown(index + 1);
+  const stems = steps.flatMap(({ index, at }) => (isLone(index) ? `M${at}V${height}` : [])).join("");
   const dots = steps
-    .filter(({ index }) => index === last || !(isKnown(index - 1) || isKnown(index + 1)))
+    .filter(({ index }) => index === last || isLone(index))
     .map(({ at }) => `M${at}h0.01`)
     .join("");
   const meanY = y(known.reduce((sum, value) => sum + value, 0) / known.length);
@@ -40,6 +42,7 @@ export function Sparkline({ values, tone, scale = "score", height = 40 }: Sparkl
       {width > 0 && known.length > 0 && (
         <Svg width={width} height={height} stroke={colors[tone]} fill="none" style={{ position: "absolute" }}>
           <Line x1={0} x2={width} y1={meanY} y2={meanY} strokeOpacity={0.18} />
+          <Path d={stems} strokeWidth={3} strokeOpacity={0.3} />
           <Path d={line} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" />
           <Path d={dots} strokeWidth={5} strokeLinecap="round" />
         </Svg>

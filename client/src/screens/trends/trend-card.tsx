@@ -96,7 +96,9 @@ export function TrendCard({ metric, logs, today, days, unit }: TrendCardProps): 
               Average {inWords(meanOf(readings))}
             </Text>
             <Text variant="caption">
-              {readings.length} of {days} days logged
+              {isWeight
+                ? `${readings.length} ${readings.length === 1 ? "weigh-in" : "weigh-ins"}`
+                : `${readings.length} of ${days} days logged`}
             </Text>
           </View>
         </>

@@ -27,6 +27,8 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
   const dayWidth = (width - 2 * INSET) / (values.length - 1);
   const sectionHeight = PLOT_HEIGHT / axis.sections;
   const isCrowded = values.filter((value) => value !== null).length > width / 8;
+  // Columns under lone readings need more colour than a wide fill does.
+  const hasLine = values.some((value, day) => value !== null && typeof values[day + 1] === "number");
   const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
   return (
     <View aria-hidden className="flex-row gap-2">
@@ -79,13 +81,13 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               color3={color}
               thickness3={2}
               dataPointsColor={color}
-              dataPointsRadius={isCrowded ? 2 : 3.5}
+              dataPointsRadius={isCrowded ? 2 : hasLine ? 3.5 : 4.5}
               areaChart2
               areaGradientId={fillId}
               areaGradientComponent={() => (
                 <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={color} stopOpacity={0.25} />
-                  <Stop offset="1" stopColor={color} stopOpacity={0.03} />
+                  <Stop offset="0" stopColor={color} stopOpacity={hasLine ? 0.25 : 0.55} />
+                  <Stop offset="1" stopColor={color} stopOpacity={hasLine ? 0.03 : 0.12} />
                 </LinearGradient>
               )}
             />
