@@ -56,11 +56,11 @@ test("Acceptance 9: Background call", async ({ user, owner, open }) => {
     await button(owner.page, "Minimise the call").click();
     for (const tab of ["Pets", "Settings", "Reminders"]) {
       await button(owner.page, tab).click();
-      await expect(button(owner.page, "Return to call: Dr Test")).toBeVisible();
+      await expect(button(owner.page, "Return to call Dr Test")).toBeVisible();
     }
     await expectSound(owner.page);
     await screenshot(owner.page, "call-bar");
-    await button(owner.page, "Return to call: Dr Test").click();
+    await button(owner.page, "Return to call Dr Test").click();
     await expect(owner.page.getByTestId("remote-video")).toBeVisible();
     expect(await owner.page.evaluate(() => window.openedPeers.length)).toBe(connections);
     await button(owner.page, "Minimise the call").click();

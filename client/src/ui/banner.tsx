@@ -30,10 +30,12 @@ export function Banner({ tone = "teal", icon, title, message, action, children }
   return (
     <View
       role={isAlert ? "alert" : undefined}
-      className={`gap-3 rounded-xl border p-4 ${TONES[tone].tint} ${TONES[tone].border}`}
+      className={`gap-2 rounded-xl border p-3 ${TONES[tone].tint} ${TONES[tone].border}`}
     >
-      <View className="flex-row gap-3">
-        <Icon name={icon ?? ICONS[tone]} tone={tone} size={24} />
+      <View className="flex-row gap-2">
+        <View className="pt-0.5">
+          <Icon name={icon ?? ICONS[tone]} tone={tone} />
+        </View>
         <View className="flex-1 gap-1">
           {Boolean(title) && (
             <Text variant="label" tone={tone === "secondary" ? "main" : tone}>

@@ -95,25 +95,25 @@ export function CallBar(): ReactElement | null {
         <View className="w-full max-w-column flex-row items-center self-center">
           <Pressable
             role="button"
-            aria-label={`${action}: ${text}`}
             onPress={() => {
               shownCall.setState({ wantsToJoin: joins });
               router.navigate(href);
             }}
-            className={`min-h-[52px] flex-1 flex-row items-center gap-[8px] py-[6px] pl-[20px] web:focus-visible:-outline-offset-4 active:opacity-60 ${onDismiss ? "" : "pr-[20px]"}`}
+            className={`min-h-[52px] flex-1 flex-row-reverse items-center gap-[8px] py-[6px] pl-[20px] web:focus-visible:-outline-offset-4 active:opacity-60 ${onDismiss ? "" : "pr-[20px]"}`}
           >
-            <Icon name={icon} tone="page" />
-            <View aria-live="off" className="flex-1 flex-row flex-wrap items-center gap-x-2">
-              <Text variant="label" tone="page" numberOfLines={2} className="shrink">
-                {text}
-              </Text>
-              {since && <ClockText tone="page" say={(nowMs) => formatTimer(nowMs - Date.parse(since))} />}
-            </View>
+            {/* Reversed, so that a screen reader says the action first. */}
             <View className="max-w-[45%] rounded-2xl bg-page px-[12px] py-[6px]">
               <Text variant="caption" tone="main" className="text-center font-semibold">
                 {action}
               </Text>
             </View>
+            <View aria-live="off" className="flex-1 flex-row flex-wrap items-center gap-x-2">
+              <Text variant="label" tone="page" numberOfLines={3} className="shrink">
+                {text}
+              </Text>
+              {since && <ClockText aria-hidden tone="page" say={(nowMs) => formatTimer(nowMs - Date.parse(since))} />}
+            </View>
+            <Icon name={icon} tone="page" />
           </Pressable>
           {onDismiss && <IconButton icon="close" label="Dismiss" tone="page" onPress={onDismiss} />}
         </View>

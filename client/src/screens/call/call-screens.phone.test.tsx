@@ -128,7 +128,7 @@ test("C9: the bar returns to the call without joining it again", async () => {
   await signInOnDevice();
   const { session } = stageCalls(live());
   renderScreen(CallBar);
-  await press("Return to call: Dr Test");
+  await press(/^Return to call/);
   expect(screen).toHavePathnameWithParams("/call");
   expect(session.join).not.toHaveBeenCalled();
 });

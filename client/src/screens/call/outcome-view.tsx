@@ -11,6 +11,7 @@ import { Button, Card, formatDuration, goBack, IconDisc, Screen, Text } from "@/
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
 import { StartProblemBanner } from "../call-shared/start-problem";
 import { NoteForm } from "../consult-note/note-form";
+import { ReasonCard } from "../consult-note/reason-card";
 
 function explain(consultation: Consultation): string {
   const { status, notedAt, startedAt } = consultation;
@@ -103,6 +104,7 @@ export function VetOutcome({ consultation }: { consultation: Consultation }): Re
   const toQueue = (): void => router.dismissTo("/queue");
   return (
     <Screen title={outcomeTitle(consultation)} subtitle={subtitle}>
+      <ReasonCard reason={consultation.reason} />
       <NoteForm consultation={consultation} onSaved={toQueue} />
       <Button label={consultation.notedAt ? "Back to the queue" : "Write it later"} variant="ghost" onPress={toQueue} />
     </Screen>

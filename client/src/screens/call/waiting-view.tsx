@@ -54,9 +54,17 @@ export function WaitingView({
           </Text>
           <ClockText role="timer" tone="secondary" say={(nowMs) => `${formatTimer(deadlineMs - nowMs)} left`} />
         </View>
-        <View className="aspect-[4/3] max-h-[360px] w-full items-center justify-center bg-raised">
-          {hasPicture ? <OwnPicture /> : <Avatar role="owner" />}
-          <View className="absolute bottom-[8px] max-w-[95%] rounded-2xl bg-page/90 px-[12px] py-[4px]">
+        <View
+          className={`w-full items-center justify-end gap-2 bg-raised p-2 ${hasPicture ? "aspect-[4/3] max-h-[360px]" : "pt-4"}`}
+        >
+          {hasPicture ? (
+            <View className="absolute inset-0">
+              <OwnPicture />
+            </View>
+          ) : (
+            <Avatar role="owner" size={72} />
+          )}
+          <View className="max-w-full rounded-2xl bg-page/90 px-3 py-1">
             <Text variant="caption" tone="main" className="text-center">
               Nobody can see or hear you yet
             </Text>

@@ -5,8 +5,9 @@ import { describeError } from "@/api";
 import { consultationQuery } from "@/calls/notes/vet-queries";
 import { OFFLINE } from "@/calls/wording";
 import { deviceTimeZone } from "@/platform/time-zone";
-import { Banner, Card, ErrorState, formatDateTime, goBack, LoadingState, Screen, Text } from "@/ui";
+import { Banner, ErrorState, formatDateTime, goBack, LoadingState, Screen } from "@/ui";
 import { NoteForm } from "./note-form";
+import { ReasonCard } from "./reason-card";
 
 export function ConsultNoteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -25,11 +26,7 @@ export function ConsultNoteScreen(): ReactElement {
   const subtitle = `${petName ?? "Deleted pet"} · ${formatDateTime(requestedAt, deviceTimeZone())}`;
   return (
     <Screen title="Consult note" subtitle={subtitle} back="/queue">
-      {Boolean(reason) && (
-        <Card eyebrow="Reason for the call">
-          <Text>{reason}</Text>
-        </Card>
-      )}
+      <ReasonCard reason={reason} />
       <NoteForm key={id} consultation={consultation} onSaved={() => goBack("/queue")} />
     </Screen>
   );

@@ -9,10 +9,11 @@ import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
 import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { useOnline } from "@/platform/network";
-import { Button, FormSegmentedControl, FormSelectField, FormTextField, Icon, Screen, Text } from "@/ui";
+import { Button, FormSegmentedControl, FormTextField, Icon, Screen, Text } from "@/ui";
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
 import { PracticeButton } from "../call-shared/practice-button";
 import { StartProblemDialog } from "../call-shared/start-problem";
+import { PetField } from "../pet-shared/pet-field";
 import { HistoryButton } from "./history-button";
 import { VetsOnline } from "./vets-online";
 
@@ -22,9 +23,6 @@ const MODES = [
   { value: "video", label: "Video", icon: "videocam" },
   { value: "voice", label: "Voice", icon: "call" },
 ] as const;
-
-/** Up to this many pets fit side by side. */
-const FEW_PETS = 3;
 
 export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }): ReactElement {
   const session = useSession();
@@ -63,7 +61,6 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
 
   const canCall = isOnline && Boolean(vets?.online);
   const isStuck = !isOnline || vets?.online === 0;
-  const PetField = pets.length > FEW_PETS ? FormSelectField : FormSegmentedControl;
   const footer =
     isInCall && !isStarting ? (
       <Button label="Open your consultation" icon="call" onPress={() => router.navigate("/call")} />
@@ -85,21 +82,22 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
     );
 
   return (
-    <Screen title="Talk to a vet" action={<HistoryButton />} footer={footer}>
-      {isStuck && <EmergencyAdvice offerToSave />}
+    <Screen
+      title="Talk to a vet"
+      subtitle={pets.length === 1 ? `About ${pet.name}` : undefined}
+      action={<HistoryButton />}
+      footer={footer}
+    >
+      <EmergencyAdvice offerToSave={isStuck} />
       {isStuck && <PracticeButton />}
-      <PetField
-        control={control}
-        name="petId"
-        label="Pet"
-        options={pets.map(({ id, name }) => ({ value: id, label: name }))}
-      />
+      <PetField pets={pets} petId={pet.id} onChange={(id) => setValue("petId", id)} />
       <FormTextField
         control={control}
         name="reason"
         label="What is worrying you?"
         placeholder="Hasn't eaten since yesterday…"
         multiline
+        numberOfLines={3}
       />
       <FormSegmentedControl control={control} name="mode" label="Kind of call" hideLabel options={MODES} />
       <View className="flex-row gap-2">
@@ -109,7 +107,6 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
           care plan, weight, medications and the last {VET_LOG_DAYS} days of logs, only during the call.
         </Text>
       </View>
-      {!isStuck && <EmergencyAdvice offerToSave />}
       <StartProblemDialog problem={problem} onVoice={callByVoice} onDismiss={cancel} />
     </Screen>
   );

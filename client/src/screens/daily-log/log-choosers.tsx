@@ -1,22 +1,7 @@
-import { addCalendarDays, type CalendarDate, type Pet } from "@senior-pet-care/core";
+import { addCalendarDays, type CalendarDate } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { DateField, IconButton, SegmentedControl, SelectField } from "@/ui";
-
-const MOST_PETS_SIDE_BY_SIDE = 3;
-
-interface PetFieldProps {
-  pets: Pet[];
-  petId: string;
-  onChange: (petId: string) => void;
-}
-
-export function PetField({ pets, petId, onChange }: PetFieldProps): ReactElement | null {
-  if (pets.length < 2) return null;
-  const Field = pets.length > MOST_PETS_SIDE_BY_SIDE ? SelectField : SegmentedControl;
-  const options = pets.map(({ id, name }) => ({ value: id, label: name }));
-  return <Field label="Pet" value={petId} options={options} onChange={onChange} />;
-}
+import { DateField, IconButton } from "@/ui";
 
 interface DayFieldProps {
   date: string;

@@ -16,7 +16,8 @@ import {
   Screen,
   useLeaveGuard,
 } from "@/ui";
-import { DayField, PetField } from "./log-choosers";
+import { PetField } from "../pet-shared/pet-field";
+import { DayField } from "./log-choosers";
 import { dateProblem, logDraft, logFormSchema, logValues, type CheckedLog } from "./log-form";
 import { MedicationChecklist } from "./medication-checklist";
 import { ScoreFields } from "./score-fields";

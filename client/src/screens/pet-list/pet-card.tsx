@@ -2,7 +2,8 @@ import { describePet, type CalendarDate, type Pet } from "@senior-pet-care/core"
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { Badge, Card, Icon, IconDisc, Text } from "@/ui";
+import { Badge, Card, Icon, Text } from "@/ui";
+import { SpeciesDisc } from "../pet-shared/species-disc";
 
 interface PetCardProps {
   pet: Pet;
@@ -14,7 +15,7 @@ export const PetCard = memo(function PetCard({ pet, today, isLogged }: PetCardPr
   return (
     <Card onPress={() => router.push(`/pets/${pet.id}`)}>
       <View className="flex-row items-center gap-3">
-        <IconDisc name="paw" size={56} />
+        <SpeciesDisc species={pet.species} size={56} />
         <View className="flex-1 gap-1">
           <Text variant="title">{pet.name}</Text>
           <Text tone="secondary">{describePet(pet, today)}</Text>

@@ -14,9 +14,11 @@ export function ActionTiles({ petId }: { petId: string }): ReactElement {
     <TileGrid>
       {tiles.map(({ label, icon, href }) => (
         <Card key={label} className={TILE_CLASS} onPress={() => router.push(href)}>
-          <View className="flex-row flex-wrap items-center gap-2">
-            <IconDisc name={icon} />
-            <Text variant="label">{label}</Text>
+          <View className="-mx-1 flex-row items-center gap-2">
+            <IconDisc name={icon} size={32} />
+            <Text variant="label" className="shrink">
+              {label}
+            </Text>
           </View>
         </Card>
       ))}

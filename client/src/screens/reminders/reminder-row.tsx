@@ -31,10 +31,10 @@ export function ReminderRow(props: ReminderRowProps): ReactElement {
           role="button"
           accessibilityHint="Edits the reminder"
           onPress={() => router.push(`/reminders/${reminder.id}`)}
-          className="flex-1 flex-row gap-3 py-3 pl-4 pr-2 web:focus-visible:-outline-offset-2 active:bg-pressed"
+          className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1 py-3 pl-4 pr-2 web:focus-visible:-outline-offset-2 active:bg-pressed"
         >
           <IconDisc name={REMINDER_TYPE_LOOKS[reminder.type].icon} tone={next ? "teal" : "muted"} />
-          <View className="flex-1 gap-0.5">
+          <View className="shrink grow basis-32 gap-0.5">
             <Text variant="label" tone={next ? "main" : "secondary"}>
               {reminder.title}
             </Text>

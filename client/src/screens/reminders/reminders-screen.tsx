@@ -18,10 +18,11 @@ function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): 
   const rows = reminders.map((reminder) => ({ reminder, next: nextAlert(reminder) }));
   // Switching one off leaves it under the owner's thumb; only finished courses sink.
   const rank = ({ reminder, next }: (typeof rows)[number]): number => Number(reminder.enabled && !next);
+  const place = ({ reminder }: (typeof rows)[number]): string => `${reminder.time} ${reminder.startDate}`;
   return (
     <Card flush eyebrow={pet.name}>
       {rows
-        .sort((a, b) => rank(a) - rank(b))
+        .sort((a, b) => rank(a) - rank(b) || place(a).localeCompare(place(b)))
         .map((row) => (
           <ReminderRow key={row.reminder.id} {...row} {...now} />
         ))}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge, Button, Card, formatTimer, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
+import { SpeciesDisc } from "../pet-shared/species-disc";
 
 interface RequestCardProps {
   entry: QueueEntry;
@@ -21,8 +22,9 @@ export function RequestCard({ entry, isAccepting, disabled, onAccept }: RequestC
   return (
     <View role="listitem">
       <Card>
-        <View className="flex-row flex-wrap items-start justify-between gap-2">
-          <View className="shrink">
+        <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
+          <SpeciesDisc species={species} size={44} />
+          <View className="shrink grow">
             <Text variant="title" heading={3}>
               {petName}
             </Text>

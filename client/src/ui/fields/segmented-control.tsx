@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string | number>({
           <View
             role="radiogroup"
             {...access}
-            className={`flex-row flex-wrap gap-1 rounded-lg border bg-raised p-1 ${frame.error ? "border-danger" : "border-line-field"}`}
+            className={`flex-row flex-wrap gap-0.5 rounded-lg border bg-raised p-1 ${frame.error ? "border-danger" : "border-line-field"}`}
           >
             {options.map((option) => {
               const isChosen = option.value === value;
@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                   // In a browser the group is one tab stop, and arrow keys move within it.
                   tabIndex={Platform.OS === "web" && option !== entry ? -1 : 0}
                   onPress={() => onChange(option.value)}
-                  className={`min-h-12 min-w-[48px] max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-1.5 active:bg-pressed ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
+                  className={`min-h-12 min-w-[48px] max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
                 >
                   {option.icon && <Icon name={option.icon} tone={tone} />}
                   <Text variant="label" tone={tone} className="shrink text-center">

@@ -17,6 +17,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
+  const height = !input.multiline ? "" : (input.numberOfLines ?? 4) < 4 ? "min-h-20" : "min-h-28";
   return (
     <FieldFrame label={label} hint={hint} error={error} trailing={trailing}>
       {(access) => (
@@ -29,7 +30,7 @@ export function TextField({
           {...access}
           {...input}
           onChangeText={(text) => onChange(text)}
-          className={`${fieldBox(error)} py-2.5 text-body text-main ${input.multiline ? "min-h-28" : ""} ${className}`}
+          className={`${fieldBox(error)} py-2.5 text-body text-main ${height} ${className}`}
         />
       )}
     </FieldFrame>

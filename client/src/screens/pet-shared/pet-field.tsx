@@ -1,0 +1,19 @@
+import type { Pet } from "@senior-pet-care/core";
+import type { ReactElement } from "react";
+import { SegmentedControl, SelectField } from "@/ui";
+
+const MOST_PETS_SIDE_BY_SIDE = 3;
+
+interface PetFieldProps {
+  pets: Pet[];
+  petId: string;
+  onChange: (petId: string) => void;
+}
+
+/** A lone pet is no choice, so the screen's subtitle must name it. */
+export function PetField({ pets, petId, onChange }: PetFieldProps): ReactElement | null {
+  if (pets.length < 2) return null;
+  const Field = pets.length > MOST_PETS_SIDE_BY_SIDE ? SelectField : SegmentedControl;
+  const options = pets.map(({ id, name }) => ({ value: id, label: name }));
+  return <Field label="Pet" value={petId} options={options} onChange={onChange} />;
+}
