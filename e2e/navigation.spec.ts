@@ -1,4 +1,4 @@
-import { expect, expectAccessible, screenshot, seedLog, seedPet, test } from "./harness";
+import { expect, expectAccessible, expectFitsLargeText, seedLog, seedPet, test } from "./harness";
 
 test("each role reaches only its own screens", async ({ open }) => {
   const stranger = await open.signedOut({ path: "/log" });
@@ -38,24 +38,15 @@ test.describe("with text at 200% on a small phone", () => {
     const { page, goto } = await open.as(user, { viewport: { width: 360, height: 740 } });
     await expect(page.getByText(pet.name)).toBeVisible();
 
-    for (const [name, path, lastShown] of [
-      ["pets", "/pets", "Miso"],
-      ["log", "/log", "Note (optional)"],
-      ["trends", `/pets/${pet.id}/trends`, "Average 16 kg"],
-      ["settings", "/settings", "Sign out"],
+    for (const [path, lastShown] of [
+      ["/pets", "Miso"],
+      ["/log", "Note (optional)"],
+      [`/pets/${pet.id}/trends`, "Average 16 kg"],
+      ["/settings", "Sign out"],
     ]) {
       await goto(path);
-      await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
       await expect(page.getByText(lastShown).last()).toBeVisible();
-      await screenshot(page, `large-text-${name}`);
-      const pushedOff = await page.evaluate(() =>
-        [...document.querySelectorAll("[dir=auto], input, textarea, button")]
-          .filter(
-            (element) => element.getBoundingClientRect().left < 0 || element.getBoundingClientRect().right > innerWidth,
-          )
-          .map((element) => element.outerHTML),
-      );
-      expect(pushedOff, name).toEqual([]);
+      await expectFitsLargeText(page);
     }
   });
 });

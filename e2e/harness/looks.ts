@@ -18,6 +18,23 @@ export async function expectAccessible(page: Page): Promise<void> {
   expect(serious).toEqual([]);
 }
 
+/** Fails if text at 200% pushes any words or field off the side of the screen as it stands. */
+export async function expectFitsLargeText(page: Page): Promise<void> {
+  const setTextSize = (size: string): Promise<string> =>
+    page.evaluate((size) => (document.documentElement.style.fontSize = size), size);
+  const pushedOff = (): Promise<string[]> =>
+    page.evaluate(() =>
+      [...document.querySelectorAll("[dir=auto], input, textarea, button")]
+        .filter(
+          (element) => element.getBoundingClientRect().left < 0 || element.getBoundingClientRect().right > innerWidth,
+        )
+        .map((element) => element.outerHTML),
+    );
+  await setTextSize("200%");
+  await expect.poll(pushedOff).toEqual([]);
+  await setTextSize("");
+}
+
 /** Saves .screenshots/NAME.png at the repository's root, for a person to look at. Nothing compares it. */
 export async function screenshot(page: Page, name: string): Promise<void> {
   const path = fileURLToPath(new URL(`../../.screenshots/${name}.png`, import.meta.url));
