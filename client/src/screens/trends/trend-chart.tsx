@@ -53,7 +53,10 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
           {width > 0 && (
             <LineChart
               // The library makes three views for each point of its first series, so that is the mean, which has two.
-              data={[{ value: mean - axis.low, spacing: width - 2 * INSET }, { value: mean - axis.low, spacing: 0 }]}
+              data={[
+                { value: mean - axis.low, spacing: width - 2 * INSET },
+                { value: mean - axis.low, spacing: 0 },
+              ]}
               data2={fillOutline(aboveAxis, dayWidth)}
               data3={aboveAxis.map((value) => ({ value: value ?? undefined }))}
               interpolateMissingValues={false}
