@@ -30,7 +30,7 @@ const MAX_READERS = 32;
 
 /**
  * A write has the connection to itself, since expo-sqlite lets a transaction absorb any query that overlaps it. Reads
- * share it: each takes five trips to SQLite's thread, and a screen's reads should make those trips together.
+ * share it: each takes three trips to SQLite's thread, and a screen's reads should make those trips together.
  */
 export function createDatabase(driver: SqlDriver): Database {
   const turn = new Semaphore(MAX_READERS);

@@ -16,6 +16,7 @@ export { Icon, IconDisc, type IconName } from "./icon";
 export { ListRow } from "./list-row";
 export { Logo } from "./logo";
 export { Screen } from "./screen";
+export { Screenful } from "./screenful";
 export { Sparkline } from "./sparkline";
 export { StatTile, TILE_CLASS, TileGrid } from "./stat-tile";
 export { EmptyState, ErrorState, LoadingState } from "./states";

@@ -3,7 +3,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useNextAlert, useNow } from "@/reminders";
 import { usePets, useReminders } from "@/store";
-import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen } from "@/ui";
+import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen, Screenful } from "@/ui";
 import { AlertProblemBanner } from "./alert-banners";
 import { ReachNote, TestAlertCard } from "./alerts-card";
 import { ReminderRow } from "./reminder-row";
@@ -64,9 +64,11 @@ function ReminderList({ pets, reminders, only }: { pets: Pet[]; reminders: Remin
           onPress={() => router.push("/today")}
         />
       </Card>
-      {(only ? [only] : pets).map((pet) => (
-        <PetReminders key={pet.id} pet={pet} reminders={reminders.filter(({ petId }) => petId === pet.id)} />
-      ))}
+      <Screenful count={3}>
+        {(only ? [only] : pets).map((pet) => (
+          <PetReminders key={pet.id} pet={pet} reminders={reminders.filter(({ petId }) => petId === pet.id)} />
+        ))}
+      </Screenful>
       {only && pets.length > 1 && (
         <Button label="Show all pets" variant="ghost" onPress={() => router.setParams({ petId: undefined })} />
       )}

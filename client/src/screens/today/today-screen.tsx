@@ -12,7 +12,18 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
 import { usePets, useReminders, useToday } from "@/store";
-import { Button, Card, EmptyState, ErrorState, formatDate, formatDay, IconButton, LoadingState, Screen } from "@/ui";
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorState,
+  formatDate,
+  formatDay,
+  IconButton,
+  LoadingState,
+  Screen,
+  Screenful,
+} from "@/ui";
 import { TravelPrompt } from "../reminders/travel-prompt";
 import { DoseRow } from "./dose-row";
 import { describeProgress } from "./dose-words";
@@ -35,19 +46,21 @@ function DoseCard({
   if (doses.length === 0 || !pets) return null;
   return (
     <Card flush eyebrow={eyebrow}>
-      {doses.map((dose) => {
-        const petName = pets.find(({ id }) => id === dose.petId)?.name ?? "";
-        return (
-          <DoseRow
-            key={doseKey(dose)}
-            dose={dose}
-            petName={petName}
-            now={now}
-            hasAlerted={settled.has(doseKey(dose))}
-            canRecord={canRecord}
-          />
-        );
-      })}
+      <Screenful count={6}>
+        {doses.map((dose) => {
+          const petName = pets.find(({ id }) => id === dose.petId)?.name ?? "";
+          return (
+            <DoseRow
+              key={doseKey(dose)}
+              dose={dose}
+              petName={petName}
+              now={now}
+              hasAlerted={settled.has(doseKey(dose))}
+              canRecord={canRecord}
+            />
+          );
+        })}
+      </Screenful>
     </Card>
   );
 }

@@ -29,6 +29,10 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
   const isCrowded = values.filter((value) => value !== null).length > width / 8;
   // Columns under lone readings need more colour than a wide fill does.
   const hasLine = values.some((value, day) => value !== null && typeof values[day + 1] === "number");
+  // On a crowded chart the dots would merge, so only a day that no line reaches keeps its own.
+  const hasDot = (day: number): boolean =>
+    typeof values[day] === "number" &&
+    !(isCrowded && (typeof values[day - 1] === "number" || typeof values[day + 1] === "number"));
   const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
   return (
     <View aria-hidden className="flex-row gap-2">
@@ -58,7 +62,7 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
                 { value: mean - axis.low, spacing: 0 },
               ]}
               data2={fillOutline(aboveAxis, dayWidth)}
-              data3={aboveAxis.map((value) => ({ value: value ?? undefined }))}
+              data3={aboveAxis.map((value, day) => ({ value: value ?? undefined, hideDataPoint: !hasDot(day) }))}
               interpolateMissingValues={false}
               width={width}
               height={PLOT_HEIGHT}
@@ -66,6 +70,8 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               initialSpacing={INSET}
               endSpacing={INSET}
               disableScroll
+              // The library runs its animations for seconds even when none is shown.
+              animationDuration={0}
               maxValue={axis.step * axis.sections}
               noOfSections={axis.sections}
               hideYAxisText
