@@ -6,7 +6,7 @@ import { historyRefresh, markNotesRead } from "@/calls/notes/follow-notes";
 import { historyPreference, unreadNotesPreference } from "@/calls/notes/history";
 import { OFFLINE } from "@/calls/wording";
 import { currentStore, usePets, usePreference } from "@/store";
-import { Banner, Button, EmptyState, ErrorState, LoadingState, Screen, Text } from "@/ui";
+import { Banner, Button, EmptyState, ErrorState, LoadingState, Screen, Screenful, Text } from "@/ui";
 import { ConsultationCard } from "./consultation-card";
 
 const PAGE = 10;
@@ -65,14 +65,18 @@ export function ConsultHistoryScreen(): ReactElement {
           }}
         />
       )}
-      {consultations?.slice(0, shownCount).map((consultation) => (
-        <ConsultationCard
-          key={consultation.id}
-          consultation={consultation}
-          petLabel={petId ? undefined : labelOf(consultation.petId)}
-          petExists={nameOf(consultation.petId) !== undefined}
-        />
-      ))}
+      {consultations && (
+        <Screenful count={4}>
+          {consultations.slice(0, shownCount).map((consultation) => (
+            <ConsultationCard
+              key={consultation.id}
+              consultation={consultation}
+              petLabel={petId ? undefined : labelOf(consultation.petId)}
+              petExists={nameOf(consultation.petId) !== undefined}
+            />
+          ))}
+        </Screenful>
+      )}
       {consultations && consultations.length > shownCount && (
         <Button label="Show earlier calls" variant="outline" onPress={() => setShownCount(shownCount + PAGE)} />
       )}
