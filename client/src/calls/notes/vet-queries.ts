@@ -1,11 +1,19 @@
 import type { Consultation } from "@senior-pet-care/core";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import { queryClient } from "@/api";
+import { currentStore } from "@/store";
 import { consultationsApi } from "../services";
+import { dropOrphanedDrafts } from "./drafts";
 
 export const unwrittenNotesQuery = {
   queryKey: ["unwritten-notes"],
-  queryFn: () => consultationsApi.list({ unwritten: true }),
+  async queryFn() {
+    const store = currentStore();
+    const awaited = await consultationsApi.list({ unwritten: true });
+    // The list must show even if this fails. The next reading tries again.
+    void Promise.allSettled([dropOrphanedDrafts(store, awaited, consultationsApi.get)]);
+    return awaited;
+  },
 } satisfies UseQueryOptions<Consultation[]>;
 
 const unwritten = (): Consultation[] | undefined => queryClient.getQueryData(unwrittenNotesQuery.queryKey);

@@ -50,7 +50,7 @@ export function stageCalls(view: Partial<CallView> = {}, lobbyView: Partial<Lobb
     now: () => NOW_MS,
     ...{ request: command(), accept: command(), join: command(), hangUp: command(), dismiss: command() },
     ...{ setMuted: command(), setCameraOn: command(), flipCamera: command(), setWatching: command() },
-    ...{ networkChanged: command(), leaveAll: command(), stop: command() },
+    ...{ leaveAll: command(), stop: command() },
   };
   const lobby = {
     store: createStore<LobbyView>(() => ({ connected: true, vets: null, queue: [], presence: null, ...lobbyView })),

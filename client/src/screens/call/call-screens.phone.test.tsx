@@ -173,6 +173,19 @@ test("a note's draft is kept until the server has the note", async () => {
   expect(store.preference(noteDraftsPreference)).toEqual({});
 });
 
+test("a draft is removed once its owner has deleted their account, and no other is", async () => {
+  const { store } = await signInOnDevice("vet");
+  const draft = { vetNote: "Names the owner", followUp: "" };
+  await store.setPreference(noteDraftsPreference, { orphaned: draft, edited: draft });
+  jest.spyOn(consultationsApi, "list").mockResolvedValue([]);
+  jest
+    .spyOn(consultationsApi, "get")
+    .mockImplementation(async (id) => consultation({ ownerId: id === "orphaned" ? null : "still-there" }));
+  stageCalls({}, { presence: AVAILABLE });
+  renderScreen(VetQueueScreen, { url: "/queue" });
+  await waitFor(() => expect(store.preference(noteDraftsPreference)).toEqual({ edited: draft }));
+});
+
 test("Consult History opens from the device, and a follow-up leads to a filled-in reminder", async () => {
   const { store } = await signInOnDevice();
   const pet = await store.savePet({ name: "Biscuit", species: "dog" });
