@@ -5,7 +5,7 @@ export default defineConfig({
   testMatch: "*.spec.ts",
   globalSetup: "./harness/global-setup.ts",
   // A video call keeps two cores busy.
-  workers: 1,
+  workers: "50%",
   forbidOnly: process.env.CI === "true",
   reporter: "list",
   timeout: 180_000,
