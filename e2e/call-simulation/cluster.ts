@@ -68,7 +68,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
     token: (userId: string) => signAccessToken(base, userId),
     crash(process: Process, downMs: number) {
       if (!process.board) return;
-      process.board.stop();
+      void process.board.stop();
       process.board = null;
       process.onCrash.forEach((cut) => cut());
       time.after(downMs, () => void (process.board = boot(process.context)));

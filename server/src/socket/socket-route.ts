@@ -43,7 +43,6 @@ export function registerSocket(app: App, context: Context): void {
   });
   app.addHook("onClose", async () => {
     clearInterval(ticker);
-    board.stop();
-    await ticking;
+    await Promise.all([board.stop(), ticking]);
   });
 }

@@ -19,6 +19,8 @@ export class Switchboard {
   readonly calls: CallFeed;
   private readonly lobby: LobbyFeed;
   private readonly subscriptions: (() => void)[];
+  private lobbySent = Promise.resolve();
+  private stopped = false;
   private listeningSinceMs: number;
   private tickedAtMs: number;
 
@@ -39,7 +41,10 @@ export class Switchboard {
   }
 
   refreshLobby(): void {
-    this.lobby.refresh().catch((error: unknown) => this.context.log.warn({ err: error }, "queue not refreshed"));
+    if (this.stopped) return;
+    this.lobbySent = this.lobby
+      .refresh()
+      .catch((error: unknown) => this.context.log.warn({ err: error }, "queue not refreshed"));
   }
 
   /** Records who is there, fires the deadlines, and sends whatever a socket has missed. */
@@ -56,8 +61,11 @@ export class Switchboard {
     }
   }
 
-  stop(): void {
+  /** Resolves once it has stopped using the database. */
+  stop(): Promise<void> {
+    this.stopped = true;
     for (const unsubscribe of this.subscriptions) unsubscribe();
+    return this.lobbySent;
   }
 
   private async recordPresence(): Promise<void> {
