@@ -68,5 +68,11 @@ test("no line is drawn across a missing day, or past the last log", async ({ ope
         .map((path) => [dayOf(path.getBBox().x), dayOf(path.getBBox().x + path.getBBox().width)].join(" to "));
     });
   await expect.poll(spansOfLines).toEqual(["0 to 1", "4 to 5"]);
+  // The fill is drawn apart from the line, so they must meet: the first dot is the highest, and the leftmost.
+  const [fill, dot] = [
+    await chart.locator("polygon").boundingBox(),
+    await chart.locator("circle").first().boundingBox(),
+  ];
+  expect(Math.hypot(fill.x - dot.x - dot.width / 2, fill.y - dot.y - dot.height / 2)).toBeLessThan(2);
   await screenshot(page, "trends-gaps");
 });

@@ -23,11 +23,7 @@ test("the weight axis holds every weight, from a mouse to a horse, with distinct
 });
 
 test("the fill stands on the logged days alone, with upright sides, and a lone day gets a column", () => {
-  let x = 0;
-  const corners = fillOutline([null, null, 3, 1, null, null, 2], 10).map(({ value, spacing }) => {
-    x += spacing;
-    return `${Math.round(x - spacing)},${value}`;
-  });
+  const corners = fillOutline([null, null, 3, 1, null, null, 2], 10).map(({ x, value }) => `${x},${value}`);
 
-  expect(corners.join(" ")).toBe("0,0 20,0 20,3 30,1 30,0 56,0 56,2 64,2 64,0");
+  expect(corners.join(" ")).toBe("20,0 20,3 30,1 30,0 56,0 56,2 64,2 64,0");
 });

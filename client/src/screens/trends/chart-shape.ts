@@ -31,37 +31,28 @@ export function axisLabels({ low, step, sections }: Axis): string[] {
 
 const COLUMN_WIDTH = 8;
 
-interface FillPoint {
+interface Corner {
+  /** From the first day. */
+  x: number;
   value: number;
-  /** The distance to the next point. */
-  spacing: number;
 }
 
 /**
- * The outline of the soft fill under a line, from the first day on. The chart library cannot fill under a broken line,
- * so this is a series of its own: it drops straight to the axis on both sides of each gap, and never slopes there.
- * A reading with a gap on both sides, as most weigh-ins are, stands on a narrow column.
+ * The outline of the soft fill under a line. It drops straight to the axis on both sides of each gap, and never slopes
+ * there. A reading with a gap on both sides, as most weigh-ins are, stands on a narrow column.
  */
-export function fillOutline(values: readonly (number | null)[], dayWidth: number): FillPoint[] {
+export function fillOutline(values: readonly (number | null)[], dayWidth: number): Corner[] {
   const isMissing = (day: number): boolean => typeof values[day] !== "number";
-  const columnReach = Math.min(COLUMN_WIDTH / 2 / dayWidth, 0.8);
-  const corners = values.flatMap((value, day) => {
-    const foot = { day, value: 0 };
-    if (value === null) return day === 0 ? [foot] : [];
-    if (isMissing(day - 1) && isMissing(day + 1)) {
-      const [left, right] = [day - columnReach, day + columnReach];
-      const column = [
-        { day: left, value: 0 },
-        { day: left, value },
-        { day: right, value },
-        { day: right, value: 0 },
-      ];
-      return day === 0 ? [foot, ...column] : column;
-    }
-    return [...(isMissing(day - 1) ? [foot] : []), { day, value }, ...(isMissing(day + 1) ? [foot] : [])];
+  const columnReach = Math.min(COLUMN_WIDTH / 2, dayWidth * 0.8);
+  return values.flatMap((value, day) => {
+    if (value === null) return [];
+    const [opens, closes] = [isMissing(day - 1), isMissing(day + 1)];
+    const reach = opens && closes ? columnReach : 0;
+    const [left, right] = [day * dayWidth - reach, day * dayWidth + reach];
+    return [
+      ...(opens ? [{ x: left, value: 0 }] : []),
+      ...[...new Set([left, right])].map((x) => ({ x, value })),
+      ...(closes ? [{ x: right, value: 0 }] : []),
+    ];
   });
-  return corners.map(({ day, value }, index) => ({
-    value,
-    spacing: ((corners[index + 1]?.day ?? day) - day) * dayWidth,
-  }));
 }

@@ -1,7 +1,7 @@
 import { useId, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import { LinearGradient, Stop } from "react-native-svg";
+import Svg, { LinearGradient, Polygon, Stop } from "react-native-svg";
 import { colors, Text } from "@/ui";
 import { axisLabels, fillOutline, type Axis } from "./chart-shape";
 
@@ -22,7 +22,6 @@ const INSET = 6;
 
 export function TrendChart({ values, mean, axis, color, children }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  // The library gives every fill one id, so in a browser all four would take the first chart's colour.
   const fillId = useId();
   const dayWidth = (width - 2 * INSET) / (values.length - 1);
   const sectionHeight = PLOT_HEIGHT / axis.sections;
@@ -34,6 +33,8 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
     typeof values[day] === "number" &&
     !(isCrowded && (typeof values[day - 1] === "number" || typeof values[day + 1] === "number"));
   const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
+  const heightOf = (value: number): number => TOP_GAP + PLOT_HEIGHT - (value / axis.step) * sectionHeight;
+  const fill = fillOutline(aboveAxis, dayWidth).map(({ x, value }) => `${INSET + x},${heightOf(value)}`);
   return (
     <View aria-hidden className="flex-row gap-2">
       {/* The library's own labels have a fixed width, which large text would overflow. */}
@@ -54,6 +55,16 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
           className="overflow-hidden web:[&_svg]:overflow-visible"
           style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}
         >
+          {/* The chart library cannot fill under a broken line. */}
+          {width > 0 && (
+            <Svg width={width} height={TOP_GAP + PLOT_HEIGHT} style={{ position: "absolute" }}>
+              <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
+                <Stop offset="0" stopColor={color} stopOpacity={hasLine ? 0.25 : 0.55} />
+                <Stop offset="1" stopColor={color} stopOpacity={hasLine ? 0.03 : 0.12} />
+              </LinearGradient>
+              <Polygon points={fill.join(" ")} fill={`url(#${fillId})`} />
+            </Svg>
+          )}
           {width > 0 && (
             <LineChart
               // The library makes three views for each point of its first series, so that is the mean, which has two.
@@ -61,8 +72,7 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
                 { value: mean - axis.low, spacing: width - 2 * INSET },
                 { value: mean - axis.low, spacing: 0 },
               ]}
-              data2={fillOutline(aboveAxis, dayWidth)}
-              data3={aboveAxis.map((value, day) => ({ value: value ?? undefined, hideDataPoint: !hasDot(day) }))}
+              data2={aboveAxis.map((value, day) => ({ value: value ?? undefined, hideDataPoint: !hasDot(day) }))}
               interpolateMissingValues={false}
               width={width}
               height={PLOT_HEIGHT}
@@ -85,20 +95,10 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
               thickness1={1}
               strokeDashArray1={[4, 4]}
               hideDataPoints1
-              color2="transparent"
-              hideDataPoints2
-              color3={color}
-              thickness3={2}
+              color2={color}
+              thickness2={2}
               dataPointsColor={color}
               dataPointsRadius={isCrowded ? 2 : hasLine ? 3.5 : 4.5}
-              areaChart2
-              areaGradientId={fillId}
-              areaGradientComponent={() => (
-                <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={color} stopOpacity={hasLine ? 0.25 : 0.55} />
-                  <Stop offset="1" stopColor={color} stopOpacity={hasLine ? 0.03 : 0.12} />
-                </LinearGradient>
-              )}
             />
           )}
         </View>
