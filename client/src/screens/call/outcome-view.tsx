@@ -87,12 +87,12 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
           {isPractice ? "That was only practice: nobody saw or heard you." : explain(consultation)}
         </Text>
       </View>
+      {!wentWell && !isPractice && <EmergencyAdvice />}
       {Boolean(urgesRetry && reason) && (
         <Card eyebrow="Your reason">
           <Text>{reason}</Text>
         </Card>
       )}
-      {!wentWell && !isPractice && <EmergencyAdvice />}
     </Screen>
   );
 }
