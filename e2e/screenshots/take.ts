@@ -22,10 +22,7 @@ const browsers: Browser[] = [];
 /** Chromium takes one film for all its cameras, so each side needs a browser. One JPEG is a film of one frame. */
 async function launchSeeing(picture: string): Promise<Browser> {
   const path = join(films, `${browsers.length}.mjpeg`);
-  const browser = await chromium.launch({
-    ...launchOptions(`--use-file-for-fake-video-capture=${path}`),
-    env: { ...process.env, LANGUAGE: "en_GB" },
-  });
+  const browser = await chromium.launch(launchOptions(`--use-file-for-fake-video-capture=${path}`));
   browsers.push(browser);
   const page = await browser.newPage({ viewport: CAMERA_SIZE });
   await page.setContent(picture);
