@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
-import { DESKTOP, expect, expectAccessible, expectFitsLargeText, test } from "./harness";
-import { acceptCall, button, goAvailable, heading, requestCall } from "./harness/call-steps";
+import { button, DESKTOP, expect, expectAccessible, expectFitsLargeText, test } from "./harness";
+import { acceptCall, goAvailable, heading, requestCall } from "./harness/call-steps";
 import { HOUSEHOLD_NOW, seedHousehold } from "./harness/household";
 
 test.use({ serverOptions: { now: HOUSEHOLD_NOW } });
