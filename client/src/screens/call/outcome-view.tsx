@@ -18,7 +18,8 @@ function explain(consultation: Consultation): string {
   const name = otherName(consultation, "owner");
   if (status === "expired") return "One tap puts you back in the queue.";
   if (status === "cancelled") return "No vet was connected.";
-  if (status === "failed") return "Move closer to your Wi-Fi or switch to mobile data, then ask again.";
+  if (status === "failed")
+    return "You can ask again with one tap. If your signal is weak, move closer to your Wi-Fi first.";
   if (notedAt) return `${name} has written a note about the call.`;
   return startedAt
     ? `${name} will write a note. You'll be told when it arrives.`
