@@ -19,11 +19,13 @@ test.for(SEEDS)(
       return tellStory({ time, dice, cluster }, number);
     });
     const results = await time.runUntil(Promise.all(stories));
+    // Closing the database cuts short whatever the processes are reading.
+    const errors = [...cluster.errors];
     await cluster.close();
 
     const failures = results.flatMap(({ failure }) => failure ?? []);
     expect(failures.slice(0, 3).join("\n\n"), `${failures.length} stories went wrong`).toBe("");
-    expect(cluster.errors).toEqual([]);
+    expect(errors).toEqual([]);
     expect(results.map(({ outcome }) => outcome)).toEqual(
       expect.arrayContaining(["active", "ended", "failed", "cancelled"]),
     );

@@ -78,10 +78,14 @@ export function createPhone(world: World, story: Story, name: string, user) {
     });
     session.setWatching(true);
     const describe = ({ call, link }) => `${call.phase} ${call.consultation?.status ?? ""} ${link.health.kind}`;
+    /** One that opens after the call was left is closed a few promise steps later, so each gets until the next batch. */
     function checkMicrophone() {
       const { call } = session.store.getState();
-      if (!isEngaged(call) && run.microphones.size > 0)
-        story.fault(`${name} has a microphone open while ${call.phase}`);
+      const open = isEngaged(call) ? [] : [...run.microphones];
+      time.after(0, () => {
+        if (open.some((one) => run.microphones.has(one)))
+          story.fault(`${name} has a microphone open while ${call.phase}`);
+      });
     }
     session.store.subscribe((view, before) => {
       if (describe(view) !== describe(before)) story.note(`${name} is ${describe(view)}`);
