@@ -1,10 +1,8 @@
 import { rm } from "node:fs/promises";
-import { signAccessToken } from "../../server/src/account/tokens";
-import { signIn } from "../../server/src/account/sign-ins";
-import { addVet } from "../../server/src/account/vets";
 import { loadConfig } from "../../server/src/config";
 import { type Context, createContext } from "../../server/src/context";
 import { openDatabase } from "../../server/src/db/open";
+import { users, vetProfiles } from "../../server/src/db/schema/accounts";
 import { saveOne } from "../../server/src/records/changes";
 import { petRow } from "../../server/src/records/testing/rows";
 import { Switchboard } from "../../server/src/socket/switchboard";
@@ -36,6 +34,19 @@ export async function startCluster(time: Timeline, dice: Dice) {
   const driver = await openDatabase(config.database, log);
   const base = await createContext(config, driver, log, () => EPOCH_MS + time.now());
   const boot = (context: Context) => new Switchboard(context, time.now, () => time.sleep(LOBBY_REST_MS));
+  // Real tokens are checked on other threads and real ids are random, so with either a seed would not repeat.
+  const people = new Map();
+  const authenticate = async (userId: string) => ({ user: people.get(userId), expiresAtMs: Infinity });
+
+  async function addUser(name: string, role: string) {
+    const user = { id: dice.uuid(), role, displayName: name };
+    await base.db
+      .insert(users)
+      .values({ ...user, email: `${name}@example.com`, createdAt: new Date(EPOCH_MS).toISOString() });
+    people.set(user.id, user);
+    return user;
+  }
+
   const subscribers = [new Set(), new Set()];
   const deliver = (to: number, topic: string, message: unknown) =>
     subscribers[to].forEach((one) => one.topic === topic && one.handler(message));
@@ -55,7 +66,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
         }
       },
     };
-    const context = { ...base, bus };
+    const context = { ...base, bus, authenticate };
     const process = { context, board: boot(context), onCrash: new Set() };
     time.every(TICK_MS, () => process.board?.tick());
     return process;
@@ -65,7 +76,6 @@ export async function startCluster(time: Timeline, dice: Dice) {
     processes,
     errors,
     context: base,
-    token: (userId: string) => signAccessToken(base, userId),
     crash(process: Process, downMs: number) {
       if (!process.board) return;
       void process.board.stop();
@@ -74,18 +84,16 @@ export async function startCluster(time: Timeline, dice: Dice) {
       time.after(downMs, () => void (process.board = boot(process.context)));
     },
     async addOwner(name: string) {
-      const { user } = await signIn(base, `${name}@example.com`);
+      const user = await addUser(name, "owner");
       const pet = await saveOne(base, user.id, "pets", petRow({ id: dice.uuid() }));
       return { ...user, petId: pet.id };
     },
     async addVet(name: string) {
-      const id = await addVet(base, {
-        email: `${name}@example.com`,
-        displayName: name,
-        licenceNumber: "T-1",
-        licenceRegion: "Test",
-      });
-      return { id, role: "vet", displayName: name };
+      const user = await addUser(name, "vet");
+      await base.db
+        .insert(vetProfiles)
+        .values({ userId: user.id, licenceNumber: "T-1", licenceRegion: "Test", verified: true });
+      return user;
     },
     async close() {
       await driver.close();

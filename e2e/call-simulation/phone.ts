@@ -17,7 +17,7 @@ interface Story {
 
 /** The real socket, lobby and session on a modelled phone. */
 export function createPhone(world: World, story: Story, name: string, user) {
-  const { time, dice, cluster } = world;
+  const { time, dice } = world;
   const reach: Reach = { address: `${name}@0`, server: true, media: true, trouble: 0 };
   const disk = new Map();
   let frozenTimers: (() => void)[] | null = null;
@@ -35,7 +35,7 @@ export function createPhone(world: World, story: Story, name: string, user) {
       },
     };
     const onText = (text: string) => void (phone.heard += /\w+@\d+/.exec(text)?.[0] ?? "");
-    const token = () => new Promise((resolve) => time.after(0, () => cluster.token(user.id).then(resolve)));
+    const token = async () => user.id;
     const socket = createSocket({
       dial: () => dial(world, reach, onText),
       accessToken: token,
