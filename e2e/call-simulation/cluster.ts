@@ -5,7 +5,7 @@ import { openDatabase } from "../../server/src/db/open";
 import { users, vetProfiles } from "../../server/src/db/schema/accounts";
 import { saveOne } from "../../server/src/records/changes";
 import { petRow } from "../../server/src/records/testing/rows";
-import { Switchboard } from "../../server/src/socket/switchboard";
+import { Hub } from "../../server/src/socket/hub";
 import { createDataDir } from "../../server/src/testing";
 import type { Dice } from "./dice";
 import type { Timeline } from "./timeline";
@@ -18,7 +18,7 @@ const LOBBY_REST_MS = 1000;
 export interface Process {
   context: Context;
   /** Null while it is down. */
-  board: Switchboard | null;
+  hub: Hub | null;
   onCrash: Set<() => void>;
 }
 
@@ -33,7 +33,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
   const config = loadConfig({ DATA_DIR: dataDir });
   const driver = await openDatabase(config.database, log);
   const base = await createContext(config, driver, log, () => EPOCH_MS + time.now());
-  const boot = (context: Context) => new Switchboard(context, time.now, () => time.sleep(LOBBY_REST_MS));
+  const boot = (context: Context) => new Hub(context, time.now, () => time.sleep(LOBBY_REST_MS));
   // Real tokens are checked on other threads and real ids are random, so with either a seed would not repeat.
   const people = new Map();
   const authenticate = async (userId: string) => ({ user: people.get(userId), expiresAtMs: Infinity });
@@ -67,8 +67,8 @@ export async function startCluster(time: Timeline, dice: Dice) {
       },
     };
     const context = { ...base, bus, authenticate };
-    const process = { context, board: boot(context), onCrash: new Set() };
-    time.every(TICK_MS, () => process.board?.tick());
+    const process = { context, hub: boot(context), onCrash: new Set() };
+    time.every(TICK_MS, () => process.hub?.tick());
     return process;
   });
 
@@ -77,11 +77,11 @@ export async function startCluster(time: Timeline, dice: Dice) {
     errors,
     context: base,
     crash(process: Process, downMs: number) {
-      if (!process.board) return;
-      void process.board.stop();
-      process.board = null;
+      if (!process.hub) return;
+      void process.hub.stop();
+      process.hub = null;
       process.onCrash.forEach((cut) => cut());
-      time.after(downMs, () => void (process.board = boot(process.context)));
+      time.after(downMs, () => void (process.hub = boot(process.context)));
     },
     async addOwner(name: string) {
       const user = await addUser(name, "owner");

@@ -2,7 +2,7 @@ import { TimedOut, Unreachable } from "../../client/src/api/errors";
 import { getConsultation } from "../../server/src/calls/consultations";
 import { callSetup, parkOffer } from "../../server/src/calls/offers";
 import { acceptConsultation, exitConsultation, requestConsultation } from "../../server/src/calls/requests";
-import { BEAT_MS, Conversation } from "../../server/src/socket/conversation";
+import { HEARTBEAT_MS, SocketHandler } from "../../server/src/socket/socket-handler";
 import type { Cluster } from "./cluster";
 import type { Dice } from "./dice";
 import type { Timeline } from "./timeline";
@@ -27,13 +27,13 @@ function latencyMs({ dice }: World, reach: Reach) {
 }
 
 /** A socket as TCP gives it: in order, stalled through an outage, and silently dead once the address has changed. */
-export function dial(world: World, reach: Reach, onText: (text: string) => void) {
+export function openWebSocket(world: World, reach: Reach, onText: (text: string) => void) {
   const { time, dice, cluster } = world;
   const { address } = reach;
   const process = dice.pick(cluster.processes);
-  const wire = { onopen: null, onmessage: null, onclose: null, send, close };
-  let conversation: Conversation | undefined;
-  let stopBeat = () => undefined;
+  const webSocket = { onopen: null, onmessage: null, onclose: null, send, close };
+  let handler: SocketHandler | undefined;
+  let stopHeartbeat = () => undefined;
 
   function direction() {
     const waiting: (() => unknown)[] = [];
@@ -49,16 +49,15 @@ export function dial(world: World, reach: Reach, onText: (text: string) => void)
   const [up, down] = [direction(), direction()];
 
   function end(code: number) {
-    stopBeat();
+    stopHeartbeat();
     process.onCrash.delete(crashed);
-    conversation?.closed();
-    down(() => wire.onclose?.({ code }));
+    handler?.closed();
+    down(() => webSocket.onclose?.({ code }));
   }
   const crashed = () => end(1006);
 
   function send(text: string) {
-    for (let copies = dice.chance(reach.trouble / 4) ? 2 : 1; copies > 0; copies--)
-      up(() => conversation?.receive(text));
+    for (let copies = dice.chance(reach.trouble / 4) ? 2 : 1; copies > 0; copies--) up(() => handler?.receive(text));
   }
 
   function close() {
@@ -66,20 +65,20 @@ export function dial(world: World, reach: Reach, onText: (text: string) => void)
   }
 
   up(() => {
-    if (!process.board) return end(1006);
-    conversation = new Conversation(process.board, {
-      send: (data) => down(() => (onText(data), wire.onmessage?.({ data }))),
+    if (!process.hub) return end(1006);
+    handler = new SocketHandler(process.hub, {
+      send: (data) => down(() => (onText(data), webSocket.onmessage?.({ data }))),
       close: end,
     });
     process.onCrash.add(crashed);
-    stopBeat = time.every(BEAT_MS, () => {
-      const step = conversation.beat();
-      if (step === "ping") down(() => up(() => conversation.heard()));
+    stopHeartbeat = time.every(HEARTBEAT_MS, () => {
+      const step = handler.heartbeat();
+      if (step === "ping") down(() => up(() => handler.markAlive()));
       if (step === "drop") end(1006);
     });
-    down(() => wire.onopen?.());
+    down(() => webSocket.onopen?.());
   });
-  return wire;
+  return webSocket;
 }
 
 /** The consultation routes, with requests and replies that are lost, late and repeated. */
@@ -98,8 +97,8 @@ export function createApi(
       time.after(15_000, () => reject(new TimedOut()));
       const reply = (settle) => getsThrough() && time.after(latencyMs(world, reach), settle);
       async function arrive() {
-        const { board, context } = dice.pick(cluster.processes);
-        if (!board) return reply(() => reject(new Unreachable()));
+        const { hub, context } = dice.pick(cluster.processes);
+        if (!hub) return reply(() => reject(new Unreachable()));
         await handle(context).then(
           (result) => reply(() => (onText(JSON.stringify(result) ?? ""), resolve(result))),
           (error) => reply(() => reject(error)),

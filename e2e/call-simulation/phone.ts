@@ -3,7 +3,7 @@ import { createCallMemory } from "../../client/src/calls/session/call-memory";
 import { isEngaged } from "../../client/src/calls/call-state";
 import { createLobby } from "../../client/src/calls/create-lobby";
 import { createCallSession } from "../../client/src/calls/session/create-session";
-import { createApi, dial, type Reach, type World } from "./network";
+import { createApi, openWebSocket, type Reach, type World } from "./network";
 
 export type Phone = ReturnType<typeof createPhone>;
 
@@ -37,7 +37,7 @@ export function createPhone(world: World, story: Story, name: string, user) {
     const onText = (text: string) => void (phone.heard += /\w+@\d+/.exec(text)?.[0] ?? "");
     const token = async () => user.id;
     const socket = createSocket({
-      dial: () => dial(world, reach, onText),
+      openWebSocket: () => openWebSocket(world, reach, onText),
       accessToken: token,
       refreshAccessToken: token,
       clock,
@@ -117,7 +117,7 @@ export function createPhone(world: World, story: Story, name: string, user) {
     },
     move() {
       reach.address = `${name}@${++moves}`;
-      time.after(dice.between(0, 2000), () => phone.app.socket.redial());
+      time.after(dice.between(0, 2000), () => phone.app.socket.reconnect());
     },
     freeze: () => void (frozenTimers ??= []),
     thaw() {

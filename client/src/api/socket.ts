@@ -1,7 +1,7 @@
 import {
   type ClientFrame,
   CLOSE_CODES,
-  redialPlan,
+  reconnectPlan,
   SECOND_MS,
   type ServerFrame,
   serverFrameSchema,
@@ -11,12 +11,13 @@ import { createListeners } from "@/lib/listeners";
 
 /** A socket that lost its network never closes, so one that is quiet for this long must answer a ping. */
 const QUIET_MS = 12 * SECOND_MS;
-const PATIENT_PROBE_MS = 5 * SECOND_MS;
+const PING_TIMEOUT_MS = 5 * SECOND_MS;
+const LONGEST_DELAY_MS = 5 * SECOND_MS;
 
-export type Wire = Pick<WebSocket, "send" | "close" | "onopen" | "onmessage" | "onclose">;
+export type RawSocket = Pick<WebSocket, "send" | "close" | "onopen" | "onmessage" | "onclose">;
 
 export interface SocketDependencies {
-  dial(): Wire;
+  openWebSocket(): RawSocket;
   accessToken(): Promise<string>;
   refreshAccessToken(): Promise<string>;
   clock: Clock;
@@ -35,24 +36,29 @@ export interface ServerSocket {
   onFrame(listener: (frame: ServerFrame) => void): () => void;
   /** Opening is announced as soon as `auth` is sent, since the server handles frames in order. */
   onOpenChange(listener: (isOpen: boolean) => void): () => void;
-  /** Replaces the socket unless the server answers in time; if there is none, dials now. */
+  /** Replaces the socket unless the server answers in time; if there is none, connects now. */
   probe(timeoutMs: number): void;
-  /** Drops the socket, or the attempt under way, and dials afresh. */
-  redial(): void;
+  /** Drops the socket, or the attempt under way, and connects afresh. */
+  reconnect(): void;
   setInCall(inCall: boolean): void;
   stop(): void;
+}
+
+/** Delay makes the server's clock look behind, so the higher reading wins, unless one of the two clocks has been set. */
+function betterOffset(heldMs: number, readMs: number): number {
+  return heldMs - readMs > LONGEST_DELAY_MS ? readMs : Math.max(heldMs, readMs);
 }
 
 export function createSocket(dependencies: SocketDependencies): ServerSocket {
   const { clock } = dependencies;
   const frames = createListeners<ServerFrame>();
   const openChanges = createListeners<boolean>();
-  let state: "resting" | "dialling" | "open" | "probing" | "stopped" = "resting";
-  let wire: Wire | null = null;
+  let state: "waiting" | "connecting" | "open" | "probing" | "stopped" = "waiting";
+  let raw: RawSocket | null = null;
   let cancelTimer = (): void => undefined;
-  let dials = 0;
+  let attempts = 0;
   let failures = 0;
-  let dialledAtMs = -Infinity;
+  let attemptedAtMs = -Infinity;
   let tokenRefused = false;
   let inCall = false;
   let heardAtMs = -Infinity;
@@ -67,46 +73,46 @@ export function createSocket(dependencies: SocketDependencies): ServerSocket {
     cancelTimer = clock.after(delayMs, onTimeout);
   }
 
-  function drop(next: "resting" | "stopped"): void {
+  function drop(next: "waiting" | "stopped"): void {
     const wasOpen = isOpen();
     cancelTimer();
     state = next;
-    dials++;
-    if (wire) {
-      wire.onopen = wire.onmessage = wire.onclose = null;
-      wire.close();
-      wire = null;
+    attempts++;
+    if (raw) {
+      raw.onopen = raw.onmessage = raw.onclose = null;
+      raw.close();
+      raw = null;
     }
     if (wasOpen) openChanges.tell(false);
   }
 
   function retry(): void {
-    drop("resting");
-    const { delayMs } = redialPlan(failures++, inCall, dependencies.random());
-    const restMs = inCall ? dialledAtMs + delayMs - clock.now() : delayMs;
-    // Dialling without a timer matters when the phone has frozen them.
-    if (restMs <= 0) void dial();
-    else enter("resting", restMs, () => void dial());
+    drop("waiting");
+    const { delayMs } = reconnectPlan(failures++, inCall, dependencies.random());
+    const waitMs = inCall ? attemptedAtMs + delayMs - clock.now() : delayMs;
+    // Connecting without a timer matters when the phone has frozen them.
+    if (waitMs <= 0) void connect();
+    else enter("waiting", waitMs, () => void connect());
   }
 
-  async function dial(): Promise<void> {
-    const thisDial = ++dials;
-    dialledAtMs = clock.now();
-    enter("dialling", redialPlan(failures, inCall, 0).timeoutMs, retry);
+  async function connect(): Promise<void> {
+    const attempt = ++attempts;
+    attemptedAtMs = clock.now();
+    enter("connecting", reconnectPlan(failures, inCall, 0).timeoutMs, retry);
     const token = await (tokenRefused ? dependencies.refreshAccessToken() : dependencies.accessToken()).catch(
       () => null,
     );
     if (token !== null) tokenRefused = false;
-    if (thisDial !== dials) return;
+    if (attempt !== attempts) return;
     if (token === null) return retry();
-    wire = dependencies.dial();
-    wire.onopen = () => {
-      enter("probing", PATIENT_PROBE_MS, retry);
+    raw = dependencies.openWebSocket();
+    raw.onopen = () => {
+      enter("probing", PING_TIMEOUT_MS, retry);
       send({ type: "auth", token });
       openChanges.tell(true);
     };
-    wire.onmessage = ({ data }) => receive(String(data));
-    wire.onclose = ({ code }) => {
+    raw.onmessage = ({ data }) => receive(String(data));
+    raw.onclose = ({ code }) => {
       tokenRefused = code === CLOSE_CODES.unauthenticated;
       retry();
     };
@@ -114,7 +120,7 @@ export function createSocket(dependencies: SocketDependencies): ServerSocket {
 
   function receive(text: string): void {
     heardAtMs = clock.now();
-    enter("open", QUIET_MS, () => probe(PATIENT_PROBE_MS));
+    enter("open", QUIET_MS, () => probe(PING_TIMEOUT_MS));
     // A newer server may send frames that this app does not know.
     const frame = serverFrameSchema.safeParse(JSON.parse(text)).data;
     if (!frame) return;
@@ -122,23 +128,22 @@ export function createSocket(dependencies: SocketDependencies): ServerSocket {
       failures = 0;
       clockOffsetMs = frame.now - heardAtMs;
     }
-    // Delay only ever makes the server's clock look behind, so the highest reading is the best.
-    if (frame.type === "pong") clockOffsetMs = Math.max(clockOffsetMs, frame.now - heardAtMs);
+    if (frame.type === "pong") clockOffsetMs = betterOffset(clockOffsetMs, frame.now - heardAtMs);
     frames.tell(frame);
   }
 
   function send(frame: ClientFrame): void {
-    if (isOpen()) wire?.send(JSON.stringify(frame));
+    if (isOpen()) raw?.send(JSON.stringify(frame));
   }
 
   function probe(timeoutMs: number): void {
-    if (state === "resting") void dial();
+    if (state === "waiting") void connect();
     if (state !== "open") return;
     enter("probing", timeoutMs, retry);
     send({ type: "ping" });
   }
 
-  void dial();
+  void connect();
   return {
     get isOpen() {
       return isOpen();
@@ -153,15 +158,15 @@ export function createSocket(dependencies: SocketDependencies): ServerSocket {
     onFrame: frames.add,
     onOpenChange: openChanges.add,
     probe,
-    redial() {
+    reconnect() {
       if (state === "stopped") return;
-      drop("resting");
+      drop("waiting");
       failures = 0;
-      void dial();
+      void connect();
     },
     setInCall(value) {
       inCall = value;
-      if (inCall && state === "resting") void dial();
+      if (inCall && state === "waiting") void connect();
     },
     stop: () => drop("stopped"),
   };

@@ -35,8 +35,8 @@ function atMost(limitMs: number, work: Promise<unknown>): Promise<void> {
 }
 
 export function startCalls({ role }: User): () => void {
-  const dial = (): WebSocket => new WebSocket(`${serverUrl.replace(/^http/, "ws")}/ws`);
-  const socket = createSocket({ dial, accessToken, refreshAccessToken, clock, random: Math.random });
+  const openWebSocket = (): WebSocket => new WebSocket(`${serverUrl.replace(/^http/, "ws")}/ws`);
+  const socket = createSocket({ openWebSocket, accessToken, refreshAccessToken, clock, random: Math.random });
   const lobby = createLobby(socket);
   const session = createCallSession({
     role,
@@ -55,7 +55,7 @@ export function startCalls({ role }: User): () => void {
   const stops = [
     onForeground(() => socket.probe(2 * SECOND_MS)),
     // A socket from the old network is dead, though it never says so.
-    onNetworkChange((online) => (online ? socket.redial() : socket.probe(SECOND_MS))),
+    onNetworkChange((online) => (online ? socket.reconnect() : socket.probe(SECOND_MS))),
     session.stop,
     socket.stop,
   ];

@@ -4,5 +4,5 @@ export * from "../schemas/signals";
 export * from "./deadlines";
 export * from "./link-health";
 export * from "./link-quality";
-export * from "./redial";
+export * from "./reconnect-plan";
 export * from "./transitions";

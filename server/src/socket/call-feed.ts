@@ -33,11 +33,11 @@ export class CallFeed {
     private readonly directory: Directory,
   ) {}
 
-  take(event: CallEvent): void {
+  handle(event: CallEvent): void {
     switch (event.kind) {
       case "moved":
         for (const side of this.sidesOf(event.consultation))
-          this.tell(side, event.consultation, event.signals?.[side.user.role]);
+          this.notify(side, event.consultation, event.signals?.[side.user.role]);
         return;
       case "noted":
         for (const side of this.sidesOf(event.consultation))
@@ -54,9 +54,9 @@ export class CallFeed {
   }
 
   /** Each status is told once, and never after a later one. */
-  tell(connection: Connection, consultation: Consultation, signals: Signal[] = []): void {
+  notify(connection: Connection, consultation: Consultation, signals: Signal[] = []): void {
     const { id, status } = consultation;
-    const before = connection.told?.id === id ? connection.told.status : null;
+    const before = connection.lastNotified?.id === id ? connection.lastNotified.status : null;
     const isNews = before === null || isEarlierStatus(before, status);
     if (isNews && isLive(status) && (before === null || before === "requested")) {
       const grant = roomGrant(this.context, consultation, connection.user.id);
@@ -67,31 +67,31 @@ export class CallFeed {
     connection.send({ type: EVENT_OF[status], consultation });
     if (!isOpen(status) && connection.seat?.consultationId === id) connection.seat = null;
     // The end of an older consultation must not make this forget the open one.
-    if (!isOpen(status) && before === null && this.directory.engaged.has(connection)) return;
-    connection.told = { id, status };
-    this.directory.engaged[isOpen(status) ? "add" : "delete"](connection);
+    if (!isOpen(status) && before === null && this.directory.inConsultation.has(connection)) return;
+    connection.lastNotified = { id, status };
+    this.directory.inConsultation[isOpen(status) ? "add" : "delete"](connection);
   }
 
   /** Makes up for events that never came, as when the database restarted or a process died before announcing. */
   async catchUp(): Promise<void> {
-    const seatsBefore = new Map([...this.directory.engaged].map((connection) => [connection, connection.seat]));
+    const seatsBefore = new Map([...this.directory.inConsultation].map((connection) => [connection, connection.seat]));
     const rooms = await openRooms(this.context);
     const openIds = new Set(rooms.map(({ id }) => id));
     const stale = new Set(
-      [...seatsBefore.keys()].flatMap(({ told }) =>
-        told && isOpen(told.status) && !openIds.has(told.id) ? told.id : [],
+      [...seatsBefore.keys()].flatMap(({ lastNotified }) =>
+        lastNotified && isOpen(lastNotified.status) && !openIds.has(lastNotified.id) ? lastNotified.id : [],
       ),
     );
     for (const room of rooms) {
       for (const side of this.sidesOf(room)) {
-        if (side.told?.id !== room.id || side.told.status !== room.status) stale.add(room.id);
+        if (side.lastNotified?.id !== room.id || side.lastNotified.status !== room.status) stale.add(room.id);
         // A seat taken while the query ran is newer than what it read.
         if (side.seat === seatsBefore.get(side)) this.unseatUnless(side, room.id, room[`${side.user.role}Seat`]);
       }
     }
     if (stale.size === 0) return;
     const missed = await findConsultations(this.context.db, inArray(consultations.id, [...stale]));
-    for (const consultation of missed.reverse()) this.take({ kind: "moved", consultation });
+    for (const consultation of missed.reverse()) this.handle({ kind: "moved", consultation });
   }
 
   private sidesOf({ ownerId, vetId }: Pick<Consultation, "ownerId" | "vetId">): Connection[] {

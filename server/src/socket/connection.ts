@@ -1,8 +1,8 @@
 import type { ConsultationStatus, ServerFrame } from "@senior-pet-care/core";
 import type { Party } from "../calls/consultations";
 
-/** One socket, whatever carries it. */
-export interface Line {
+/** A WebSocket, or its model in the call simulation. */
+export interface Transport {
   send(text: string): void;
   close(code: number, reason: string): void;
 }
@@ -19,13 +19,13 @@ export interface Seat {
 export class Connection {
   seat: Seat | null = null;
   /** The last consultation that it heard of. */
-  told: { id: string; status: ConsultationStatus } | null = null;
+  lastNotified: { id: string; status: ConsultationStatus } | null = null;
   /** When the database last learnt that it was alive, on the server's clock. */
   recordedAtMs = -Infinity;
   private lastSent: Partial<Record<ServerFrame["type"], string>> = {};
 
   constructor(
-    readonly line: Line,
+    readonly transport: Transport,
     readonly user: Party,
     public expiresAtMs: number,
     /** On the process's monotonic clock. */
@@ -33,12 +33,12 @@ export class Connection {
   ) {}
 
   send(frame: ServerFrame): void {
-    this.line.send(JSON.stringify(frame));
+    this.transport.send(JSON.stringify(frame));
   }
 
   /** For frames that state how things stand. `text` lets many connections share one encoding. */
   sendIfChanged(frame: ServerFrame, text: string = JSON.stringify(frame)): void {
-    if (this.lastSent[frame.type] !== text) this.line.send(text);
+    if (this.lastSent[frame.type] !== text) this.transport.send(text);
     this.lastSent[frame.type] = text;
   }
 

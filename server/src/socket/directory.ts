@@ -8,7 +8,7 @@ export class Directory {
   readonly vets = new Set<Connection>();
   readonly watchers = new Set<Connection>();
   /** Those told of a consultation that is open. */
-  readonly engaged = new Set<Connection>();
+  readonly inConsultation = new Set<Connection>();
   private readonly byUser = new Map<string, Connection[]>();
 
   of(userId: string | null): readonly Connection[] {
@@ -22,7 +22,7 @@ export class Directory {
     if (connection.user.role === "vet") this.vets.add(connection);
     if (others.length < MAX_SOCKETS_PER_USER) return;
     const quietest = others.reduce((a, b) => (b.heardAtMs < a.heardAtMs ? b : a));
-    this.dismiss(quietest, CLOSE_CODES.tooMany, `At most ${MAX_SOCKETS_PER_USER} sockets for one user`);
+    this.disconnect(quietest, CLOSE_CODES.tooMany, `At most ${MAX_SOCKETS_PER_USER} sockets for one user`);
   }
 
   has(connection: Connection): boolean {
@@ -33,11 +33,11 @@ export class Directory {
     const others = this.of(connection.user.id).filter((other) => other !== connection);
     if (others.length > 0) this.byUser.set(connection.user.id, others);
     else this.byUser.delete(connection.user.id);
-    for (const group of [this.vets, this.watchers, this.engaged]) group.delete(connection);
+    for (const group of [this.vets, this.watchers, this.inConsultation]) group.delete(connection);
   }
 
-  dismiss(connection: Connection, code: number, reason: string): void {
+  disconnect(connection: Connection, code: number, reason: string): void {
     this.remove(connection);
-    connection.line.close(code, reason);
+    connection.transport.close(code, reason);
   }
 }

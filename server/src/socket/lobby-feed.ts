@@ -6,24 +6,24 @@ import type { Connection } from "./connection";
 import type { Directory } from "./directory";
 
 const SHOWN_REQUESTS = 100;
-// Each change of the queue is a write to every vet. Resting between rounds keeps a crowd of them from taking all the time.
-const REST_PER_VET_MS = 0.1;
-const LONGEST_REST_MS = 100;
+// Each change of the queue is a write to every vet. Pausing between rounds keeps a crowd of them from taking all the time.
+const PAUSE_PER_VET_MS = 0.1;
+const LONGEST_PAUSE_MS = 100;
 
 /** Keeps vets' queues, owners' places and the count of vets equal to the database. */
 export class LobbyFeed {
   /** Resolves after a reading that began later than the call. However many changes come during one, the next covers all. */
   readonly refresh = batched<void, void>(async () => {
     await this.send();
-    const restMs = Math.min(this.directory.vets.size * REST_PER_VET_MS, LONGEST_REST_MS);
-    await this.rest(restMs);
+    const pauseMs = Math.min(this.directory.vets.size * PAUSE_PER_VET_MS, LONGEST_PAUSE_MS);
+    await this.sleep(pauseMs);
     return [];
   });
 
   constructor(
     private readonly context: Context,
     private readonly directory: Directory,
-    private readonly rest: (ms: number) => Promise<void>,
+    private readonly sleep: (ms: number) => Promise<void>,
   ) {}
 
   private async send(): Promise<void> {

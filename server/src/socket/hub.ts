@@ -13,8 +13,8 @@ import { LobbyFeed } from "./lobby-feed";
 const LONGEST_GAP_MS = 10 * SECOND_MS;
 const RECORD_EVERY_MS = 2 * SECOND_MS;
 
-/** One process's share of the calls: its sockets, what they are told, and its turn at the deadlines. */
-export class Switchboard {
+/** Holds this process's sockets, delivers events to them, and runs the deadlines each tick. */
+export class Hub {
   readonly directory = new Directory();
   readonly calls: CallFeed;
   private readonly lobby: LobbyFeed;
@@ -28,15 +28,15 @@ export class Switchboard {
     readonly context: Context,
     /** Unlike `context.now`, it never jumps. */
     readonly monotonicNow: () => number,
-    rest: (ms: number) => Promise<void>,
+    sleep: (ms: number) => Promise<void>,
   ) {
     this.calls = new CallFeed(context, this.directory);
-    this.lobby = new LobbyFeed(context, this.directory, rest);
+    this.lobby = new LobbyFeed(context, this.directory, sleep);
     this.listeningSinceMs = context.now();
     this.tickedAtMs = monotonicNow();
     this.subscriptions = [
-      onCallEvent(context, (event) => this.takeEvent(event)),
-      context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.takeAccountChange(change)),
+      onCallEvent(context, (event) => this.handleEvent(event)),
+      context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.handleAccountChange(change)),
     ];
   }
 
@@ -73,7 +73,7 @@ export class Switchboard {
     const offsetMs = context.now() - this.monotonicNow();
     const vets: Sighting[] = [];
     const sides: Record<Role, Sighting[]> = { owner: [], vet: [] };
-    const due = [...new Set([...directory.vets, ...directory.engaged])]
+    const due = [...new Set([...directory.vets, ...directory.inConsultation])]
       .map((connection) => ({ connection, atMs: connection.heardAtMs + offsetMs }))
       .filter(({ connection, atMs }) => atMs - connection.recordedAtMs >= RECORD_EVERY_MS);
     for (const {
@@ -91,23 +91,23 @@ export class Switchboard {
     for (const { connection, atMs } of due) connection.recordedAtMs = atMs;
   }
 
-  private takeEvent(event: CallEvent): void {
-    this.calls.take(event);
-    if (event.kind === "presence") this.tellPresence(event.vetId, event.available, true);
+  private handleEvent(event: CallEvent): void {
+    this.calls.handle(event);
+    if (event.kind === "presence") this.sendPresence(event.vetId, event.available, true);
     const startsCall = event.kind === "moved" && event.consultation.status === "active";
     if (["moved", "presence", "offer-parked"].includes(event.kind) && !startsCall) this.refreshLobby();
   }
 
-  private takeAccountChange({ userId, change }: AccountChange): void {
+  private handleAccountChange({ userId, change }: AccountChange): void {
     // The app's next refresh tells it why.
     if (change !== "withdrawn") {
       for (const connection of this.directory.of(userId))
-        this.directory.dismiss(connection, CLOSE_CODES.unauthenticated, "The account has changed");
-    } else this.tellPresence(userId, false, false);
+        this.directory.disconnect(connection, CLOSE_CODES.unauthenticated, "The account has changed");
+    } else this.sendPresence(userId, false, false);
     this.refreshLobby();
   }
 
-  private tellPresence(vetId: string, available: boolean, verified: boolean): void {
+  private sendPresence(vetId: string, available: boolean, verified: boolean): void {
     for (const connection of this.directory.of(vetId)) {
       connection.forget("queue:update");
       connection.send({ type: "presence", available, verified, lapsed: false });
