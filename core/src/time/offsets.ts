@@ -19,6 +19,12 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
   return clock;
 }
 
+/** A phone's own clock setting can override the 24-hour cycle that was asked for. Midnight may then be 12 AM, or 24. */
+function hourOfDay(hours: number, text: string): number {
+  const period = /([ap])\.?\s?m\b/i.exec(text)?.[1]?.toLowerCase();
+  return period ? (hours % 12) + (period === "p" ? 12 : 0) : hours % 24;
+}
+
 // Zone libraries read `formatToParts`, whose labels Hermes on iOS only guesses. A weekday and a time, as plain text,
 // give the offset in any year and on any engine.
 function lookUpOffsetMs(epochMs: number, timeZone: string): number {
@@ -26,7 +32,8 @@ function lookUpOffsetMs(epochMs: number, timeZone: string): number {
   const day = WEEKDAYS.findIndex((name) => text.includes(name));
   const [, hours, minutes, seconds] = /(\d+):(\d+):(\d+)/.exec(text) ?? [];
   if (day < 0 || !hours) throw new Error(`The clock of ${timeZone} cannot be read from "${text}"`);
-  const wallMs = day * DAY_MS + Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * SECOND_MS;
+  const wallMs =
+    day * DAY_MS + hourOfDay(Number(hours), text) * HOUR_MS + Number(minutes) * MINUTE_MS + Number(seconds) * SECOND_MS;
   const aheadMs = wallMs - Math.floor(epochMs / SECOND_MS) * SECOND_MS;
   return aheadMs - Math.round(aheadMs / WEEK_MS) * WEEK_MS;
 }

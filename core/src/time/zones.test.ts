@@ -40,6 +40,25 @@ test.each([
   }
 });
 
+test.each([
+  ["h12", "America/Halifax"],
+  ["h11", "Asia/Kathmandu"],
+  ["h24", "Pacific/Chatham"],
+])("a phone that insists on the %s clock still reads every hour in %s", (hourCycle, zone) => {
+  const { DateTimeFormat } = Intl;
+  vi.spyOn(Intl, "DateTimeFormat").mockImplementation(function (locale, options) {
+    return new DateTimeFormat(locale, { ...options, hourCycle });
+  });
+
+  // Near a clock change no remembered offset is used, so each hour is read afresh.
+  const start = Temporal.PlainDate.from("1985-06-01").toZonedDateTime(zone).getTimeZoneTransition("next");
+  for (let hours = -24; hours <= 24; hours++) {
+    const moment = start.add({ hours });
+    const { date, time } = wallClockAt(moment.epochMilliseconds, zone);
+    expect(`${date}T${time}`).toBe(moment.toString().slice(0, 16));
+  }
+});
+
 test("a year that is only half typed still converts", () => {
   expect(instantOf("0002-01-06", "08:00", "Etc/GMT-3")).toBe(Date.parse("0002-01-06T05:00Z"));
 });
