@@ -27,7 +27,7 @@ const heading = ({ petName, reminder }: AlertItem): string => `${petName}: ${rem
 export function singleAlert(id: string, item: AlertItem, trigger: AlertTrigger, deviceZone: string): Alert {
   const kind = item.isLead ? "lead" : item.reminder.type === "appointment" ? "appointment" : "dose";
   const doses = [{ reminderId: item.reminder.id, date: item.date }];
-  return { id, kind, title: heading(item), body: details(item, deviceZone), trigger, doses };
+  return { id, kind, title: heading(item), body: details(item, deviceZone), trigger, doses, ringsWhenSilent: false };
 }
 
 export function sharedAlert(id: string, items: AlertItem[], trigger: AlertTrigger, deviceZone: string): Alert {
@@ -41,6 +41,7 @@ export function sharedAlert(id: string, items: AlertItem[], trigger: AlertTrigge
     body: lines.join("\n"),
     trigger,
     doses: items.map(({ reminder, date }) => ({ reminderId: reminder.id, date })),
+    ringsWhenSilent: false,
   };
 }
 
@@ -52,6 +53,7 @@ export function lastAlert(atMs: number): Alert {
     body: "This phone holds only so many alerts, and they have run out. Opening the app sets the next ones.",
     trigger: { atMs },
     doses: [],
+    ringsWhenSilent: false,
   };
 }
 
@@ -63,5 +65,6 @@ export function testAlert(atMs: number): Alert {
     body: "Reminders will arrive like this one.",
     trigger: { atMs },
     doses: [],
+    ringsWhenSilent: false,
   };
 }

@@ -26,15 +26,18 @@ export const alertSchema = z.object({
   trigger: triggerSchema,
   /** Under a repeating trigger the date is null: it follows from when the alert was shown. */
   doses: z.array(z.object({ reminderId: z.string(), date: z.string().nullable() })),
+  /** Sounds at alarm volume on a silenced phone. Only Android can do this. */
+  ringsWhenSilent: z.boolean().default(false),
 });
 
 export type Alert = z.output<typeof alertSchema>;
 export type AlertTrigger = Alert["trigger"];
 
 /** Equal for two alerts that would look and behave the same, whatever the order of their keys. */
-export function alertFingerprint({ kind, title, body, trigger, doses }: Alert): string {
+export function alertFingerprint({ kind, title, body, trigger, doses, ringsWhenSilent }: Alert): string {
   const when = "atMs" in trigger ? trigger.atMs : [trigger.time, trigger.timeZone, trigger.weekday];
-  return JSON.stringify([kind, title, body, when, doses.map(({ reminderId, date }) => [reminderId, date])]);
+  const about = doses.map(({ reminderId, date }) => [reminderId, date]);
+  return JSON.stringify([kind, title, body, when, about, ringsWhenSilent]);
 }
 
 // A trigger can fire a moment before its minute begins.

@@ -9,9 +9,19 @@ export const ALERT_BUTTONS: Partial<Record<Alert["kind"], { action: string; titl
   appointment: [{ action: "given", title: "Done" }, SNOOZE],
 };
 
+/** A phone stores the alert as JSON text, and a browser as an object. */
+function parseIfText(value: unknown): unknown {
+  if (typeof value !== "string") return value;
+  try {
+    return JSON.parse(value);
+  } catch {
+    return null;
+  }
+}
+
 const dataSchema = z
   .object({
-    alert: alertSchema.nullable().catch(null),
+    alert: z.preprocess(parseIfText, alertSchema).nullable().catch(null),
     // Only a path inside the app, so that a push message cannot send anyone to another site.
     href: z
       .string()

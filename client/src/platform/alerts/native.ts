@@ -1,9 +1,8 @@
-import { ANDROID_LIMITS, IOS_LIMITS, SECOND_MS, type AlertTrigger } from "@senior-pet-care/core";
+import { ANDROID_LIMITS, IOS_LIMITS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import type * as Expo from "expo-notifications";
+import { deleteRetiredChannels, isChannelOn, openChannel, type ChannelName } from "./channels";
 import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
 import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert } from "./types";
-
-export const ALERT_CHANNEL_ID = "reminders";
 
 // iOS rejects a date that has just passed, after cutting it to whole seconds, and Android drops one in silence.
 const MIN_LEAD_MS = 2 * SECOND_MS;
@@ -36,16 +35,15 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
   const isIos = os === "ios";
   // iOS reports this date in seconds, and Android in milliseconds.
   const shownAtMs = ({ date }: Expo.Notification): number => (isIos ? date * SECOND_MS : date);
+  const channelIds: Partial<Record<ChannelName, string>> = {};
+  const channelId = async (name: ChannelName): Promise<string> => (channelIds[name] ??= await openChannel(expo, name));
   let isPrepared = false;
 
   async function prepare(): Promise<void> {
     if (isPrepared) return;
     if (!isIos) {
-      await expo.setNotificationChannelAsync(ALERT_CHANNEL_ID, {
-        name: "Reminders",
-        description: "Medications, treatments and appointments",
-        importance: expo.AndroidImportance.HIGH,
-      });
+      await channelId("reminders");
+      await deleteRetiredChannels(expo);
     }
     for (const [kind, buttons] of Object.entries(ALERT_BUTTONS)) {
       // A closed iOS app never hears of a button that leaves it closed.
@@ -56,10 +54,11 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
     isPrepared = true;
   }
 
-  function nativeTrigger(trigger: AlertTrigger): Expo.NotificationTriggerInput {
+  async function nativeTrigger({ trigger, ringsWhenSilent }: Alert): Promise<Expo.NotificationTriggerInput> {
     const { DATE, CALENDAR } = expo.SchedulableTriggerInputTypes;
     if ("atMs" in trigger) {
-      return { type: DATE, date: Math.max(trigger.atMs, now() + MIN_LEAD_MS), channelId: ALERT_CHANNEL_ID };
+      const channel = isIos ? {} : { channelId: await channelId(ringsWhenSilent ? "alarms" : "reminders") };
+      return { type: DATE, date: Math.max(trigger.atMs, now() + MIN_LEAD_MS), ...channel };
     }
     return {
       type: CALENDAR,
@@ -89,10 +88,9 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
     async access() {
       await prepare();
       const { granted, canAskAgain } = await expo.getPermissionsAsync();
-      const channel = isIos ? null : await expo.getNotificationChannelAsync(ALERT_CHANNEL_ID);
       return {
         permission: granted ? "granted" : canAskAgain ? "undetermined" : "denied",
-        channelOn: channel?.importance !== expo.AndroidImportance.NONE,
+        channelOn: isIos || ((await isChannelOn(expo, "reminders")) && (await isChannelOn(expo, "alarms"))),
         exact: await allowsExactAlarms(),
       };
     },
@@ -109,12 +107,13 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
         content: {
           title: alert.title,
           body: alert.body,
-          data: { alert },
+          // iOS stores the data as a property list, which cannot hold the alert's nulls.
+          data: { alert: JSON.stringify(alert) },
           sound: true,
           interruptionLevel: "timeSensitive",
           ...(ALERT_BUTTONS[alert.kind] ? { categoryIdentifier: alert.kind } : {}),
         },
-        trigger: nativeTrigger(alert.trigger),
+        trigger: await nativeTrigger(alert),
       });
     },
     cancel: (id) => expo.cancelScheduledNotificationAsync(ALERT_ID_PREFIX + id),

@@ -1,5 +1,4 @@
 import notifyKit, { AndroidNotificationSetting } from "react-native-notify-kit";
-import { ALERT_CHANNEL_ID } from "./native";
 
 /** expo-notifications has no such check, and falls back to inexact alarms in silence. */
 export async function allowsExactAlarms(): Promise<boolean> {
@@ -8,4 +7,5 @@ export async function allowsExactAlarms(): Promise<boolean> {
 }
 
 export const openExactAlarmSettings = (): Promise<void> => notifyKit.openAlarmPermissionSettings();
-export const openAlertChannelSettings = (): Promise<void> => notifyKit.openNotificationSettings(ALERT_CHANNEL_ID);
+/** The page that lists every channel. */
+export const openAlertChannelSettings = (): Promise<void> => notifyKit.openNotificationSettings();

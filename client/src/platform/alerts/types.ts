@@ -7,7 +7,7 @@ export type NotificationPermission = "granted" | "denied" | "undetermined" | "un
 
 export interface AlertAccess {
   permission: NotificationPermission;
-  /** False if the owner has turned off Android's reminders channel. */
+  /** False if the owner has turned off one of Android's channels for reminders. */
   channelOn: boolean;
   /** False if Android may deliver alerts late. */
   exact: boolean;

@@ -1,25 +1,19 @@
 import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { openChannel } from "../alerts/channels";
 import type { Notice } from "./notice-types";
 
-const CHANNEL_ID = "consultations";
 // A dismissal must not overtake the posting that it undoes.
 const turns = new Mutex();
 
 export function showNotice({ id, title, body, href, silent = false }: Notice): Promise<void> {
   return turns.runExclusive(async () => {
     if (!(await Notifications.getPermissionsAsync()).granted) return;
-    if (Platform.OS === "android") {
-      await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-        name: "Consultation alerts",
-        importance: Notifications.AndroidImportance.HIGH,
-      });
-    }
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { href }, sound: !silent, interruptionLevel: "timeSensitive" },
-      trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null,
+      trigger: Platform.OS === "android" ? { channelId: await openChannel(Notifications, "consultations") } : null,
     });
   });
 }

@@ -1,5 +1,5 @@
 import type * as Expo from "expo-notifications";
-import type { Delivery, SimulatedOs } from "./simulated-os";
+import { ALARM_USAGE, type Channel, type Delivery, type SimulatedOs } from "./simulated-os";
 
 export const TAP = "expo.modules.notifications.actions.DEFAULT";
 
@@ -32,10 +32,12 @@ export function simulatedExpo(
       if (phone.permission === "undetermined") phone.permission = "granted";
       return permissions();
     },
-    setNotificationChannelAsync(id: string, channel: { importance: number }) {
+    // A channel's settings are fixed once it exists.
+    setNotificationChannelAsync(id: string, channel: Channel) {
       if (!phone.channels.has(id)) phone.channels.set(id, channel);
     },
     getNotificationChannelAsync: (id: string) => phone.channels.get(id) ?? null,
+    deleteNotificationChannelAsync: (id: string) => void phone.channels.delete(id),
     setNotificationCategoryAsync(id: string, actions: Expo.NotificationAction[]) {
       if (/[:-]/.test(id)) phone.violations.push("A category id with : or -");
       phone.categories.set(id, actions);
@@ -56,6 +58,7 @@ export function simulatedExpo(
     ...Object.fromEntries(asyncCalls),
     SchedulableTriggerInputTypes: { DATE: "date", CALENDAR: "calendar" },
     AndroidImportance: { NONE: 2, HIGH: 6 },
+    AndroidAudioUsage: { ALARM: ALARM_USAGE },
     setNotificationHandler: (handler: Expo.NotificationHandler) => void (app.handler = handler),
     addNotificationReceivedListener: () => subscription,
     addNotificationResponseReceivedListener(listener: AppProcess["onResponse"]) {

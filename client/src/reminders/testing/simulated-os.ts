@@ -11,7 +11,13 @@ export interface Delivery extends Request {
   atMs: number;
 }
 
+export type Channel = Pick<Expo.NotificationChannelInput, "importance" | "enableVibrate" | "audioAttributes">;
+
 const DAY_MS = 86_400_000;
+export const ALARM_USAGE = 4;
+
+const holdsNull = (value: unknown): boolean =>
+  value === null || (typeof value === "object" && Object.values(value).some(holdsNull));
 
 /** Where a clock change skips or repeats the time, this trigger fires never or twice: the worst that iOS could do. */
 function nextCalendarMatch(
@@ -31,7 +37,7 @@ function nextCalendarMatch(
 export class SimulatedOs {
   permission: "granted" | "denied" | "undetermined" = "granted";
   exactAllowed = true;
-  readonly channels = new Map<string, { importance: number }>();
+  readonly channels = new Map<string, Channel>();
   readonly categories = new Map<string, Expo.NotificationAction[]>();
   /** What the library lists. */
   readonly stored = new Map<string, Request>();
@@ -65,6 +71,7 @@ export class SimulatedOs {
     const request: Request = JSON.parse(JSON.stringify(input));
     const { identifier, content, trigger } = request;
     this.changes.push(`schedule ${identifier}`);
+    if (this.os === "ios" && holdsNull(content.data)) this.refuse("A null in a property list");
     if (!trigger?.type) return this.deliver(request, this.now());
     if (content.categoryIdentifier && !this.categories.has(content.categoryIdentifier)) this.refuse("Unknown category");
     if (this.os === "android" && trigger.type !== "date") this.refuse("Android has no such trigger");
@@ -89,6 +96,16 @@ export class SimulatedOs {
       return;
     this.delivered.push({ ...request, atMs });
     this.tray.set(request.identifier, { ...request, atMs });
+  }
+
+  /** How a notification makes itself known. On Android only its channel decides; iOS always obeys the mute switch. */
+  effectsOf({ trigger }: Request) {
+    if (this.os === "ios") return { vibrates: true, ringsWhenSilent: false };
+    const channel = this.channels.get(String(trigger?.channelId));
+    return {
+      vibrates: channel?.enableVibrate === true,
+      ringsWhenSilent: channel?.audioAttributes?.usage === ALARM_USAGE,
+    };
   }
 
   /** Fires what is due by the clock, in order. */

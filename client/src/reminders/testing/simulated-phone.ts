@@ -1,5 +1,6 @@
 import type { Alert } from "@senior-pet-care/core";
 import type * as Expo from "expo-notifications";
+import { readNotificationData } from "@/platform/alerts/content";
 import { createNativeAlerts, type NativeAlerts } from "@/platform/alerts/native";
 import type { Store } from "@/store/create-store";
 import { openTestStore } from "@/store/testing/test-store";
@@ -7,7 +8,7 @@ import { createReminders, type Reminders } from "../create-reminders";
 import { notificationOf, simulatedExpo, TAP, type AppProcess } from "./simulated-expo";
 import { SimulatedOs, type Delivery, type Os, type Request } from "./simulated-os";
 
-export const alertOf = ({ content }: Request) => content.data?.alert as Alert;
+export const alertOf = ({ content }: Request) => readNotificationData(content.data).alert as Alert;
 
 interface RunningApp {
   process: AppProcess;
