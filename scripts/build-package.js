@@ -28,8 +28,8 @@ if (!isOwnInstall) {
     platform: "node",
     target: "node20.19",
     format: "esm",
-    // PGlite loads WebAssembly from beside its own files. The root package.json depends on it for that reason.
-    external: ["@electric-sql/pglite"],
+    // These load WebAssembly or native code from beside their own files, so the root package.json depends on them.
+    external: ["@electric-sql/pglite", "sharp"],
     // Fastify and its plugins are CommonJS, and require Node's own modules.
     banner: {
       js: 'import { createRequire as toRequire } from "node:module"; const require = toRequire(import.meta.url);',
