@@ -4,7 +4,8 @@ import type { ExpoConfig } from "expo/config";
 import { colors } from "./src/ui/tokens";
 
 const APP_ID = "app.seniorpetcare";
-const cameraPermission = "The camera lets the vet see your pet during a video consultation.";
+const cameraPermission = "The camera lets the vet see your pet, in a photo or a video consultation.";
+const photosPermission = "Choose a photo of your pet, to keep or to show to a vet.";
 const microphonePermission = "The microphone lets you talk during a consultation.";
 
 const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
@@ -56,6 +57,7 @@ const config: ExpoConfig = {
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-audio", { microphonePermission, enableBackgroundPlayback: false }],
     ["expo-camera", { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    ["expo-image-picker", { cameraPermission, microphonePermission, photosPermission }],
     ["@config-plugins/react-native-webrtc", { cameraPermission, microphonePermission }],
     ["react-native-notify-kit", { android: { foregroundService: { types: ["microphone", "camera"] } } }],
   ],

@@ -73,9 +73,11 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
 
   async function sendSignedIn(config: InternalAxiosRequestConfig, signal: AbortSignal): Promise<AxiosResponse> {
     const owner = session;
-    const { method, url, params, data } = config;
+    const { method, url, params, data, responseType, onUploadProgress } = config;
+    const request = { method, url, params, data, responseType, onUploadProgress, signal };
+    const type = ArrayBuffer.isView(data) && { "Content-Type": "application/octet-stream" };
     const send = (token: string): Promise<AxiosResponse> =>
-      open.request({ method, url, params, data, signal, headers: { Authorization: `Bearer ${token}` } });
+      open.request({ ...request, headers: { Authorization: `Bearer ${token}`, ...type } });
     try {
       const token = await tokenFor(owner);
       return await send(token).catch(async (error: unknown) => {
@@ -91,7 +93,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
   return {
     // Bodies pass through as they are: `open` encodes and decodes them.
     http: axios.create({
-      adapter: (config) => withinDeadline((signal) => sendSignedIn(config, signal)),
+      adapter: (config) => withinDeadline((signal) => sendSignedIn(config, signal), config),
       transformRequest: [],
       transformResponse: [],
     }),

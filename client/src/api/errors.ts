@@ -14,9 +14,15 @@ export class TimedOut extends Unreachable {
   }
 }
 
+/** A request that asked for bytes gets its refusal as bytes too. */
+function bodyOf({ data, config, headers }: AxiosResponse): unknown {
+  const isUndecoded = config.responseType === "arraybuffer" && String(headers["content-type"]).includes("json");
+  return isUndecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 /** Only our server's own 4xx is a refusal. A proxy's or a captive portal's page decides nothing. */
 export function errorOf(response: AxiosResponse | undefined): Refusal | Unreachable {
-  const body = errorBodySchema.safeParse(response?.data).data;
+  const body = errorBodySchema.safeParse(response && bodyOf(response)).data;
   if (!response || !body) return new Unreachable();
   return response.status < 500 ? new Refusal(body.error, body.message, body.field) : new Unreachable(body.message);
 }

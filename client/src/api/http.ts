@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance, isAxiosError } from "axios";
+import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from "axios";
 import { errorOf, TimedOut } from "./errors";
 
 const DEADLINE_MS = 15_000;
@@ -13,13 +13,17 @@ export function createHttp(serverUrl: string): AxiosInstance {
 }
 
 /** axios's own timeout is an idle limit on iOS, and would start again for a refresh and a retry. */
-export function withinDeadline<Result>(work: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
+export function withinDeadline<Result>(
+  work: (signal: AbortSignal) => Promise<Result>,
+  { timeout, signal }: Pick<AxiosRequestConfig, "timeout" | "signal"> = {},
+): Promise<Result> {
   const controller = new AbortController();
+  signal?.addEventListener?.("abort", () => controller.abort());
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       reject(new TimedOut());
       controller.abort();
-    }, DEADLINE_MS);
+    }, timeout || DEADLINE_MS);
     work(controller.signal)
       .then(resolve, reject)
       .finally(() => clearTimeout(timer));
