@@ -45,6 +45,7 @@ const ROUTES = {
   "GET /consultations/:id/brief":   [401,  401,    403,  403,     404,   404, 200, 403],
   "POST /consultations/:id/accept": [401,  401,    403,  403,     409,   409, 200, 403],
   "POST /consultations/:id/end":    [401,  401,    404,  404,     404,   409, 200, 200],
+  "POST /consultations/:id/drop":   [401,  401,    404,  404,     404,   409, 200, 200],
   "POST /consultations/:id/fail":   [401,  401,    404,  404,     404,   409, 200, 200],
   "POST /consultations/:id/note":   [401,  401,    403,  403,     404,   200, 200, 403],
 };

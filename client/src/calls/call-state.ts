@@ -64,6 +64,7 @@ export function nextCallState(state: CallState, event: CallEvent): CallState {
         consultation: {
           ...state.consultation,
           status: TRANSITIONS[event.exit].to,
+          endReason: TRANSITIONS[event.exit].reason,
           endedAt: event.at,
           deadlineAt: null,
         },

@@ -1,20 +1,31 @@
-import type { Consultation, Role } from "@senior-pet-care/core";
+import type { Consultation, EndReason, Role } from "@senior-pet-care/core";
 
 export const OFFLINE = "You're offline";
-const NO_VET_ANSWERED = "No vet could answer, try again";
 
 export function otherName(consultation: Consultation, role: Role): string {
   return role === "vet" ? consultation.ownerName : (consultation.vetName ?? "The vet");
 }
 
-export function outcomeTitle({ status, startedAt }: Consultation): string {
-  if (status === "expired") return NO_VET_ANSWERED;
-  if (status === "cancelled") return "Request cancelled";
-  if (status === "failed") return startedAt ? "The connection was lost" : "The call could not connect";
-  return "Call ended";
+const OUTCOME_TITLES: Record<EndReason, string> = {
+  "hung-up": "Call ended",
+  cancelled: "Request cancelled",
+  unanswered: "No vet could answer, try again",
+  "connection-lost": "The connection was lost",
+  "not-connected": "The call did not connect",
+  "vet-withdrawn": "The vet is no longer available",
+  "server-fault": "The call could not be set up",
+};
+
+export function outcomeTitle({ endReason }: Consultation): string {
+  return OUTCOME_TITLES[endReason ?? "hung-up"];
 }
 
-/** Null for a consultation in which the two sides never met. */
-export function talkTimeMs({ startedAt, endedAt }: Consultation): number | null {
-  return startedAt && endedAt ? Date.parse(endedAt) - Date.parse(startedAt) : null;
+/** It ended though the owner still needed a vet, so they are urged to ask again. */
+export function wasCutShort({ endReason }: Consultation): boolean {
+  return endReason !== null && endReason !== "hung-up" && endReason !== "cancelled";
+}
+
+/** Null for a consultation in which the two sides never heard each other. */
+export function talkTimeMs({ startedAt, endedAt, endReason }: Consultation): number | null {
+  return startedAt && endedAt && endReason !== "not-connected" ? Date.parse(endedAt) - Date.parse(startedAt) : null;
 }

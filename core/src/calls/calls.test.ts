@@ -32,10 +32,14 @@ describe("the transition table", () => {
       "requested noRoomToken failed",
       "accepted bothJoined active",
       "accepted end ended",
+      "accepted drop ended",
       "accepted fail failed",
+      "accepted withdrawVet failed",
       "accepted noRoomToken failed",
       "active end ended",
+      "active drop ended",
       "active fail failed",
+      "active withdrawVet failed",
       "active noRoomToken failed",
     ]);
   });

@@ -1,4 +1,4 @@
-import type { ConsultationStatus } from "../schemas/consultations";
+import type { ConsultationStatus, EndReason } from "../schemas/consultations";
 
 export const LIVE_STATUSES = ["accepted", "active"] as const;
 export const OPEN_STATUSES = ["requested", ...LIVE_STATUSES] as const;
@@ -6,21 +6,31 @@ export const OPEN_STATUSES = ["requested", ...LIVE_STATUSES] as const;
 /** Every way in which a consultation can move. None leaves a finished status. */
 export const TRANSITIONS = {
   accept: { from: ["requested"], to: "accepted" },
-  cancel: { from: ["requested"], to: "cancelled" },
-  expire: { from: ["requested"], to: "expired" },
+  cancel: { from: ["requested"], to: "cancelled", reason: "cancelled" },
+  expire: { from: ["requested"], to: "expired", reason: "unanswered" },
   bothJoined: { from: ["accepted"], to: "active" },
-  /** A hang-up, or one side left alone for too long. */
-  end: { from: LIVE_STATUSES, to: "ended" },
-  /** A lost connection, or a side that never joined. */
-  fail: { from: LIVE_STATUSES, to: "failed" },
-  noRoomToken: { from: OPEN_STATUSES, to: "failed" },
-} as const satisfies Record<string, { from: readonly ConsultationStatus[]; to: ConsultationStatus }>;
+  end: { from: LIVE_STATUSES, to: "ended", reason: "hung-up" },
+  /** One side was left alone for too long, or hung up rather than wait. */
+  drop: { from: LIVE_STATUSES, to: "ended", reason: "connection-lost" },
+  /** A side could not restore its connection, or never joined. */
+  fail: { from: LIVE_STATUSES, to: "failed", reason: "connection-lost" },
+  withdrawVet: { from: LIVE_STATUSES, to: "failed", reason: "vet-withdrawn" },
+  noRoomToken: { from: OPEN_STATUSES, to: "failed", reason: "server-fault" },
+} as const satisfies Record<
+  string,
+  { from: readonly ConsultationStatus[]; to: ConsultationStatus; reason?: EndReason }
+>;
 
 export type Transition = keyof typeof TRANSITIONS;
 
 /** The transitions that an app asks for to get out of a consultation; each is also a route. */
-export const EXITS = ["cancel", "end", "fail"] as const;
+export const EXITS = ["cancel", "end", "drop", "fail"] as const;
 export type Exit = (typeof EXITS)[number];
+
+/** A call in which no media ever arrived was neither hung up nor lost. */
+export function endReasonFor(reason: EndReason, mediaConnected: boolean): EndReason {
+  return !mediaConnected && (reason === "hung-up" || reason === "connection-lost") ? "not-connected" : reason;
+}
 
 function isAmong(statuses: readonly ConsultationStatus[], status: ConsultationStatus): boolean {
   return statuses.includes(status);

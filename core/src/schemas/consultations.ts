@@ -14,6 +14,17 @@ export const CONSULTATION_STATUSES = [
   "failed",
 ] as const;
 
+export const END_REASONS = [
+  "hung-up",
+  "cancelled",
+  "unanswered",
+  "connection-lost",
+  /** No sound or picture ever arrived. */
+  "not-connected",
+  "vet-withdrawn",
+  "server-fault",
+] as const;
+
 /** The owner, pet, reason and note are null once the owner's account is deleted. */
 export const consultationSchema = z.object({
   id: idField,
@@ -27,7 +38,10 @@ export const consultationSchema = z.object({
   requestedAt: instantField,
   acceptedAt: instantField.nullable(),
   startedAt: instantField.nullable(),
+  /** For a lost connection, the moment it was lost. */
   endedAt: instantField.nullable(),
+  /** Null while it is open. */
+  endReason: z.enum(END_REASONS).nullable().default(null),
   /** When a `requested` consultation expires, or an `accepted` one fails. */
   deadlineAt: instantField.nullable(),
   vetNote: z.string().nullable(),
@@ -50,6 +64,9 @@ export const consultRequestBody = z.object({
 });
 
 export const acceptBody = z.object({ answer: answerSchema.optional() }).nullish();
+
+/** `at` is when the user hung up or the connection was lost, since the server may hear of it much later. */
+export const exitBody = z.object({ at: instantField.optional() }).nullish();
 
 export const consultNoteBody = z.object({
   vetNote: requiredText(2000, "Write a summary"),
@@ -85,6 +102,7 @@ export const petBriefSchema = z.object({
 
 export type Consultation = z.output<typeof consultationSchema>;
 export type ConsultationStatus = Consultation["status"];
+export type EndReason = (typeof END_REASONS)[number];
 export type CallMode = Consultation["mode"];
 export type ConsultRequest = z.output<typeof consultRequestBody>;
 export type ConsultNote = z.output<typeof consultNoteBody>;

@@ -9,7 +9,7 @@ const MOST_LISTED = 1000;
 
 export type Party = Pick<User, "id" | "role">;
 
-const { timeZone, parkedOffer, offerRound, ownerSeat, vetSeat, ownerSeenAt, vetSeenAt, ...shown } =
+const { timeZone, mediaConnected, parkedOffer, offerRound, ownerSeat, vetSeat, ownerSeenAt, vetSeenAt, ...shown } =
   getTableColumns(consultations);
 const petName =
   "(select name from pets where pets.id = consultations.pet_id and pets.owner_id = consultations.owner_id)";

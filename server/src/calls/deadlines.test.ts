@@ -39,14 +39,41 @@ test("an accepted call that one side never joins fails after 60 s, and frees bot
   expect((await vet.call("POST", `/consultations/${(await owner.ask()).body.id}/accept`)).status).toBe(200);
 });
 
-test("a side left alone for 60 s has its call ended", async () => {
+test("a side left alone for 60 s has its call ended as lost, at the moment of the loss", async () => {
   const { owner, vet, status } = await activeCall(server);
+  vet.socket.send({ type: "room:report", hearing: true });
+  await vet.socket.settle();
   await hangUpSocket(owner.socket);
+  server.clock.advance(6000);
+  vet.socket.send({ type: "room:report", hearing: false });
+  await vet.socket.settle();
+  const lostByMs = server.context.now();
   server.clock.advance(30_000);
   await sweepDeadlines(server.context, Infinity);
   expect(await status()).toBe("active");
   server.clock.advance(30_000);
-  expect((await vet.socket.next("call:ended")).consultation.status).toBe("ended");
+
+  const { consultation } = await vet.socket.next("call:ended");
+  expect(consultation).toMatchObject({ status: "ended", endReason: "connection-lost" });
+  expect(Date.parse(consultation.endedAt)).toBeGreaterThanOrEqual(Date.parse(consultation.startedAt) + 6000);
+  expect(Date.parse(consultation.endedAt)).toBeLessThanOrEqual(lostByMs);
+});
+
+test("a hang-up that is reported late keeps its own time, within the call", async () => {
+  const endedAfter = async (claimedMs: number) => {
+    const { owner, path } = await activeCall(server);
+    const startMs = Date.parse((await owner.call("GET", path)).body.startedAt);
+    server.clock.advance(20_000);
+    const { body } = await owner.call("POST", `${path}/end`, { at: new Date(startMs + claimedMs).toISOString() });
+    return Date.parse(body.endedAt) - startMs;
+  };
+  expect([await endedAfter(6000), await endedAfter(-5000)]).toEqual([6000, 0]);
+  expect(await endedAfter(3_600_000)).toBeLessThan(600_000);
+});
+
+test.for(["end", "drop", "fail"])("a call without media never connected, also after %s", async (exit) => {
+  const { owner, path } = await activeCall(server);
+  expect((await owner.call("POST", `${path}/${exit}`)).body.endReason).toBe("not-connected");
 });
 
 test("a side without a socket is present while the other reports its media", async () => {
@@ -83,5 +110,8 @@ test("a vet who is silent for 45 s stops counting, and is told on return", async
 test("withdrawing a vet fails their call, so that the owner can ask for another", async () => {
   const { owner, vet } = await activeCall(server);
   await server.withdrawVet(vet.email);
-  expect((await owner.socket.next("call:ended")).consultation.status).toBe("failed");
+  expect((await owner.socket.next("call:ended")).consultation).toMatchObject({
+    status: "failed",
+    endReason: "vet-withdrawn",
+  });
 });

@@ -24,7 +24,7 @@ function rulesAt(nowMs: number): Rule[] {
   return [
     { transition: "expire", when: isDue },
     { transition: "cancel", when: sql`not exists (select from pets where pets.id = consultations.pet_id)` },
-    { transition: "fail", when: sql`not exists (select from vet_profiles where user_id = vet_id and verified)` },
+    { transition: "withdrawVet", when: sql`not exists (select from vet_profiles where user_id = vet_id and verified)` },
     { transition: "bothJoined", when: bothSeen },
     { transition: "fail", when: isDue, uptimeMs: STILL_THERE_MS },
     {
@@ -33,7 +33,7 @@ function rulesAt(nowMs: number): Rule[] {
       uptimeMs: ABSENCE_DEADLINE_MS,
     },
     {
-      transition: "end",
+      transition: "drop",
       when: sql`status = 'active' and ${first} <= ${ago(ABSENCE_DEADLINE_MS)} and ${last} > ${ago(STILL_THERE_MS)}`,
       uptimeMs: ABSENCE_DEADLINE_MS,
     },

@@ -106,8 +106,14 @@ export async function acceptConsultation(
   return current;
 }
 
-export async function exitConsultation(context: Context, party: Party, id: string, exit: Exit): Promise<Consultation> {
-  const [moved] = await moveAndAnnounce(context, exit, eq(consultations.id, id), involves(party));
+export async function exitConsultation(
+  context: Context,
+  party: Party,
+  id: string,
+  exit: Exit,
+  at?: string,
+): Promise<Consultation> {
+  const [moved] = await moveAndAnnounce(context, exit, and(eq(consultations.id, id), involves(party)), at);
   if (moved) return moved;
   const { status } = await getConsultation(context.db, party, id);
   throw new Refusal("too-late", `This consultation is ${status}, so you cannot ${exit} it.`);

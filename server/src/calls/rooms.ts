@@ -7,7 +7,7 @@ import {
   type Role,
   type ServerFrame,
 } from "@senior-pet-care/core";
-import { and, eq, isNull, or, sql } from "drizzle-orm";
+import { and, eq, isNull, not, or, sql } from "drizzle-orm";
 import { keyedHash } from "../account/secret";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
@@ -71,7 +71,7 @@ export async function takeSeat(
     return { consultationId, otherId: null };
   }
   if (takeOver) announce(context, { kind: "seat-taken", consultationId, userId: party.id, seat });
-  if (taken.canStart) await moveAndAnnounce(context, "bothJoined", bothSeen, isThis);
+  if (taken.canStart) await moveAndAnnounce(context, "bothJoined", and(bothSeen, isThis));
   return { consultationId, otherId: taken.otherId };
 }
 
@@ -84,6 +84,13 @@ export async function markSideSeen({ db }: Context, role: Role, sightings: Sight
   await db.execute(sql`
     update consultations set ${column} = greatest(${column}, seen.at)
     from ${sightingsTable(sightings)} where consultations.id = seen.id and ${hasStatus(LIVE_STATUSES)}`);
+}
+
+export async function markMediaConnected({ db }: Context, id: string): Promise<void> {
+  await db
+    .update(consultations)
+    .set({ mediaConnected: true })
+    .where(and(eq(consultations.id, id), hasStatus(LIVE_STATUSES), not(consultations.mediaConnected)));
 }
 
 export type OpenRoom = Pick<

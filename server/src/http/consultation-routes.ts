@@ -5,6 +5,7 @@ import {
   consultationsQuery,
   consultNoteBody,
   consultRequestBody,
+  exitBody,
   EXITS,
   idField,
   parkedOfferBody,
@@ -30,6 +31,7 @@ const VET = { config: { access: "verified-vet" } } as const;
 const EXIT_SUMMARIES = {
   cancel: "Cancel a waiting request",
   end: "Hang up",
+  drop: "End a call whose connection is lost",
   fail: "Report that the call could not go on",
 };
 
@@ -73,8 +75,8 @@ export function registerConsultationRoutes(app: App, context: Context): void {
   for (const exit of EXITS) {
     app.post(
       `/consultations/:id/${exit}`,
-      { ...(exit === "cancel" && OWNER), schema: { summary: EXIT_SUMMARIES[exit], params, response } },
-      ({ user, params }) => exitConsultation(context, user, params.id, exit),
+      { ...(exit === "cancel" && OWNER), schema: { summary: EXIT_SUMMARIES[exit], params, body: exitBody, response } },
+      ({ user, params, body }) => exitConsultation(context, user, params.id, exit, body?.at),
     );
   }
 

@@ -9,7 +9,7 @@ import {
 import { openConsultationOf } from "../calls/consultations";
 import { announce } from "../calls/events";
 import { setAvailable, vetReturned } from "../calls/lobby";
-import { markSideSeen, takeSeat } from "../calls/rooms";
+import { markMediaConnected, markSideSeen, takeSeat } from "../calls/rooms";
 import { toRefusal } from "../http/errors";
 import { onlyVets, unverified } from "../http/guard";
 import { parseJson } from "../http/json";
@@ -170,6 +170,7 @@ export class SocketHandler {
     if (frame.type === "room:leave") return void (connection.seat = null);
     const justLost = seat.hearing && !frame.hearing;
     seat.hearing = frame.hearing;
+    if (frame.hearing) await markMediaConnected(context, consultationId);
     // The other side's 60 s count from this moment.
     if (justLost)
       await markSideSeen(context, user.role === "vet" ? "owner" : "vet", [{ id: consultationId, atMs: context.now() }]);

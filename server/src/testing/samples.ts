@@ -1,3 +1,4 @@
+import { EXITS } from "@senior-pet-care/core";
 import diagnostics from "node:diagnostics_channel";
 import type { FastifyInstance } from "fastify";
 import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
@@ -54,6 +55,7 @@ export function sampleRequest(route: string, { pet, reminder, date }: Household,
       timeZone: "Asia/Tokyo",
     },
     "POST /consultations/:id/accept": { answer: { kind: "answer", round: 1, sdp: "v=0" } },
+    ...Object.fromEntries(EXITS.map((exit) => [`POST /consultations/:id/${exit}`, { at: updatedAt }])),
     "POST /consultations/:id/note": { vetNote: "Changed", followUp: "Changed" },
     "PUT /consultations/:id/offer": {
       offer: { kind: "offer", link: 1, round: 1, sdp: "v=0" },

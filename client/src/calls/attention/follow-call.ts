@@ -8,7 +8,7 @@ import { clearNotice, showNotice } from "@/platform/calls/notices";
 import { onOngoingCallAction, setOngoingCall } from "@/platform/calls/ongoing-call";
 import type { CallSession, CallState, CallView } from "../call-types";
 import { hasOpenCall, shownCall } from "../shown-call";
-import { otherName, outcomeTitle } from "../wording";
+import { otherName, outcomeTitle, wasCutShort } from "../wording";
 
 const ALERT_ID = "consult-alert";
 
@@ -32,7 +32,7 @@ function alertFor(call: CallState): Notice | null {
   if (call.phase === "joinable" && call.why === "vet-ready") {
     return { ...alert, title: "A vet is ready", body: "Tap to join the call. They will wait for about a minute." };
   }
-  if (call.phase === "over" && ["expired", "failed"].includes(call.consultation.status) && !isInFront()) {
+  if (call.phase === "over" && wasCutShort(call.consultation) && !isInFront()) {
     return { ...alert, title: outcomeTitle(call.consultation), body: "Tap to open the app" };
   }
   return null;

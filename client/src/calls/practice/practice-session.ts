@@ -1,4 +1,11 @@
-import { RECONNECT_DEADLINE_MS, REQUEST_EXPIRY_MS, SECOND_MS, type Consultation } from "@senior-pet-care/core";
+import {
+  hangUpExit,
+  RECONNECT_DEADLINE_MS,
+  REQUEST_EXPIRY_MS,
+  SECOND_MS,
+  TRANSITIONS,
+  type Consultation,
+} from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
 import type { LocalMedia, OpenMedia } from "@/platform/calls/media-types";
 import type { CallSession, CallView, LinkView } from "../call-types";
@@ -33,6 +40,7 @@ function practiceConsultation(): Consultation {
     acceptedAt: null,
     startedAt: null,
     endedAt: null,
+    endReason: null,
     deadlineAt: instant(REQUEST_EXPIRY_MS),
     vetNote: null,
     followUp: null,
@@ -83,7 +91,8 @@ export function createPracticeSession(openMedia: OpenMedia, onDismiss: () => voi
       timers.forEach(clearTimeout);
       media?.release();
       media = null;
-      consultation = { ...consultation, status: consultation.startedAt ? "ended" : "cancelled", endedAt: instant() };
+      const { to, reason } = TRANSITIONS[hangUpExit(consultation.status)];
+      consultation = { ...consultation, status: to, endReason: reason, endedAt: instant() };
       store.setState({ ...NO_CALL, call: { phase: "over", consultation } });
     },
     dismiss: onDismiss,

@@ -7,6 +7,8 @@ import { NO_CALL, shownCall } from "../shown-call";
 export const NOW_MS = Date.parse("2026-06-10T09:00:00Z");
 export const secondsFromNow = (seconds: number) => new Date(NOW_MS + seconds * 1000).toISOString();
 
+const USUAL_REASONS = { ended: "hung-up", failed: "connection-lost", expired: "unanswered", cancelled: "cancelled" };
+
 export const consultation = (change: Partial<Consultation> = {}): Consultation => ({
   id: "0b6f3c1e-5a52-4d0b-9d57-3f1c2a7e8b10",
   petId: "7c1d9e52-1f0a-4c3b-8e6d-2a9b4f5c6d70",
@@ -20,6 +22,7 @@ export const consultation = (change: Partial<Consultation> = {}): Consultation =
   acceptedAt: secondsFromNow(-66),
   startedAt: secondsFromNow(-65),
   endedAt: null,
+  endReason: USUAL_REASONS[change.status] ?? null,
   deadlineAt: null,
   vetNote: null,
   followUp: null,

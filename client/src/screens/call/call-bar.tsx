@@ -10,7 +10,7 @@ import { useCall, useIsPractice, useLobbyView, useSession } from "@/calls/hooks"
 import { markNotesRead } from "@/calls/notes/follow-notes";
 import { historyHref, unreadNotesPreference } from "@/calls/notes/history";
 import { shownCall } from "@/calls/shown-call";
-import { otherName, outcomeTitle } from "@/calls/wording";
+import { otherName, outcomeTitle, wasCutShort } from "@/calls/wording";
 import { currentStore, usePreference } from "@/store";
 import { formatTimer, Icon, IconButton, Text, useAnnouncement, type IconName } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
@@ -43,7 +43,7 @@ function callBar(call: CallState, role: Role, isLost: boolean, onDismiss: () => 
       return { ...back, fill: "warning", text: title, action, joins: true };
     }
     case "over": {
-      const fill = ["expired", "failed"].includes(call.consultation.status) ? "warning" : "teal";
+      const fill = wasCutShort(call.consultation) ? "warning" : "teal";
       return { ...back, fill, text: outcomeTitle(call.consultation), action: "Open", onDismiss };
     }
     default:

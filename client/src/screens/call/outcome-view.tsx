@@ -1,4 +1,4 @@
-import type { Consultation } from "@senior-pet-care/core";
+import type { Consultation, EndReason } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -6,24 +6,32 @@ import type { CallRequest } from "@/calls/call-types";
 import { useIsPractice } from "@/calls/hooks";
 import { historyHref } from "@/calls/notes/history";
 import type { CallStart } from "@/calls/use-call-start";
-import { otherName, outcomeTitle, talkTimeMs } from "@/calls/wording";
-import { Button, Card, formatDuration, goBack, IconDisc, Screen, Text } from "@/ui";
+import { otherName, outcomeTitle, talkTimeMs, wasCutShort } from "@/calls/wording";
+import { Button, Card, formatDuration, goBack, IconDisc, Screen, Text, type IconName } from "@/ui";
 import { EmergencyAdvice } from "../call-shared/emergency-advice";
 import { StartProblemBanner } from "../call-shared/start-problem";
 import { NoteForm } from "../consult-note/note-form";
 import { ReasonCard } from "../consult-note/reason-card";
 
-function explain(consultation: Consultation): string {
-  const { status, notedAt, startedAt } = consultation;
+const ASK_AGAIN = "One tap puts you back in the queue.";
+const CHECK_SIGNAL = "You can ask again with one tap. If your signal is weak, move closer to your Wi-Fi first.";
+
+/** Without advice, the screen speaks of the vet's note. */
+const OUTCOMES: Record<EndReason, { icon: IconName; advice?: string }> = {
+  "hung-up": { icon: "checkmark" },
+  cancelled: { icon: "close", advice: "No vet was connected." },
+  unanswered: { icon: "hourglass-outline", advice: ASK_AGAIN },
+  "connection-lost": { icon: "cloud-offline-outline", advice: CHECK_SIGNAL },
+  "not-connected": { icon: "cloud-offline-outline", advice: CHECK_SIGNAL },
+  "vet-withdrawn": { icon: "close", advice: ASK_AGAIN },
+  "server-fault": { icon: "cloud-offline-outline", advice: ASK_AGAIN },
+};
+
+function aboutNote(consultation: Consultation): string {
   const name = otherName(consultation, "owner");
-  if (status === "expired") return "One tap puts you back in the queue.";
-  if (status === "cancelled") return "No vet was connected.";
-  if (status === "failed")
-    return "You can ask again with one tap. If your signal is weak, move closer to your Wi-Fi first.";
-  if (notedAt) return `${name} has written a note about the call.`;
-  return startedAt
-    ? `${name} will write a note. You'll be told when it arrives.`
-    : "It ended before you were connected.";
+  return consultation.notedAt
+    ? `${name} has written a note about the call.`
+    : `${name} will write a note. You'll be told when it arrives.`;
 }
 
 interface OwnerOutcomeProps {
@@ -34,11 +42,12 @@ interface OwnerOutcomeProps {
 
 export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcomeProps): ReactElement {
   const isPractice = useIsPractice();
-  const { status, petId, petName, mode, reason, notedAt } = consultation;
+  const { endReason, petId, petName, mode, reason, notedAt } = consultation;
   const talkedMs = talkTimeMs(consultation);
-  const wentWell = status === "ended" && talkedMs !== null;
+  const { icon, advice } = OUTCOMES[endReason ?? "hung-up"];
+  const wentWell = endReason === "hung-up";
   const request = petId && petName ? { petId, mode, reason: reason ?? "" } : null;
-  const urgesRetry = request && !wentWell && status !== "cancelled";
+  const urgesRetry = request && wasCutShort(consultation);
   const askAgain = request && (
     <Button
       label="Ask again"
@@ -63,19 +72,7 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
         onVoice={request ? () => onAskAgain({ ...request, mode: "voice" }) : undefined}
       />
       <View className="grow items-center justify-center gap-3 py-2">
-        <IconDisc
-          name={
-            wentWell
-              ? "checkmark"
-              : status === "expired"
-                ? "hourglass-outline"
-                : status === "failed"
-                  ? "cloud-offline-outline"
-                  : "close"
-          }
-          tone={wentWell ? "success" : urgesRetry ? "warning" : "secondary"}
-          size={88}
-        />
+        <IconDisc name={icon} tone={wentWell ? "success" : urgesRetry ? "warning" : "secondary"} size={88} />
         <Text variant="headline" heading={2} className="text-center">
           {outcomeTitle(consultation)}
         </Text>
@@ -85,7 +82,7 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
           </Text>
         )}
         <Text tone="secondary" className="text-center">
-          {isPractice ? "That was only practice: nobody saw or heard you." : explain(consultation)}
+          {isPractice ? "That was only practice: nobody saw or heard you." : (advice ?? aboutNote(consultation))}
         </Text>
       </View>
       {!wentWell && !isPractice && <EmergencyAdvice />}

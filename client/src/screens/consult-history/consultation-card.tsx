@@ -16,9 +16,11 @@ interface ConsultationCardProps {
 }
 
 export function ConsultationCard({ consultation, petLabel, petExists }: ConsultationCardProps): ReactElement {
-  const { petId, mode, status, requestedAt, startedAt, vetName, reason, vetNote, followUp } = consultation;
+  const { petId, mode, endReason, requestedAt, startedAt, vetName, reason, vetNote, followUp } = consultation;
   const talkedMs = talkTimeMs(consultation);
-  const length = talkedMs !== null ? formatDuration(talkedMs) : startedAt ? "In progress" : "Not connected";
+  const length = talkedMs !== null ? formatDuration(talkedMs) : consultation.endedAt ? "Not connected" : "In progress";
+  const noNote =
+    talkedMs === null ? "None, as the call did not connect." : "Not written yet. You'll be told when it arrives.";
   return (
     <Card>
       <View className="flex-row items-center gap-3">
@@ -30,12 +32,12 @@ export function ConsultationCard({ consultation, petLabel, petExists }: Consulta
           <Text variant="caption">{[petLabel, vetName, length].filter(Boolean).join(" · ")}</Text>
         </View>
       </View>
-      {status === "failed" && startedAt && <Badge label="Connection lost" tone="warning" />}
+      {endReason === "connection-lost" && <Badge label="Connection lost" tone="warning" />}
       {Boolean(reason) && <Text variant="caption">You asked: {reason}</Text>}
       <View className="gap-1 border-t border-line pt-3">
         <Text variant="eyebrow">Vet's note</Text>
         <Text selectable tone={vetNote ? "main" : "secondary"}>
-          {vetNote ?? "Not written yet. You'll be told when it arrives."}
+          {vetNote ?? noNote}
         </Text>
       </View>
       {followUp ? (

@@ -1,5 +1,5 @@
-import { CALL_MODES, CONSULTATION_STATUSES, type ParkedOffer } from "@senior-pet-care/core";
-import { bigint, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { CALL_MODES, CONSULTATION_STATUSES, END_REASONS, type ParkedOffer } from "@senior-pet-care/core";
+import { bigint, boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
 export const consultations = pgTable("consultations", {
@@ -17,6 +17,9 @@ export const consultations = pgTable("consultations", {
   acceptedAt: instant("accepted_at"),
   startedAt: instant("started_at"),
   endedAt: instant("ended_at"),
+  endReason: text("end_reason", { enum: END_REASONS }),
+  /** A side has reported that the other's media arrives. */
+  mediaConnected: boolean("media_connected").notNull().default(false),
   deadlineAt: instant("deadline_at"),
   vetNote: text("vet_note"),
   followUp: text("follow_up"),
