@@ -2,7 +2,7 @@ import { router, type Href } from "expo-router";
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { Icon, Text, type IconName } from "@/ui";
+import { Icon, oncePerTap, Text, type IconName } from "@/ui";
 
 /** A tab names its route. An entry with an `href` is the raised button, which opens a screen over the tabs. */
 export type TabEntry = { label: string; icon: IconName } & ({ route: string } | { href: Href });
@@ -30,7 +30,7 @@ function TabButton({ entry, isCurrent, onPress }: TabButtonProps): ReactElement 
       aria-label={entry.label}
       aria-current={isCurrent ? "page" : undefined}
       accessibilityState={{ selected: isCurrent }}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       className="grow basis-[48px] items-center justify-end gap-0.5 rounded-lg pb-1.5 active:opacity-60 web:focus-visible:-outline-offset-2"
     >
       {isRaised ? (

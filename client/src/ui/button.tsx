@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, Pressable } from "react-native";
 import { Icon, type IconName } from "./icon";
+import { oncePerTap } from "./once-per-tap";
 import { Text } from "./text";
 import { colors } from "./tokens";
 import type { Tone } from "./tones";
@@ -24,6 +25,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** A fuller name for screen readers, where the label repeats down a list. It should contain the label. */
   accessibilityLabel?: string;
+  /** For a control that people tap quickly on purpose, such as a counter or an arrow. */
+  repeats?: boolean;
   className?: string;
 }
 
@@ -35,6 +38,7 @@ export function Button({
   busy = false,
   disabled = false,
   accessibilityLabel,
+  repeats = false,
   className = "",
 }: ButtonProps): ReactElement {
   const { box, tone } = VARIANTS[variant];
@@ -44,7 +48,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : oncePerTap(onPress)}
       className={`min-h-12 min-w-12 max-w-full flex-row items-center justify-center gap-2 rounded-lg border px-4 py-2.5 ${box} ${disabled ? "opacity-50" : "opacity-100"} ${className}`}
     >
       {busy ? <ActivityIndicator aria-hidden color={colors[tone]} /> : icon && <Icon name={icon} tone={tone} />}
@@ -55,14 +59,12 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<ButtonProps, "disabled" | "repeats" | "className"> {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
   tone?: Tone;
-  disabled?: boolean;
-  className?: string;
 }
 
 export function IconButton({
@@ -70,6 +72,7 @@ export function IconButton({
   label,
   onPress,
   tone = "main",
+  repeats = false,
   disabled = false,
   className = "",
 }: IconButtonProps): ReactElement {
@@ -78,7 +81,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={repeats ? () => onPress() : oncePerTap(onPress)}
       className={`h-[48px] w-[48px] items-center justify-center rounded-full active:bg-pressed ${disabled ? "opacity-40" : "opacity-100"} ${className}`}
     >
       <Icon name={icon} tone={tone} size={24} />

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { oncePerTap } from "./once-per-tap";
 import { Text } from "./text";
 
 interface CardProps {
@@ -45,7 +46,7 @@ export function Card({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       className={`${box} active:bg-pressed`}
     >
       {content}

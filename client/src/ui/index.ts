@@ -15,6 +15,7 @@ export { goBack } from "./go-back";
 export { Icon, IconDisc, type IconName } from "./icon";
 export { ListRow } from "./list-row";
 export { Logo } from "./logo";
+export { oncePerTap } from "./once-per-tap";
 export { Screen } from "./screen";
 export { Screenful } from "./screenful";
 export { Sparkline } from "./sparkline";

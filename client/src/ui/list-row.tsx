@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Icon, IconDisc, type IconName } from "./icon";
+import { oncePerTap } from "./once-per-tap";
 import { Text } from "./text";
 import type { Tone } from "./tones";
 
@@ -33,7 +34,7 @@ export function ListRow({ label, hint, icon, tone, onPress, trailing }: ListRowP
       {onPress ? (
         <Pressable
           role="button"
-          onPress={() => onPress()}
+          onPress={oncePerTap(onPress)}
           className={`${box} web:focus-visible:-outline-offset-2 active:bg-pressed`}
         >
           {content}

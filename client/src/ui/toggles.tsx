@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Icon } from "./icon";
+import { oncePerTap } from "./once-per-tap";
 import { Text } from "./text";
 
 interface ToggleProps {
@@ -41,7 +42,7 @@ function Toggle({
       accessibilityHint={hint}
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={oncePerTap(() => onChange(!value))}
       className={`min-h-12 flex-row items-center gap-3 rounded-lg py-1 active:opacity-70 ${disabled ? "opacity-50" : "opacity-100"}`}
     >
       {children}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { Icon, Text, type IconName } from "@/ui";
+import { Icon, oncePerTap, Text, type IconName } from "@/ui";
 
 const LOOKS = {
   plain: { disc: "bg-line-strong", tone: "main" },
@@ -35,7 +35,7 @@ export function CallButton({
       role="button"
       aria-label={accessibilityLabel}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       className={`min-w-[64px] items-center gap-[4px] rounded-2xl px-[4px] active:opacity-60 ${disabled ? "opacity-40" : "opacity-100"}`}
     >
       <View
