@@ -130,7 +130,7 @@ test("C8: every track is stopped however a call ends, and the next call works", 
   await test.step("hung up by the other side, after two flips", async () => {
     await connect(parties);
     const before = (await tracksOpened(owner.page)).length;
-    await button(owner.page, "Flip camera").dblclick();
+    for (let flip = 0; flip < 2; flip++) await button(owner.page, "Flip camera").press("Enter");
     await expect.poll(() => tracksOpened(owner.page)).toHaveLength(before + 2);
     await expectBothWays([owner.page, vet.page]);
     expect(await liveTracks(owner.page)).toEqual(["audio live", "video live"]);
