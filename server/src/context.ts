@@ -36,7 +36,7 @@ export async function createContext(
     log,
     now,
     secret,
-    mailer: createMailer(config),
+    mailer: createMailer(config, log),
     relay: createRelay(config.relay),
     ...createAuthenticator({ db, now, secret }),
   };

@@ -20,9 +20,10 @@ export interface Quota {
 
 export const CODES_PER_EMAIL: Quota = { name: "codes-per-email", max: 15, windowMs: 10 * MINUTE_MS };
 export const CODES_PER_CLIENT: Quota = { name: "codes-per-client", max: 600, windowMs: 10 * MINUTE_MS };
-export const TRIES_PER_CLIENT: Quota = { name: "tries-per-client", max: 1200, windowMs: 10 * MINUTE_MS };
-/** Bounds patient guessing across many codes. A successful sign-in clears it. */
-export const TRIES_PER_EMAIL: Quota = { name: "tries-per-email", max: 100, windowMs: DAY_MS };
+/** Tries of 6-digit codes. Past it, the client is sent long codes. */
+export const SHORT_TRIES_PER_CLIENT: Quota = { name: "tries-per-client", max: 1200, windowMs: 10 * MINUTE_MS };
+/** Codes asked for and wrong tries, together. Past it, the address is sent long codes. A sign-in clears it. */
+export const SHORT_CODE_ALLOWANCE: Quota = { name: "short-code-allowance", max: 12, windowMs: DAY_MS };
 
 export const MAX_SOCKETS_PER_USER = 10;
 export const MAX_FRAMES_PER_WINDOW = 500;

@@ -25,7 +25,7 @@ test("after a backup is restored, signing in again sends what it lacks and overw
   const before = (await app.server.http.get("/sync?cursor=0")).data;
 
   await server.context.db.execute(sql`delete from pets where id = ${lost.id}`);
-  await server.context.db.execute(sql`delete from refresh_tokens`);
+  await server.context.db.execute(sql`delete from sign_ins`);
   const elsewhere = await server.signIn(email);
   await elsewhere.call("PUT", "/pets", { ...kept, name: "Renamed since", updatedAt: "2999-01-01T00:00:00Z" });
   await expect(app.server.refreshAccessToken()).rejects.toThrow();

@@ -5,8 +5,8 @@ import type { Context } from "../context";
 import { deviceTokens, users } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
 import { MAX_DEVICE_TOKENS } from "../limits";
-import { refusalFor } from "./authenticate";
-import { USER_COLUMNS } from "./sign-ins";
+import { refusalFor, type SignedInUser } from "./authenticate";
+import { lockSignIn, USER_COLUMNS } from "./sign-ins";
 
 export async function setDisplayName(context: Context, user: User, displayName: string): Promise<User> {
   const [saved] = await context.db
@@ -18,13 +18,14 @@ export async function setDisplayName(context: Context, user: User, displayName: 
   return saved;
 }
 
-/** A device belongs to whoever signed in on it last. An account keeps its most recent devices. */
+/** A device belongs to whoever signed in on it last, until that sign-in ends. An account keeps its most recent devices. */
 export async function saveDeviceToken(
   context: Context,
-  userId: string,
+  { id: userId, signInId }: SignedInUser,
   { pushToken, platform }: z.output<typeof deviceTokenBody>,
 ): Promise<void> {
   await context.db.transaction(async (db) => {
+    if (!(await lockSignIn(db, { userId, signInId }))) throw await refusalFor({ ...context, db }, userId);
     await db.delete(deviceTokens).where(eq(deviceTokens.pushToken, pushToken));
     const isTheirs = eq(deviceTokens.userId, userId);
     const newest = db
@@ -36,7 +37,7 @@ export async function saveDeviceToken(
     await db.delete(deviceTokens).where(and(isTheirs, notInArray(deviceTokens.pushToken, newest)));
     await db
       .insert(deviceTokens)
-      .values({ userId, pushToken, platform, updatedAt: toInstant(context.now()) })
+      .values({ userId, signInId, pushToken, platform, updatedAt: toInstant(context.now()) })
       .onConflictDoNothing();
   });
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS, Refusal, SECOND_MS } from "@senior-pet-care/core";
-import { inArray, lte, sql } from "drizzle-orm";
+import { and, eq, gt, gte, lte, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { signInCounters } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
@@ -11,34 +11,72 @@ type Dependencies = Pick<Context, "db" | "now" | "secret">;
 export class TooFast extends Refusal {
   readonly retryAfterSeconds: number;
 
-  constructor(waitMs: number) {
+  constructor(waitMs: number, message?: string, field?: string) {
     const minutes = Math.max(1, Math.ceil(waitMs / MINUTE_MS));
     const wait = minutes > 90 ? `${Math.ceil(minutes / 60)} hours` : minutes > 1 ? `${minutes} minutes` : "a minute";
-    super("too-fast", `Too many tries. Try again in ${wait}.`);
+    super("too-fast", message ?? `Too many tries. Try again in ${wait}.`, field);
     this.retryAfterSeconds = Math.ceil(waitMs / SECOND_MS);
   }
 }
 
-/** Counts one use, in the database so that the limit holds across processes. Throws past it. */
-export async function spend({ db, now, secret }: Dependencies, quota: Quota, subject: string): Promise<void> {
+/** One use of a quota, and where it left the count. */
+export interface Use {
+  keyHash: string;
+  count: number;
+  expiresAt: string;
+  isOver: boolean;
+  /** Until the count starts again. */
+  waitMs: number;
+}
+
+/** Counts one use, in the database so that the limit holds across processes. */
+export async function tally({ db, now, secret }: Dependencies, quota: Quota, subject: string): Promise<Use> {
   const nowMs = now();
   const expiresAt = toInstant(nowMs + quota.windowMs);
-  const isOver = lte(signInCounters.expiresAt, toInstant(nowMs));
+  const hasLapsed = lte(signInCounters.expiresAt, toInstant(nowMs));
   const [counter] = await db
     .insert(signInCounters)
     .values({ keyHash: keyedHash(secret, quota.name, subject), count: 1, expiresAt })
     .onConflictDoUpdate({
       target: signInCounters.keyHash,
       set: {
-        count: sql`case when ${isOver} then 1 else ${signInCounters.count} + 1 end`,
-        expiresAt: sql`case when ${isOver} then excluded.expires_at else ${signInCounters.expiresAt} end`,
+        count: sql`case when ${hasLapsed} then 1 else ${signInCounters.count} + 1 end`,
+        expiresAt: sql`case when ${hasLapsed} then excluded.expires_at else ${signInCounters.expiresAt} end`,
       },
     })
     .returning();
-  if (counter!.count > quota.max) throw new TooFast(Date.parse(counter!.expiresAt) - nowMs);
+  return { ...counter!, isOver: counter!.count > quota.max, waitMs: Date.parse(counter!.expiresAt) - nowMs };
 }
 
+/** Counts one use, and throws past the limit. */
+export async function spend(dependencies: Dependencies, quota: Quota, subject: string): Promise<Use> {
+  const use = await tally(dependencies, quota, subject);
+  if (use.isOver) throw new TooFast(use.waitMs);
+  return use;
+}
+
+/** Takes back the uses of work that failed, unless their count has since started again. */
+export async function refund({ db }: Dependencies, uses: Use[]): Promise<void> {
+  for (const { keyHash, expiresAt } of uses) {
+    await db
+      .update(signInCounters)
+      .set({ count: sql`${signInCounters.count} - 1` })
+      .where(and(eq(signInCounters.keyHash, keyHash), eq(signInCounters.expiresAt, expiresAt)));
+  }
+}
+
+export async function isSpent({ db, now, secret }: Dependencies, quota: Quota, subject: string): Promise<boolean> {
+  const isFull = and(
+    eq(signInCounters.keyHash, keyedHash(secret, quota.name, subject)),
+    gte(signInCounters.count, quota.max),
+    gt(signInCounters.expiresAt, toInstant(now())),
+  );
+  return (await db.$count(signInCounters, isFull)) > 0;
+}
+
+/** One by one, so that a transaction locks them in the order given. */
 export async function clearQuotas({ db, secret }: Dependencies, quotas: Quota[], subject: string): Promise<void> {
-  const keys = quotas.map((quota) => keyedHash(secret, quota.name, subject));
-  await db.delete(signInCounters).where(inArray(signInCounters.keyHash, keys));
+  for (const { name } of quotas) {
+    await db.delete(signInCounters).where(eq(signInCounters.keyHash, keyedHash(secret, name, subject)));
+  }
 }

@@ -1,14 +1,22 @@
+import { DAY_MS } from "@senior-pet-care/core";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { users } from "../db/schema/accounts";
 import { MAX_DEVICE_TOKENS } from "../limits";
+import { openSocket } from "../socket/testing/test-socket";
 import { caller, readAllTables, startTestServer } from "../testing";
-import { REFRESH_GRACE_MS, REFRESH_LIFETIME_MS } from "./sign-ins";
+import { setBlocked } from "./blocking";
+import { pruneExpired } from "./pruning";
+import { REFRESH_LIFETIME_MS, signOutEverywhere } from "./sign-ins";
 import { ACCESS_LIFETIME_MS } from "./tokens";
 
 let server;
 const refresh = (refreshToken) => server.call("POST", "/auth/refresh", { refreshToken });
-const use = (accessToken) => caller(server.url, accessToken)("PUT", "/account", { displayName: "Ann" });
+const use = (accessToken) => caller(server.url, accessToken)("GET", "/pets");
+const rowsOf = async (table, user) =>
+  (await readAllTables(server.context.db))[table].filter((row) => row.user_id === user.id);
+const save = (user, pushToken) => user.call("PUT", "/device-token", { pushToken, platform: "android" });
+const tokensOf = async (user) => (await rowsOf("device_tokens", user)).map((row) => row.push_token);
 
 beforeAll(async () => {
   server = await startTestServer();
@@ -19,7 +27,7 @@ describe("an access token", () => {
   it("survives a restart, and then expires", async () => {
     const { accessToken } = await server.signIn();
     await server.restart();
-    expect((await use(accessToken)).body.displayName).toBe("Ann");
+    expect((await use(accessToken)).status).toBe(200);
 
     server.clock.advance(ACCESS_LIFETIME_MS);
     expect(await use(accessToken)).toMatchObject({ status: 401, body: { error: "unauthenticated" } });
@@ -55,31 +63,45 @@ describe("a refresh token", () => {
     expect(JSON.stringify(await readAllTables(server.context.db))).not.toContain(body.refreshToken.split(".")[2]);
   });
 
-  it("works again for a short while when its reply was lost", async () => {
+  it("works again, however much later, when its reply was lost", async () => {
     const { refreshToken } = await server.signIn();
     await refresh(refreshToken);
-    server.clock.advance(REFRESH_GRACE_MS / 2);
+    server.clock.advance(30 * DAY_MS);
     const retry = await refresh(refreshToken);
-    server.clock.advance(REFRESH_GRACE_MS);
 
     expect((await refresh(retry.body.refreshToken)).status).toBe(200);
   });
 
-  it("ends that device's sign-in, and no other, when it comes back later", async () => {
+  it("has one successor, however often it is sent", async () => {
+    const owner = await server.signIn();
+    const replies = await Promise.all(Array.from({ length: 50 }, () => refresh(owner.refreshToken)));
+
+    expect(new Set(replies.map(({ body }) => body.refreshToken)).size).toBe(1);
+    expect((await refresh(replies[0].body.refreshToken)).status).toBe(200);
+    expect(await rowsOf("refresh_tokens", owner)).toHaveLength(2);
+  });
+
+  it("ends that device's sign-in, and no other, when it comes back after its successor was used", async () => {
     const phone = await server.signIn();
     const tablet = await server.signIn(phone.email);
     const successor = (await refresh(phone.refreshToken)).body.refreshToken;
-    server.clock.advance(REFRESH_GRACE_MS);
+    const latest = (await refresh(successor)).body;
 
     expect((await refresh(phone.refreshToken)).body.error).toBe("unauthenticated");
-    expect((await refresh(successor)).status).toBe(401);
+    expect((await refresh(latest.refreshToken)).status).toBe(401);
+    expect((await use(latest.accessToken)).status).toBe(401);
     expect((await refresh(tablet.refreshToken)).status).toBe(200);
   });
 
-  it("expires when left unused", async () => {
-    const { refreshToken } = await server.signIn();
+  it("expires when left unused, and its sign-in is pruned", async () => {
+    const [owner, forgotten] = [await server.signIn(), await server.signIn()];
     server.clock.advance(REFRESH_LIFETIME_MS);
-    expect((await refresh(refreshToken)).status).toBe(401);
+    expect((await refresh(owner.refreshToken)).status).toBe(401);
+
+    const recent = await server.signIn();
+    await pruneExpired(server.context);
+    expect(await rowsOf("sign_ins", forgotten)).toEqual([]);
+    expect((await use(recent.accessToken)).status).toBe(200);
   });
 
   it("stops at sign-out, with the one before it", async () => {
@@ -114,13 +136,50 @@ describe("a refresh token", () => {
   });
 });
 
-describe("device tokens", () => {
-  const save = (user, pushToken) => user.call("PUT", "/device-token", { pushToken, platform: "android" });
-  const tokensOf = async (user) =>
-    (await readAllTables(server.context.db)).device_tokens
-      .filter((row) => row.user_id === user.id)
-      .map((row) => row.push_token);
+describe("ending a sign-in", () => {
+  async function twoDevices() {
+    const phone = await server.signIn();
+    const tablet = await server.signIn(phone.email);
+    await save(phone, `phone-${phone.id}`);
+    await save(tablet, `tablet-${phone.id}`);
+    const sockets = await Promise.all(
+      [phone, tablet].map(({ accessToken }) => openSocket(server.socketUrl, accessToken)),
+    );
+    return { phone, tablet, sockets };
+  }
 
+  it("stops its access token, push token and socket at once, and leaves the other device's", async () => {
+    const { phone, tablet, sockets } = await twoDevices();
+    await server.call("POST", "/auth/sign-out", { refreshToken: phone.refreshToken });
+
+    expect((await caller(server.url, phone.accessToken)("DELETE", "/account")).body.error).toBe("unauthenticated");
+    expect(await sockets[0].closed).toBe(4401);
+    expect(await tokensOf(phone)).toEqual([`tablet-${phone.id}`]);
+    expect((await use(tablet.accessToken)).status).toBe(200);
+  });
+
+  it("everywhere stops all of one user's devices, and nobody else's", async () => {
+    const [{ phone, tablet, sockets }, other] = [await twoDevices(), await server.signIn()];
+    await signOutEverywhere(server.context, phone.id);
+
+    expect(await Promise.all(sockets.map(({ closed }) => closed))).toEqual([4401, 4401]);
+    expect([(await use(phone.accessToken)).status, (await refresh(tablet.refreshToken)).status]).toEqual([401, 401]);
+    expect((await use(other.accessToken)).status).toBe(200);
+  });
+
+  it("by blocking refuses a right code too, until the block is lifted", async () => {
+    const owner = await server.signIn();
+    const verify = () => server.call("POST", "/auth/verify", { email: owner.email, code: "000000" });
+    await setBlocked(server.context, owner.id, true);
+
+    expect((await use(owner.accessToken)).body.error).toBe("unauthenticated");
+    expect(await verify()).toMatchObject({ status: 403, body: { message: expect.stringContaining("blocked") } });
+    await setBlocked(server.context, owner.id, false);
+    expect((await verify()).body.user.id).toBe(owner.id);
+  });
+});
+
+describe("device tokens", () => {
   it("move to whoever signed in on the device last", async () => {
     const [before, after] = [await server.signIn(), await server.signIn()];
     for (const user of [before, after, after]) expect((await save(user, "shared")).status).toBe(204);

@@ -28,7 +28,7 @@ export function registerAccountRoutes(app: App, context: Context): void {
     "/device-token",
     { schema: { summary: "Save this device's push token", body: deviceTokenBody, response: NO_CONTENT } },
     async ({ user, body }, reply) => {
-      await saveDeviceToken(context, user.id, body);
+      await saveDeviceToken(context, user, body);
       return reply.status(204).send();
     },
   );

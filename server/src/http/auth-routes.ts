@@ -40,8 +40,8 @@ export async function registerAuthRoutes(app: App, context: Context): Promise<vo
     "/auth/verify",
     { config, schema: { summary: "Trade a code for tokens", body: verifyBody, response: { 200: signInSchema } } },
     async (request, reply) => {
-      const { email, code, refreshCookie } = request.body;
-      await redeemCode(context, email, code, clientOf(request));
+      const { email, refreshCookie } = request.body;
+      await redeemCode(context, request.body, clientOf(request));
       const tokens = await signIn(context, email);
       return refreshCookie ? moveTokenToCookie(reply, tokens) : tokens;
     },

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
-import { rm } from "node:fs/promises";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import type { AddressInfo } from "node:net";
 import type { SignIn } from "@senior-pet-care/core";
 import { signIn } from "../account/sign-ins";
-import { signAccessToken } from "../account/tokens";
+import { readRefreshToken, signAccessToken } from "../account/tokens";
 import { addVet, withdrawVet } from "../account/vets";
 import { buildServer, type Server } from "../app";
 import { loadConfig } from "../config";
@@ -45,7 +47,10 @@ function createClock() {
 /** The real server, in this process, on a free loopback port and its own database. */
 export async function startTestServer({ databaseUrl, env, now, clock = createClock() }: TestServerOptions = {}) {
   if (now !== undefined) clock.set(now);
-  const dataDir = databaseUrl || env?.DATABASE_URL || env?.DATA_DIR ? undefined : await createDataDir();
+  const isEmbedded = !databaseUrl && !env?.DATABASE_URL;
+  const dataDir = env?.DATA_DIR
+    ? undefined
+    : await (isEmbedded ? createDataDir() : mkdtemp(join(tmpdir(), "senior-pet-care-data-")));
   const config = loadConfig({ PORT: "0", LOG_LEVEL: "error", DATA_DIR: dataDir, DATABASE_URL: databaseUrl, ...env });
   let server: Server;
 
@@ -61,7 +66,8 @@ export async function startTestServer({ databaseUrl, env, now, clock = createClo
 
   async function signInAs(email: string): Promise<TestUser> {
     const tokens = await signIn(server.context, email);
-    const freshToken = () => signAccessToken(server.context, tokens.user.id);
+    const claims = await readRefreshToken(server.context, tokens.refreshToken);
+    const freshToken = () => signAccessToken(server.context, claims);
     const call: Call = async (...request) => caller(url, await freshToken())(...request);
     return { ...tokens, id: tokens.user.id, email, call, freshToken };
   }

@@ -7,6 +7,7 @@ export const users = pgTable("users", {
   role: text("role", { enum: ["owner", "vet"] }).notNull(),
   displayName: text("display_name").notNull().default(""),
   createdAt: instant("created_at").notNull(),
+  blocked: boolean("blocked").notNull().default(false),
 });
 
 export const vetProfiles = pgTable("vet_profiles", {
@@ -19,17 +20,24 @@ export const vetProfiles = pgTable("vet_profiles", {
   lastSeenAt: instant("last_seen_at"),
 });
 
+/** One entry of a code on one device. Its access, refresh and push tokens work only while this row exists. */
+export const signIns = pgTable("sign_ins", { id: uuid("id").primaryKey(), userId: uuid("user_id").notNull() });
+
 export const deviceTokens = pgTable("device_tokens", {
   userId: uuid("user_id").notNull(),
+  signInId: uuid("sign_in_id").notNull(),
   pushToken: text("push_token").notNull(),
   platform: text("platform", { enum: ["ios", "android", "web"] }).notNull(),
   updatedAt: instant("updated_at").notNull(),
 });
 
 export const signInCodes = pgTable("sign_in_codes", {
-  emailHash: text("email_hash").primaryKey(),
+  emailHash: text("email_hash").notNull(),
   codeHash: text("code_hash").notNull(),
-  triesLeft: integer("tries_left").notNull(),
+  /** 0 once used. Null for a long code, which wrong tries do not use up. */
+  triesLeft: integer("tries_left"),
+  /** Of the request that used the code. */
+  retryKeyHash: text("retry_key_hash"),
   expiresAt: instant("expires_at").notNull(),
 });
 
@@ -41,14 +49,13 @@ export const signInCounters = pgTable("sign_in_counters", {
 
 export const refreshTokens = pgTable("refresh_tokens", {
   tokenHash: text("token_hash").primaryKey(),
-  /** Shared by all the tokens that descend from one entry of a code. */
   signInId: uuid("sign_in_id").notNull(),
   userId: uuid("user_id").notNull(),
   expiresAt: instant("expires_at").notNull(),
 });
 
 /**
- * A keyed hash of each deleted account's random id. It tells a deletion, after which devices clear themselves, from an
+ * A hash of each deleted account's random id. It tells a deletion, after which devices clear themselves, from an
  * account that a restored backup merely lacks.
  */
 export const erasedAccounts = pgTable("erased_accounts", { idHash: text("id_hash").primaryKey() });
