@@ -35,6 +35,7 @@ test("Android asks for what calls and exact alarms need, and no more", () => {
     "FOREGROUND_SERVICE",
     "FOREGROUND_SERVICE_CAMERA",
     "FOREGROUND_SERVICE_MICROPHONE",
+    "FOREGROUND_SERVICE_SPECIAL_USE",
     "INTERNET",
     "MODIFY_AUDIO_SETTINGS",
     "RECORD_AUDIO",
@@ -50,19 +51,30 @@ test("Android asks for what calls and exact alarms need, and no more", () => {
   ]);
 });
 
-test("Android has one foreground service, for the call, and backs nothing up", () => {
+test("Android has one foreground service, for calls and for duty, and backs nothing up", () => {
   const [application] = android.application;
-  expect(application.service.map(({ $ }) => $["android:foregroundServiceType"])).toEqual(["microphone|camera"]);
+  expect(application.service.map(({ $ }) => $["android:foregroundServiceType"])).toEqual([
+    "microphone|camera|specialUse",
+  ]);
+  expect(application.service[0].property[0].$["android:value"]).toContain("vet");
   expect(application.$["android:allowBackup"]).toBe("false");
 });
 
-test("iOS keeps call audio in the background, lets alerts through Focus, and insists on TLS", () => {
+test("iOS keeps call audio in the background, claims no other mode than its task's, and insists on TLS", () => {
   expect(ios.infoPlist).toMatchObject({
-    UIBackgroundModes: expect.arrayContaining(["audio", "processing"]),
+    UIBackgroundModes: ["audio", "processing"],
     NSCameraUsageDescription: expect.stringContaining("vet"),
     NSMicrophoneUsageDescription: expect.stringContaining("consultation"),
     NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
   });
   expect(ios.infoPlist).not.toHaveProperty("NSFaceIDUsageDescription");
-  expect(ios.entitlements["com.apple.developer.usernotifications.time-sensitive"]).toBe(true);
+});
+
+test("iOS is claimed no entitlement but the one for time-sensitive alerts", () => {
+  expect(ios.entitlements).toEqual({ "com.apple.developer.usernotifications.time-sensitive": true });
+});
+
+test("iOS 27 finds the scene manifest without which it stops the app at launch", () => {
+  const [scene] = ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  expect(scene.UISceneDelegateClassName).toBe("EXExpoAppSceneDelegate");
 });
