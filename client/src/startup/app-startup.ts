@@ -1,6 +1,6 @@
 import { account } from "@/account";
 import { queryClient } from "@/api";
-import { onForeground } from "@/platform/foreground";
+import { onForeground, reportWindowClosed } from "@/platform/foreground";
 import { onNetworkChange } from "@/platform/network";
 import { cancelAllAlerts } from "@/reminders";
 import { clearStore, closeStore, openStore } from "@/store";
@@ -16,10 +16,13 @@ export const startup = createStartup(
   [forgetServerData, ...FEATURES],
 );
 
-/** Called once a screen exists. A background task opens only what it needs. */
+/** Called once a screen exists; its result, when the last is gone. A background task opens only what it needs. */
 export function launch(): () => void {
   void startup.reconcile();
   void account.catchUp();
   const subscriptions = [onForeground(account.catchUp), onNetworkChange((online) => online && account.catchUp())];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    reportWindowClosed();
+  };
 }

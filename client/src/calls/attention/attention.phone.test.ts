@@ -1,15 +1,26 @@
+import { waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { audioOutputs } from "@/platform/calls/audio-outputs";
 import { callAudio } from "@/platform/calls/call-audio";
 import { askCallPermissions } from "@/platform/calls/call-permissions";
 import type { Capture } from "@/platform/calls/media-types";
-import { system } from "@/reminders/testing/jest-expo";
+import { reportWindowClosed } from "@/platform/foreground";
+import { appProcess, system } from "@/reminders/testing/jest-expo";
 import type { CallState } from "../call-types";
-import { shownCall } from "../shown-call";
+import { NO_CALL, shownCall } from "../shown-call";
 import { pressServiceNotification, service, startRunner } from "../testing/android-service";
-import { phone, plugIn, resetPhone, setAppState } from "../testing/call-phone";
+import {
+  isSuspended,
+  phone,
+  plugIn,
+  resetPhone,
+  setAppState,
+  setInterrupted,
+  swipeOutOfRecents,
+} from "../testing/call-phone";
 import { consultation, queueEntry, stageCalls } from "../testing/staged-calls";
 import { followCall } from "./follow-call";
+import { followDuty } from "./follow-duty";
 import { followQueue } from "./follow-queue";
 
 const isAndroid = Platform.OS === "android";
@@ -20,6 +31,13 @@ const STARTING: CallState = { phase: "starting", id: "call" };
 const WAITING: CallState = { phase: "waiting", consultation: consultation({ status: "requested" }) };
 const LIVE: CallState = { phase: "live", consultation: consultation() };
 const over = (status: "ended" | "expired"): CallState => ({ phase: "over", consultation: consultation({ status }) });
+
+const AVAILABLE = { available: true, verified: true, lapsed: false };
+const VET_READY: CallState = {
+  phase: "joinable",
+  consultation: consultation({ status: "accepted" }),
+  why: "vet-ready",
+};
 
 let calls: ReturnType<typeof stageCalls>;
 let stops: (() => void)[];
@@ -46,8 +64,8 @@ beforeEach(async () => {
   setAppState("active");
   jest.spyOn(Platform, "Version", "get").mockReturnValue(isAndroid ? 34 : "18.0");
   await askCallPermissions(true);
-  calls = stageCalls();
-  stops = [followQueue(calls.lobby, calls.session), followCall(calls.session, "owner")];
+  calls = stageCalls({ choices: { muted: false, cameraOn: true } });
+  stops = [followQueue(calls.lobby, calls.session), followDuty(calls.lobby), followCall(calls.session, "owner")];
 });
 
 // Signing out is one more way for a call to end.
@@ -116,7 +134,92 @@ if (isAndroid) {
     await callAudio.select("BLUETOOTH");
     expect(audioOutputs.getState().selectedId).toBe("BLUETOOTH");
   });
+
+  test("swiping the app out of Recents leaves the call's sound where it was", async () => {
+    await enter(LIVE);
+    await callAudio.select("EARPIECE");
+    await swipeOutOfRecents(reportWindowClosed);
+    expect(phone.audio).toBeNull();
+    await waitFor(() => expect(phone.audio?.route).toBe("EARPIECE"));
+  });
+
+  test("a vet on duty keeps one service, with the screen off, through a call and after it", async () => {
+    calls.lobby.store.setState({ presence: AVAILABLE });
+    await settled();
+    startRunner();
+    expect([service.types, service.notification?.title, phone.screenHeld]).toEqual([["duty"], "On duty", false]);
+    await move("background");
+    calls.lobby.store.setState({ queue: [queueEntry()] });
+    expect(phone.ringing).toBe(true);
+
+    await move("active");
+    await enter(LIVE);
+    expect(service.types).toEqual(["microphone", "camera", "duty"]);
+    await move("background");
+    await enter(over("ended"));
+    expect(service).toMatchObject({ types: ["duty"], runners: 1, notification: { title: "On duty" } });
+  });
+
+  test("the duty notification says when requests cannot arrive, and goes off duty", async () => {
+    calls.lobby.store.setState({ presence: AVAILABLE });
+    await settled();
+    await move("background");
+    calls.lobby.store.setState({ connected: false });
+    await settled();
+    expect(service.notification?.title).toBe("On duty, but not connected");
+
+    await pressServiceNotification();
+    expect(shownCall.getState().wantsCallScreen).toBe(false);
+    await pressServiceNotification("Go off duty");
+    expect(calls.lobby.setAvailable).toHaveBeenCalledWith(false);
+    calls.lobby.store.setState({ presence: { ...AVAILABLE, available: false } });
+    await settled();
+    expectNothingLeft();
+  });
+
+  test("duty that another device began starts its service once the app is opened", async () => {
+    await move("background");
+    calls.lobby.store.setState({ presence: AVAILABLE });
+    await settled();
+    expect(service.notification).toBeNull();
+    await move("active");
+    expect(service.types).toEqual(["duty"]);
+  });
 } else {
+  test("a tone keeps the app running for an owner who leaves just after the tap, until they are told of the vet", async () => {
+    await enter(STARTING);
+    await move("background");
+    await enter(WAITING);
+    expect(isSuspended()).toBe(false);
+
+    const beforeCall = jest.spyOn(appProcess, "beforeCall");
+    beforeCall.mockImplementation(() => (isSuspended() ? new Promise(() => {}) : Promise.resolve()));
+    await enter(VET_READY);
+    beforeCall.mockRestore();
+    expect(tray()).toEqual(["A vet is ready -> /call"]);
+    expect(phone.tone).toBe(false);
+    await move("active");
+    await enter(over("ended"));
+  });
+
+  test("the tone plays until the call's own sound runs, and again after a telephone call", async () => {
+    await enter(WAITING);
+    setInterrupted(true);
+    await move("active");
+    await enter(LIVE);
+    expect(phone.tone).toBe(true);
+    calls.session.store.setState({ link: { ...NO_CALL.link, health: { kind: "up" } } });
+    await move("active");
+    expect(phone.tone).toBe(false);
+  });
+
+  test("an available vet's screen stays on after a call, as locking would take them offline", async () => {
+    calls.lobby.store.setState({ presence: AVAILABLE });
+    await enter(LIVE);
+    await enter(over("ended"));
+    expect([phone.screenHeld, [...phone.awake]]).toEqual([true, ["queue"]]);
+  });
+
   test("a notification leads back to the call for as long as the app is in the background", async () => {
     await enter(LIVE);
     expect(tray()).toEqual([]);
@@ -138,7 +241,7 @@ test("C6, C8: a call that ends while the phone is locked leaves nothing behind",
 test("C2: an owner who left while waiting is told that the vet is ready", async () => {
   await enter(WAITING);
   await move("background");
-  await enter({ phase: "joinable", consultation: consultation({ status: "accepted" }), why: "vet-ready" });
+  await enter(VET_READY);
   expect(tray()).toEqual(["A vet is ready -> /call"]);
   expect([service.notification, phone.audio]).toEqual([null, null]);
   await move("active");
@@ -151,7 +254,9 @@ test("an expiry is announced only to an owner who did not see it", async () => {
   await enter(over("expired"));
   await move("background");
   expect(tray()).toEqual([]);
+  await move("active");
   await enter(STARTING);
+  await move("background");
   await enter(over("expired"));
   expect(tray()).toEqual(["No vet could answer, try again -> /call"]);
 });
@@ -169,8 +274,7 @@ test("video starts on the speaker, which switches off, and a headset that is plu
 });
 
 test("a vet's phone rings once for a request, says nothing of the pet, and never rings into a call", async () => {
-  const presence = { available: true, verified: true, lapsed: false };
-  calls.lobby.store.setState({ presence, queue: [queueEntry()] });
+  calls.lobby.store.setState({ presence: AVAILABLE, queue: [queueEntry()] });
   await settled();
   expect(phone.ringing).toBe(true);
   expect(tray()).toEqual(["New consultation request -> /queue"]);
@@ -186,9 +290,18 @@ test("a vet's phone rings once for a request, says nothing of the pet, and never
   expect(phone.ringing).toBe(true);
 });
 
-test("an available vet's screen stays on after a call, as locking would take them offline", async () => {
-  calls.lobby.store.setState({ presence: { available: true, verified: true, lapsed: false } });
-  await enter(LIVE);
-  await enter(over("ended"));
-  expect([phone.screenHeld, [...phone.awake]]).toEqual([true, ["queue"]]);
+test("the ring is over before a connection that is made at Accept can start its audio", async () => {
+  calls.lobby.store.setState({ presence: AVAILABLE, queue: [queueEntry()] });
+  calls.session.store.setState({ call: STARTING });
+  phone.voiceUnit = true;
+  await settled();
+  expect([phone.ringing, phone.violations]).toEqual([false, []]);
+});
+
+test("a request during a practice call is announced without taking its sound", async () => {
+  const practice = stageCalls({ call: LIVE, capture });
+  stops.push(followCall(practice.session, "owner"));
+  calls.lobby.store.setState({ presence: AVAILABLE, queue: [queueEntry()] });
+  await settled();
+  expect([phone.ringing, tray()]).toEqual([false, ["New consultation request -> /queue"]]);
 });

@@ -1,6 +1,5 @@
 import type { Role } from "@senior-pet-care/core";
 import { shallow } from "zustand/vanilla/shallow";
-import { callAudio } from "@/platform/calls/call-audio";
 import { isInFront, onVisibilityChange } from "@/platform/foreground";
 import { setKeepAwake } from "@/platform/calls/keep-awake";
 import type { Notice, OngoingCall } from "@/platform/calls/notice-types";
@@ -9,6 +8,7 @@ import { onOngoingCallAction, setOngoingCall } from "@/platform/calls/ongoing-ca
 import type { CallSession, CallState, CallView } from "../call-types";
 import { hasOpenCall, shownCall } from "../shown-call";
 import { otherName, outcomeTitle, wasCutShort } from "../wording";
+import { createCallSound } from "./call-sound";
 
 const ALERT_ID = "consult-alert";
 
@@ -43,24 +43,20 @@ export function followCall(session: CallSession, role: Role): () => void {
   // Undefined at first, so that what an earlier run left behind is cleared.
   let ongoing: OngoingCall | null | undefined;
   let alert: Notice | null | undefined;
-  let isSounding = false;
+  const sound = createCallSound();
 
   function apply(view: CallView | null): void {
     const nextOngoing = view && ongoingCall(view, role);
     if (!shallow(nextOngoing, ongoing)) void setOngoingCall((ongoing = nextOngoing));
 
     const nextAlert = view && alertFor(view.call);
-    if (!shallow(nextAlert, alert)) void (nextAlert ? showNotice(nextAlert) : clearNotice(ALERT_ID));
+    if (!shallow(nextAlert, alert)) {
+      if (nextAlert) sound.outlast(showNotice(nextAlert));
+      else void clearNotice(ALERT_ID);
+    }
     alert = nextAlert;
 
-    const call = view?.call;
-    const mode = call?.phase === "waiting" || call?.phase === "live" ? call.consultation.mode : null;
-    const wantsSound = mode !== null && Boolean(view?.capture);
-    if (wantsSound && !isSounding) callAudio.start(mode);
-    if (!wantsSound && isSounding) callAudio.stop();
-    isSounding = wantsSound;
-    callAudio.play(view?.link.remoteStream ?? null);
-
+    sound.follow(view);
     void setKeepAwake("call", view !== null && hasOpenCall(view) && isInFront());
   }
 

@@ -1,6 +1,4 @@
 import { SECOND_MS } from "@senior-pet-care/core";
-import { isInFront, onVisibilityChange } from "@/platform/foreground";
-import { setKeepAwake } from "@/platform/calls/keep-awake";
 import { clearNotice, showNotice } from "@/platform/calls/notices";
 import { startRinging } from "@/platform/calls/ringer";
 import type { CallSession, Lobby } from "../call-types";
@@ -44,15 +42,12 @@ export function followQueue(lobby: Lobby, session: CallSession): () => void {
     if (open.some((id) => !announced.has(id))) ring();
     else if (open.length === 0 && announced.size > 0) withdraw();
     announced = new Set(open);
-    // A phone that locks itself would take the vet offline.
-    void setKeepAwake("queue", isAvailable && isInFront());
   }
 
   const stops = [
     lobby.store.subscribe(update),
     // A phone has one audio session, so a ring waits until the call that just ended has let go of it.
     session.store.subscribe(() => void Promise.resolve().then(update)),
-    onVisibilityChange(update),
   ];
   withdraw();
   update();
@@ -61,6 +56,5 @@ export function followQueue(lobby: Lobby, session: CallSession): () => void {
     isStopped = true;
     stops.forEach((stop) => stop());
     withdraw();
-    void setKeepAwake("queue", false);
   };
 }

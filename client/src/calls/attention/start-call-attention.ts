@@ -7,6 +7,7 @@ import { followPush } from "../push/follow-push";
 import { callServices } from "../services";
 import { hasOpenCall, shownCall } from "../shown-call";
 import { followCall } from "./follow-call";
+import { followDuty } from "./follow-duty";
 import { followQueue } from "./follow-queue";
 
 /** Everything that follows consultations whichever screen is open. It runs inside `startCalls`' lifetime. */
@@ -25,7 +26,7 @@ export function startCallAttention(user: User): () => void {
     shownCall.subscribe((now, before) => now.session !== before.session && follow(now.session)),
     // A real consultation, begun on another device, pushes a practice call aside.
     session.store.subscribe((view) => hasOpenCall(view) && endPractice()),
-    user.role === "vet" ? followQueue(lobby, session) : followNotes(lobby, currentStore()),
+    ...(user.role === "vet" ? [followQueue(lobby, session), followDuty(lobby)] : [followNotes(lobby, currentStore())]),
     followPush(),
   ];
   shownCall.setState({ session });

@@ -4,10 +4,11 @@ import validateNotification from "react-native-notify-kit/dist/validators/valida
 import { phone } from "./call-phone";
 
 const kit = jest.mocked(notifyKit);
-const PERMISSION_OF = {
+const TYPE_NAMES = {
   [Type.FOREGROUND_SERVICE_TYPE_MICROPHONE]: "microphone",
   [Type.FOREGROUND_SERVICE_TYPE_CAMERA]: "camera",
-} as Record<number, "microphone" | "camera">;
+  [Type.FOREGROUND_SERVICE_TYPE_SPECIAL_USE]: "duty",
+} as Record<number, "microphone" | "camera" | "duty">;
 
 /** Android's foreground service, as notify-kit runs it. */
 export const service = {
@@ -22,11 +23,13 @@ kit.createChannel.mockImplementation(async ({ id }) => (channels.add(id), id));
 
 kit.displayNotification.mockImplementation(async (notification) => {
   const { id, android } = validateNotification(notification);
-  const types = (android?.foregroundServiceTypes ?? Object.keys(PERMISSION_OF)).map((it) => PERMISSION_OF[Number(it)]);
+  const types = (android?.foregroundServiceTypes ?? Object.keys(TYPE_NAMES)).map((it) => TYPE_NAMES[Number(it)]);
   const claimsMore = types.some((type) => !service.types.includes(type));
+  if (service.notification && service.notification.id !== id) phone.violations.push("A second service");
   if (!channels.has(android!.channelId!)) phone.violations.push("No such channel");
   if (claimsMore && AppState.currentState !== "active") phone.violations.push("A service began in the background");
-  if (types.some((type) => phone.permissions[type] !== "granted")) phone.violations.push("A type without permission");
+  if (types.some((type) => type !== "duty" && phone.permissions[type] !== "granted"))
+    phone.violations.push("A type without permission");
   if (android?.asForegroundService) Object.assign(service, { notification, types });
   return id!;
 });

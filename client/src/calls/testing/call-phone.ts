@@ -6,6 +6,8 @@ type Answer = "ask" | "granted" | "denied";
 interface Track {
   kind: "audio" | "video";
   enabled: boolean;
+  /** Another app has had the camera. Only starting the capture again brings frames back. */
+  frozen?: boolean;
   settings: { width?: number; facingMode?: string };
 }
 
@@ -19,6 +21,10 @@ const fresh = () => ({
   audio: null as { route: string; chosen: string | null } | null,
   headset: null as "BLUETOOTH" | "WIRED_HEADSET" | null,
   ringing: false,
+  /** incall-manager's ringback, which plays the waiting tone. */
+  tone: false,
+  /** A connection has been given an answer. From then on WebRTC runs the audio unit, connected or not. */
+  voiceUnit: false,
   awake: new Set<string>(),
   /** The one switch that expo-keep-awake and incall-manager both set. */
   screenHeld: false,
@@ -43,16 +49,34 @@ export function setAppState(state: "active" | "background") {
 
 /** A telephone call begins or ends. */
 export function setInterrupted(interrupted: boolean) {
+  if (interrupted) phone.tone = false;
   if (Platform.OS === "ios") return interruptionListeners.forEach((listener) => listener({ interrupted }));
   DeviceEventEmitter.emit("onAudioFocusChange", {
     eventText: interrupted ? "AUDIOFOCUS_LOSS_TRANSIENT" : "AUDIOFOCUS_GAIN",
   });
 }
 
+/** iOS runs an app in the background only while it makes sound. An open audio session is not enough. */
+export const isSuspended = () =>
+  Platform.OS === "ios" && AppState.currentState === "background" && !phone.tone && !phone.voiceUnit;
+
+/** Android's camera app comes to the front. The call's track is told nothing. */
+export function takeCamera() {
+  for (const track of phone.tracks.values()) if (track.kind === "video") track.frozen = true;
+}
+
+/** Android destroys the activity: React unmounts, and then incall-manager stops. */
+export async function swipeOutOfRecents(unmount: () => void) {
+  setAppState("background");
+  unmount();
+  await Promise.resolve();
+  inCallManager.stop();
+}
+
 /** What is really capturing. */
 export const running = () =>
   [...phone.tracks.values()]
-    .filter(({ enabled }) => enabled)
+    .filter(({ enabled, frozen }) => enabled && !frozen)
     .map(({ kind }) => kind)
     .sort();
 
@@ -106,7 +130,7 @@ const webRtc = {
   mediaStreamRemoveTrack() {},
   mediaStreamTrackRelease: (id: string) => phone.tracks.delete(id),
   mediaStreamTrackSetEnabled: (_peer: number, id: string, enabled: boolean) =>
-    (phone.tracks.get(id)!.enabled = enabled),
+    Object.assign(phone.tracks.get(id)!, { enabled }, !enabled && { frozen: false }),
   mediaStreamTrackApplyConstraints: async (id: string, settings: object) => (phone.tracks.get(id)!.settings = settings),
 };
 
@@ -122,6 +146,7 @@ const inCallManager = {
   },
   stop() {
     phone.audio = null;
+    phone.tone = false;
     // It runs on a thread of its own.
     void Promise.resolve().then(() => (phone.screenHeld = false));
   },
@@ -136,12 +161,19 @@ const inCallManager = {
     return reroute();
   },
   getIsWiredHeadsetPluggedIn: async () => phone.headset === "WIRED_HEADSET",
+  startRingback(file: string) {
+    if (file !== "_BUNDLE_") phone.violations.push("A system sound, which App Review refuses");
+    if (isSuspended()) phone.violations.push("Audio began unseen");
+    else phone.tone = true;
+  },
+  stopRingback: () => void (phone.tone = false),
   startRingtone() {
-    if (phone.audio) phone.violations.push("Ringing replaced the call's audio session");
+    if (phone.audio || phone.voiceUnit) phone.violations.push("Ringing replaced the call's audio session");
     phone.ringing = true;
   },
   stopRingtone() {
-    if (phone.ringing && phone.audio) phone.violations.push("The ring's end closed the call's audio session");
+    if (phone.ringing && (phone.audio || phone.voiceUnit))
+      phone.violations.push("The ring's end closed the call's audio session");
     phone.ringing = false;
   },
 };

@@ -1,7 +1,9 @@
-import { DeviceEventEmitter, type EmitterSubscription } from "react-native";
+import { DeviceEventEmitter } from "react-native";
 import InCallManager from "react-native-incall-manager";
+import { onWindowClosed } from "../foreground";
 import { audioOutputs, NO_OUTPUTS, type AudioOutput, type CallAudio } from "./audio-outputs";
 import { renewKeepAwake } from "./keep-awake";
+import { setInCall } from "./ringer";
 
 const ROUTES: AudioOutput[] = [
   { id: "BLUETOOTH", label: "Bluetooth", kind: "headset" },
@@ -16,7 +18,10 @@ interface RouteReport {
   selectedAudioDevice: string;
 }
 
-let routes: EmitterSubscription | null = null;
+/** JavaScript hears that the window has closed a moment before incall-manager does. */
+const RESTART_DELAY_MS = 300;
+
+let stopFollowing: (() => void) | null = null;
 
 // Turning the speaker "off" would force the earpiece even with a headset on, so each route is chosen by name.
 async function select(id: string): Promise<void> {
@@ -35,15 +40,34 @@ function follow({ availableAudioDeviceList, selectedAudioDevice }: RouteReport):
 
 export const callAudio: CallAudio = {
   start(mode) {
-    routes = DeviceEventEmitter.addListener("onAudioDeviceChanged", follow);
-    InCallManager.start({ media: mode === "video" ? "video" : "audio" });
+    const route = (): void => InCallManager.start({ media: mode === "video" ? "video" : "audio" });
+    const routes = DeviceEventEmitter.addListener("onAudioDeviceChanged", follow);
+    let restart: ReturnType<typeof setTimeout> | undefined;
+    // Swiping the app out of Recents leaves the call running, but incall-manager stops its routing.
+    const stopWatchingWindow = onWindowClosed(() => {
+      const { selectedId } = audioOutputs.getState();
+      restart = setTimeout(() => {
+        route();
+        if (selectedId) void select(selectedId);
+      }, RESTART_DELAY_MS);
+    });
+    stopFollowing = () => {
+      routes.remove();
+      stopWatchingWindow();
+      clearTimeout(restart);
+    };
+    setInCall(true);
+    route();
   },
+  // The foreground service keeps a waiting app running.
+  setWaiting() {},
   // WebRTC plays a phone's sound itself.
   play() {},
   select,
   stop() {
-    routes?.remove();
+    stopFollowing?.();
     InCallManager.stop();
+    setInCall(false);
     // Stopping reports nothing, but this choice of no route waits its turn behind it.
     void select("NONE").then(renewKeepAwake);
     audioOutputs.setState(NO_OUTPUTS);

@@ -21,8 +21,12 @@ export const callAudio: CallAudio = {
     navigator.mediaDevices.addEventListener("devicechange", listOutputs);
     void listOutputs();
   },
+  setWaiting() {},
   play(stream) {
-    if (speaker && speaker.srcObject !== stream) speaker.srcObject = stream;
+    if (!speaker || speaker.srcObject === stream) return;
+    speaker.srcObject = stream;
+    // Some browsers name their outputs only once the microphone is open.
+    if (stream) void listOutputs();
   },
   async select(id) {
     await speaker?.setSinkId(id);

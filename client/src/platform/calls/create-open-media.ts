@@ -8,6 +8,8 @@ export const PICTURE = { width: 640, height: 480, frameRate: 30 } as const;
 export interface Holds {
   camera: boolean;
   microphone: boolean;
+  /** Another app may have taken the camera without a word, and left the track frozen. */
+  mustRestartCamera?: boolean;
 }
 
 /** One platform's microphone and camera, for the length of one call. */
@@ -104,6 +106,7 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
 
   const stopWatching = devices.watch((next) => {
     holds = next;
+    if (next.mustRestartCamera) void turns.runExclusive(() => camera && !released && devices.restCamera(camera));
     void recover();
   });
 

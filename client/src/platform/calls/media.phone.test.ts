@@ -1,5 +1,5 @@
 import { DeviceEventEmitter, Platform } from "react-native";
-import { phone, resetPhone, running, setAppState, setInterrupted } from "@/calls/testing/call-phone";
+import { phone, resetPhone, running, setAppState, setInterrupted, takeCamera } from "@/calls/testing/call-phone";
 import { openMedia } from "./media";
 import type { LocalMedia } from "./media-types";
 
@@ -106,3 +106,20 @@ test("the camera counts as stopped in the background on iOS, and runs on under A
   await settled();
   expect(media.capture.cameraLive).toBe(true);
 });
+
+if (Platform.OS === "android") {
+  test("a camera that another app took runs again on return, unless it was turned off", async () => {
+    const media = await open();
+    setAppState("background");
+    takeCamera();
+    setAppState("active");
+    await settled();
+    expect(running()).toEqual(["audio", "video"]);
+
+    await media.setCameraOn(false);
+    setAppState("background");
+    setAppState("active");
+    await settled();
+    expect(running()).toEqual(["audio"]);
+  });
+}

@@ -17,3 +17,12 @@ export interface OngoingCall {
 export const ONGOING_CALL_ID = "consult-ongoing";
 
 export type OngoingCallAction = "open" | "hang-up";
+
+/** What keeps a vet who is Available within reach of owners. */
+export interface Duty {
+  /** When a request can reach this device. */
+  reach: "always" | "in-front" | "tab-open";
+  /** Null ends the duty. Call it again whenever the app is opened, as it can begin only in front. */
+  set(notice: OngoingCall | null): Promise<void>;
+  onGoOffDuty(listener: () => void): () => void;
+}

@@ -7,11 +7,18 @@ import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
 import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
 import { OFFLINE } from "@/calls/wording";
+import { duty } from "@/platform/calls/duty";
 import { useOnline } from "@/platform/network";
 import { Banner, Card, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
 import { StartProblemBanner, StartProblemDialog } from "../call-shared/start-problem";
 import { RequestCard } from "./request-card";
 import { UnwrittenNotes } from "./unwritten-notes";
+
+const REACH_HINTS: Record<typeof duty.reach, string> = {
+  always: "Owners can call you, also with the screen off.",
+  "in-front": "Keep this app open on the screen. If you leave it or lock the phone, owners cannot call you.",
+  "tab-open": "Owners can call you. Keep this open.",
+};
 
 function Availability({ available }: { available: boolean }): ReactElement {
   const lobby = useLobby();
@@ -23,7 +30,7 @@ function Availability({ available }: { available: boolean }): ReactElement {
     cancel();
     lobby?.setAvailable(false);
   }
-  const hint = isBusy ? "You are in a call. Owners see you as busy." : "Owners can call you. Keep this open.";
+  const hint = isBusy ? "You are in a call. Owners see you as busy." : REACH_HINTS[duty.reach];
   return (
     <>
       <Card>
