@@ -15,6 +15,7 @@ import { registerConsultationRoutes } from "./http/consultation-routes";
 import { noSuchRoute, sendError } from "./http/errors";
 import { registerGuard } from "./http/guard";
 import { acceptOnlyJson } from "./http/json";
+import { registerMessageRoutes } from "./http/message-routes";
 import { registerOpenApi } from "./http/openapi";
 import { registerProtection } from "./http/protection";
 import { registerRecordRoutes } from "./http/record-routes";
@@ -67,6 +68,7 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   registerRecordRoutes(app, context);
   registerSyncRoutes(app, context);
   registerConsultationRoutes(app, context);
+  await registerMessageRoutes(app, context);
   registerSocket(app, context);
 }
 

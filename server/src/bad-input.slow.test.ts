@@ -52,17 +52,17 @@ it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }
     if (!route.includes(":") && method === "DELETE") continue;
     const household = await createHousehold(server);
     const vet = await server.signInVet();
-    const id = await household.consult(vet, { waiting: /offer|setup|accept|cancel/.test(route) });
+    const id = await household.consult(vet, { waiting: /offer|setup|accept|cancel|pass/.test(route) });
     const sample = () => sampleRequest(route, household, id);
     const places = placesIn(sample()).filter(
       ([part, name]) =>
-        (part === "body" && method !== "GET") ||
+        (part === "body" && method !== "GET" && !(name && route.includes("photos"))) ||
         (part === "query" && name) ||
         (part === "params" && route.includes(`:${name}`)),
     );
     if (places.length === 0) continue;
 
-    const sender = /accept|note|brief/.test(route) ? vet : household.owner;
+    const sender = /accept|note|brief|pass|refer|hand-back/.test(route) ? vet : household.owner;
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...places), anyValue, async (place, value) => {
         const request = replaced(sample(), place, value);

@@ -1,12 +1,8 @@
-import type { CallMode, Consultation, LinkHealth, QueueEntry } from "@senior-pet-care/core";
+import type { Consultation, ConsultRequest, LinkHealth, QueueEntry } from "@senior-pet-care/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Capture, MediaChoices } from "@/platform/calls/media-types";
 
-export interface CallRequest {
-  petId: string;
-  mode: CallMode;
-  reason: string;
-}
+export type CallRequest = Omit<ConsultRequest, "id" | "timeZone">;
 
 /** Why an open consultation goes on without this app. */
 export type Absence =

@@ -4,6 +4,7 @@ import {
   callSetupSchema,
   type Consultation,
   consultationSchema,
+  type ConsultationsFilter,
   type ConsultNote,
   type ConsultRequest,
   type Exit,
@@ -19,9 +20,12 @@ export interface ConsultationsApi {
   exit(id: string, exit: Exit): Promise<Consultation>;
   get(id: string): Promise<Consultation>;
   /** Newest first. */
-  list(filter?: { petId?: string; unwritten?: boolean }): Promise<Consultation[]>;
+  list(filter?: ConsultationsFilter): Promise<Consultation[]>;
   brief(id: string): Promise<PetBrief>;
   writeNote(id: string, note: ConsultNote): Promise<Consultation>;
+  pass(id: string): Promise<void>;
+  handBack(id: string, reason: string): Promise<Consultation>;
+  refer(id: string): Promise<Consultation>;
   setup(id: string): Promise<CallSetup>;
   park(id: string, offer: ParkedOffer): Promise<void>;
 }
@@ -40,6 +44,9 @@ export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" 
     list: async (filter) => consultationSchema.array().parse(await get("", filter)),
     brief: async (id) => petBriefSchema.parse(await get(`/${id}/brief`)),
     writeNote: (id, note) => post(`/${id}/note`, note),
+    pass: async (id) => void (await http.post(`/consultations/${id}/pass`, {})),
+    handBack: (id, reason) => post(`/${id}/hand-back`, { reason }),
+    refer: (id) => post(`/${id}/refer`, {}),
     setup: async (id) => callSetupSchema.parse(await get(`/${id}/setup`)),
     park: async (id, offer) => void (await http.put(`/consultations/${id}/offer`, offer)),
   };

@@ -1,4 +1,4 @@
-import type { Consultation, EndReason, Role } from "@senior-pet-care/core";
+import type { Consultation, EndReason, Role, UrgentSign } from "@senior-pet-care/core";
 
 export const OFFLINE = "You're offline";
 
@@ -6,12 +6,29 @@ export function otherName(consultation: Consultation, role: Role): string {
   return role === "vet" ? consultation.ownerName : (consultation.vetName ?? "The vet");
 }
 
+/** "Licence 7012345, England" */
+export function describeLicence({ vetLicenceNumber, vetLicenceRegion }: Consultation): string | null {
+  return vetLicenceNumber && `Licence ${vetLicenceNumber}, ${vetLicenceRegion}`;
+}
+
+export const URGENT_SIGN_LABELS: Record<UrgentSign, string> = {
+  breathing: "Trouble breathing, or blue or pale gums",
+  collapse: "Collapsed",
+  seizure: "A seizure",
+  bleeding: "Bleeding for five minutes or more",
+  urine: "Straining, but passing no urine",
+  belly: "Swollen belly, and retching",
+  poison: "May have eaten poison",
+  injury: "A serious injury",
+};
+
 const OUTCOME_TITLES: Record<EndReason, string> = {
   "hung-up": "Call ended",
   cancelled: "Request cancelled",
   unanswered: "No vet could answer, try again",
   "connection-lost": "The connection was lost",
   "not-connected": "The call did not connect",
+  "handed-back": "The vet handed your call back",
   "vet-withdrawn": "The vet is no longer available",
   "server-fault": "The call could not be set up",
 };

@@ -1,5 +1,6 @@
 export * from "../schemas/consultations";
 export * from "../schemas/frames";
+export * from "../schemas/messages";
 export * from "../schemas/signals";
 export * from "./deadlines";
 export * from "./link-health";

@@ -14,6 +14,7 @@ export const TRANSITIONS = {
   drop: { from: LIVE_STATUSES, to: "ended", reason: "connection-lost" },
   /** A side could not restore its connection, or never joined. */
   fail: { from: LIVE_STATUSES, to: "failed", reason: "connection-lost" },
+  handBack: { from: LIVE_STATUSES, to: "ended", reason: "handed-back" },
   withdrawVet: { from: LIVE_STATUSES, to: "failed", reason: "vet-withdrawn" },
   noRoomToken: { from: OPEN_STATUSES, to: "failed", reason: "server-fault" },
 } as const satisfies Record<

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { consultationSchema, queueEntrySchema } from "./consultations";
+import { consultationSchema, queueEntrySchema, STALLS } from "./consultations";
 import { errorBodySchema } from "./errors";
 import { idField } from "./fields";
+import { messageSchema } from "./messages";
 import { iceConfigSchema, signalSchema } from "./signals";
 
 /** Why the server closed a socket. */
@@ -47,8 +48,17 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("presence"), available: z.boolean(), verified: z.boolean(), lapsed: z.boolean() }),
   z.object({ type: z.literal("vets:update"), online: z.number(), busy: z.number() }),
   z.object({ type: z.literal("queue:update"), requests: z.array(queueEntrySchema) }),
-  z.object({ type: z.literal("queue:place"), consultationId: idField, place: z.number() }),
+  z.object({
+    type: z.literal("queue:place"),
+    consultationId: idField,
+    place: z.number(),
+    stall: z.enum(STALLS).nullable(),
+  }),
   z.object({ type: z.enum(CONSULTATION_EVENTS), consultation: consultationSchema }),
+  /** Both sides get each message, their own too. */
+  z.object({ type: z.literal("call:message"), message: messageSchema }),
+  /** The pet's record has changed during the call, so its vet should read it again. */
+  z.object({ type: z.literal("call:record"), consultationId: idField }),
   z.object({
     type: z.literal("room:token"),
     consultationId: idField,

@@ -1,5 +1,12 @@
-import { type Consultation, type ConsultationStatus, OPEN_STATUSES, Refusal, type User } from "@senior-pet-care/core";
-import { and, desc, eq, getTableColumns, isNotNull, isNull, not, or, type SQL, sql } from "drizzle-orm";
+import {
+  type Consultation,
+  type ConsultationsFilter,
+  type ConsultationStatus,
+  OPEN_STATUSES,
+  Refusal,
+  type User,
+} from "@senior-pet-care/core";
+import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, lt, not, or, type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Db } from "../db/driver";
 import { builtOnce } from "../db/prepared";
@@ -9,10 +16,24 @@ const MOST_LISTED = 1000;
 
 export type Party = Pick<User, "id" | "role">;
 
-const { timeZone, mediaConnected, parkedOffer, offerRound, ownerSeat, vetSeat, ownerSeenAt, vetSeenAt, ...shown } =
-  getTableColumns(consultations);
-const petName =
-  "(select name from pets where pets.id = consultations.pet_id and pets.owner_id = consultations.owner_id)";
+const {
+  timeZone,
+  mediaConnected,
+  parkedOffer,
+  offerRound,
+  ownerSeat,
+  vetSeat,
+  ownerSeenAt,
+  vetSeenAt,
+  sourceHash,
+  turn,
+  passedBy,
+  afterHandBack,
+  ...shown
+} = getTableColumns(consultations);
+// As it was at the request, so a vet never learns a later name. It goes when the pet is deleted.
+const petName = `(select consultations.pet_name from pets
+  where pets.id = consultations.pet_id and pets.owner_id = consultations.owner_id)`;
 
 /** Selects, or returns from a write, a consultation as its two sides see it. An owner's address is never part of it. */
 export const consultationView = {
@@ -31,6 +52,7 @@ export function hasStatus(statuses: readonly ConsultationStatus[]): SQL {
   return sql`${consultations.status} in (${sql.raw(statuses.map((status) => `'${status}'`).join(", "))})`;
 }
 
+/** The one rule for who is a side of a consultation, and so may read it and act in it. */
 export function involves({ id, role }: Party): SQL {
   return eq(role === "owner" ? consultations.ownerId : consultations.vetId, id);
 }
@@ -46,8 +68,20 @@ export function findConsultations(db: Db, ...conditions: (SQL | undefined)[]): P
     .limit(MOST_LISTED);
 }
 
+/** A vet's own record keeps the name of a pet that has since been deleted. */
+const vetView = { ...consultationView, petName: sql<string | null>`consultations.pet_name` };
+
+function findOwn(db: Db, party: Party, which: SQL | undefined, limit: number): Promise<Consultation[]> {
+  return db
+    .select(party.role === "vet" ? vetView : consultationView)
+    .from(consultations)
+    .where(and(involves(party), which))
+    .orderBy(desc(consultations.requestedAt))
+    .limit(limit);
+}
+
 export async function getConsultation(db: Db, party: Party, id: string): Promise<Consultation> {
-  const [found] = await findConsultations(db, eq(consultations.id, id), involves(party));
+  const [found] = await findOwn(db, party, eq(consultations.id, id), 1);
   if (!found) throw notFound();
   return found;
 }
@@ -65,18 +99,28 @@ export async function openConsultationOf(db: Db, party: Party): Promise<Consulta
   return (await openQuery(db).execute({ userId: party.id }))[0] ?? null;
 }
 
-/** A vet took it, and its owner still has an account to read a note in. */
-export const takesNote = and(isNotNull(consultations.acceptedAt), isNotNull(consultations.ownerId));
+/** A vet took it, it is over, and its owner still has an account to read a note in. */
+const awaitsNote = and(
+  isNotNull(consultations.acceptedAt),
+  isNotNull(consultations.ownerId),
+  isNull(consultations.notedAt),
+  not(hasStatus(OPEN_STATUSES)),
+);
 
-export function listConsultations(
-  db: Db,
-  party: Party,
-  filter: { petId?: string; unwritten: boolean },
-): Promise<Consultation[]> {
-  return findConsultations(
-    db,
-    involves(party),
-    filter.petId ? eq(consultations.petId, filter.petId) : undefined,
-    filter.unwritten ? and(takesNote, isNull(consultations.notedAt), not(hasStatus(OPEN_STATUSES))) : undefined,
+/** Matches `text` in either case. ILIKE would not do: in some locales PostgreSQL knows the cases of A to Z alone. */
+function eitherCase(text: string): string {
+  const literal = (part: string): string => part.replace(/[^\w\u0080-\u{10ffff}]/gu, "\\$&");
+  return [...text].map((one) => `(?:${[one.toLowerCase(), one.toUpperCase(), one].map(literal).join("|")})`).join("");
+}
+
+export function listConsultations(db: Db, party: Party, filter: ConsultationsFilter): Promise<Consultation[]> {
+  const { petId, petName, from, before, unwritten, limit = MOST_LISTED } = filter;
+  const which = and(
+    petId ? eq(consultations.petId, petId) : undefined,
+    petName ? sql`${consultations.petName} ~ ${eitherCase(petName)}` : undefined,
+    from ? gte(consultations.requestedAt, from) : undefined,
+    before ? lt(consultations.requestedAt, before) : undefined,
+    unwritten ? awaitsNote : undefined,
   );
+  return findOwn(db, party, which, Math.min(limit, MOST_LISTED));
 }

@@ -1,11 +1,14 @@
-import type { Consultation, Signal } from "@senior-pet-care/core";
+import type { Consultation, Message, Signal } from "@senior-pet-care/core";
 import type { Context } from "../context";
 
 /** What every server process hears about calls. */
 export type CallEvent =
   /** The signals must reach each side before the news does, as they connect the call. */
   | { kind: "moved"; consultation: Consultation; signals?: { owner: Signal[]; vet: Signal[] } }
+  /** What the vet advised has changed, or has gone with its owner's account. */
   | { kind: "noted"; consultation: Consultation }
+  | { kind: "message"; message: Message; sides: Pick<Consultation, "ownerId" | "vetId"> }
+  | { kind: "passed" }
   | { kind: "signal"; consultationId: string; toUserId: string; signal: Signal }
   | { kind: "seat-taken"; consultationId: string; userId: string; seat: string }
   | { kind: "presence"; vetId: string; available: boolean }

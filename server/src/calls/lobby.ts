@@ -1,15 +1,12 @@
-import { LIVE_STATUSES, petAge, type QueueEntry, VET_SILENCE_MS } from "@senior-pet-care/core";
+import { LIVE_STATUSES, VET_SILENCE_MS } from "@senior-pet-care/core";
 import { and, eq, type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import { builtOnce } from "../db/prepared";
 import { vetProfiles } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
-import { pets } from "../db/schema/records";
 import { hasStatus } from "./consultations";
 import { announce } from "./events";
-
-const LONGEST_QUEUE = 500;
 
 type Dependencies = Pick<Context, "db" | "now">;
 
@@ -33,33 +30,6 @@ const onlineVetsQuery = builtOnce((db) =>
 
 export function onlineVets({ db, now }: Dependencies): Promise<{ id: string; busy: boolean }[]> {
   return onlineVetsQuery(db).execute({ since: toInstant(now() - VET_SILENCE_MS) });
-}
-
-const waitingQuery = builtOnce((db) => {
-  const { id, reason, mode, requestedAt, offerRound } = consultations;
-  const { ownerId, name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
-  return db
-    .select({
-      ownerId,
-      entry: { id, petName, species, reason, mode, requestedAt, offerRound },
-      age: { birthDate, estimatedAgeYears, ageEstimatedOn, createdAt },
-    })
-    .from(consultations)
-    .innerJoin(pets, eq(pets.id, consultations.petId))
-    .where(hasStatus(["requested"]))
-    .orderBy(requestedAt, id)
-    .limit(LONGEST_QUEUE)
-    .prepare("waiting_requests");
-});
-
-/** Oldest first. */
-export async function waitingRequests({ db, now }: Dependencies): Promise<{ ownerId: string; entry: QueueEntry }[]> {
-  const rows = await waitingQuery(db).execute();
-  const today = toInstant(now()).slice(0, 10);
-  return rows.map(({ ownerId, entry, age }) => ({
-    ownerId,
-    entry: { ...entry, reason: entry.reason ?? "", ageYears: petAge(age, today)?.years ?? null },
-  }));
 }
 
 export interface Presence {

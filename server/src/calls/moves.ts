@@ -9,7 +9,7 @@ import { announceMoves } from "./events";
 
 type Changes = PgUpdateSetSource<typeof consultations>;
 
-const SERVED: Changes = { deadlineAt: null, parkedOffer: null, offerRound: null };
+const SERVED: Changes = { deadlineAt: null, parkedOffer: null, offerRound: null, sourceHash: null, passedBy: [] };
 const ROOM_CLOSED: Changes = { timeZone: null, ownerSeat: null, vetSeat: null, ownerSeenAt: null, vetSeenAt: null };
 
 /** When the side that went silent first was last there. */

@@ -39,6 +39,10 @@ test("the queue is oldest first, shows no more than it must, and tells each owne
     petName: "Biscuit",
     species: "dog",
     ageYears: 14,
+    age: { years: 14, months: 2, estimated: false },
+    urgentSigns: [],
+    needsText: false,
+    afterHandBack: false,
     reason: "Not eating",
     mode: "video",
     requestedAt,
@@ -125,7 +129,14 @@ test("history outlives a deleted pet and a deleted vet", async () => {
   await owner.socket.next("call:ended");
   await owner.call("DELETE", `/pets/${owner.pet.id}`);
   expect((await owner.call("GET", `/consultations?petId=${owner.pet.id}`)).body).toMatchObject([
-    { status: "ended", petName: null, vetName: "Former vet", vetNote: "Rest" },
+    {
+      status: "ended",
+      petName: null,
+      vetName: "Former vet",
+      vetLicenceNumber: "T-1",
+      vetLicenceRegion: "Test",
+      vetNote: "Rest",
+    },
   ]);
 });
 

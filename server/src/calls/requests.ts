@@ -2,13 +2,11 @@ import { randomUUID } from "node:crypto";
 import {
   type Answer,
   type Consultation,
-  type ConsultNote,
   type ConsultRequest,
   type Exit,
   isLive,
   JOIN_DEADLINE_MS,
   Refusal,
-  REQUEST_EXPIRY_MS,
 } from "@senior-pet-care/core";
 import { and, eq, gt, sql } from "drizzle-orm";
 import type { Context } from "../context";
@@ -25,8 +23,8 @@ import {
   notFound,
   openConsultationOf,
   type Party,
-  takesNote,
 } from "./consultations";
+import { enqueue } from "./enqueue";
 import { announce } from "./events";
 import { isOnline } from "./lobby";
 import { moveAndAnnounce, transitionSql } from "./moves";
@@ -34,38 +32,35 @@ import { openingSignals } from "./offers";
 
 const UNIQUE_VIOLATION = "23505";
 
-const alreadyOpen = (): Refusal => new Refusal("already-open", "You already have a consultation open.");
-
-/** Repeating it with the same id gives the same consultation. */
+/** Repeating it with the same id gives the same consultation. `source` is the network address that it came from. */
 export async function requestConsultation(
   context: Context,
   owner: Party,
   request: ConsultRequest,
+  source: string = owner.id,
 ): Promise<Consultation> {
   const { db } = context;
   const id = request.id ?? randomUUID();
-  const nowMs = context.now();
   const [pet] = await db
-    .select({ hasVet: sql<boolean>`exists (select from ${vetProfiles} where ${isOnline(nowMs)})` })
+    .select({
+      name: pets.name,
+      hasVet: sql<boolean>`exists (select from ${vetProfiles} where ${isOnline(context.now())})`,
+    })
     .from(pets)
     .where(and(eq(pets.id, request.petId), eq(pets.ownerId, owner.id)));
 
-  if (pet?.hasVet) {
-    const times = { requestedAt: toInstant(nowMs), deadlineAt: toInstant(nowMs + REQUEST_EXPIRY_MS) };
-    const [created] = await db
-      .insert(consultations)
-      .values({ ...request, id, ...times, ownerId: owner.id, status: "requested", roomName: `room-${id}` })
-      .onConflictDoNothing()
-      .returning(consultationView);
-    if (created) announce(context, { kind: "moved", consultation: created });
-    if (created) return created;
+  const created = pet?.hasVet && (await enqueue(context, owner, { ...request, id, petName: pet.name }, source));
+  if (created) {
+    announce(context, { kind: "moved", consultation: created });
+    return created;
   }
 
   const [earlier] = await findConsultations(db, eq(consultations.id, id));
-  if (earlier?.ownerId === owner.id) return earlier;
-  if (earlier) throw notFound();
+  if (earlier) return getConsultation(db, owner, id);
   if (!pet) throw new Refusal("not-found", "That pet is not on the server yet, or was deleted.", "petId");
-  if (pet.hasVet || (await openConsultationOf(db, owner))) throw alreadyOpen();
+  if (pet.hasVet || (await openConsultationOf(db, owner))) {
+    throw new Refusal("already-open", "You already have a consultation open.");
+  }
   throw new Refusal("no-vets", "No vets available right now");
 }
 
@@ -87,7 +82,14 @@ export async function acceptConsultation(
   const { allowed, changes } = transitionSql("accept", nowMs);
   const [won] = await context.db
     .update(consultations)
-    .set({ ...changes, vetId: vet.id, deadlineAt: toInstant(nowMs + JOIN_DEADLINE_MS) })
+    .set({
+      ...changes,
+      vetId: vet.id,
+      deadlineAt: toInstant(nowMs + JOIN_DEADLINE_MS),
+      // Copied, so that the licence behind the advice outlives the vet's account.
+      vetLicenceNumber: sql`(select licence_number from vet_profiles where user_id = ${vet.id})`,
+      vetLicenceRegion: sql`(select licence_region from vet_profiles where user_id = ${vet.id})`,
+    })
     .where(and(allowed, eq(consultations.id, id), gt(consultations.deadlineAt, toInstant(nowMs))))
     .returning({ ...consultationView, parked: consultations.parkedOffer })
     .catch((error: unknown) => {
@@ -119,16 +121,16 @@ export async function exitConsultation(
   throw new Refusal("too-late", `This consultation is ${status}, so you cannot ${exit} it.`);
 }
 
-export async function writeNote(context: Context, vet: Party, id: string, note: ConsultNote): Promise<Consultation> {
-  const [noted] = await context.db
+/** Ends the call with a reason that the owner reads. The same vet's repeat gives the same consultation. */
+export async function handBack(context: Context, vet: Party, id: string, reason: string): Promise<Consultation> {
+  const { allowed, changes } = transitionSql("handBack", context.now());
+  const [moved] = await context.db
     .update(consultations)
-    .set({ vetNote: note.vetNote, followUp: note.followUp || null, notedAt: toInstant(context.now()) })
-    .where(and(eq(consultations.id, id), involves(vet), takesNote))
+    .set({ ...changes, handBackReason: reason })
+    .where(and(allowed, eq(consultations.id, id), involves(vet)))
     .returning(consultationView);
-  if (!noted) {
-    await getConsultation(context.db, vet, id);
-    throw new Refusal("too-late", "The owner has deleted their account, so no note can be kept.");
-  }
-  announce(context, { kind: "noted", consultation: noted });
-  return noted;
+  if (moved) announce(context, { kind: "moved", consultation: moved });
+  const current = moved ?? (await getConsultation(context.db, vet, id));
+  if (current.endReason !== "handed-back") throw new Refusal("too-late", "This call is over.");
+  return current;
 }

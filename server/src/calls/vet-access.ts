@@ -15,6 +15,7 @@ import { pets } from "../db/schema/records";
 import { readLastGivenDoses, readLogs, readPet, readReminders } from "../records/reads";
 import { notFound } from "../records/save-rows";
 import { hasStatus } from "./consultations";
+import { readEarlierNotes } from "./notes";
 
 interface DayRange {
   from: CalendarDate;
@@ -65,5 +66,5 @@ export async function readBrief(context: Context, vetId: string, consultationId:
       ({ reminder, lastGivenAt }) =>
         (reminder.enabled && plannedDateFrom(reminder, days.to)) || (lastGivenAt ?? "") >= days.from,
     );
-  return { pet, today: days.to, logs, medications };
+  return { pet, today: days.to, logs, medications, earlierNotes: await readEarlierNotes(db, pet, consultationId) };
 }

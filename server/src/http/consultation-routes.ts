@@ -7,6 +7,7 @@ import {
   consultRequestBody,
   exitBody,
   EXITS,
+  handBackBody,
   idField,
   parkedOfferBody,
   petBriefSchema,
@@ -14,7 +15,9 @@ import {
 import { z } from "zod";
 import { getConsultation, listConsultations } from "../calls/consultations";
 import { callSetup, parkOffer } from "../calls/offers";
-import { acceptConsultation, exitConsultation, requestConsultation, writeNote } from "../calls/requests";
+import { referToClinic, writeNote } from "../calls/notes";
+import { passOn } from "../calls/queue";
+import { acceptConsultation, exitConsultation, handBack, requestConsultation } from "../calls/requests";
 import { readBrief } from "../calls/vet-access";
 import type { Context } from "../context";
 import { readPet } from "../records/reads";
@@ -22,6 +25,7 @@ import { notFound } from "../records/save-rows";
 import type { App } from "./app-type";
 import { requireAccess } from "./guard";
 import { NO_CONTENT } from "./openapi";
+import { clientOf } from "./protection";
 
 const params = z.object({ id: idField });
 const response = { 200: consultationSchema };
@@ -41,12 +45,13 @@ export function registerConsultationRoutes(app: App, context: Context): void {
   app.post(
     "/consultations",
     { ...OWNER, schema: { summary: "Ask for a vet", body: consultRequestBody, response } },
-    ({ user, body }) => requestConsultation(context, user, body),
+    (request) => requestConsultation(context, request.user, request.body, clientOf(request)),
   );
 
   app.get(
     "/consultations",
     {
+      config: { access: "side" },
       schema: {
         summary: "List your consultations, newest first",
         querystring: consultationsQuery,
@@ -62,8 +67,23 @@ export function registerConsultationRoutes(app: App, context: Context): void {
     },
   );
 
-  app.get("/consultations/:id", { schema: { summary: "Read a consultation", params, response } }, ({ user, params }) =>
-    getConsultation(db, user, params.id),
+  app.get(
+    "/consultations/:id",
+    { schema: { summary: "Read a consultation", params, response } },
+    ({ user, params }) => {
+      // A withdrawn vet has no consultations, which also tells their app that its call is over.
+      if (user.role === "vet" && !user.verified) throw notFound();
+      return getConsultation(db, user, params.id);
+    },
+  );
+
+  app.post(
+    "/consultations/:id/pass",
+    { ...VET, schema: { summary: "Hide a waiting request from yourself", params, response: NO_CONTENT } },
+    async ({ user, params }, reply) => {
+      await passOn(context, user, params.id);
+      return reply.status(204).send();
+    },
   );
 
   app.post(
@@ -81,10 +101,30 @@ export function registerConsultationRoutes(app: App, context: Context): void {
   }
 
   app.post(
+    "/consultations/:id/hand-back",
+    {
+      ...VET,
+      schema: { summary: "End the call so that another vet can take it", params, body: handBackBody, response },
+    },
+    ({ user, params, body }) => handBack(context, user, params.id, body.reason),
+  );
+
+  app.post(
+    "/consultations/:id/refer",
+    { ...VET, schema: { summary: "Tell the owner to go to a clinic now", params, response } },
+    ({ user, params }) => referToClinic(context, user, params.id),
+  );
+
+  app.post(
     "/consultations/:id/note",
     {
       ...VET,
-      schema: { summary: "Write the note, during the call or after it", params, body: consultNoteBody, response },
+      schema: {
+        summary: "Write or correct the note, during the call or after it",
+        params,
+        body: consultNoteBody,
+        response,
+      },
     },
     ({ user, params, body }) => writeNote(context, user, params.id, body),
   );

@@ -4,7 +4,8 @@ import type { SignedInUser } from "../account/authenticate";
 import type { Context } from "../context";
 import type { App } from "./app-type";
 
-export type Access = "public" | "user" | "owner" | "vet" | "verified-vet";
+/** A `side` is someone who may take part in a consultation: an owner or a verified vet. */
+export type Access = "public" | "user" | "side" | "owner" | "vet" | "verified-vet";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -27,6 +28,7 @@ export const unverified = (): Refusal =>
 
 export function requireAccess(user: SignedInUser, access: Exclude<Access, "public">): void {
   if (access === "user") return;
+  if (access === "side") return requireAccess(user, user.role === "vet" ? "verified-vet" : "owner");
   if (access === "owner" && user.role !== "owner") throw new Refusal("forbidden", "Only a pet owner can do this.");
   if (access !== "owner" && user.role !== "vet") throw onlyVets();
   if (access === "verified-vet" && !user.verified) throw unverified();

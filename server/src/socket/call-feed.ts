@@ -43,6 +43,9 @@ export class CallFeed {
         for (const side of this.sidesOf(event.consultation))
           side.send({ type: "call:note", consultation: event.consultation });
         return;
+      case "message":
+        for (const side of this.sidesOf(event.sides)) side.send({ type: "call:message", message: event.message });
+        return;
       case "signal":
         for (const side of this.directory.of(event.toUserId)) {
           side.send({ type: "room:signal", consultationId: event.consultationId, signal: event.signal });

@@ -95,7 +95,7 @@ export class Hub {
     this.calls.handle(event);
     if (event.kind === "presence") this.sendPresence(event.vetId, event.available, true);
     const startsCall = event.kind === "moved" && event.consultation.status === "active";
-    if (["moved", "presence", "offer-parked"].includes(event.kind) && !startsCall) this.refreshLobby();
+    if (["moved", "presence", "passed", "offer-parked"].includes(event.kind) && !startsCall) this.refreshLobby();
   }
 
   private handleAccountChange({ userId, change }: AccountChange): void {

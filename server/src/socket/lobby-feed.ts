@@ -1,5 +1,6 @@
-import type { ServerFrame } from "@senior-pet-care/core";
-import { onlineVets, waitingRequests } from "../calls/lobby";
+import type { ServerFrame, Stall } from "@senior-pet-care/core";
+import { onlineVets } from "../calls/lobby";
+import { type WaitingRequest, waitingRequests } from "../calls/queue";
 import type { Context } from "../context";
 import { batched } from "../db/batched";
 import type { Connection } from "./connection";
@@ -29,21 +30,39 @@ export class LobbyFeed {
   private async send(): Promise<void> {
     const { directory } = this;
     const [vets, waiting] = await Promise.all([onlineVets(this.context), waitingRequests(this.context)]);
-    const requests = waiting.slice(0, SHOWN_REQUESTS).map(({ entry }) => entry);
     // Who may see the queue is read with it, so a vet who is no longer verified gets nothing more.
+    const vetIds = vets.map(({ id }) => id);
+    const passers = new Set(waiting.flatMap(({ passedBy }) => passedBy));
     sendToAll(
-      vets.flatMap(({ id }) => directory.of(id)),
-      { type: "queue:update", requests },
+      vetIds.flatMap((id) => (passers.has(id) ? [] : directory.of(id))),
+      queueFrame(waiting),
     );
+    for (const id of vetIds.filter((id) => passers.has(id))) {
+      sendToAll(directory.of(id), queueFrame(waiting.filter(({ passedBy }) => !passedBy.includes(id))));
+    }
     sendToAll(directory.watchers, {
       type: "vets:update",
       online: vets.length,
       busy: vets.filter(({ busy }) => busy).length,
     });
-    waiting.forEach(({ ownerId, entry }, index) =>
-      sendToAll(directory.of(ownerId), { type: "queue:place", consultationId: entry.id, place: index + 1 }),
+    waiting.forEach(({ ownerId, passedBy, entry }, index) =>
+      sendToAll(directory.of(ownerId), {
+        type: "queue:place",
+        consultationId: entry.id,
+        place: index + 1,
+        stall: stallOf(vetIds, passedBy),
+      }),
     );
   }
+}
+
+function queueFrame(waiting: WaitingRequest[]): ServerFrame {
+  return { type: "queue:update", requests: waiting.slice(0, SHOWN_REQUESTS).map(({ entry }) => entry) };
+}
+
+function stallOf(onlineVetIds: string[], passedBy: string[]): Stall | null {
+  if (onlineVetIds.length === 0) return "no-vets";
+  return onlineVetIds.every((id) => passedBy.includes(id)) ? "all-passed" : null;
 }
 
 function sendToAll(connections: Iterable<Connection>, frame: ServerFrame): void {

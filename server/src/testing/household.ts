@@ -4,6 +4,11 @@ import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/r
 import type { Json, Reply } from "./http";
 import type { TestServer, TestUser } from "./test-server";
 
+export const TINY_PNG = Buffer.from(
+  "iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==",
+  "base64",
+);
+
 async function bodyOf(reply: Promise<Reply>): Promise<Json> {
   const { status, body } = await reply;
   if (status >= 300) throw new Error(`The server answered ${status}: ${JSON.stringify(body)}`);
@@ -38,11 +43,14 @@ export async function createHousehold(server: TestServer, mark = randomUUID().sl
   await bodyOf(owner.call("PUT", "/account", { displayName: `Name ${mark}` }));
   await bodyOf(owner.call("PUT", "/device-token", { pushToken: `push-${mark}`, platform: "ios" }));
 
-  /** Opens a consultation, which `vet` accepts unless it is to stay waiting. Gives its id. */
+  const photoId = randomUUID();
+  /** Opens a consultation with a message and a photo, which `vet` accepts unless it is to stay waiting. Gives its id. */
   async function consult(vet: TestUser, { waiting = false } = {}): Promise<string> {
     await setAvailable(server.context, vet.id, true);
     const request = { petId: pet.id, mode: "video", reason: `Reason ${mark}` };
     const { id } = await bodyOf(owner.call("POST", "/consultations", request));
+    await bodyOf(owner.call("POST", `/consultations/${id}/messages`, { id: randomUUID(), text: `Message ${mark}` }));
+    await bodyOf(owner.call("PUT", `/consultations/${id}/photos/${photoId}`, TINY_PNG));
     if (!waiting) await bodyOf(vet.call("POST", `/consultations/${id}/accept`));
     return id;
   }
@@ -50,6 +58,7 @@ export async function createHousehold(server: TestServer, mark = randomUUID().sl
   const pastId = await consult(pastVet);
   await bodyOf(owner.call("POST", `/consultations/${pastId}/end`));
   const note = { vetNote: `Summary ${mark}`, followUp: `Follow-up ${mark}` };
+  await bodyOf(pastVet.call("POST", `/consultations/${pastId}/note`, { vetNote: `Before correction ${mark}` }));
   await bodyOf(pastVet.call("POST", `/consultations/${pastId}/note`, note));
-  return { mark, owner, pet, reminder, date, pastVet, pastId, consult };
+  return { mark, owner, pet, reminder, date, photoId, pastVet, pastId, consult };
 }

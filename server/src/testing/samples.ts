@@ -1,8 +1,9 @@
 import { EXITS } from "@senior-pet-care/core";
+import { randomUUID } from "node:crypto";
 import diagnostics from "node:diagnostics_channel";
 import type { FastifyInstance } from "fastify";
 import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
-import type { Household } from "./household";
+import { type Household, TINY_PNG } from "./household";
 
 /** Collects "METHOD /pattern" for every route of the servers built from now on, the hidden ones too. */
 export function watchRoutes(): Set<string> {
@@ -18,7 +19,7 @@ export function watchRoutes(): Set<string> {
 let lastStampMs = Date.parse("2026-03-10T09:00:00Z");
 
 /** A well-formed request to a route, aimed at the household's rows and at one consultation. */
-export function sampleRequest(route: string, { pet, reminder, date }: Household, consultationId: string) {
+export function sampleRequest(route: string, { pet, reminder, date, photoId }: Household, consultationId: string) {
   const [method, pattern] = route.split(" ") as [string, string];
   // Later than the last sample, so that each one wins and reaches the database.
   const updatedAt = new Date((lastStampMs += 1000)).toISOString();
@@ -52,11 +53,17 @@ export function sampleRequest(route: string, { pet, reminder, date }: Household,
       petId: pet.id,
       mode: "voice",
       reason: "Again",
+      urgentSigns: ["collapse"],
+      needsText: true,
+      carryOverFrom: consultationId,
       timeZone: "Asia/Tokyo",
     },
     "POST /consultations/:id/accept": { answer: { kind: "answer", round: 1, sdp: "v=0" } },
     ...Object.fromEntries(EXITS.map((exit) => [`POST /consultations/:id/${exit}`, { at: updatedAt }])),
-    "POST /consultations/:id/note": { vetNote: "Changed", followUp: "Changed" },
+    "POST /consultations/:id/note": { vetNote: "Changed", followUp: "Changed", followUpOn: "2100-01-01" },
+    "POST /consultations/:id/hand-back": { reason: "Changed" },
+    "POST /consultations/:id/messages": { id: randomUUID(), text: "Changed" },
+    "PUT /consultations/:id/photos/:photoId": TINY_PNG,
     "PUT /consultations/:id/offer": {
       offer: { kind: "offer", link: 1, round: 1, sdp: "v=0" },
       candidates: [{ candidate: "candidate:1", sdpMid: "0", sdpMLineIndex: 0 }],
@@ -65,10 +72,18 @@ export function sampleRequest(route: string, { pet, reminder, date }: Household,
   const queries: Record<string, Record<string, string>> = {
     "GET /pets/:id/logs": { from: "2020-01-01", to: date },
     "GET /sync": { cursor: "0", limit: "100" },
-    "GET /consultations": { petId: pet.id, unwritten: "false" },
+    "GET /consultations": {
+      petId: pet.id,
+      unwritten: "false",
+      petName: "ミケ",
+      from: "2020-01-01T00:00:00Z",
+      before: "2100-01-01T00:00:00Z",
+      limit: "20",
+    },
+    "GET /consultations/:id/messages": { after: "0" },
   };
   const id = { pets: pet.id, reminders: reminder.id }[pattern.split("/")[1]!] ?? consultationId;
-  return { method, pattern, params: { id, date }, query: queries[route] ?? {}, body: bodies[route] };
+  return { method, pattern, params: { id, date, photoId }, query: queries[route] ?? {}, body: bodies[route] };
 }
 
 export function pathOf({
@@ -79,7 +94,7 @@ export function pathOf({
   // A round trip through bytes replaces half a surrogate pair, which no URL can hold.
   const encode = (value: unknown) =>
     encodeURIComponent(Buffer.from(typeof value === "string" ? value : (JSON.stringify(value) ?? "")).toString());
-  const path = pattern.replace(/:(\w+)/g, (_, name: "id" | "date") => encode(params[name]));
+  const path = pattern.replace(/:(\w+)/g, (_, name: keyof typeof params) => encode(params[name]));
   return `${path}?${Object.entries(query)
     .map(([name, value]) => `${name}=${encode(value)}`)
     .join("&")}`;

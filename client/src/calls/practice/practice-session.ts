@@ -45,6 +45,15 @@ function practiceConsultation(): Consultation {
     vetNote: null,
     followUp: null,
     notedAt: null,
+    urgentSigns: [],
+    needsText: false,
+    followUpOn: null,
+    noteVersions: [],
+    referredAt: null,
+    handBackReason: null,
+    messageCount: 0,
+    vetLicenceNumber: null,
+    vetLicenceRegion: null,
     petName: null,
     ownerName: "You",
     vetName: "Practice vet",
@@ -74,7 +83,7 @@ export function createPracticeSession(openMedia: OpenMedia, onDismiss: () => voi
     request: refuse,
     accept: refuse,
     async join() {
-      store.setState({ call: { phase: "starting", id: consultation.id } });
+      store.setState({ call: { phase: "starting", id: consultation.id }, choices: { muted: false, cameraOn: true } });
       const opened = await openMedia({ muted: false, cameraOn: true }, showCapture);
       if (store.getState().call.phase !== "starting") return opened.release();
       media = opened;

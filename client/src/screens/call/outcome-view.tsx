@@ -23,6 +23,7 @@ const OUTCOMES: Record<EndReason, { icon: IconName; advice?: string }> = {
   unanswered: { icon: "hourglass-outline", advice: ASK_AGAIN },
   "connection-lost": { icon: "cloud-offline-outline", advice: CHECK_SIGNAL },
   "not-connected": { icon: "cloud-offline-outline", advice: CHECK_SIGNAL },
+  "handed-back": { icon: "swap-horizontal", advice: "Ask again, and you go to the front of the queue." },
   "vet-withdrawn": { icon: "close", advice: ASK_AGAIN },
   "server-fault": { icon: "cloud-offline-outline", advice: ASK_AGAIN },
 };

@@ -3,6 +3,7 @@ import { consultNoteBody, type Consultation, type ConsultNote } from "@senior-pe
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
+import type { z } from "zod";
 import { describeError } from "@/api";
 import { keepDraft, noteDraftsPreference } from "@/calls/notes/drafts";
 import { noteWasWritten } from "@/calls/notes/vet-queries";
@@ -20,7 +21,11 @@ export function NoteForm({ consultation, onSaved }: NoteFormProps): ReactElement
   const { id, vetNote, followUp, ownerName } = consultation;
   const [store] = useState(currentStore);
   const [isDraftLost, setIsDraftLost] = useState(false);
-  const { control, handleSubmit, subscribe, getValues } = useForm({
+  const { control, handleSubmit, subscribe, getValues } = useForm<
+    z.input<typeof consultNoteBody>,
+    unknown,
+    ConsultNote
+  >({
     resolver: zodResolver(consultNoteBody),
     defaultValues: store.preference(noteDraftsPreference)[id] ?? { vetNote: vetNote ?? "", followUp: followUp ?? "" },
   });

@@ -1,5 +1,12 @@
-import { CALL_MODES, CONSULTATION_STATUSES, END_REASONS, type ParkedOffer } from "@senior-pet-care/core";
-import { bigint, boolean, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  CALL_MODES,
+  CONSULTATION_STATUSES,
+  END_REASONS,
+  type NoteVersion,
+  type ParkedOffer,
+  URGENT_SIGNS,
+} from "@senior-pet-care/core";
+import { bigint, boolean, date, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
 export const consultations = pgTable("consultations", {
@@ -9,6 +16,17 @@ export const consultations = pgTable("consultations", {
   vetId: uuid("vet_id"),
   mode: text("mode", { enum: CALL_MODES }).notNull(),
   reason: text("reason"),
+  urgentSigns: text("urgent_signs", { enum: URGENT_SIGNS }).array().notNull().default([]),
+  needsText: boolean("needs_text").notNull().default(false),
+  /** The name and the licence are as they were at the time of the call. */
+  petName: text("pet_name"),
+  vetLicenceNumber: text("licence_number"),
+  vetLicenceRegion: text("licence_region"),
+  /** These four place a waiting request in the queue. The source is a keyed hash of its address, dropped after. */
+  afterHandBack: boolean("after_hand_back").notNull().default(false),
+  sourceHash: text("source_hash"),
+  turn: integer("turn").notNull().default(0),
+  passedBy: uuid("passed_by").array().notNull().default([]),
   status: text("status", { enum: CONSULTATION_STATUSES }).notNull(),
   roomName: text("room_name").notNull(),
   /** The owner's, kept only while the consultation is open. */
@@ -23,7 +41,12 @@ export const consultations = pgTable("consultations", {
   deadlineAt: instant("deadline_at"),
   vetNote: text("vet_note"),
   followUp: text("follow_up"),
+  followUpOn: date("follow_up_on"),
   notedAt: instant("noted_at"),
+  noteVersions: jsonb("note_versions").$type<NoteVersion[]>().notNull().default([]),
+  referredAt: instant("referred_at"),
+  handBackReason: text("hand_back_reason"),
+  messageCount: integer("message_count").notNull().default(0),
   /** It holds the owner's addresses, so it is dropped once it has served. */
   parkedOffer: jsonb("parked_offer").$type<ParkedOffer>(),
   offerRound: bigint("offer_round", { mode: "number" }),
