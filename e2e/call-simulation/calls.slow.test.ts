@@ -4,7 +4,7 @@ import { createDice } from "./dice";
 import { tellStory } from "./story";
 import { createTimeline } from "./timeline";
 
-const STORIES_PER_SEED = 250;
+const STORIES_PER_SEED = Number(process.env.CALL_STORIES ?? 250);
 const SEEDS = (process.env.CALL_SEEDS ?? "1,2,3,4,5,6,7,8").split(",").map(Number);
 
 test.for(SEEDS)(
@@ -12,7 +12,7 @@ test.for(SEEDS)(
   { timeout: 600_000 },
   async (seed) => {
     const [time, dice] = [createTimeline(), createDice(seed)];
-    const cluster = await startCluster(time, dice);
+    const cluster = await startCluster(time, dice, { relayOnly: seed % 2 === 1 });
     time.every(40_000, () => cluster.crash(dice.pick(cluster.processes), dice.between(500, 8000)));
     const stories = Array.from({ length: STORIES_PER_SEED }, async (_, number) => {
       await time.sleep(number * 500);

@@ -14,6 +14,8 @@ const EPOCH_MS = Date.parse("2026-06-10T02:00:00Z");
 /** Less often than in production, as the database is the slow part. That only makes catching up later. */
 const TICK_MS = 2000;
 const LOBBY_REST_MS = 1000;
+/** Only its credentials are made: the modelled peers never contact it. */
+const RELAY = { TURN_URLS: "turn:127.0.0.1:3478", TURN_SECRET: "a-secret-shared-with-the-relay-0123456789" };
 
 export interface Process {
   context: Context;
@@ -25,12 +27,12 @@ export interface Process {
 export type Cluster = Awaited<ReturnType<typeof startCluster>>;
 
 /** Two processes of the real server logic on one real database. Between them, messages are lost, late and repeated. */
-export async function startCluster(time: Timeline, dice: Dice) {
+export async function startCluster(time: Timeline, dice: Dice, { relayOnly = true } = {}) {
   const errors: unknown[] = [];
   const record = (entry: unknown) => errors.push(entry);
   const log = { error: record, warn: record };
   const dataDir = await createDataDir();
-  const config = loadConfig({ DATA_DIR: dataDir });
+  const config = loadConfig({ DATA_DIR: dataDir, ...RELAY, TURN_RELAY_ONLY: String(relayOnly) });
   const driver = await openDatabase(config.database, log);
   const base = await createContext(config, driver, log, () => EPOCH_MS + time.now());
   const boot = (context: Context) => new Hub(context, time.now, () => time.sleep(LOBBY_REST_MS));
@@ -75,6 +77,7 @@ export async function startCluster(time: Timeline, dice: Dice) {
   return {
     processes,
     errors,
+    relayOnly,
     context: base,
     crash(process: Process, downMs: number) {
       if (!process.hub) return;

@@ -31,7 +31,10 @@ export function createPeers({ time }: World) {
       ends.every((end) => end.gatheredAt === end.reach.address) &&
       (peer.known.has(other.candidate) || other.known.has(peer.candidate));
     if (isNew && canFind && time.now() - Math.max(peer.describedAtMs, other.describedAtMs) < PATH_LIFE_MS) {
-      for (const end of ends) end.path = { addresses, generation: end.generation, usedAtMs: time.now() };
+      for (const end of ends) {
+        end.path = { addresses, generation: end.generation, usedAtMs: time.now() };
+        time.after(0, () => end.closed || end.events.onStateChange("connected"));
+      }
     }
     if (peer.path?.addresses !== addresses || (time.now() - peer.path.usedAtMs > PATH_LIFE_MS && peer.wasCut))
       return null;
@@ -39,9 +42,10 @@ export function createPeers({ time }: World) {
     return other;
   }
 
-  return (reach: Reach, open: Set<object>) => (_ice, events) => {
+  return (reach: Reach, open: Set<object>) => (ice, events) => {
     const peer = {
       id: String(all.size),
+      ice,
       reach,
       events,
       generation: 0,
@@ -61,7 +65,9 @@ export function createPeers({ time }: World) {
       time.after(50, () => {
         if (peer.closed || generation !== peer.generation) return;
         peer.gatheredAt = reach.address;
-        peer.candidate = `${reach.address} ${peer.id} ${generation}`;
+        const shownAddress = peer.ice.iceTransportPolicy === "relay" ? "relay" : reach.address;
+        peer.candidate = `${shownAddress} ${peer.id} ${generation}`;
+        flowsTo(peer);
         events.onCandidate({ candidate: peer.candidate, sdpMid: "0", sdpMLineIndex: 0 });
       });
     }
@@ -89,23 +95,25 @@ export function createPeers({ time }: World) {
         takeDescription(sdp);
         describe();
       },
-      async takeAnswer(sdp: string) {
+      async acceptAnswer(sdp: string) {
         if (!hasLocalOffer) throw new Error("No offer awaits an answer");
         hasLocalOffer = false;
         takeDescription(sdp);
       },
-      addCandidate: async ({ candidate }) => void peer.known.add(candidate),
-      setIce: () => undefined,
+      addCandidate: async ({ candidate }) => void (peer.known.add(candidate), flowsTo(peer)),
+      setIce: (fresh) => void (peer.ice = fresh),
+      playSound: () => void (peer.isPlaying = true),
       sendMedia: async (stream) => void (peer.stream = stream),
       sendKeyFrame: async () => undefined,
       sendMessage(text: string) {
         const other = flowsTo(peer);
-        if (other) time.after(50, () => other.closed || other.events.onMessage(text));
+        if (other) time.after(50, () => other.closed || ((other.hasBegun = true), other.events.onMessage(text)));
       },
       async sample() {
         const other = flowsTo(peer);
-        if (other) peer.bytes++;
-        else peer.wasCut = true;
+        peer.hasBegun ||= Boolean(other?.stream);
+        if (!other) peer.wasCut = true;
+        else if (peer.hasBegun) peer.bytes++;
         if (other?.stream) peer.sounds += 8;
         return { bytesReceived: peer.bytes, checksAnswered: 0, sound: { received: peer.sounds, lost: 0 } };
       },

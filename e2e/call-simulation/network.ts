@@ -1,6 +1,5 @@
 import { TimedOut, Unreachable } from "../../client/src/api/errors";
 import { getConsultation } from "../../server/src/calls/consultations";
-import { callSetup, parkOffer } from "../../server/src/calls/offers";
 import { acceptConsultation, exitConsultation, requestConsultation } from "../../server/src/calls/requests";
 import { HEARTBEAT_MS, SocketHandler } from "../../server/src/socket/socket-handler";
 import type { Cluster } from "./cluster";
@@ -82,13 +81,7 @@ export function openWebSocket(world: World, reach: Reach, onText: (text: string)
 }
 
 /** The consultation routes, with requests and replies that are lost, late and repeated. */
-export function createApi(
-  world: World,
-  reach: Reach,
-  user,
-  concerns: (id: string) => boolean,
-  onText: (text: string) => void,
-) {
+export function createApi(world: World, reach: Reach, user, onText: (text: string) => void) {
   const { time, dice, cluster } = world;
   const getsThrough = () => reach.server && !dice.chance(reach.trouble / 2);
 
@@ -110,11 +103,8 @@ export function createApi(
 
   return {
     create: (request) => call((context) => requestConsultation(context, user, request)),
-    accept: (id, answer) => call((context) => acceptConsultation(context, user, id, answer)),
-    exit: (id, exit) => call((context) => exitConsultation(context, user, id, exit)),
+    accept: (id, standbyId) => call((context) => acceptConsultation(context, user, id, standbyId)),
+    exit: (id, exit, at) => call((context) => exitConsultation(context, user, id, exit, at)),
     get: (id) => call((context) => getConsultation(context.db, user, id)),
-    // Every vet sees the other stories' requests too, and preparing for those would only slow the run.
-    setup: (id) => (concerns(id) ? call((context) => callSetup(context, user, id)) : Promise.reject(new Unreachable())),
-    park: (id, offer) => call((context) => parkOffer(context, user, id, offer)),
   };
 }

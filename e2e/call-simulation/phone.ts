@@ -16,7 +16,7 @@ interface Story {
 }
 
 /** The real socket, lobby and session on a modelled phone. */
-export function createPhone(world: World, story: Story, name: string, user) {
+export function createPhone(world: World, story: Story, name: string, user, { isIphone = false } = {}) {
   const { time, dice } = world;
   const reach: Reach = { address: `${name}@0`, server: true, media: true, trouble: 0 };
   const disk = new Map();
@@ -24,7 +24,7 @@ export function createPhone(world: World, story: Story, name: string, user) {
   let moves = 0;
 
   function launch() {
-    const run = { alive: true, microphones: new Set(), peers: new Set(), wires: [] };
+    const run = { alive: true, microphones: new Set(), peers: new Set() };
     const clock = {
       now: time.now,
       after(delayMs: number, work: () => void) {
@@ -43,13 +43,24 @@ export function createPhone(world: World, story: Story, name: string, user) {
       clock,
       random: () => dice.between(0, 100) / 100,
     });
-    const lobby = createLobby(socket);
+    // Every vet would otherwise stand by for the three oldest requests of all the stories.
+    const isOurs = ({ id }) => story.ids.has(id);
+    const lobby = createLobby({
+      ...socket,
+      onFrame: (listener) =>
+        socket.onFrame((frame) =>
+          listener(frame.requests ? { ...frame, requests: frame.requests.filter(isOurs) } : frame),
+        ),
+    });
     const session = createCallSession({
       role: user.role,
       socket,
       lobby,
       clock,
-      api: createApi(world, reach, user, (id) => run.alive && story.ids.has(id), onText),
+      serverNow: () => clock.now() + socket.clockOffsetMs,
+      log: (event, error) => story.note(`${name}: ${event} ${error ?? ""}`),
+      connectsBeforeAccept: !isIphone,
+      api: createApi(world, reach, user, onText),
       createPeer: story.peers(reach, run.peers),
       async openMedia() {
         await time.sleep(dice.between(50, 600));
@@ -77,7 +88,6 @@ export function createPhone(world: World, story: Story, name: string, user) {
       beforeRequest: async () => undefined,
     });
     session.setWatching(true);
-    const describe = ({ call, link }) => `${call.phase} ${call.consultation?.status ?? ""} ${link.health.kind}`;
     /** One that opens after the call was left is closed a few promise steps later, so each gets until the next batch. */
     function checkMicrophone() {
       const { call } = session.store.getState();
@@ -88,7 +98,9 @@ export function createPhone(world: World, story: Story, name: string, user) {
       });
     }
     session.store.subscribe((view, before) => {
-      if (describe(view) !== describe(before)) story.note(`${name} is ${describe(view)}`);
+      const isSilent = [...run.peers].every(({ stream, isPlaying }) => !stream && !isPlaying);
+      if (view.call.phase !== "live" && !isSilent && view.call !== before.call)
+        story.fault(`${name} has media while ${view.call.phase}`);
       if (view.call !== before.call) time.after(0, checkMicrophone);
     });
     return Object.assign(run, { socket, lobby, session });

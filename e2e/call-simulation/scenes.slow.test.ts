@@ -35,7 +35,7 @@ test("an owner who is offline when the request expires is told so, and the micro
   cutOff(owner);
   await pass(290_000);
   expect([owner.view.call.phase, owner.app.microphones.size]).toEqual(["waiting", 1]);
-  await pass(15_000);
+  await pass(16_000);
   expect([owner.view.call.consultation.status, owner.app.microphones.size]).toEqual(["expired", 0]);
 });
 

@@ -23,8 +23,10 @@ export async function tellStory(world: World, number: number) {
   const fault = (line: string) => (note(`FAULT ${line}`), void faults.push(line));
   const story = { ids: new Set<string>(), note, fault, peers: createPeers(world) };
   const onServer = (work) => new Promise((resolve, reject) => time.after(0, () => work().then(resolve, reject)));
-  const owner = createPhone(world, story, `owner${number}`, await onServer(() => cluster.addOwner(`owner${number}`)));
-  const vet = createPhone(world, story, `vet${number}`, await onServer(() => cluster.addVet(`vet${number}`)));
+  const phoneOf = async (name: string, add) =>
+    createPhone(world, story, name, await onServer(() => add(name)), { isIphone: dice.chance(0.2) });
+  const owner = await phoneOf(`owner${number}`, cluster.addOwner);
+  const vet = await phoneOf(`vet${number}`, cluster.addVet);
   const phones = [owner, vet];
 
   async function until(isDone: () => unknown, limitMs: number, eachTime?: () => void) {
@@ -151,8 +153,8 @@ export async function tellStory(world: World, number: number) {
 
   const stored = await records();
   const outcome = stored[0]?.status ?? "never asked";
-  if (!stored.some(({ vetId }) => vetId) && vet.heard.includes("owner"))
-    fault("a vet learnt the owner's address without winning");
+  const mayBeDirect = !cluster.relayOnly && stored.some(({ vetId }) => vetId);
+  if (!mayBeDirect && phones.some(({ heard }) => heard !== "")) fault("one side learnt the other's address");
   note("the next call");
   if (!areTalking()) await connect("the owner could not call this vet again");
   dice.pick(phones).app.session.hangUp();

@@ -14,3 +14,8 @@ update consultations set
     when status = 'failed' then 'connection-lost'
     when status = 'ended' then 'hung-up'
   end;
+
+-- Apps now connect before Accept through the socket, so no offer waits here. Mute and camera are kept for Rejoin.
+alter table consultations
+  add column owner_choices jsonb,
+  add column vet_choices jsonb;

@@ -27,6 +27,7 @@ export type CallState =
 export interface OtherSide {
   muted: boolean;
   sendingVideo: boolean;
+  cameraUnavailable: boolean;
   onHold: boolean;
 }
 
@@ -40,6 +41,8 @@ export interface LinkView {
   weak: boolean;
   /** Our picture is held back so that sound gets through. It returns by itself. */
   videoPaused: boolean;
+  /** No media arrives, and the call stays open because the two are writing to each other. */
+  textOnly: boolean;
 }
 
 export interface CallView {
@@ -47,6 +50,8 @@ export interface CallView {
   choices: MediaChoices;
   /** Null whenever the microphone is closed. */
   capture: Capture | null;
+  /** The user wanted the camera, and it gives no picture: another app may have it. */
+  cameraUnavailable: boolean;
   link: LinkView;
   /** From 1, while waiting. */
   place: number | null;

@@ -1,14 +1,10 @@
 import {
-  type Answer,
-  type CallSetup,
-  callSetupSchema,
   type Consultation,
   consultationSchema,
   type ConsultationsFilter,
   type ConsultNote,
   type ConsultRequest,
   type Exit,
-  type ParkedOffer,
   type PetBrief,
   petBriefSchema,
 } from "@senior-pet-care/core";
@@ -16,8 +12,8 @@ import type { AxiosInstance } from "axios";
 
 export interface ConsultationsApi {
   create(request: ConsultRequest): Promise<Consultation>;
-  accept(id: string, answer?: Answer): Promise<Consultation>;
-  exit(id: string, exit: Exit): Promise<Consultation>;
+  accept(id: string, standbyId?: string): Promise<Consultation>;
+  exit(id: string, exit: Exit, at?: string): Promise<Consultation>;
   get(id: string): Promise<Consultation>;
   /** Newest first. */
   list(filter?: ConsultationsFilter): Promise<Consultation[]>;
@@ -26,11 +22,9 @@ export interface ConsultationsApi {
   pass(id: string): Promise<void>;
   handBack(id: string, reason: string): Promise<Consultation>;
   refer(id: string): Promise<Consultation>;
-  setup(id: string): Promise<CallSetup>;
-  park(id: string, offer: ParkedOffer): Promise<void>;
 }
 
-export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" | "put">): ConsultationsApi {
+export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post">): ConsultationsApi {
   const get = async (path: string, params?: object): Promise<unknown> =>
     (await http.get<unknown>(`/consultations${path}`, { params })).data;
   const post = async (path: string, body: object): Promise<Consultation> =>
@@ -38,8 +32,8 @@ export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" 
 
   return {
     create: (request) => post("", request),
-    accept: (id, answer) => post(`/${id}/accept`, { answer }),
-    exit: (id, exit) => post(`/${id}/${exit}`, {}),
+    accept: (id, standbyId) => post(`/${id}/accept`, { standbyId }),
+    exit: (id, exit, at) => post(`/${id}/${exit}`, { at }),
     get: async (id) => consultationSchema.parse(await get(`/${id}`)),
     list: async (filter) => consultationSchema.array().parse(await get("", filter)),
     brief: async (id) => petBriefSchema.parse(await get(`/${id}/brief`)),
@@ -47,7 +41,5 @@ export function createConsultationsApi(http: Pick<AxiosInstance, "get" | "post" 
     pass: async (id) => void (await http.post(`/consultations/${id}/pass`, {})),
     handBack: (id, reason) => post(`/${id}/hand-back`, { reason }),
     refer: (id) => post(`/${id}/refer`, {}),
-    setup: async (id) => callSetupSchema.parse(await get(`/${id}/setup`)),
-    park: async (id, offer) => void (await http.put(`/consultations/${id}/offer`, offer)),
   };
 }

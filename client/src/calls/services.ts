@@ -7,6 +7,7 @@ import { deviceMemory } from "@/platform/storage/device-memory";
 import { onForeground } from "@/platform/foreground";
 import { newLocalId, newUuid } from "@/platform/ids";
 import { openMedia } from "@/platform/calls/media";
+import { connectsBeforeAccept } from "@/platform/calls/standby";
 import { onNetworkChange } from "@/platform/network";
 import { serverUrl } from "@/platform/server-url";
 import { deviceTimeZone } from "@/platform/time-zone";
@@ -16,6 +17,7 @@ import type { Lobby } from "./call-types";
 import { createConsultationsApi } from "./consultations-api";
 import { createLobby } from "./create-lobby";
 import { createCallSession, type RunningSession } from "./session/create-session";
+import { createConnectionLog } from "./connection/connection-log";
 import { createRtcPeer } from "./connection/rtc-peer";
 
 /** A long backlog of changes must not keep a sick animal waiting. It goes on being sent meanwhile. */
@@ -38,8 +40,12 @@ export function startCalls({ role }: User): () => void {
   const openWebSocket = (): WebSocket => new WebSocket(`${serverUrl.replace(/^http/, "ws")}/ws`);
   const socket = createSocket({ openWebSocket, accessToken, refreshAccessToken, clock, random: Math.random });
   const lobby = createLobby(socket);
+  const serverNow = (): number => clock.now() + socket.clockOffsetMs;
   const session = createCallSession({
     role,
+    serverNow,
+    connectsBeforeAccept,
+    log: createConnectionLog(deviceMemory, clock, serverNow),
     socket,
     lobby,
     clock,
@@ -66,9 +72,8 @@ export function startCalls({ role }: User): () => void {
   };
 }
 
-/** Before signing out: hangs up, and takes a vet out of the count. Offline, the server's deadlines do the same later. */
+/** Before signing out: hangs up. Offline, the server's deadlines end the call later. */
 export async function endCalls(): Promise<void> {
   const services = callServices.getState();
-  if (services?.lobby.store.getState().presence?.available) services.lobby.setAvailable(false);
   if (services) await atMost(LONGEST_GOODBYE_MS, services.session.leaveAll());
 }

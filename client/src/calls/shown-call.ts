@@ -7,7 +7,8 @@ export const NO_CALL: CallView = {
   call: IDLE,
   choices: { muted: false, cameraOn: false },
   capture: null,
-  link: { health: CONNECTING, remoteStream: null, other: null, weak: false, videoPaused: false },
+  cameraUnavailable: false,
+  link: { health: CONNECTING, remoteStream: null, other: null, weak: false, videoPaused: false, textOnly: false },
   place: null,
 };
 

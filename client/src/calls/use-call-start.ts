@@ -1,10 +1,11 @@
 import { Refusal } from "@senior-pet-care/core";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, useState } from "react";
+import { useCallback, useEffect, useRef, useState } from "react";
 import { Unreachable } from "@/api";
 import type { Access } from "@/platform/calls/call-access-types";
 import { isOnline } from "@/platform/network";
 import { ensureAccess, forgetAccess } from "./access";
+import { onProblemOutdated } from "./problem-expiry";
 import { OFFLINE } from "./wording";
 
 export interface DeviceProblem {
@@ -67,6 +68,12 @@ export function useCallStart(): CallStart {
   }, []);
   // A prompt that is answered after its screen was left must not start a call. One that has begun is seen through.
   useFocusEffect(useCallback(() => () => void (current.current?.hasBegun || cancel()), [cancel]));
+
+  useEffect(() => {
+    if (!state.problem) return;
+    const clear = (): void => setState((before) => ({ ...before, problem: null }));
+    return onProblemOutdated("device" in state.problem ? "device" : "server", clear);
+  }, [state.problem]);
 
   async function start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean> {
     if (current.current) return false;

@@ -34,11 +34,13 @@ describe("the transition table", () => {
       "accepted end ended",
       "accepted drop ended",
       "accepted fail failed",
+      "accepted handBack ended",
       "accepted withdrawVet failed",
       "accepted noRoomToken failed",
       "active end ended",
       "active drop ended",
       "active fail failed",
+      "active handBack ended",
       "active withdrawVet failed",
       "active noRoomToken failed",
     ]);
@@ -60,6 +62,7 @@ describe("a link that loses its media", () => {
         started: true,
         serverHeardAtMs: 0,
         otherHeardAtMs: 0,
+        messagedAtMs: -Infinity,
         ...factsAt(nowMs),
       });
       if (hasLinkFailed(health, nowMs)) return `${health.kind} at ${nowMs / 1000}`;
@@ -71,6 +74,11 @@ describe("a link that loses its media", () => {
 
   test("fails after 30 s when both sides reach the server", () =>
     expect(run((ms) => ({ serverHeardAtMs: ms, otherHeardAtMs: ms }))).toBe("reconnecting at 30"));
+
+  test("stays open while the two are writing, and for two minutes after", () =>
+    expect(run((ms) => ({ serverHeardAtMs: ms, otherHeardAtMs: ms, messagedAtMs: Math.min(ms, 40_000) }))).toBe(
+      "reconnecting at 189",
+    ));
 
   test("leaves the server its 60 s when only the other side is gone", () =>
     expect(run((ms) => ({ serverHeardAtMs: ms }))).toBe("alone at 90"));
@@ -96,17 +104,23 @@ describe("a link that loses its media", () => {
 });
 
 describe("a weak link", () => {
-  function verdicts(lostPerSecond: number[]) {
+  function verdicts(lostPerSecond: number[], packetsPerSecond = 50) {
     const counts = { received: 0, lost: 0 };
-    let reception = nextReception(GOOD_RECEPTION, { ...counts });
-    return lostPerSecond.map((lost) => {
-      Object.assign(counts, { received: counts.received + Math.max(0, 50 - lost), lost: counts.lost + lost });
-      return (reception = nextReception(reception, { ...counts })).poor;
+    let reception = nextReception(GOOD_RECEPTION, counts, 0);
+    return lostPerSecond.map((lost, second) => {
+      Object.assign(counts, {
+        received: counts.received + Math.max(0, packetsPerSecond - lost),
+        lost: counts.lost + lost,
+      });
+      return (reception = nextReception(reception, counts, (second + 1) * 1000)).poor;
     });
   }
 
   test("takes two bad seconds to declare, and two good ones to clear", () =>
     expect(verdicts([2, 15, 15, 15, 0, 0])).toEqual([false, false, true, true, true, false]));
+
+  test("is judged as quickly from the fewer packets of redundant sound, which hides the loss of one in eight", () =>
+    expect(verdicts([3, 3, 3, 8, 8, 0, 0], 25)).toEqual([false, false, false, false, true, true, false]));
 
   test("is not declared for one outage", () => expect(verdicts([0, 250, 0, 0])).toEqual([false, false, false, false]));
 

@@ -1,12 +1,15 @@
-import { SECOND_MS } from "../time/calendar";
+import { MINUTE_MS, SECOND_MS } from "../time/calendar";
 import { ABSENCE_DEADLINE_MS, RECONNECT_DEADLINE_MS } from "./deadlines";
 
 /** Healthy calls were never silent for more than about 120 ms. Browsers take 6 s to report a loss themselves. */
 export const STALL_MS = 850;
-/** While media is down, both sides speak through the server at least every second. */
+/** While media is down, both sides signal through the server at least every second. */
 const UNREACHABLE_MS = 3 * SECOND_MS;
 /** However the blame moves between the sides, a call without media does not outlast this. */
 const LONGEST_LOSS_MS = ABSENCE_DEADLINE_MS + RECONNECT_DEADLINE_MS;
+
+/** Messages keep a call without media open, until nobody has written for this long. */
+const TEXT_SILENCE_MS = 2 * MINUTE_MS;
 
 /** All times are on one clock. */
 export type LinkHealth =
@@ -27,16 +30,24 @@ export interface LinkFacts {
   serverHeardAtMs: number;
   /** Through the server. */
   otherHeardAtMs: number;
+  /** When either person last wrote a message. */
+  messagedAtMs: number;
 }
 
 export function isReachable(heardAtMs: number, nowMs: number): boolean {
   return nowMs - heardAtMs < UNREACHABLE_MS;
 }
 
+/** No media arrives, but both people are there and are writing to each other. */
+export function isTexting({ nowMs, receiving, otherHeardAtMs, messagedAtMs }: LinkFacts): boolean {
+  return !receiving && isReachable(otherHeardAtMs, nowMs) && nowMs - messagedAtMs < TEXT_SILENCE_MS;
+}
+
 export function nextLinkHealth(health: LinkHealth, facts: LinkFacts): LinkHealth {
   const { nowMs } = facts;
   if (facts.receiving) return health.kind === "up" ? health : { kind: "up" };
   const failsAtMs = nowMs + RECONNECT_DEADLINE_MS;
+  if (isTexting(facts)) return { kind: "reconnecting", lostAtMs: nowMs, failsAtMs };
   // The server's word must be newer than the other side's silence, or our own outage would look like theirs.
   const isAlone = (sinceMs: number): boolean =>
     isReachable(facts.serverHeardAtMs, nowMs) &&

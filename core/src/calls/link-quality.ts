@@ -1,8 +1,10 @@
 import { SECOND_MS } from "../time/calendar";
 
-/** About a second of sound. */
-const PACKETS_PER_VERDICT = 50;
-const BAD_LOSS_SHARE = 0.12;
+/** A second holds 25 packets of redundant sound, or 50 of plain. */
+const VERDICT_EVERY_MS = SECOND_MS;
+const FEWEST_PACKETS = 20;
+/** Four of 25. Fewer happen by chance on a link that sounds fine. */
+const BAD_LOSS_SHARE = 0.15;
 const VERDICTS_TO_CHANGE = 2;
 
 export interface PacketCounts {
@@ -13,7 +15,7 @@ export interface PacketCounts {
 export interface Reception {
   poor: boolean;
   /** The counts at the last verdict. */
-  since: PacketCounts | null;
+  since: (PacketCounts & { atMs: number }) | null;
   /** How many verdicts in a row have disagreed with `poor`. */
   dissent: number;
 }
@@ -21,12 +23,13 @@ export interface Reception {
 export const GOOD_RECEPTION: Reception = { poor: false, since: null, dissent: 0 };
 
 /** Judges the sound that arrives, from its running totals. One burst of loss, such as an outage, decides nothing. */
-export function nextReception(reception: Reception, counts: PacketCounts): Reception {
+export function nextReception(reception: Reception, packets: PacketCounts, nowMs: number): Reception {
+  const counts = { ...packets, atMs: nowMs };
   const { since, poor } = reception;
   if (!since || counts.received < since.received) return { ...reception, since: counts };
   const lost = counts.lost - since.lost;
   const expected = counts.received - since.received + lost;
-  if (expected < PACKETS_PER_VERDICT) return reception;
+  if (expected < FEWEST_PACKETS || nowMs - since.atMs < VERDICT_EVERY_MS) return reception;
   const dissent = lost / expected >= BAD_LOSS_SHARE === poor ? 0 : reception.dissent + 1;
   return dissent < VERDICTS_TO_CHANGE ? { poor, since: counts, dissent } : { poor: !poor, since: counts, dissent: 0 };
 }

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { dateField, idField, instantField, optional, requiredText, textField, timeZoneField } from "./fields";
 import { healthLogSchema, petSchema, reminderSchema, SPECIES } from "./records";
-import { answerSchema } from "./signals";
+import { localIdField } from "./signals";
 
 export const CALL_MODES = ["voice", "video"] as const;
 export const CONSULTATION_STATUSES = [
@@ -104,7 +104,8 @@ export const consultRequestBody = z.object({
   timeZone: timeZoneField.default("UTC"),
 });
 
-export const acceptBody = z.object({ answer: answerSchema.optional() }).nullish();
+/** `standbyId` names the connection that the vet already has with the owner. */
+export const acceptBody = z.object({ standbyId: localIdField.optional() }).nullish();
 
 /** `at` is when the user hung up or the connection was lost, since the server may hear of it much later. */
 export const exitBody = z.object({ at: instantField.optional() }).nullish();
@@ -141,8 +142,6 @@ export const queueEntrySchema = z.object({
   afterHandBack: z.boolean(),
   mode: z.enum(CALL_MODES),
   requestedAt: instantField,
-  /** The round of the offer that waits for an answer, if there is one. */
-  offerRound: z.number().nullable(),
 });
 
 const earlierNoteSchema = consultationSchema.pick({

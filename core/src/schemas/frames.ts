@@ -3,12 +3,22 @@ import { consultationSchema, queueEntrySchema, STALLS } from "./consultations";
 import { errorBodySchema } from "./errors";
 import { idField } from "./fields";
 import { messageSchema } from "./messages";
-import { iceConfigSchema, signalSchema } from "./signals";
+import { callChoicesSchema, iceConfigSchema, localIdField, signalSchema } from "./signals";
 
 /** Why the server closed a socket. */
 export const CLOSE_CODES = { unauthenticated: 4401, tooMany: 4429, unavailable: 1013 } as const;
 
 const tokenField = z.string().max(2048);
+
+/** Connects a waiting owner and a free vet before Accept. The vet's app chooses `standbyId`. */
+const standbyFrame = z.object({
+  type: z.literal("standby:signal"),
+  consultationId: idField,
+  standbyId: localIdField,
+  signal: signalSchema,
+});
+/** An app sends it when the user changes them, and the user's other devices get it. */
+const choicesFrame = z.object({ type: z.literal("call:choices"), consultationId: idField, choices: callChoicesSchema });
 
 export const clientFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("auth"), token: tokenField }),
@@ -20,14 +30,17 @@ export const clientFrameSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("room:join"),
     token: tokenField,
-    seat: z.string().regex(/^[\w-]{1,64}$/),
+    seat: localIdField,
     takeOver: z.boolean(),
   }),
   z.object({ type: z.literal("room:signal"), signal: signalSchema }),
   /** Whether the other side's media arrives, which the server cannot see. */
-  z.object({ type: z.literal("room:report"), hearing: z.boolean() }),
+  z.object({ type: z.literal("room:report"), receiving: z.boolean() }),
   /** This app is out of the call, without ending it. */
   z.object({ type: z.literal("room:leave") }),
+  /** An owner says which vet it is for. */
+  standbyFrame.extend({ vetId: idField.optional() }),
+  choicesFrame,
 ]);
 
 const CONSULTATION_EVENTS = [
@@ -65,11 +78,15 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
     roomName: z.string(),
     token: z.string(),
     ice: iceConfigSchema,
+    /** The connection that the vet named in Accept. */
+    standbyId: localIdField.optional(),
   }),
   z.object({ type: z.literal("room:joined"), consultationId: idField }),
   /** Another device has this user's seat. */
   z.object({ type: z.literal("room:replaced"), consultationId: idField }),
   z.object({ type: z.literal("room:signal"), consultationId: idField, signal: signalSchema }),
+  standbyFrame.extend({ vetId: idField, ice: iceConfigSchema }),
+  choicesFrame,
   errorBodySchema.extend({ type: z.literal("error") }),
 ]);
 

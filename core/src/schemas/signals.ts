@@ -9,24 +9,23 @@ const sdpField = z
 /** Offers are numbered by the server's clock, so the newest wins even when it comes from another device. */
 const roundField = z.int().nonnegative();
 
-export const candidateSchema = z.object({
+const candidateSchema = z.object({
   candidate: textField(512),
   sdpMid: textField(32).nullable(),
   sdpMLineIndex: z.int().min(0).max(16).nullable(),
 });
 
 export const MAX_CANDIDATES = 40;
-const candidateList = z.array(candidateSchema).max(MAX_CANDIDATES);
 
-/** The owner always offers. `link` is the round that opened the connection; a later round restarts its ICE. */
-export const offerSchema = z.object({ kind: z.literal("offer"), link: roundField, round: roundField, sdp: sdpField });
-export const answerSchema = z.object({ kind: z.literal("answer"), round: roundField, sdp: sdpField });
+/** The owner always offers. `connection` is the round that opened it; a later round restarts its ICE. */
+const offerSchema = z.object({ kind: z.literal("offer"), connection: roundField, round: roundField, sdp: sdpField });
+const answerSchema = z.object({ kind: z.literal("answer"), round: roundField, sdp: sdpField });
 
 /** All of a round's candidates so far, so that the latest message makes up for any lost one. */
 const candidatesSchema = z.object({
   kind: z.literal("candidates"),
   round: roundField,
-  candidates: candidateList,
+  candidates: z.array(candidateSchema).max(MAX_CANDIDATES),
 });
 
 export const peerStatusSchema = z.object({
@@ -35,6 +34,8 @@ export const peerStatusSchema = z.object({
   muted: z.boolean(),
   /** False too while the OS holds the camera back, or the picture is paused for a weak link. */
   sendingVideo: z.boolean(),
+  /** The camera is wanted, and gives no picture. */
+  cameraUnavailable: z.boolean(),
   /** A phone call has taken the microphone. */
   onHold: z.boolean(),
   /** What this side receives is breaking up. */
@@ -47,9 +48,9 @@ export const signalSchema = z.discriminatedUnion("kind", [
   answerSchema,
   candidatesSchema,
   peerStatusSchema,
-  /** The vet receives nothing, and holds the connection `link`, or none. */
-  z.object({ kind: z.literal("need-offer"), at: roundField, link: roundField.nullable() }),
-  /** Sent directly, so that a hang-up arrives even when the server is down. */
+  /** The vet receives nothing, and holds this connection, or none. */
+  z.object({ kind: z.literal("need-offer"), at: roundField, connection: roundField.nullable() }),
+  /** A hang-up on the data channel, which arrives even when the server is down. It also closes a standby connection. */
   z.object({ kind: z.literal("bye") }),
 ]);
 
@@ -58,11 +59,11 @@ export const iceConfigSchema = z.object({
   iceTransportPolicy: z.enum(["all", "relay"]),
 });
 
-/** An offer that waits on the server for a vet. Its candidates go only to the one who wins the request. */
-export const parkedOfferBody = z.object({ offer: offerSchema, candidates: candidateList });
+/** An id that an app makes up for itself. */
+export const localIdField = z.string().regex(/^[\w-]{1,64}$/);
 
-/** What a side needs to prepare its half of the connection before Accept. The offer holds no address. */
-export const callSetupSchema = z.object({ ice: iceConfigSchema, offer: offerSchema.nullable() });
+/** How a user left their microphone and camera, and when, on the server's clock. */
+export const callChoicesSchema = z.object({ muted: z.boolean(), cameraOn: z.boolean(), at: roundField });
 
 export type Candidate = z.output<typeof candidateSchema>;
 export type Offer = z.output<typeof offerSchema>;
@@ -70,5 +71,4 @@ export type Answer = z.output<typeof answerSchema>;
 export type PeerStatus = z.output<typeof peerStatusSchema>;
 export type Signal = z.output<typeof signalSchema>;
 export type IceConfig = z.output<typeof iceConfigSchema>;
-export type ParkedOffer = z.output<typeof parkedOfferBody>;
-export type CallSetup = z.output<typeof callSetupSchema>;
+export type CallChoices = z.output<typeof callChoicesSchema>;

@@ -19,8 +19,8 @@ export type Party = Pick<User, "id" | "role">;
 const {
   timeZone,
   mediaConnected,
-  parkedOffer,
-  offerRound,
+  ownerChoices,
+  vetChoices,
   ownerSeat,
   vetSeat,
   ownerSeenAt,

@@ -41,11 +41,11 @@ test("an accepted call that one side never joins fails after 60 s, and frees bot
 
 test("a side left alone for 60 s has its call ended as lost, at the moment of the loss", async () => {
   const { owner, vet, status } = await activeCall(server);
-  vet.socket.send({ type: "room:report", hearing: true });
+  vet.socket.send({ type: "room:report", receiving: true });
   await vet.socket.settle();
   await hangUpSocket(owner.socket);
   server.clock.advance(6000);
-  vet.socket.send({ type: "room:report", hearing: false });
+  vet.socket.send({ type: "room:report", receiving: false });
   await vet.socket.settle();
   const lostByMs = server.context.now();
   server.clock.advance(30_000);
@@ -78,7 +78,7 @@ test.for(["end", "drop", "fail"])("a call without media never connected, also af
 
 test("a side without a socket is present while the other reports its media", async () => {
   const [heard, unheard] = [await activeCall(server), await activeCall(server)];
-  heard.vet.socket.send({ type: "room:report", hearing: true });
+  heard.vet.socket.send({ type: "room:report", receiving: true });
   await heard.vet.socket.settle();
   for (const { owner } of [heard, unheard]) await hangUpSocket(owner.socket);
   server.clock.advance(120_000);

@@ -1,18 +1,18 @@
-import type { Consultation, Message, Signal } from "@senior-pet-care/core";
+import type { Consultation, Message, ServerFrame } from "@senior-pet-care/core";
 import type { Context } from "../context";
 
 /** What every server process hears about calls. */
 export type CallEvent =
-  /** The signals must reach each side before the news does, as they connect the call. */
-  | { kind: "moved"; consultation: Consultation; signals?: { owner: Signal[]; vet: Signal[] } }
+  /** An accept carries the `standbyId` that the vet named. */
+  | { kind: "moved"; consultation: Consultation; standbyId?: string }
   /** What the vet advised has changed, or has gone with its owner's account. */
   | { kind: "noted"; consultation: Consultation }
   | { kind: "message"; message: Message; sides: Pick<Consultation, "ownerId" | "vetId"> }
   | { kind: "passed" }
-  | { kind: "signal"; consultationId: string; toUserId: string; signal: Signal }
+  /** For every socket of one user. */
+  | { kind: "frame"; toUserId: string; frame: ServerFrame }
   | { kind: "seat-taken"; consultationId: string; userId: string; seat: string }
-  | { kind: "presence"; vetId: string; available: boolean }
-  | { kind: "offer-parked" };
+  | { kind: "presence"; vetId: string; available: boolean };
 
 const TOPIC = "calls";
 

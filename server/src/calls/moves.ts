@@ -9,8 +9,16 @@ import { announceMoves } from "./events";
 
 type Changes = PgUpdateSetSource<typeof consultations>;
 
-const SERVED: Changes = { deadlineAt: null, parkedOffer: null, offerRound: null, sourceHash: null, passedBy: [] };
-const ROOM_CLOSED: Changes = { timeZone: null, ownerSeat: null, vetSeat: null, ownerSeenAt: null, vetSeenAt: null };
+const SERVED: Changes = { deadlineAt: null, sourceHash: null, passedBy: [] };
+const ROOM_CLOSED: Changes = {
+  timeZone: null,
+  ownerSeat: null,
+  vetSeat: null,
+  ownerSeenAt: null,
+  vetSeenAt: null,
+  ownerChoices: null,
+  vetChoices: null,
+};
 
 /** When the side that went silent first was last there. */
 const LAST_TOGETHER = sql`least(owner_seen_at, vet_seen_at)`;

@@ -22,13 +22,13 @@ export interface WaitingRequest {
 }
 
 const waitingQuery = builtOnce((db) => {
-  const { id, reason, mode, requestedAt, offerRound, urgentSigns, needsText, afterHandBack } = consultations;
+  const { id, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack } = consultations;
   const { ownerId, name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
   return db
     .select({
       ownerId,
       passedBy: consultations.passedBy,
-      entry: { id, petName, species, reason, mode, requestedAt, offerRound, urgentSigns, needsText, afterHandBack },
+      entry: { id, petName, species, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack },
       ageFacts: { birthDate, estimatedAgeYears, ageEstimatedOn, createdAt },
     })
     .from(consultations)

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import {
-  type Answer,
   type Consultation,
   type ConsultRequest,
   type Exit,
@@ -28,7 +27,6 @@ import { enqueue } from "./enqueue";
 import { announce } from "./events";
 import { isOnline } from "./lobby";
 import { moveAndAnnounce, transitionSql } from "./moves";
-import { openingSignals } from "./offers";
 
 const UNIQUE_VIOLATION = "23505";
 
@@ -76,7 +74,7 @@ export async function acceptConsultation(
   context: Context,
   vet: Party,
   id: string,
-  answer?: Answer,
+  standbyId?: string,
 ): Promise<Consultation> {
   const nowMs = context.now();
   const { allowed, changes } = transitionSql("accept", nowMs);
@@ -91,15 +89,14 @@ export async function acceptConsultation(
       vetLicenceRegion: sql`(select licence_region from vet_profiles where user_id = ${vet.id})`,
     })
     .where(and(allowed, eq(consultations.id, id), gt(consultations.deadlineAt, toInstant(nowMs))))
-    .returning({ ...consultationView, parked: consultations.parkedOffer })
+    .returning(consultationView)
     .catch((error: unknown) => {
       throw sqlStateOf(error) === UNIQUE_VIOLATION ? new Refusal("vet-busy", "Finish your current call first.") : error;
     });
 
   if (won) {
-    const { parked, ...consultation } = won;
-    announce(context, { kind: "moved", consultation, signals: openingSignals(parked, answer) });
-    return consultation;
+    announce(context, { kind: "moved", consultation: won, standbyId });
+    return won;
   }
   const [current] = await findConsultations(context.db, eq(consultations.id, id));
   if (!current) throw notFound();

@@ -26,11 +26,18 @@ function roomToken({ secret }: Context, consultationId: string, userId: string):
   return `${consultationId}.${keyedHash(secret, "room", consultationId, userId)}`;
 }
 
+/** The relay's quotas count by this, so one side cannot use up the other's. */
+export const relayLabel = (consultationId: string, role: Role): string => `${consultationId}-${role}`;
+
 /** The token is good for this user in this consultation alone. If it cannot be issued, the consultation fails. */
-export function roomGrant(context: Context, { id, roomName }: Consultation, userId: string): ServerFrame | null {
+export function roomGrant(
+  context: Context,
+  { id, roomName }: Consultation,
+  party: Party,
+): Extract<ServerFrame, { type: "room:token" }> | null {
   try {
-    const ice = context.relay.iceConfig(id, context.now());
-    return { type: "room:token", consultationId: id, roomName, token: roomToken(context, id, userId), ice };
+    const ice = context.relay.iceConfig(relayLabel(id, party.role), context.now());
+    return { type: "room:token", consultationId: id, roomName, token: roomToken(context, id, party.id), ice };
   } catch (error) {
     const report = (err: unknown): void => context.log.error({ err }, "no room token");
     report(error);

@@ -1,6 +1,5 @@
 import {
   acceptBody,
-  callSetupSchema,
   consultationSchema,
   consultationsQuery,
   consultNoteBody,
@@ -9,12 +8,10 @@ import {
   EXITS,
   handBackBody,
   idField,
-  parkedOfferBody,
   petBriefSchema,
 } from "@senior-pet-care/core";
 import { z } from "zod";
 import { getConsultation, listConsultations } from "../calls/consultations";
-import { callSetup, parkOffer } from "../calls/offers";
 import { referToClinic, writeNote } from "../calls/notes";
 import { passOn } from "../calls/queue";
 import { acceptConsultation, exitConsultation, handBack, requestConsultation } from "../calls/requests";
@@ -23,7 +20,6 @@ import type { Context } from "../context";
 import { readPet } from "../records/reads";
 import { notFound } from "../records/save-rows";
 import type { App } from "./app-type";
-import { requireAccess } from "./guard";
 import { NO_CONTENT } from "./openapi";
 import { clientOf } from "./protection";
 
@@ -89,7 +85,7 @@ export function registerConsultationRoutes(app: App, context: Context): void {
   app.post(
     "/consultations/:id/accept",
     { ...VET, schema: { summary: "Take a request; one vet wins", params, body: acceptBody, response } },
-    ({ user, params, body }) => acceptConsultation(context, user, params.id, body?.answer),
+    ({ user, params, body }) => acceptConsultation(context, user, params.id, body?.standbyId),
   );
 
   for (const exit of EXITS) {
@@ -140,37 +136,5 @@ export function registerConsultationRoutes(app: App, context: Context): void {
       },
     },
     ({ user, params }) => readBrief(context, user.id, params.id),
-  );
-
-  app.get(
-    "/consultations/:id/setup",
-    {
-      schema: {
-        summary: "Get what it takes to prepare the connection of a waiting request",
-        params,
-        response: { 200: callSetupSchema },
-      },
-    },
-    ({ user, params }) => {
-      if (user.role === "vet") requireAccess(user, "verified-vet");
-      return callSetup(context, user, params.id);
-    },
-  );
-
-  app.put(
-    "/consultations/:id/offer",
-    {
-      ...OWNER,
-      schema: {
-        summary: "Leave an offer for vets to answer ahead of time",
-        params,
-        body: parkedOfferBody,
-        response: NO_CONTENT,
-      },
-    },
-    async ({ user, params, body }, reply) => {
-      await parkOffer(context, user, params.id, body);
-      return reply.status(204).send();
-    },
   );
 }

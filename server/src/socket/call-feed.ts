@@ -5,7 +5,6 @@ import {
   isEarlierStatus,
   isLive,
   isOpen,
-  type Signal,
 } from "@senior-pet-care/core";
 import { inArray } from "drizzle-orm";
 import { findConsultations } from "../calls/consultations";
@@ -36,8 +35,7 @@ export class CallFeed {
   handle(event: CallEvent): void {
     switch (event.kind) {
       case "moved":
-        for (const side of this.sidesOf(event.consultation))
-          this.notify(side, event.consultation, event.signals?.[side.user.role]);
+        for (const side of this.sidesOf(event.consultation)) this.notify(side, event.consultation, event.standbyId);
         return;
       case "noted":
         for (const side of this.sidesOf(event.consultation))
@@ -46,10 +44,8 @@ export class CallFeed {
       case "message":
         for (const side of this.sidesOf(event.sides)) side.send({ type: "call:message", message: event.message });
         return;
-      case "signal":
-        for (const side of this.directory.of(event.toUserId)) {
-          side.send({ type: "room:signal", consultationId: event.consultationId, signal: event.signal });
-        }
+      case "frame":
+        for (const side of this.directory.of(event.toUserId)) side.send(event.frame);
         return;
       case "seat-taken":
         for (const side of this.directory.of(event.userId)) this.unseatUnless(side, event.consultationId, event.seat);
@@ -57,16 +53,15 @@ export class CallFeed {
   }
 
   /** Each status is told once, and never after a later one. */
-  notify(connection: Connection, consultation: Consultation, signals: Signal[] = []): void {
+  notify(connection: Connection, consultation: Consultation, standbyId?: string): void {
     const { id, status } = consultation;
     const before = connection.lastNotified?.id === id ? connection.lastNotified.status : null;
     const isNews = before === null || isEarlierStatus(before, status);
-    if (isNews && isLive(status) && (before === null || before === "requested")) {
-      const grant = roomGrant(this.context, consultation, connection.user.id);
-      if (grant) connection.send(grant);
-    }
-    for (const signal of signals) connection.send({ type: "room:signal", consultationId: id, signal });
     if (!isNews) return;
+    if (isLive(status) && (before === null || before === "requested")) {
+      const grant = roomGrant(this.context, consultation, connection.user);
+      if (grant) connection.send({ ...grant, standbyId });
+    }
     connection.send({ type: EVENT_OF[status], consultation });
     if (!isOpen(status) && connection.seat?.consultationId === id) connection.seat = null;
     // The end of an older consultation must not make this forget the open one.

@@ -12,7 +12,7 @@ export interface Seat {
   name: string;
   otherId: string;
   /** This side says that the other's media arrives. */
-  hearing: boolean;
+  receiving: boolean;
 }
 
 /** A signed-in socket, and what it has been told. */

@@ -8,6 +8,7 @@ import type { Context } from "../context";
 import { CallFeed } from "./call-feed";
 import { Directory } from "./directory";
 import { LobbyFeed } from "./lobby-feed";
+import { VetSignOuts } from "./sign-outs";
 
 /** A longer gap between ticks means that this process was not listening. */
 const LONGEST_GAP_MS = 10 * SECOND_MS;
@@ -18,6 +19,7 @@ export class Hub {
   readonly directory = new Directory();
   readonly calls: CallFeed;
   private readonly lobby: LobbyFeed;
+  private readonly signOuts: VetSignOuts;
   private readonly subscriptions: (() => void)[];
   private lobbySent = Promise.resolve();
   private stopped = false;
@@ -32,6 +34,7 @@ export class Hub {
   ) {
     this.calls = new CallFeed(context, this.directory);
     this.lobby = new LobbyFeed(context, this.directory, sleep);
+    this.signOuts = new VetSignOuts(context);
     this.listeningSinceMs = context.now();
     this.tickedAtMs = monotonicNow();
     this.subscriptions = [
@@ -51,6 +54,7 @@ export class Hub {
   async tick(): Promise<void> {
     try {
       await this.recordPresence();
+      await this.signOuts.settle();
       if (this.monotonicNow() - this.tickedAtMs > LONGEST_GAP_MS) this.listeningSinceMs = this.context.now();
       await sweepDeadlines(this.context, this.context.now() - this.listeningSinceMs);
       await this.calls.catchUp();
@@ -82,7 +86,7 @@ export class Hub {
     } of due) {
       if (user.role === "vet") vets.push({ id: user.id, atMs });
       if (!seat) continue;
-      const present = seat.hearing ? (["owner", "vet"] as const) : [user.role];
+      const present = seat.receiving ? (["owner", "vet"] as const) : [user.role];
       for (const role of present) sides[role].push({ id: seat.consultationId, atMs });
     }
     await markVetsSeen(context, vets);
@@ -95,10 +99,11 @@ export class Hub {
     this.calls.handle(event);
     if (event.kind === "presence") this.sendPresence(event.vetId, event.available, true);
     const startsCall = event.kind === "moved" && event.consultation.status === "active";
-    if (["moved", "presence", "passed", "offer-parked"].includes(event.kind) && !startsCall) this.refreshLobby();
+    if (["moved", "presence", "passed"].includes(event.kind) && !startsCall) this.refreshLobby();
   }
 
   private handleAccountChange({ userId, change }: AccountChange): void {
+    if (change === "signed-out") this.signOuts.add(userId);
     // The app's next refresh tells it why.
     if (change !== "withdrawn") {
       for (const connection of this.directory.of(userId))

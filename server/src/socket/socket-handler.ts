@@ -6,10 +6,12 @@ import {
   SECOND_MS,
   VET_SILENCE_MS,
 } from "@senior-pet-care/core";
+import { choicesFrame, keepChoices } from "../calls/choices";
 import { openConsultationOf } from "../calls/consultations";
 import { announce } from "../calls/events";
 import { setAvailable, vetReturned } from "../calls/lobby";
 import { markMediaConnected, markSideSeen, takeSeat } from "../calls/rooms";
+import { forwardStandbySignal } from "../calls/standby";
 import { toRefusal } from "../http/errors";
 import { onlyVets, unverified } from "../http/guard";
 import { parseJson } from "../http/json";
@@ -113,6 +115,10 @@ export class SocketHandler {
         return frame.on ? hub.refreshLobby() : undefined;
       case "room:join":
         return this.join(connection, frame);
+      case "standby:signal":
+        return forwardStandbySignal(hub.context, connection.user, frame);
+      case "call:choices":
+        return keepChoices(hub.context, connection.user, frame.consultationId, frame.choices);
       default:
         return this.handleRoomFrame(connection, frame);
     }
@@ -134,7 +140,9 @@ export class SocketHandler {
       openConsultationOf(context.db, user),
       user.role === "vet" && vetReturned(context, user.id),
     ]);
+    const choices = open && (await choicesFrame(context, user, open.id));
     if (!directory.has(connection)) return;
+    if (choices) connection.send(choices);
     connection.send({ type: "ready", now: context.now(), open });
     if (presence) connection.send({ type: "presence", ...presence });
     if (open) calls.notify(connection, open);
@@ -153,7 +161,7 @@ export class SocketHandler {
     // It may have ended while the seat was being taken.
     const isOver = connection.lastNotified?.id === consultationId && !this.hub.directory.inConsultation.has(connection);
     if (isOver) return;
-    connection.seat = otherId ? { consultationId, otherId, name: frame.seat, hearing: false } : null;
+    connection.seat = otherId ? { consultationId, otherId, name: frame.seat, receiving: false } : null;
     connection.send({ type: otherId ? "room:joined" : "room:replaced", consultationId });
   }
 
@@ -166,11 +174,11 @@ export class SocketHandler {
     if (!seat) throw new Refusal("forbidden", "Join the room first.");
     const { consultationId } = seat;
     if (frame.type === "room:signal")
-      return announce(context, { kind: "signal", consultationId, toUserId: seat.otherId, signal: frame.signal });
+      return announce(context, { kind: "frame", toUserId: seat.otherId, frame: { ...frame, consultationId } });
     if (frame.type === "room:leave") return void (connection.seat = null);
-    const justLost = seat.hearing && !frame.hearing;
-    seat.hearing = frame.hearing;
-    if (frame.hearing) await markMediaConnected(context, consultationId);
+    const justLost = seat.receiving && !frame.receiving;
+    seat.receiving = frame.receiving;
+    if (frame.receiving) await markMediaConnected(context, consultationId);
     // The other side's 60 s count from this moment.
     if (justLost)
       await markSideSeen(context, user.role === "vet" ? "owner" : "vet", [{ id: consultationId, atMs: context.now() }]);

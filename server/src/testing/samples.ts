@@ -58,16 +58,12 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
       carryOverFrom: consultationId,
       timeZone: "Asia/Tokyo",
     },
-    "POST /consultations/:id/accept": { answer: { kind: "answer", round: 1, sdp: "v=0" } },
+    "POST /consultations/:id/accept": { standbyId: "first" },
     ...Object.fromEntries(EXITS.map((exit) => [`POST /consultations/:id/${exit}`, { at: updatedAt }])),
     "POST /consultations/:id/note": { vetNote: "Changed", followUp: "Changed", followUpOn: "2100-01-01" },
     "POST /consultations/:id/hand-back": { reason: "Changed" },
     "POST /consultations/:id/messages": { id: randomUUID(), text: "Changed" },
     "PUT /consultations/:id/photos/:photoId": TINY_PNG,
-    "PUT /consultations/:id/offer": {
-      offer: { kind: "offer", link: 1, round: 1, sdp: "v=0" },
-      candidates: [{ candidate: "candidate:1", sdpMid: "0", sdpMLineIndex: 0 }],
-    },
   };
   const queries: Record<string, Record<string, string>> = {
     "GET /pets/:id/logs": { from: "2020-01-01", to: date },
@@ -102,14 +98,17 @@ export function pathOf({
 
 /** A well-formed frame of each type. */
 export function sampleFrames(accessToken: string, roomToken: string): Record<string, object> {
+  const [consultationId] = roomToken.split(".");
   const frames = [
     { type: "auth", token: accessToken },
     { type: "ping" },
     { type: "presence", available: true },
     { type: "vets:watch", on: true },
     { type: "room:join", token: roomToken, seat: "sample", takeOver: true },
-    { type: "room:signal", signal: { kind: "offer", link: 1, round: 1, sdp: "v=0" } },
-    { type: "room:report", hearing: true },
+    { type: "room:signal", signal: { kind: "offer", connection: 1, round: 1, sdp: "v=0" } },
+    { type: "room:report", receiving: true },
+    { type: "standby:signal", consultationId, standbyId: "sample", signal: { kind: "bye" } },
+    { type: "call:choices", consultationId, choices: { muted: true, cameraOn: false, at: 1 } },
     { type: "room:leave" },
   ];
   return Object.fromEntries(frames.map((frame) => [frame.type, frame]));

@@ -7,46 +7,54 @@ import {
   type Signal,
 } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
-import type { CreatePeer, Peer, PeerEvents } from "./peer";
+import type { Log } from "./connection-log";
+import type { CreatePeer, Peer } from "./peer";
 
 type Candidates = Extract<Signal, { kind: "candidates" }>;
 
-export interface HandshakeEvents extends Omit<PeerEvents, "onCandidate"> {
+export interface HandshakeEvents {
   /** There is a new description, or a new candidate, for the other side. */
-  onSignal(signal: Offer | Answer | Candidates): void;
+  send(signal: Signal): void;
   /** The other side's description is in. */
   onDescribed(): void;
+  onConnected(): void;
+  onMessage(text: string): void;
 }
 
-/** One connection and its current round of offer and answer. Taking a signal twice, or late, changes nothing. */
+/** One connection and its current round of offer and answer. A signal that comes twice, or late, changes nothing. */
 export class Handshake {
   readonly peer: Peer;
-  /** Null while a vet's answer is only prepared. */
-  events: HandshakeEvents | null = null;
   round = -1;
+  isConnected = false;
   /** A step failed, so only a new connection can help. */
-  broken = false;
+  isBroken = false;
   private answeredRound = -1;
   private describedRound = -1;
   private published: "offer" | "answer" | null = null;
-  private gathered: Candidate[] = [];
-  private theirs: Candidates | null = null;
+  private localCandidates: Candidate[] = [];
+  private remoteCandidates: Candidates | null = null;
   private readonly added = new Set<string>();
   private readonly steps = new Mutex();
-  private closed = false;
+  private isClosed = false;
 
   constructor(
-    readonly link: number,
-    ice: IceConfig,
-    createPeer: CreatePeer,
+    /** The round that opened it. */
+    readonly id: number,
+    private ice: IceConfig,
+    private readonly dependencies: { createPeer: CreatePeer; log: Log },
+    private readonly events: HandshakeEvents,
   ) {
-    this.peer = createPeer(ice, {
+    this.peer = dependencies.createPeer(ice, {
       onCandidate: (candidate) => {
-        if (this.gathered.length < MAX_CANDIDATES) this.gathered.push(candidate);
-        if (this.published) this.events?.onSignal(this.candidates);
+        if (this.localCandidates.length < MAX_CANDIDATES) this.localCandidates.push(candidate);
+        if (this.published) this.sendCandidates();
       },
-      onConnected: () => this.events?.onConnected(),
-      onMessage: (text) => this.events?.onMessage(text),
+      onStateChange: (state) => {
+        dependencies.log(`connection ${state}`);
+        this.isConnected = state === "connected";
+        if (this.isConnected) events.onConnected();
+      },
+      onMessage: events.onMessage,
     });
   }
 
@@ -54,27 +62,22 @@ export class Handshake {
     return this.answeredRound >= 0;
   }
 
-  get awaitsAnswer(): boolean {
-    return this.answeredRound !== this.round;
+  get isRelayOnly(): boolean {
+    return this.ice.iceTransportPolicy === "relay";
   }
 
-  get description(): Offer | Answer | null {
-    const { link, round, published } = this;
-    const sdp = this.peer.localSdp;
-    if (!published) return null;
-    return published === "offer" ? { kind: "offer", link, round, sdp } : { kind: "answer", round, sdp };
-  }
-
-  get candidates(): Candidates {
-    return { kind: "candidates", round: this.round, candidates: [...this.gathered] };
+  /** Takes effect with the next round. */
+  setIce(ice: IceConfig): void {
+    this.ice = ice;
+    this.step("setting the relay", async () => this.peer.setIce(ice));
   }
 
   offer(round: number): void {
     this.beginRound(round, "offer", () => this.peer.offer());
   }
 
-  takeOffer({ round, sdp }: Offer): void {
-    if (round === this.round) this.repeat();
+  receiveOffer({ round, sdp }: Offer): void {
+    if (round === this.round) this.resend();
     if (round <= this.round) return;
     this.answeredRound = round;
     this.beginRound(round, "answer", async () => {
@@ -83,49 +86,59 @@ export class Handshake {
     });
   }
 
-  takeAnswer({ round, sdp }: Answer): void {
-    if (round !== this.round || !this.awaitsAnswer) return;
+  receiveAnswer({ round, sdp }: Answer): void {
+    if (round !== this.round || this.answeredRound === round) return;
     this.answeredRound = round;
-    this.step(async () => {
-      await this.peer.takeAnswer(sdp);
+    this.step("accepting the answer", async () => {
+      await this.peer.acceptAnswer(sdp);
       this.described(round);
     });
   }
 
-  takeCandidates(signal: Candidates): void {
-    if (signal.round < Math.max(this.round, this.theirs?.round ?? -1)) return;
-    this.theirs = signal;
+  receiveCandidates(signal: Candidates): void {
+    if (signal.round < Math.max(this.round, this.remoteCandidates?.round ?? -1)) return;
+    this.remoteCandidates = signal;
     this.addCandidates();
   }
 
-  /** Says again all that the other side may have missed. */
-  repeat(): void {
-    const { description } = this;
-    if (!description) return;
-    if (description.kind === "answer" || this.awaitsAnswer) this.events?.onSignal(description);
-    if (this.gathered.length > 0) this.events?.onSignal(this.candidates);
+  /** Sends again all that the other side may have missed. */
+  resend(): void {
+    const { id, round, published, events } = this;
+    if (!published) return;
+    const sdp = this.peer.localSdp;
+    if (published === "answer") events.send({ kind: "answer", round, sdp });
+    else if (this.answeredRound !== round) events.send({ kind: "offer", connection: id, round, sdp });
+    if (this.localCandidates.length > 0) this.sendCandidates();
   }
 
-  /** Runs after the steps before it, and never on a closed connection. */
-  step(work: () => Promise<void>): void {
-    this.steps.runExclusive(() => (this.closed ? undefined : work())).catch(() => (this.broken = true));
+  /** Runs after the steps before it, and never on a closed connection. `name` is for the log. */
+  step(name: string, work: () => Promise<void>): void {
+    this.steps
+      .runExclusive(() => (this.isClosed ? undefined : work()))
+      .catch((error: unknown) => {
+        this.isBroken = true;
+        if (!this.isClosed) this.dependencies.log(`${name} failed`, error);
+      });
   }
 
   close(): void {
-    this.closed = true;
-    this.events = null;
+    this.isClosed = true;
     this.peer.close();
+  }
+
+  private sendCandidates(): void {
+    this.events.send({ kind: "candidates", round: this.round, candidates: [...this.localCandidates] });
   }
 
   private beginRound(round: number, kind: "offer" | "answer", describe: () => Promise<void>): void {
     this.round = round;
     this.published = null;
-    this.step(async () => {
-      this.gathered = [];
+    this.step(`making the ${kind}`, async () => {
+      this.localCandidates = [];
       await describe();
       if (round !== this.round) return;
       this.published = kind;
-      this.repeat();
+      this.resend();
     });
   }
 
@@ -133,16 +146,19 @@ export class Handshake {
     this.describedRound = round;
     this.added.clear();
     this.addCandidates();
-    this.events?.onDescribed();
+    this.events.onDescribed();
   }
 
   private addCandidates(): void {
-    if (this.closed || this.theirs?.round !== this.describedRound) return;
-    for (const candidate of this.theirs.candidates) {
+    if (this.isClosed || this.remoteCandidates?.round !== this.describedRound) return;
+    for (const candidate of this.remoteCandidates.candidates) {
       if (this.added.has(candidate.candidate)) continue;
       this.added.add(candidate.candidate);
-      // One that a restart has outdated is refused. The others still count, and it is tried again if it is repeated.
-      this.peer.addCandidate(candidate).catch(() => this.added.delete(candidate.candidate));
+      // One that a restart has outdated is refused. The others still count, and it is tried again if it is resent.
+      this.peer.addCandidate(candidate).catch((error: unknown) => {
+        this.added.delete(candidate.candidate);
+        this.dependencies.log("a candidate was refused", error);
+      });
     }
   }
 }

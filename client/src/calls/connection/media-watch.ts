@@ -47,7 +47,7 @@ export function createMediaWatch(): (sample: PeerSample, nowMs: number) => Media
     last = sample;
     const receiving = nowMs - bytesAtMs < STALL_MS;
     receivingSinceMs = receiving ? Math.min(receivingSinceMs, nowMs) : Infinity;
-    reception = receiving ? nextReception(reception, sample.sound) : GOOD_RECEPTION;
+    reception = receiving ? nextReception(reception, sample.sound, nowMs) : GOOD_RECEPTION;
     return {
       receiving,
       pathReturned,

@@ -2,12 +2,12 @@ import type { Candidate, IceConfig, PacketCounts } from "@senior-pet-care/core";
 
 export interface PeerEvents {
   onCandidate(candidate: Candidate): void;
-  onConnected(): void;
+  onStateChange(state: RTCPeerConnectionState): void;
   onMessage(text: string): void;
 }
 
 export interface PeerSample {
-  /** Everything that the other side sent, so a muted microphone and a closed camera still count. */
+  /** Everything that the other side sent during the call, so a muted microphone and a closed camera still count. */
   bytesReceived: number;
   sound: PacketCounts;
   /** ICE checks that were answered. Each shows that what we send arrives, a little before media comes back. */
@@ -17,7 +17,10 @@ export interface PeerSample {
 /** `small` is half the width and height. */
 export type Picture = "none" | "small" | "full";
 
-/** One WebRTC connection, with sound, picture and a small message channel always negotiated. */
+/**
+ * One WebRTC connection, with sound, picture and a small data channel always negotiated. It sends nothing until
+ * `sendMedia`, and plays nothing until `playSound`.
+ */
 export interface Peer {
   /** With the candidates gathered so far. */
   readonly localSdp: string;
@@ -26,10 +29,11 @@ export interface Peer {
   /** Every offer after the first restarts ICE. */
   offer(): Promise<void>;
   answer(offerSdp: string): Promise<void>;
-  takeAnswer(sdp: string): Promise<void>;
+  acceptAnswer(sdp: string): Promise<void>;
   addCandidate(candidate: Candidate): Promise<void>;
   /** Fresh relay credentials, for the next restart. */
   setIce(ice: IceConfig): void;
+  playSound(): void;
   sendMedia(stream: MediaStream, picture: Picture): Promise<void>;
   sendKeyFrame(): Promise<void>;
   /** May be lost. */

@@ -5,47 +5,35 @@ export type RoomGrant = Extract<ServerFrame, { type: "room:token" }>;
 
 /** This app's seat in a consultation's room. It is taken again on each new socket. */
 export class Room {
-  private token: string | null = null;
-  private hearing = false;
+  private receiving = false;
 
   constructor(
     private readonly socket: ServerSocket,
-    private readonly seat: string,
-    private takeOver: boolean,
+    private readonly ticket: { token: string; seat: string; takeOver: boolean },
   ) {}
 
-  get isEntered(): boolean {
-    return this.token !== null;
-  }
-
-  enter(token: string): void {
-    this.token = token;
-    this.rejoin();
-  }
-
-  rejoin(): void {
-    const { token, seat, takeOver, hearing } = this;
-    if (token === null) return;
-    this.socket.send({ type: "room:join", token, seat, takeOver });
-    if (hearing) this.socket.send({ type: "room:report", hearing });
+  join(): void {
+    const { socket, receiving } = this;
+    socket.send({ type: "room:join", ...this.ticket });
+    if (receiving) socket.send({ type: "room:report", receiving });
   }
 
   /** From here a new socket must not take the seat back from a device that has since been given the call. */
   confirm(): void {
-    this.takeOver = false;
+    this.ticket.takeOver = false;
   }
 
   signal(signal: Signal): void {
-    if (this.isEntered) this.socket.send({ type: "room:signal", signal });
+    this.socket.send({ type: "room:signal", signal });
   }
 
-  report(hearing: boolean): void {
-    if (hearing !== this.hearing && this.isEntered) this.socket.send({ type: "room:report", hearing });
-    this.hearing = hearing;
+  /** The server cannot see media, and counts the other side as present while it arrives. */
+  report(receiving: boolean): void {
+    if (receiving !== this.receiving) this.socket.send({ type: "room:report", receiving });
+    this.receiving = receiving;
   }
 
   leave(): void {
-    if (this.isEntered) this.socket.send({ type: "room:leave" });
-    this.token = null;
+    this.socket.send({ type: "room:leave" });
   }
 }

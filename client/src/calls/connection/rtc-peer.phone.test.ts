@@ -1,4 +1,5 @@
-import { NativeModules } from "react-native";
+import { NativeModules, Platform } from "react-native";
+import { connectsBeforeAccept } from "@/platform/calls/standby";
 import { phone, resetPhone } from "../testing/call-phone";
 import { createRtcPeer } from "./rtc-peer";
 
@@ -45,6 +46,19 @@ test("an answer promises to send, and the other side's stream is freed before th
 
   peer.close();
   expect(steps).toEqual(["audio-sender sendrecv", "video-sender sendrecv", "answer", "close with 0 streams"]);
+});
+
+test("the other side's sound is off until the call begins, since a phone would play it unasked", async () => {
+  const peer = createRtcPeer(ICE, {});
+  await peer.answer("the offer");
+  const [sound] = peer.remoteStream.getAudioTracks();
+  expect(sound.enabled).toBe(false);
+  peer.playSound();
+  expect(sound.enabled).toBe(true);
+});
+
+test("only Android connects before Accept", () => {
+  expect(connectsBeforeAccept).toBe(Platform.OS === "android");
 });
 
 test("a connection that is closed while it takes an offer goes no further", async () => {

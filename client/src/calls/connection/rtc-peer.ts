@@ -1,6 +1,7 @@
 import type { IceConfig } from "@senior-pet-care/core";
 import { createConnection, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
 import type { CreatePeer, PeerSample } from "./peer";
+import { withRedundantAudio } from "./redundant-audio";
 
 const configOf = (ice: IceConfig): RTCConfiguration => ({
   ...ice,
@@ -8,7 +9,7 @@ const configOf = (ice: IceConfig): RTCConfiguration => ({
   rtcpMuxPolicy: "require",
 });
 
-function sampleOf(report: RTCStatsReport): PeerSample {
+function sampleOf(report: RTCStatsReport, messages: number): PeerSample {
   const sample = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0, lost: 0 } };
   report.forEach((entry: RTCInboundRtpStreamStats & Partial<RTCIceCandidatePairStats>) => {
     const isSound = entry.type === "inbound-rtp" && entry.kind === "audio";
@@ -18,7 +19,9 @@ function sampleOf(report: RTCStatsReport): PeerSample {
     if (entry.type === "transport" || entry.type === "inbound-rtp")
       sample.bytesReceived += Number(entry.bytesReceived ?? 0);
   });
-  return sample;
+  // Until the other side has sent media or a message, the transport's bytes are only those of setting it up.
+  const hasBegun = messages > 0 || sample.sound.received > 0;
+  return { ...sample, bytesReceived: hasBegun ? sample.bytesReceived + messages : 0 };
 }
 
 export const createRtcPeer: CreatePeer = (ice, events) => {
@@ -30,6 +33,8 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     maxRetransmits: 0,
   });
   let remoteStream: MediaStream | null = null;
+  let messages = 0;
+  let playsSound = false;
   let isClosed = false;
 
   connection.onicecandidate = ({ candidate }) => {
@@ -40,20 +45,27 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
       sdpMLineIndex: candidate.sdpMLineIndex,
     });
   };
-  connection.onconnectionstatechange = () => {
-    if (connection.connectionState === "connected") events.onConnected();
+  connection.onconnectionstatechange = () => events.onStateChange(connection.connectionState);
+  channel.onmessage = ({ data }) => {
+    messages++;
+    events.onMessage(String(data));
   };
-  channel.onmessage = ({ data }) => events.onMessage(String(data));
+
+  /** A phone plays whatever sound arrives, with no view attached, unless its track is disabled. */
+  function gateSound(): void {
+    for (const track of remoteStream?.getAudioTracks() ?? []) track.enabled = playsSound;
+  }
 
   function senderOf(kind: "audio" | "video"): RTCRtpSender | undefined {
     return connection.getTransceivers().find(({ receiver }) => receiver.track.kind === kind)?.sender;
   }
 
-  async function takeDescription(description: RTCSessionDescriptionInit): Promise<void> {
-    await connection.setRemoteDescription(description);
+  async function setRemote(type: "offer" | "answer", sdp: string): Promise<void> {
+    await connection.setRemoteDescription({ type, sdp: withRedundantAudio(sdp) });
     // A browser drops the steps of a closed connection, but a phone finishes them.
     if (isClosed) throw new Error("The connection is closed");
     remoteStream ??= streamOf(connection.getReceivers().map(({ track }) => track));
+    gateSound();
   }
 
   async function sendTrack(kind: "audio" | "video", track: MediaStreamTrack | null): Promise<void> {
@@ -86,14 +98,18 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
       await connection.setLocalDescription();
     },
     async answer(sdp) {
-      await takeDescription({ type: "offer", sdp });
+      await setRemote("offer", sdp);
       // The answer promises to send, so that attaching tracks later needs no second negotiation.
       for (const transceiver of connection.getTransceivers()) transceiver.direction = "sendrecv";
       await connection.setLocalDescription();
     },
-    takeAnswer: (sdp) => takeDescription({ type: "answer", sdp }),
+    acceptAnswer: (sdp) => setRemote("answer", sdp),
     addCandidate: (candidate) => connection.addIceCandidate(candidate),
     setIce: (fresh) => connection.setConfiguration(configOf(fresh)),
+    playSound() {
+      playsSound = true;
+      gateSound();
+    },
     async sendMedia(stream, picture) {
       await Promise.all([
         sendTrack("audio", stream.getAudioTracks()[0] ?? null),
@@ -108,7 +124,7 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     sendMessage(text) {
       if (channel.readyState === "open") channel.send(text);
     },
-    sample: async () => sampleOf(await connection.getStats()),
+    sample: async () => sampleOf(await connection.getStats(), messages),
     close() {
       isClosed = true;
       if (remoteStream) releaseStream(remoteStream);

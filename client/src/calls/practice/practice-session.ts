@@ -11,7 +11,7 @@ import type { LocalMedia, OpenMedia } from "@/platform/calls/media-types";
 import type { CallSession, CallView, LinkView } from "../call-types";
 import { NO_CALL } from "../shown-call";
 
-const PRESENT = { muted: false, sendingVideo: true, onHold: false };
+const PRESENT = { muted: false, sendingVideo: true, cameraUnavailable: false, onHold: false };
 const CALM: LinkView = { ...NO_CALL.link, health: { kind: "up" }, other: PRESENT };
 
 const ACCEPT_AT_S = 4;

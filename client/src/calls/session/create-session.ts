@@ -1,27 +1,13 @@
-import {
-  type Consultation,
-  type Exit,
-  hangUpExit,
-  isOpen,
-  isRefusal,
-  Refusal,
-  type ServerFrame,
-} from "@senior-pet-care/core";
-import { shallow } from "zustand/vanilla/shallow";
-import { createStore } from "zustand/vanilla";
+import { type CallMode, Refusal, SECOND_MS } from "@senior-pet-care/core";
 import type { MediaChoices } from "@/platform/calls/media-types";
-import type { CallMemory } from "./call-memory";
-import { type CallEvent, callId, IDLE, isEngaged, nextCallState } from "../call-state";
-import type { CallSession, CallView, LinkView, Lobby } from "../call-types";
-import { NO_CALL } from "../shown-call";
-import { type CallDependencies, Engagement } from "./engagement";
-import { createExits } from "./exits";
-import { createPreparedAnswers } from "../connection/prepared-answers";
-import type { RoomGrant } from "../connection/room";
+import type { CallSession } from "../call-types";
+import type { ActiveCall } from "./active-call";
+import type { SessionEvent } from "./reducer";
+import { type RunnerDependencies, SessionRunner } from "./runner";
 
-export interface SessionDependencies extends CallDependencies {
-  lobby: Lobby;
-  memory: CallMemory;
+const PROBE_MS = 5 * SECOND_MS;
+
+export interface SessionDependencies extends RunnerDependencies {
   newUuid(): string;
   timeZone(): string;
   /** Sends unsent changes, so that the vet sees today's log. */
@@ -35,198 +21,91 @@ export interface RunningSession extends CallSession {
   stop(): void;
 }
 
-function isSameView({ health, other, ...rest }: LinkView, b: LinkView): boolean {
-  return (
-    shallow(health, b.health) && shallow(other, b.other) && shallow({ ...rest, health: b.health, other: b.other }, b)
-  );
-}
+const firstChoices = (mode: CallMode): MediaChoices => ({ muted: false, cameraOn: mode === "video" });
 
-/** Runs the pure call state: each change of it is followed by taking or releasing what the new phase needs. */
+/** The user's commands. Each is an event for the reducer, and three also wait for the devices and the server. */
 export function createCallSession(dependencies: SessionDependencies): RunningSession {
-  const { role, api, socket, clock, memory, lobby } = dependencies;
-  const store = createStore<CallView>(() => NO_CALL);
-  const exits = createExits({ api, memory, clock, onFinished: hear });
-  const prepared = createPreparedAnswers(api, dependencies.createPeer);
-  /** News of these can only be late. */
-  const finished = new Set<string>();
-  let engagement: Engagement | null = null;
-  let grant: RoomGrant | null = null;
-  let watching = false;
-  let stopped = false;
-
-  const now = (): number => clock.now() + socket.clockOffsetMs;
-
-  function dispatch(event: CallEvent): void {
-    if (stopped) return;
-    const call = nextCallState(store.getState().call, event);
-    if (engagement && !(isEngaged(call) && callId(call) === engagement.id)) {
-      engagement.release(event.type === "exit" && event.exit === "end");
-      engagement = null;
-    }
-    store.setState(engagement ? { call } : { call, capture: null, link: NO_CALL.link, place: null });
-    advance();
-  }
-
-  function advance(): void {
-    const { call } = store.getState();
-    socket.setInCall(engagement !== null);
-    if ("consultation" in call) engagement?.follow(call.consultation, grant);
-    const { queue, connected } = lobby.store.getState();
-    // Closing connections takes time that a call which is just starting cannot spare.
-    if (call.phase !== "starting") prepared.follow(connected && !engagement ? queue : []);
-  }
+  const { api, memory, socket } = dependencies;
+  const runner = new SessionRunner(dependencies);
+  const { store, exits, standbys } = runner;
 
   /** Null when the phase does not allow it, as on a second tap. */
-  function engage(id: string, choices: MediaChoices, event: CallEvent): Engagement | null {
-    if (stopped || engagement || !isEngaged(nextCallState(store.getState().call, event))) return null;
-    const held = new Engagement(id, choices, event.type === "join", dependencies, {
-      onMedia(capture, chosen) {
-        memory.keepChoices(id, chosen);
-        store.setState({ capture, choices: chosen });
-      },
-      onLink(link) {
-        if (engagement === held && !isSameView(link, store.getState().link)) store.setState({ link });
-      },
-      onOver: leave,
-    });
-    engagement = held;
-    exits.withdraw(id);
-    store.setState({ choices });
-    dispatch(event);
-    return held;
+  function begin(event: SessionEvent): ActiveCall | null {
+    if (runner.active) return null;
+    runner.dispatch(event);
+    return runner.active;
   }
 
-  function hear(consultation: Consultation): void {
-    if (!isOpen(consultation.status)) finished.add(consultation.id);
-    else if (finished.has(consultation.id) || exits.covers(consultation)) return;
-    dispatch({ type: "news", consultation, attended: watching || role === "vet" });
-  }
-
-  function leave(exit?: Exit | "expire"): void {
-    const { call } = store.getState();
-    if (call.phase === "idle" || call.phase === "over") return;
-    const [id, status] =
-      call.phase === "starting"
-        ? ([call.id, role === "owner" ? "requested" : "accepted"] as const)
-        : [call.consultation.id, call.consultation.status];
-    const chosen = exit ?? hangUpExit(status);
-    dispatch({ type: "exit", exit: chosen, at: new Date(now()).toISOString() });
-    exits.add(id, chosen === "expire" ? "cancel" : chosen);
-  }
-
-  /** The server's word on a consultation that ended while this app could not hear. */
-  async function catchUp(id: string): Promise<void> {
-    try {
-      hear(await api.get(id));
-    } catch (error) {
-      if (stopped || callId(store.getState().call) !== id) return;
-      if (isRefusal(error, "not-found")) leave();
-      else clock.after(2000, () => void catchUp(id));
-    }
-  }
-
-  function takeFrame(frame: ServerFrame): void {
-    const { call } = store.getState();
-    if ("consultation" in frame) return hear(frame.consultation);
-    if (frame.type === "ready") {
-      if (frame.open) hear(frame.open);
-      else if ("consultation" in call && isOpen(call.consultation.status)) void catchUp(call.consultation.id);
-      return exits.retry();
-    }
-    if (frame.type === "queue:place" && frame.consultationId === callId(call)) store.setState({ place: frame.place });
-    if (frame.type === "room:replaced")
-      return dispatch({ type: "step-out", id: frame.consultationId, why: "replaced" });
-    // A vet's answer connects the call, so it is not taken for an owner who is looking elsewhere.
-    if (call.phase === "live" || watching || role === "vet") engagement?.takeFrame(frame);
-    if (frame.type === "room:token") {
-      grant = frame;
-      advance();
-    }
-  }
-
-  /** True when `held` is still what this app is starting, so that its failure matters. */
-  function abandon(held: Engagement): boolean {
-    const matters = engagement === held && store.getState().call.phase === "starting";
-    if (matters) dispatch({ type: "start-failed", id: held.id });
+  /** True when `call` is still what this app is starting, so that its failure matters. */
+  function abandon(call: ActiveCall, mayExist: boolean): boolean {
+    const matters = runner.active === call && store.getState().call.phase === "starting";
+    if (matters) runner.dispatch({ type: "start-failed", id: call.id, mayExist });
     return matters;
   }
 
-  socket.onFrame(takeFrame);
-  socket.onOpenChange((open) => open && engagement?.socketOpened());
-  lobby.store.subscribe(advance);
-
   return {
     store,
-    now,
+    now: dependencies.serverNow,
     async request(request) {
       const id = dependencies.newUuid();
-      const held = engage(id, { muted: false, cameraOn: request.mode === "video" }, { type: "start", id });
-      if (!held) return;
-      let sent = false;
+      const call = begin({ type: "start", id, choices: firstChoices(request.mode) });
+      if (!call) return;
+      // The answer shows that the socket lives, and gives the server's time afresh.
+      socket.probe(PROBE_MS);
+      let isSent = false;
       try {
-        await Promise.all([held.openMedia(), exits.deliver(), dependencies.beforeRequest()]);
-        if (engagement !== held) return;
-        sent = true;
-        hear(await api.create({ ...request, id, timeZone: dependencies.timeZone() }));
+        await Promise.all([call.devices.open(), exits.deliver(), dependencies.beforeRequest()]);
+        if (runner.active !== call) return;
+        isSent = true;
+        runner.hear(await api.create({ ...request, id, timeZone: dependencies.timeZone() }));
       } catch (error) {
-        if (!abandon(held)) return;
-        // Without a verdict the request may exist, and nobody would be waiting on it.
-        if (sent && !(error instanceof Refusal)) exits.add(id, "cancel");
-        throw error;
+        if (abandon(call, isSent && !(error instanceof Refusal))) throw error;
       }
     },
     async accept({ id, mode }) {
-      const held = engage(id, { muted: false, cameraOn: mode === "video" }, { type: "start", id });
-      if (!held) return;
-      const handshake = prepared.take(id);
-      const answer = handshake?.description;
-      if (handshake) held.link.negotiation.adopt(handshake);
-      const won = exits.deliver().then(() => api.accept(id, answer?.kind === "answer" ? answer : undefined));
+      const call = begin({ type: "start", id, choices: firstChoices(mode) });
+      if (!call) return;
+      const won = exits.deliver().then(() => api.accept(id, standbys.idFor(id)));
       await Promise.all([
-        won.then(hear, (error: unknown) => {
-          const lost = error instanceof Refusal && !engagement;
-          if (abandon(held) || lost) throw error;
-        }),
-        held.openMedia().catch((error: unknown) => {
-          if (engagement !== held) return;
-          leave("fail");
+        won.then(
+          (consultation) => runner.hear(consultation),
+          (error: unknown) => {
+            const isTaken = error instanceof Refusal && !runner.active;
+            if (abandon(call, false) || isTaken) throw error;
+          },
+        ),
+        call.devices.open().catch((error: unknown) => {
+          if (runner.active !== call) return;
+          runner.leave("fail");
           throw error;
         }),
       ]);
     },
     async join() {
-      const { call } = store.getState();
-      if (call.phase !== "joinable") return;
-      const { id, mode } = call.consultation;
-      const held = engage(id, memory.choicesFor(id) ?? { muted: false, cameraOn: mode === "video" }, { type: "join" });
+      const before = store.getState().call;
+      if (before.phase !== "joinable") return;
+      const { id, mode } = before.consultation;
+      const { muted, cameraOn } = memory.choicesFor(id) ?? firstChoices(mode);
+      const call = begin({ type: "join", choices: { muted, cameraOn } });
       try {
-        await held?.openMedia();
-        advance();
+        await call?.devices.open();
+        if (runner.active === call) runner.dispatch({ type: "devices-opened" });
       } catch (error) {
-        if (engagement !== held) return;
-        dispatch({ type: "step-out", id, why: call.why });
+        if (runner.active !== call) return;
+        runner.dispatch({ type: "step-out", id, why: before.why });
         throw error;
       }
     },
-    hangUp: () => leave(),
-    dismiss: () => dispatch({ type: "dismiss" }),
-    setMuted: (muted) => engagement?.setMuted(muted),
-    setCameraOn: async (on) => engagement?.setCameraOn(on),
-    flipCamera: async () => engagement?.flipCamera(),
-    setWatching(value) {
-      watching = value;
-    },
+    hangUp: () => runner.leave(),
+    dismiss: () => runner.dispatch({ type: "dismiss" }),
+    setMuted: (muted) => runner.active?.devices.setMuted(muted),
+    setCameraOn: async (on) => runner.active?.devices.setCameraOn(on),
+    flipCamera: async () => runner.active?.devices.flipCamera(),
+    setWatching: (watching) => runner.dispatch({ type: "watching", watching }),
     async leaveAll() {
-      if (engagement) leave();
+      if (runner.active) runner.leave();
       await exits.deliver();
     },
-    stop() {
-      engagement?.release(false);
-      engagement = null;
-      store.setState({ call: IDLE, capture: null, link: NO_CALL.link });
-      stopped = true;
-      exits.stop();
-      prepared.follow([]);
-    },
+    stop: () => runner.stop(),
   };
 }

@@ -54,7 +54,6 @@ export const queueEntry = (change: Partial<QueueEntry> = {}): QueueEntry => ({
   reason: "Drinking a lot",
   mode: "video",
   requestedAt: secondsFromNow(-42),
-  offerRound: null,
   ...change,
 });
 

@@ -36,7 +36,7 @@ export function CallButton({
       aria-label={accessibilityLabel}
       disabled={disabled}
       onPress={oncePerTap(onPress)}
-      className={`min-w-[64px] items-center gap-[4px] rounded-2xl px-[4px] active:opacity-60 ${disabled ? "opacity-40" : "opacity-100"}`}
+      className={`min-w-[56px] items-center gap-[4px] rounded-2xl active:opacity-60 ${disabled ? "opacity-40" : "opacity-100"}`}
     >
       <View
         className={`items-center justify-center rounded-full ${compact ? "h-[48px] w-[48px]" : "h-[56px] w-[56px]"} ${disc}`}

@@ -8,27 +8,33 @@ import { OFFLINE } from "@/calls/wording";
 import { colors, formatTimer, Icon, Text, useAnnouncement, type IconName } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
 
+const OWN_CAMERA_UNAVAILABLE = "Your camera is not available: another app may be using it";
+
 interface Chip {
   icon: IconName;
   text: string;
   warns?: boolean;
 }
 
-function chipsFor({ link, capture }: CallView, name: string, expectsVideo: boolean): Chip[] {
+function chipsFor({ link, capture, cameraUnavailable }: CallView, name: string, expectsVideo: boolean): Chip[] {
   const { other, weak, videoPaused, health } = link;
   if (health.kind !== "up") return [];
   const weakText = videoPaused ? "Weak connection: your video is paused to keep the sound" : "Weak connection";
+  const noPictureText = other?.cameraUnavailable
+    ? `The camera of ${name} is not available`
+    : `${name} has the camera off`;
   const chips: (Chip | false | undefined)[] = [
     capture?.interrupted && { icon: "pause", text: "On hold: your microphone is not available", warns: true },
     other?.onHold && { icon: "pause", text: `${name} is on hold`, warns: true },
     other?.muted && { icon: "mic-off", text: `${name} is muted` },
-    expectsVideo && other?.sendingVideo === false && { icon: "videocam-off", text: `${name} has the camera off` },
+    cameraUnavailable && { icon: "videocam-off", text: OWN_CAMERA_UNAVAILABLE, warns: true },
+    expectsVideo && other?.sendingVideo === false && { icon: "videocam-off", text: noPictureText },
     (weak || videoPaused) && { icon: "cellular", text: weakText, warns: true },
   ];
   return chips.filter((chip) => typeof chip === "object");
 }
 
-/** What each side should know of the other, and of the line between them. */
+/** What each side should know of the other, and of the connection between them. */
 export function LinkChips({ name, expectsVideo }: { name: string; expectsVideo: boolean }): ReactElement {
   const chips = chipsFor(
     useCall((view) => view),
@@ -57,6 +63,7 @@ type Loss = Extract<LinkHealth, { lostAtMs: number }>;
 
 export function Reconnecting({ loss, name }: { loss: Loss; name: string }): ReactElement {
   const isOnline = useOnline();
+  const isTextOnly = useCall(({ link }) => link.textOnly);
   const isAlone = loss.kind === "alone";
   const deadlineMs = isAlone ? loss.endsAtMs : loss.failsAtMs;
   useAnnouncement("Reconnecting");
@@ -71,7 +78,13 @@ export function Reconnecting({ loss, name }: { loss: Loss; name: string }): Reac
       <Text className="text-center">
         {isAlone ? `Waiting for ${name} to come back` : isOnline ? "Stay here: the call resumes by itself" : OFFLINE}
       </Text>
-      <ClockText role="timer" variant="caption" say={(nowMs) => `${formatTimer(deadlineMs - nowMs)} left`} />
+      {isTextOnly ? (
+        <Text variant="caption" className="text-center">
+          The call stays open while you write to each other
+        </Text>
+      ) : (
+        <ClockText role="timer" variant="caption" say={(nowMs) => `${formatTimer(deadlineMs - nowMs)} left`} />
+      )}
     </View>
   );
 }

@@ -3,10 +3,10 @@ import {
   CONSULTATION_STATUSES,
   END_REASONS,
   type NoteVersion,
-  type ParkedOffer,
+  type CallChoices,
   URGENT_SIGNS,
 } from "@senior-pet-care/core";
-import { bigint, boolean, date, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, date, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 
 export const consultations = pgTable("consultations", {
@@ -47,9 +47,9 @@ export const consultations = pgTable("consultations", {
   referredAt: instant("referred_at"),
   handBackReason: text("hand_back_reason"),
   messageCount: integer("message_count").notNull().default(0),
-  /** It holds the owner's addresses, so it is dropped once it has served. */
-  parkedOffer: jsonb("parked_offer").$type<ParkedOffer>(),
-  offerRound: bigint("offer_round", { mode: "number" }),
+  /** How each side left its microphone and camera, if it changed them. Kept while the consultation is open. */
+  ownerChoices: jsonb("owner_choices").$type<CallChoices>(),
+  vetChoices: jsonb("vet_choices").$type<CallChoices>(),
   /** Which run of the app holds each side's place in the room. */
   ownerSeat: text("owner_seat"),
   vetSeat: text("vet_seat"),
