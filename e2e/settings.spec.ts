@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 import { onlineVet } from "../server/src/calls/testing/scenes";
 import {
   expect,
@@ -103,6 +103,19 @@ test("Acceptance 12: Account deletion", async ({ open, server }) => {
     ownerId: null,
     petId: null,
   });
+});
+
+test("the delete dialog stays open while it waits, and shows a failure", async ({ open }) => {
+  const { page } = await open.owner({ path: "/settings" });
+  const held = new Promise<Route>((resolve) => void page.route("**/account", resolve));
+  await page.getByRole("button", { name: "Delete my account and data" }).click();
+  await page.getByLabel("Type DELETE to confirm").fill("delete");
+  await page.getByRole("button", { name: "Delete for good" }).click();
+  const request = await held;
+  await expect(page.getByRole("button", { name: "Close" })).toBeDisabled();
+  await page.keyboard.press("Escape");
+  await request.abort();
+  await expect(page.getByRole("dialog")).toContainText("Can't reach the server");
 });
 
 test("a vet has Settings too, and can delete their account", async ({ open, server }) => {

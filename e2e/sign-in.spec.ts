@@ -1,5 +1,8 @@
-import { DAY_MS } from "@senior-pet-care/core";
+import { DAY_MS, MINUTE_MS } from "@senior-pet-care/core";
 import type { Page } from "@playwright/test";
+import { sql } from "drizzle-orm";
+import { signOutEverywhere } from "../server/src/account/sign-ins";
+import { startSmtp, type TestSmtp } from "../server/src/testing";
 import {
   addPet,
   enterCode,
@@ -114,6 +117,98 @@ test("signing out offline warns, clears the browser, and ends the cookie once ba
   await context.addCookies(cookies);
   expect(await refreshStatus(page)).toBe(401);
 });
+
+test("signing out offline can keep an unsent pet, which the next sign-in sends", async ({ open }) => {
+  const { page, context, user } = await open.owner();
+  await expect(page.getByText("Add your first pet")).toBeVisible();
+  await context.setOffline(true);
+  await addPet(page);
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("button", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Sign out and keep changes" }).click();
+  await expect(page.getByText(`Sign in as ${user.email}`)).toBeVisible();
+  await screenshot(page, "sign-in-kept");
+
+  await context.setOffline(false);
+  await signIn(page, user.email);
+  await expect.poll(async () => (await user.call("GET", "/pets")).body).toMatchObject([{ name: "Biscuit" }]);
+});
+
+test("a device sends its data to the new account after a restore loses the old one", async ({ open, server }) => {
+  const user = await server.signIn();
+  await seedPet(user);
+  const { page } = await open.as(user);
+  await expect(page.getByText("Biscuit").first()).toBeVisible();
+  await server.context.db.execute(sql`delete from users where id = ${user.id}`);
+  await page.reload();
+  await expect(page.getByText("Please sign in again")).toBeVisible();
+
+  await signIn(page, user.email);
+  await expect(page.getByText("Biscuit").first()).toBeVisible();
+  const successor = await server.signIn(user.email);
+  expect(successor.id).not.toBe(user.id);
+  await expect.poll(async () => (await successor.call("GET", "/pets")).body).toMatchObject([{ name: "Biscuit" }]);
+});
+
+test("a device left on Sign-in clears itself when the account is deleted, and says so once", async ({
+  open,
+  server,
+}) => {
+  const user = await server.signIn();
+  await seedPet(user);
+  const { page } = await open.as(user, { clock: Date.now() });
+  await expect(page.getByText("Biscuit").first()).toBeVisible();
+  await signOutEverywhere(server.context, user.id);
+  await expect(page.getByText("Please sign in again")).toBeVisible();
+
+  await (await server.signIn(user.email)).call("DELETE", "/account");
+  await page.clock.fastForward(MINUTE_MS);
+  await expect(page.getByText("have been deleted")).toBeVisible();
+  await expect.poll(async () => /Biscuit|@example/.test(await readableStorage(page))).toBe(false);
+  await page.reload();
+  await expect(page.getByLabel("E-mail address")).toHaveValue("");
+  await expect(page.getByText("have been deleted")).toBeHidden();
+});
+
+const mailTest = test.extend<{ smtp: TestSmtp }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  smtp: async ({}, use) => {
+    const smtp = await startSmtp();
+    await use(smtp);
+    await smtp.close();
+  },
+  serverOptions: ({ smtp }, use) => use({ env: { ...smtp.env, TRUSTED_PROXIES: "127.0.0.1" } }),
+});
+
+mailTest(
+  "a mailed code survives an attack, a closed app, a failed resend and a lost reply",
+  async ({ open, server, smtp }) => {
+    const email = "ann@example.com";
+    for (let asked = 0; asked < 15; asked++) await server.call("POST", "/auth/request-code", { email });
+    const { page } = await open.signedOut();
+    await requestCode(page, email);
+    await expect(page.getByText("Enter the newest one")).toBeVisible();
+    await expect(page.getByText("look in your spam folder")).toBeVisible();
+    await screenshot(page, "sign-in-many-codes");
+
+    server.clock.advance(10 * MINUTE_MS);
+    await page.getByRole("button", { name: "Send a new code" }).click();
+    await expect(page.getByText("A new code is on its way")).toBeVisible();
+    const code = await smtp.codeFor(email);
+    await page.reload();
+    smtp.refuseWith("554 Relay access denied");
+    await page.getByRole("button", { name: "Send a new code" }).click();
+    await expect(page.getByText("We could not send the e-mail")).toBeVisible();
+
+    await page.route("**/auth/verify", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await enterCode(page, code);
+    await expect(page.getByText("Can't reach the server")).toBeVisible();
+    await page.getByRole("button", { name: "Sign in" }).click();
+    await expect(page.getByText("Add your first pet")).toBeVisible();
+  },
+);
 
 test("a second tab waits for the first, shares its cookie, and takes over", async ({ open, server }) => {
   const user = await server.signIn();

@@ -25,6 +25,7 @@ const ROUTES = {
   "POST /auth/verify":              everyone(200),
   "POST /auth/refresh":             everyone(401),
   "POST /auth/sign-out":            everyone(204),
+  "POST /auth/account-status":      everyone(200),
   //                                nobody deleted other unverif. unass. past vet  owner
   "PUT /account":                   [401,  401,    200,  403,     403,   403, 403, 200],
   "DELETE /account":                [401,  401,    204,  204,     204,   204, 204, 204],

@@ -5,10 +5,19 @@ import type { DeviceMemory } from "@/platform/storage/device-memory";
 
 const KEY = "account";
 
+/** An account that has data on this device. */
+const tenantSchema = z.object({ user: userSchema, email: z.string(), storeId: idField.optional() });
+
 /** What the device remembers, so that the app opens offline. It holds no token. */
 const stateSchema = z.object({
   /** Whose data and alarms are on this device. They stay when the server ends the sign-in. */
-  resident: optional(z.object({ user: userSchema, email: z.string() })),
+  resident: optional(tenantSchema),
+  /** Accounts whose data waits, with no alarms, for their next sign-in. */
+  kept: z.array(tenantSchema).default([]),
+  /** The address that a code was last asked for, in case the app closes while the user reads the mail. */
+  codeRequest: optional(z.object({ email: z.string(), atMs: z.number() })),
+  /** Lets a code be entered again after the reply was lost. It is no use without the code. */
+  retryKey: optional(idField),
   signedIn: z.boolean().default(false),
   /** The last resident's account was deleted, which Sign-in confirms. */
   deleted: z.boolean().default(false),
@@ -19,10 +28,17 @@ const stateSchema = z.object({
   mustResend: z.boolean().default(false),
   /** Clean-up is recorded before it starts, so that it finishes even if the app is killed half way. */
   mustCancelAlarms: z.boolean().default(false),
+  /** Store ids. */
   mustErase: z.array(idField).default([]),
 });
 
 export type AccountState = z.output<typeof stateSchema>;
+export type Tenant = z.output<typeof tenantSchema>;
+
+/** Names the tenant's database: the id that their account had when it was first opened here. */
+export function storeIdOf({ storeId, user }: Tenant): string {
+  return storeId ?? user.id;
+}
 
 export function signedInUser({ resident, signedIn }: AccountState): User | null {
   return signedIn && resident ? resident.user : null;

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { DAY_MS } from "@senior-pet-care/core";
+import { DAY_MS, MINUTE_MS } from "@senior-pet-care/core";
+import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 import { Unreachable } from "@/api/errors";
 import { cut, loseReply } from "@/api/testing/network";
@@ -64,6 +65,82 @@ describe("starting", () => {
   });
 });
 
+describe("signing in", () => {
+  test("resumes at the code if the app closes, and at the address once the code has expired", async () => {
+    const { launch, os } = await startPhone(server.url);
+    const email = newEmail();
+    await (await launch()).account.requestCode(email);
+    expect((await launch()).account.resumeSignIn()).toEqual({ email, awaitsCode: true });
+    os.clockAheadMs = 10 * MINUTE_MS;
+    expect((await launch()).account.resumeSignIn()).toEqual({ email, awaitsCode: false });
+  });
+
+  test("works with the same code after the reply was lost, even if the app closed", async () => {
+    const { launch, network } = await startPhone(server.url);
+    const [app, email] = [await launch(), newEmail()];
+    await app.account.requestCode(email);
+    network.faults.set("POST /auth/verify", loseReply);
+    await expect(app.signIn(email)).rejects.toBeInstanceOf(Unreachable);
+    network.faults.clear();
+
+    expect((await server.call("POST", "/auth/verify", { email, code: "000000" })).status).toBe(401);
+    expect(await (await launch()).signIn(email)).toMatchObject({ role: "owner" });
+  });
+
+  test("goes on to the code when someone else has used up the address's requests", async () => {
+    const app = await (await startPhone(server.url)).launch();
+    const email = newEmail();
+    for (let asked = 0; asked < 15; asked++) await server.call("POST", "/auth/request-code", { email });
+    expect(await app.account.requestCode(email)).toBe("already-sent");
+    expect(await app.signIn(email)).toMatchObject({ role: "owner" });
+  });
+});
+
+describe("an account that a restored backup lacks", () => {
+  async function ownerLostByRestore() {
+    const owner = await ownerWithUnsentPet();
+    await server.context.db.execute(sql`delete from users where id = ${owner.id}`);
+    await expect(owner.app.server.refreshAccessToken()).rejects.toMatchObject({ code: "unauthenticated" });
+    await owner.app.account.catchUp();
+    await owner.app.settled();
+    return owner;
+  }
+
+  test("keeps its data and alarms under the address's new id, until that signs out", async () => {
+    const { app, launch, os, email, id, hasDataOf } = await ownerLostByRestore();
+    expect((await app.signIn(email)).id).not.toBe(id);
+    expect(os.alarms).toContain(id);
+
+    const relaunched = await launch();
+    expect(await relaunched.store().pets()).toMatchObject([{ name: "Biscuit" }]);
+    await relaunched.account.signOut();
+    await relaunched.settled();
+    expect(hasDataOf(id)).toBe(false);
+  });
+
+  test("gives its data to no other address, and still has it afterwards", async () => {
+    const { app, email } = await ownerLostByRestore();
+    await app.signIn(newEmail());
+    expect(await app.store().pets()).toEqual([]);
+    await app.account.signOut();
+    await app.signIn(email);
+    expect(await app.store().pets()).toHaveLength(1);
+  });
+
+  test("neither moves nor loses its data until the server has said that it was not deleted", async () => {
+    const { app, network, email, id, hasDataOf } = await ownerLostByRestore();
+    await app.account.requestCode(email);
+    network.faults.set("POST /auth/account-status", cut);
+    await expect(app.signIn(email)).rejects.toBeInstanceOf(Unreachable);
+    await app.settled();
+    expect([app.user(), hasDataOf(id)]).toEqual([null, true]);
+
+    network.faults.clear();
+    await app.signIn(email);
+    expect(await app.store().pets()).toHaveLength(1);
+  });
+});
+
 describe("a refused refresh", () => {
   test("signs out, but keeps unsent changes and alarms for that user's next sign-in", async () => {
     const { app, launch, os, email, id } = await ownerWhoseRefreshWasRefused();
@@ -117,6 +194,24 @@ describe("signing out", () => {
     await expect(relaunched.server.accessToken()).rejects.toMatchObject({ code: "unauthenticated" });
     await relaunched.account.catchUp();
     expect(await canRefresh(refreshToken)).toBe(false);
+  });
+
+  test("can keep unsent changes, silent and unseen, for that address's next sign-in", async () => {
+    const { app, launch, network, os, email, refreshToken } = await ownerWithUnsentPet();
+    network.faults.set("*", cut);
+    await app.account.signOut({ keepData: true });
+    await app.settled();
+    expect([app.user(), os.alarms.size]).toEqual([null, 0]);
+
+    network.faults.clear();
+    const relaunched = await launch();
+    await relaunched.signIn(newEmail());
+    expect(await canRefresh(refreshToken)).toBe(false);
+    expect(await relaunched.store().pets()).toEqual([]);
+    await relaunched.account.signOut();
+    await relaunched.signIn(email);
+    expect(await relaunched.store().unsentCount()).toBe(1);
+    expect(relaunched.account.state.getState().kept).toEqual([]);
   });
 
   test("an unsent sign-out does not end the sign-in that follows it", async () => {
@@ -176,6 +271,34 @@ describe("deleting the account", () => {
     await app.settled();
     expect([app.user(), hasDataOf(id), os.alarms.size]).toEqual([null, false, 0]);
     expect(app.account.state.getState().deleted).toBe(true);
+  });
+
+  test("clears a device whose sign-in had ended, as the first release left it, with nobody signing in", async () => {
+    const { launch, os, email, id, hasDataOf } = await ownerWhoseRefreshWasRefused();
+    const resident = { user: { id, role: "owner", displayName: "" }, email };
+    os.storage.set("account", JSON.stringify({ resident, signedIn: false }));
+    await (await server.signIn(email)).call("DELETE", "/account");
+    const app = await launch();
+    await app.account.catchUp();
+    await app.settled();
+    expect([hasDataOf(id), os.alarms.size, os.keychain.size]).toEqual([false, 0, 0]);
+    expect([...os.storage.values()].join()).not.toContain(email);
+  });
+
+  test("clears data that was kept, without interrupting whoever is signed in now", async () => {
+    const { app, os, email, id, hasDataOf } = await ownerWithUnsentPet();
+    await app.account.signOut({ keepData: true });
+    const next = await app.signIn(newEmail());
+    const store = app.store();
+    await (await server.signIn(email)).call("DELETE", "/account");
+    await app.account.catchUp();
+    await app.settled();
+    expect([hasDataOf(id), os.alarms, app.account.state.getState().deleted]).toEqual([
+      false,
+      new Set([next.id]),
+      false,
+    ]);
+    expect(app.store()).toBe(store);
   });
 
   test("while this device was signed out clears it when the address next signs in", async () => {

@@ -16,7 +16,8 @@ export function signOutWarning(state: { role: Role; unsentCount: number; isInCal
   const { role, unsentCount, isInCall } = state;
   const changes = unsentCount === 1 ? "1 change has" : `${unsentCount} changes have`;
   return [
-    unsentCount > 0 && `${changes} not reached the server, and will be lost.`,
+    unsentCount > 0 &&
+      `${changes} not reached the server. This device can keep your data, and send it when you next sign in here.`,
     isInCall && "Your consultation will end.",
     role === "owner"
       ? "Reminders will stop on this device until you sign in again."

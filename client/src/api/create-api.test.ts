@@ -78,6 +78,7 @@ test.each([
   await expect(rename()).rejects.toThrow();
   expect(events).toEqual([]);
   faults.clear();
+  server.clock.advance(DAY_MS);
   expect((await rename()).status).toBe(200);
 });
 
@@ -90,10 +91,10 @@ test("a 5xx is not a refusal, and shows the server's words", async () => {
 });
 
 test("a refused refresh is announced once, and nothing more is sent", async () => {
-  const { rename, events, requests } = await signedIn();
+  const { rename, events, requests, user } = await signedIn();
   server.clock.advance(400 * DAY_MS);
   await Promise.allSettled([rename(), rename()]);
-  expect(events).toEqual([{ type: "refused", accountDeleted: false }]);
+  expect(events).toEqual([{ type: "refused", userId: user.id, accountDeleted: false }]);
   requests.length = 0;
   await expect(rename()).rejects.toMatchObject({ code: "unauthenticated" });
   expect(requests).toEqual([]);
@@ -119,7 +120,7 @@ test("a refresh that answers with another account is a refusal", async () => {
   const other = await server.signIn();
   await vault.write({ userId: user.id, accessToken: "expired", refreshToken: other.refreshToken });
   await expect(rename()).rejects.toMatchObject({ code: "unauthenticated" });
-  expect(events).toEqual([{ type: "refused", accountDeleted: false }]);
+  expect(events).toEqual([{ type: "refused", userId: user.id, accountDeleted: false }]);
 });
 
 test("a tab that follows another into a new account does not use the last account's token", async () => {

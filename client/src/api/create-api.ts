@@ -1,4 +1,12 @@
-import { isRefusal, Refusal, type ServerInfo, serverInfoSchema, signInSchema, type User } from "@senior-pet-care/core";
+import {
+  accountStatusSchema,
+  isRefusal,
+  Refusal,
+  type ServerInfo,
+  serverInfoSchema,
+  signInSchema,
+  type User,
+} from "@senior-pet-care/core";
 import axios, { type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 import { createListeners } from "@/lib/listeners";
 import { createHttp, withinDeadline } from "./http";
@@ -10,7 +18,11 @@ interface Session {
   refreshing?: Promise<string>;
 }
 
-export type SignInEvent = { type: "refreshed"; user: User } | { type: "refused"; accountDeleted: boolean };
+export type SignInEvent =
+  { type: "refreshed"; user: User } | { type: "refused"; userId: string; accountDeleted: boolean };
+
+/** "already-sent": the server sends no more codes for now, and the newest in the mailbox works. */
+export type CodeOutcome = "sent" | "already-sent";
 
 export interface Api {
   /** Sends the access token, and on its expiry refreshes and retries once. Throws `Refusal` or `Unreachable`. */
@@ -19,8 +31,10 @@ export interface Api {
   /** Callers that ask together share one request. */
   refreshAccessToken(): Promise<string>;
   serverInfo(): Promise<ServerInfo>;
-  requestCode(email: string): Promise<void>;
-  verify(email: string, code: string): Promise<User>;
+  requestCode(email: string): Promise<CodeOutcome>;
+  verify(email: string, code: string, retryKey?: string): Promise<User>;
+  /** Needs no sign-in. False for an account that the server merely lacks. */
+  wasDeleted(userId: string): Promise<boolean>;
   /** Says whose tokens the device holds; with null, they are no longer used. */
   actAs(userId: string | null): void;
   /** Ends the sign-in on the server, then drops its tokens. */
@@ -42,7 +56,7 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
   function refuse(refused: Session, accountDeleted: boolean): void {
     if (session !== refused) return;
     session = null;
-    events.tell({ type: "refused", accountDeleted });
+    events.tell({ type: "refused", userId: refused.userId, accountDeleted });
   }
 
   async function refresh(owner: Session): Promise<string> {
@@ -104,16 +118,23 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
       return serverInfoSchema.parse(data);
     },
     requestCode: async (email) => {
-      await post("/auth/request-code", { email });
+      try {
+        await post("/auth/request-code", { email });
+        return "sent";
+      } catch (error) {
+        if (isRefusal(error, "too-fast") && error.field === "email") return "already-sent";
+        throw error;
+      }
     },
-    verify: async (email, code) => {
-      const reply = await post("/auth/verify", { email, code, refreshCookie: vault.usesCookie });
+    verify: async (email, code, retryKey) => {
+      const reply = await post("/auth/verify", { email, code, retryKey, refreshCookie: vault.usesCookie });
       const { user, ...tokens } = signInSchema.parse(reply);
       session = null;
       await vault.write({ ...tokens, userId: user.id });
       session = { userId: user.id };
       return user;
     },
+    wasDeleted: async (userId) => accountStatusSchema.parse(await post("/auth/account-status", { userId })).deleted,
     actAs: (userId) => {
       if (userId !== session?.userId) session = userId ? { userId } : null;
     },

@@ -9,5 +9,6 @@ export const server = createApi({
 });
 
 export const { http: api, accessToken, refreshAccessToken } = server;
+export type { CodeOutcome } from "./create-api";
 export { describeError, Unreachable } from "./errors";
 export { queryClient } from "./query-client";

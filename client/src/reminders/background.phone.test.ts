@@ -1,4 +1,5 @@
 import { account } from "@/account";
+import { server } from "@/api";
 import { currentStore } from "@/store";
 import { reminders } from "./service";
 import { system } from "./testing/jest-expo";
@@ -10,6 +11,7 @@ jest.mock("expo-task-manager", () => ({ defineTask: (name, run) => mockTasks.set
 jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, BackgroundTaskResult: { Success: 1 } }));
 
 beforeAll(() => require("./background"));
+beforeEach(() => void jest.spyOn(server, "wasDeleted").mockResolvedValue(false));
 
 test("the top-up task extends the alerts without a screen", async () => {
   await startWithInsulin({ endDate: "2999-01-01" });
@@ -19,6 +21,16 @@ test("the top-up task extends the alerts without a screen", async () => {
   expect(system.stored.size).toBe(held - 10);
   await mockTasks.get("reminders-top-up")();
   expect(system.stored.size).toBe(held);
+});
+
+test("the top-up task stops the alerts of an account that was deleted elsewhere", async () => {
+  await startWithInsulin();
+  account.state.setState({ signedIn: false });
+  jest.mocked(server.wasDeleted).mockResolvedValue(true);
+  jest.spyOn(server, "revoke").mockResolvedValue();
+  await mockTasks.get("reminders-top-up")();
+  expect(system.stored.size).toBe(0);
+  expect(account.state.getState()).toMatchObject({ resident: null, mustErase: [] });
 });
 
 test("after the server has ended the sign-in, alerts stay and Given is kept for that owner", async () => {

@@ -1,5 +1,5 @@
 import { defaultRecordedAtMs, type Dose, type DoseRecord, type User } from "@senior-pet-care/core";
-import { account } from "@/account";
+import { account, storeIdOf } from "@/account";
 import { alertDevice } from "@/platform/alerts";
 import type { NotificationPermission } from "@/platform/alerts/types";
 import { onForeground } from "@/platform/foreground";
@@ -10,7 +10,7 @@ import { doseDraft } from "./dose-records";
 
 async function residentStore(): Promise<Store | null> {
   const { resident, mustCancelAlarms } = account.state.getState();
-  return resident?.user.role === "owner" && !mustCancelAlarms ? openStore(resident.user.id) : null;
+  return resident?.user.role === "owner" && !mustCancelAlarms ? openStore(resident.user.id, storeIdOf(resident)) : null;
 }
 
 export const reminders = createReminders({

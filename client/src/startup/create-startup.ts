@@ -1,18 +1,17 @@
 import type { User } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
-import { type AccountState, signedInUser } from "@/account/account-state";
+import { type AccountState, signedInUser, storeIdOf, type Tenant } from "@/account/account-state";
+import { cleanUp, type Cleaner } from "@/account/clean-up";
 import type { Store } from "@/store/create-store";
 
 /** Runs while a user is signed in and their store is open. It returns the function that stops it. */
 export type Feature = (user: User) => () => void;
 
-export interface Device {
+export interface Device extends Cleaner {
   /** Waits for as long as another tab holds the store. */
-  openStore(userId: string): Promise<Pick<Store, "queueRecentAgain">>;
+  openStore(userId: string, storeId: string): Promise<Pick<Store, "queueRecentAgain">>;
   closeStore(): Promise<void>;
-  clearStore(userId: string): Promise<void>;
-  cancelAlarms(): Promise<void>;
 }
 
 export interface StartupState {
@@ -41,19 +40,9 @@ export function createStartup(account: StoreApi<AccountState>, device: Device, f
     await device.closeStore();
   }
 
-  async function cleanUp(): Promise<void> {
-    if (account.getState().mustCancelAlarms) {
-      await device.cancelAlarms();
-      account.setState({ mustCancelAlarms: false });
-    }
-    for (const userId of account.getState().mustErase) {
-      await device.clearStore(userId);
-      account.setState(({ mustErase }) => ({ mustErase: mustErase.filter((id) => id !== userId) }));
-    }
-  }
-
-  async function start(user: User): Promise<void> {
-    const store = await device.openStore(user.id);
+  async function start(resident: Tenant): Promise<void> {
+    const { user } = resident;
+    const store = await device.openStore(user.id, storeIdOf(resident));
     running = { userId: user.id, stops: [] };
     if (account.getState().mustResend) await store.queueRecentAgain();
     // Sync must not send this store's rows with the tokens of whoever signed in while it opened.
@@ -64,13 +53,13 @@ export function createStartup(account: StoreApi<AccountState>, device: Device, f
   }
 
   async function step(): Promise<void> {
+    const { resident, signedIn, mustCancelAlarms } = account.getState();
     const user = signedInUser(account.getState());
-    const { mustCancelAlarms, mustErase } = account.getState();
-    if (running && running.userId === user?.id && !mustCancelAlarms && mustErase.length === 0) return;
     try {
-      await stop();
-      await cleanUp();
-      if (user) await start(user);
+      // Erasing another account's data interrupts nothing, least of all a call.
+      if (running?.userId !== user?.id || mustCancelAlarms) await stop();
+      await cleanUp(account, device);
+      if (resident && signedIn && !running) await start(resident);
     } catch (error) {
       console.error(error);
       await stop();

@@ -6,14 +6,15 @@ import { acquireStorage } from "@/platform/storage/storage-lock";
 import { createStore, type Store } from "./create-store";
 
 export type StoreState =
-  { status: "closed" | "opening" | "other-tab" | "failed" } | { status: "open"; userId: string; store: Store };
+  | { status: "closed" | "opening" | "other-tab" | "failed" }
+  | { status: "open"; userId: string; storeId: string; store: Store };
 
 export const storeState = createState<StoreState>(() => ({ status: "closed" }));
 
 const turn = new Mutex();
 
-function databaseName(userId: string): string {
-  return `${userId}.db`;
+function databaseName(storeId: string): string {
+  return `${storeId}.db`;
 }
 
 async function closeCurrent(): Promise<void> {
@@ -26,7 +27,7 @@ async function closeCurrent(): Promise<void> {
  * Makes this account's store the current one; calling it again, as a background task may, gives the same store.
  * While another tab has the data, the status is "other-tab", and the promise resolves when that tab closes.
  */
-export function openStore(userId: string): Promise<Store> {
+export function openStore(userId: string, storeId = userId): Promise<Store> {
   return turn.runExclusive(async () => {
     const state = storeState.getState();
     if (state.status === "open" && state.userId === userId) return state.store;
@@ -35,12 +36,12 @@ export function openStore(userId: string): Promise<Store> {
     try {
       await acquireStorage(() => storeState.setState({ status: "other-tab" }, true));
       const store = await createStore({
-        driver: await openSqlite(databaseName(userId)),
+        driver: await openSqlite(databaseName(storeId)),
         now: () => Date.now(),
         newUuid,
         newLocalId,
       });
-      storeState.setState({ status: "open", userId, store }, true);
+      storeState.setState({ status: "open", userId, storeId, store }, true);
       return store;
     } catch (error) {
       storeState.setState({ status: "failed" }, true);
@@ -55,12 +56,12 @@ export function closeStore(): Promise<void> {
 }
 
 /** Deletes an account's data from this device, whether or not its store is open. */
-export function clearStore(userId: string): Promise<void> {
+export function clearStore(storeId: string): Promise<void> {
   return turn.runExclusive(async () => {
     const state = storeState.getState();
-    if (state.status === "open" && state.userId === userId) await closeCurrent();
+    if (state.status === "open" && state.storeId === storeId) await closeCurrent();
     await acquireStorage(() => storeState.setState({ status: "other-tab" }, true));
-    await (await openSqlite(databaseName(userId))).destroy();
+    await (await openSqlite(databaseName(storeId))).destroy();
   });
 }
 

@@ -12,14 +12,22 @@ interface DialogProps {
   title: string;
   /** Called by the close button, Escape and Android's Back. A stray tap outside never closes a dialog. */
   onClose: () => void;
+  /** Keeps it open, while it waits for an answer that it must show. */
+  busy?: boolean;
   children: ReactNode;
 }
 
-export function Dialog({ visible, title, onClose, children }: DialogProps): ReactElement | null {
+export function Dialog({ visible, title, onClose, busy = false, children }: DialogProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal transparent statusBarTranslucent animationType={ANIMATION} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType={ANIMATION}
+      aria-label={title}
+      onRequestClose={() => busy || onClose()}
+    >
       <View className="flex-1 bg-shade/60" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-5">
@@ -28,7 +36,14 @@ export function Dialog({ visible, title, onClose, children }: DialogProps): Reac
                 <Text variant="title" heading={2} className="flex-1">
                   {title}
                 </Text>
-                <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} className="-m-3" />
+                <IconButton
+                  icon="close"
+                  label="Close"
+                  tone="secondary"
+                  disabled={busy}
+                  onPress={onClose}
+                  className="-m-3"
+                />
               </View>
               {children}
             </View>

@@ -1,12 +1,13 @@
 import { DAY_MS } from "@senior-pet-care/core";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
-import { users } from "../db/schema/accounts";
+import { erasedAccounts, users } from "../db/schema/accounts";
 import { MAX_DEVICE_TOKENS } from "../limits";
 import { openSocket } from "../socket/testing/test-socket";
 import { caller, readAllTables, startTestServer } from "../testing";
 import { setBlocked } from "./blocking";
 import { pruneExpired } from "./pruning";
+import { keyedHash } from "./secret";
 import { REFRESH_LIFETIME_MS, signOutEverywhere } from "./sign-ins";
 import { ACCESS_LIFETIME_MS } from "./tokens";
 
@@ -156,6 +157,7 @@ describe("ending a sign-in", () => {
     expect(await sockets[0].closed).toBe(4401);
     expect(await tokensOf(phone)).toEqual([`tablet-${phone.id}`]);
     expect((await use(tablet.accessToken)).status).toBe(200);
+    await sockets[1].settle();
   });
 
   it("everywhere stops all of one user's devices, and nobody else's", async () => {
@@ -177,6 +179,17 @@ describe("ending a sign-in", () => {
     await setBlocked(server.context, owner.id, false);
     expect((await verify()).body.user.id).toBe(owner.id);
   });
+});
+
+it("an account's status says deleted only after an erasure, whichever release recorded it", async () => {
+  const [living, lacking, deleted, early] = await Promise.all([1, 2, 3, 4].map(() => server.signIn()));
+  const { db, secret } = server.context;
+  await deleted.call("DELETE", "/account");
+  for (const { id } of [lacking, early]) await db.delete(users).where(eq(users.id, id));
+  await db.insert(erasedAccounts).values({ idHash: keyedHash(secret, "erased", early.id) });
+
+  const isDeleted = async ({ id }) => (await server.call("POST", "/auth/account-status", { userId: id })).body.deleted;
+  expect(await Promise.all([living, lacking, deleted, early].map(isDeleted))).toEqual([false, false, true, true]);
 });
 
 describe("device tokens", () => {

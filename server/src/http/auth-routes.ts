@@ -1,9 +1,19 @@
 import type { CookieSerializeOptions } from "@fastify/cookie";
 import cookie from "@fastify/cookie";
-import { refreshBody, requestCodeBody, SECOND_MS, signInSchema, verifyBody, type SignIn } from "@senior-pet-care/core";
+import {
+  accountStatusBody,
+  accountStatusSchema,
+  refreshBody,
+  requestCodeBody,
+  SECOND_MS,
+  signInSchema,
+  verifyBody,
+  type SignIn,
+} from "@senior-pet-care/core";
 import type { FastifyReply } from "fastify";
 import { z } from "zod";
 import { redeemCode, requestCode } from "../account/codes";
+import { wasErased } from "../account/erasures";
 import { REFRESH_LIFETIME_MS, refreshSignIn, signIn, signOut } from "../account/sign-ins";
 import type { Context } from "../context";
 import type { App } from "./app-type";
@@ -63,5 +73,19 @@ export async function registerAuthRoutes(app: App, context: Context): Promise<vo
       await signOut(context, body.refreshToken ?? cookies[REFRESH_COOKIE] ?? "");
       return reply.clearCookie(REFRESH_COOKIE, cookieOptions).status(204).send();
     },
+  );
+
+  // It takes no token, because the device that needs the answer has none that works.
+  app.post(
+    "/auth/account-status",
+    {
+      config,
+      schema: {
+        summary: "Learn whether an account was deleted",
+        body: accountStatusBody,
+        response: { 200: accountStatusSchema },
+      },
+    },
+    async ({ body }) => ({ deleted: await wasErased(context, body.userId) }),
   );
 }

@@ -1,4 +1,5 @@
 import type { ConsultationStatus, ServerFrame } from "@senior-pet-care/core";
+import type { SignedInUser } from "../account/authenticate";
 import type { Party } from "../calls/consultations";
 
 /** A WebSocket, or its model in the call simulation. */
@@ -26,7 +27,7 @@ export class Connection {
 
   constructor(
     readonly transport: Transport,
-    readonly user: Party,
+    readonly user: Party & Pick<SignedInUser, "signInId">,
     public expiresAtMs: number,
     /** On the process's monotonic clock. */
     public heardAtMs: number,

@@ -102,12 +102,13 @@ export class Hub {
     if (["moved", "presence", "passed"].includes(event.kind) && !startsCall) this.refreshLobby();
   }
 
-  private handleAccountChange({ userId, change }: AccountChange): void {
+  private handleAccountChange({ userId, signInId, change }: AccountChange): void {
     if (change === "signed-out") this.signOuts.add(userId);
     // The app's next refresh tells it why.
     if (change !== "withdrawn") {
       for (const connection of this.directory.of(userId))
-        this.directory.disconnect(connection, CLOSE_CODES.unauthenticated, "The account has changed");
+        if (!signInId || connection.user.signInId === signInId)
+          this.directory.disconnect(connection, CLOSE_CODES.unauthenticated, "The account has changed");
     } else this.sendPresence(userId, false, false);
     this.refreshLobby();
   }

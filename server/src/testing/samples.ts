@@ -28,6 +28,7 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
     "POST /auth/verify": { email: "other-sample@example.com", code: "000000", refreshCookie: false },
     "POST /auth/refresh": { refreshToken: "unknown" },
     "POST /auth/sign-out": { refreshToken: "unknown" },
+    "POST /auth/account-status": { userId: pet.id },
     "PUT /account": { displayName: "Changed" },
     "PUT /device-token": { pushToken: "changed", platform: "web" },
     "PUT /pets": petRow({ id: pet.id, breed: "Mixed", birthDate: null, estimatedAgeYears: 12, weightKg: 9, updatedAt }),

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { existsSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -22,6 +23,7 @@ export async function startPhone(serverUrl: string) {
     /** The users whose alarms are set. */
     alarms: new Set<string>(),
     isDiskBroken: false,
+    clockAheadMs: 0,
   };
   let store: Store | undefined;
 
@@ -42,17 +44,19 @@ export async function startPhone(serverUrl: string) {
     });
     const account = createAccount({
       server,
+      newUuid: randomUUID,
+      now: () => Date.now() + os.clockAheadMs,
       memory: { read: (key) => os.storage.get(key) ?? null, write: (key, value) => void os.storage.set(key, value) },
     });
     const running = new Set<string>();
     const startup = createStartup(
       account.state,
       {
-        openStore: async (userId) => (store = await openTestStore({ path: fileOf(userId) })),
+        openStore: async (_userId, storeId) => (store = await openTestStore({ path: fileOf(storeId) })),
         closeStore,
-        clearStore: async (userId) => {
+        clearStore: async (storeId) => {
           if (os.isDiskBroken) throw new Error("The disk failed");
-          rmSync(fileOf(userId), { force: true });
+          rmSync(fileOf(storeId), { force: true });
         },
         cancelAlarms: async () => os.alarms.clear(),
       },

@@ -25,7 +25,7 @@ function DeleteDialog({ role, onClose }: { role: Role; onClose: () => void }): R
   );
 
   return (
-    <Dialog visible title="Delete your account?" onClose={onClose}>
+    <Dialog visible title="Delete your account?" busy={formState.isSubmitting} onClose={onClose}>
       <Text tone="secondary">{WHAT_GOES[role]} This cannot be undone.</Text>
       <FormTextField
         control={control}

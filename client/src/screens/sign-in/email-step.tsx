@@ -3,7 +3,7 @@ import { requestCodeBody } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { account } from "@/account";
-import { describeError } from "@/api";
+import { describeError, type CodeOutcome } from "@/api";
 import { Button, confirm, ErrorState, FormTextField } from "@/ui";
 
 function confirmDisplacing(address: string): Promise<boolean> {
@@ -17,7 +17,7 @@ function confirmDisplacing(address: string): Promise<boolean> {
 
 interface EmailStepProps {
   initialEmail: string;
-  onSent: (email: string) => void;
+  onSent: (email: string, outcome: CodeOutcome) => void;
 }
 
 export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElement {
@@ -30,8 +30,7 @@ export function EmailStep({ initialEmail, onSent }: EmailStepProps): ReactElemen
     const displaced = account.displacedBy(email);
     if (displaced && !(await confirmDisplacing(displaced))) return;
     try {
-      await account.requestCode(email);
-      onSent(email);
+      onSent(email, await account.requestCode(email));
     } catch (error) {
       setError("root", { message: describeError(error) });
     }

@@ -1,33 +1,39 @@
+import { MINUTE_MS } from "@senior-pet-care/core";
 import { useEffect, useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useStore } from "zustand";
 import { account } from "@/account";
-import { useOnline } from "@/platform/network";
-import { Banner, Card, Logo, Text } from "@/ui";
+import type { CodeOutcome } from "@/api";
+import { Card, Logo, Text } from "@/ui";
 import { setPageTitle } from "@/ui/page";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
-
-function Notice(): ReactElement | null {
-  const { resident, signedIn, deleted } = useStore(account.state);
-  if (!useOnline()) {
-    return <Banner tone="warning" icon="cloud-offline-outline" title="You're offline" message="Connect to sign in." />;
-  }
-  if (deleted) return <Banner tone="success" message="Your account and its data have been deleted." />;
-  if (!resident || signedIn) return null;
-  return <Banner title="Please sign in again" message="Everything that you saved is still on this device." />;
-}
+import { Notices } from "./notices";
 
 export function SignInScreen(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const [email, setEmail] = useState(() => account.state.getState().resident?.email ?? "");
-  const [isSent, setIsSent] = useState(false);
+  const [{ email, awaitsCode }, setStep] = useState(account.resumeSignIn);
+  const [request, setRequest] = useState<CodeOutcome>();
   useEffect(() => setPageTitle("Sign in"), []);
+  // A device that is left on this screen has no other way to hear that its account was deleted.
+  useEffect(() => {
+    const timer = setInterval(account.forgetDeleted, MINUTE_MS);
+    return () => clearInterval(timer);
+  }, []);
 
-  function askForCode(address: string): void {
-    setEmail(address);
-    setIsSent(true);
+  useEffect(
+    () => account.state.subscribe((now, before) => now.deleted && !before.deleted && setStep(account.resumeSignIn())),
+    [],
+  );
+
+  function askForCode(address: string, outcome: CodeOutcome): void {
+    setRequest(outcome);
+    setStep({ email: address, awaitsCode: true });
+  }
+
+  function askForAddress(): void {
+    account.abandonCode();
+    setStep({ email, awaitsCode: false });
   }
 
   return (
@@ -44,12 +50,12 @@ export function SignInScreen(): ReactElement {
                 Daily health logs, medication reminders and a vet to call, for your old friend.
               </Text>
             </View>
-            <Notice />
+            <Notices />
             <Card>
-              {isSent ? (
-                <CodeStep email={email} onBack={() => setIsSent(false)} />
+              {awaitsCode ? (
+                <CodeStep email={email} firstOutcome={request} onBack={askForAddress} />
               ) : (
-                <EmailStep initialEmail={email} onSent={askForCode} />
+                <EmailStep key={email} initialEmail={email} onSent={askForCode} />
               )}
             </Card>
           </View>

@@ -33,7 +33,12 @@ test("signs in with the right keypads, and keeps the tokens where a locked phone
   await waitFor(() => expect(currentUser()).toEqual(user));
   const { baseURL, url, data } = mockSend.mock.lastCall[0];
   expect(baseURL + url).toBe("https://server.test/auth/verify");
-  expect(JSON.parse(data)).toEqual({ email: "ann@example.com", code: "123456", refreshCookie: false });
+  expect(JSON.parse(data)).toEqual({
+    email: "ann@example.com",
+    code: "123456",
+    retryKey: expect.any(String),
+    refreshCookie: false,
+  });
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith("tokens", expect.stringContaining('"refresh"'), {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
