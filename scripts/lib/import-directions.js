@@ -34,11 +34,15 @@ const MAY_IMPORT = {
     db: [],
     gateways: [],
     account: ["db", "gateways"],
+    audit: ["db"],
     records: ["account", "db"],
-    calls: ["records", "account", "db", "gateways"],
+    calls: ["audit", "records", "account", "db", "gateways"],
     erasure: ["calls", "account", "db"],
     http: ["erasure", "calls", "records", "account", "db"],
     socket: ["http", "calls", "account", "db"],
+    revocations: ["erasure", "account", "db"],
+    metrics: ["http", "calls", "gateways"],
+    commands: ["revocations", "erasure", "audit", "calls", "account", "db", "gateways"],
   },
 };
 

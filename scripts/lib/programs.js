@@ -24,12 +24,14 @@ const PROGRAMS = [
   { name: "chromium", find: findChromium, files: /\.spec\.ts$/ },
   { name: "postgresql", find: () => find("initdb", [...pathFolders(), ...postgresFolders()]), files: /\.postgres\./ },
   { name: "coturn", find: () => find("turnserver"), files: /\.coturn\./ },
+  { name: "nginx-light", find: () => find("nginx", [...pathFolders(), "/usr/sbin"]), files: /\.nginx\./ },
+  { name: "pgbouncer", find: () => find("pgbouncer", [...pathFolders(), "/usr/sbin"]), files: /\.pgbouncer\./ },
   { name: "iproute2", find: () => find("ip"), files: /\.netns\./ },
   { name: "socat", find: () => find("socat"), files: /\.netns\./ },
 ];
 
-/** No package gives this: the tests that lose packets make network namespaces. */
-const NAMESPACES = { name: "root on Linux", files: /\.netns\./ };
+/** No package gives this: the tests that lose packets make network namespaces, and one that fills a disk mounts it. */
+const NAMESPACES = { name: "root on Linux", files: /\.(netns|mount)\./ };
 const isRoot = process.getuid?.() === 0;
 
 const absent = () => PROGRAMS.filter((program) => !program.find());

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { describe, expect, it } from "vitest";
-import { loadConfig, loadDatabaseConfig } from "./config";
+import { loadConfig, loadCommandConfig } from "./config";
 import { SETTING_NAMES } from "./settings";
 import { productionEnv } from "./testing";
 
@@ -47,7 +47,7 @@ describe("a production server", () => {
     expect(() => loadConfig({ NODE_ENV: "production" })).toThrow(
       /DATABASE_URL.*TOKEN_SECRET.*SMTP_URL.*MAIL_FROM.*TURN_URLS.*TURN_SECRET.*TLS_CERT_FILE.*TRUSTED_PROXIES/s,
     );
-    expect(() => loadDatabaseConfig({ NODE_ENV: "production" })).toThrow("DATABASE_URL");
+    expect(() => loadCommandConfig({ NODE_ENV: "production" })).toThrow("DATABASE_URL");
   });
 
   it.each([
@@ -65,6 +65,10 @@ describe("a production server", () => {
     ["TURN_URLS", "stun:relay.example.com"],
     ["TURN_RELAY_ONLY", "maybe"],
     ["TLS_KEY_FILE", "key.pem"],
+    ["NODE_ENV", ""],
+    ["NODE_ENV", "development"],
+    ["NODE_ENV", "prod"],
+    ["METRICS_PORT", "yes"],
     ["PORT", "eighty"],
     ["PORT", "70000"],
   ])("refuses an unsafe or mistyped %s (%#), naming it", (name, value) => {

@@ -6,6 +6,8 @@ import { openBus, type Bus } from "./db/bus";
 import type { Db, Driver } from "./db/driver";
 import { createMailer, type Mailer } from "./gateways/mail";
 import { createRelay, type Relay } from "./gateways/relay";
+import { countingFailures } from "./metrics/count-mail";
+import { createMetrics, type Metrics } from "./metrics/metrics";
 
 export interface Context extends Authenticator {
   config: Config;
@@ -14,6 +16,7 @@ export interface Context extends Authenticator {
   log: FastifyBaseLogger;
   mailer: Mailer;
   relay: Relay;
+  metrics: Metrics;
   /** Epoch milliseconds. The only clock: SQL never asks for the time. */
   now(): number;
   /** Signs tokens and keys hashes. It is the same in every process, and after a restart. */
@@ -29,6 +32,7 @@ export async function createContext(
   const { db } = driver;
   const secret = new TextEncoder().encode(config.tokenSecret ?? (await loadLocalSecret(db)));
   const bus = await openBus(driver, log);
+  const metrics = createMetrics();
   return {
     config,
     db,
@@ -36,7 +40,8 @@ export async function createContext(
     log,
     now,
     secret,
-    mailer: createMailer(config, log),
+    metrics,
+    mailer: countingFailures(createMailer(config, log), metrics),
     relay: createRelay(config.relay),
     ...createAuthenticator({ db, now, secret }),
   };

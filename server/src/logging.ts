@@ -1,5 +1,6 @@
 import type { FastifyRequest, FastifyServerOptions } from "fastify";
 import type { Config } from "./config";
+import { OperatorError } from "./operator-error";
 
 interface LoggedError {
   type: string;
@@ -15,7 +16,10 @@ const CODES_WITH_SAFE_MESSAGES = /^(08|28|42|53|57|ECONN|ETIMEDOUT|ENOTFOUND|ESO
 function describeError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error, message: "", stack: "" };
   const { code, constraint, query, responseCode } = error as Error & Record<string, unknown>;
-  const isSafe = code === undefined ? error instanceof TypeError : CODES_WITH_SAFE_MESSAGES.test(String(code));
+  const isSafe =
+    code === undefined
+      ? error instanceof TypeError || error instanceof OperatorError
+      : CODES_WITH_SAFE_MESSAGES.test(String(code));
   const stack = error.stack ?? "";
   const messageAt = stack.indexOf(error.message);
   return {

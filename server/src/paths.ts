@@ -1,5 +1,6 @@
 import { fileURLToPath } from "node:url";
 
-// Both hold from server/src and from the bundle in server/dist.
+// These hold from server/src and from the bundle in server/dist.
 export const MIGRATIONS_DIR = fileURLToPath(new URL("../migrations", import.meta.url));
+export const MANIFEST_FILE = fileURLToPath(new URL("../../package.json", import.meta.url));
 export const WEB_DIR = fileURLToPath(new URL("../../client/dist", import.meta.url));

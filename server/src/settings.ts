@@ -26,9 +26,14 @@ const proxyAddress = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], "must list IP addresses or ranges, like 10.0.0.0/8")
   .refine((range) => !range.endsWith("/0"), "must not trust every address");
 
+const port = z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65535, PORT_MESSAGE);
+
 const settingsSchema = z.object({
+  NODE_ENV: z.enum(["production", "development", "test"], "must be production, development or test").optional(),
   HOST: z.string().optional(),
-  PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65535, PORT_MESSAGE).default(3000),
+  PORT: port.default(3000),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: port.optional(),
   DATA_DIR: z.string().default(".data"),
   DATABASE_URL: z
     .string()
@@ -51,6 +56,7 @@ const settingsSchema = z.object({
   ).refine((urls) => urls?.some((url) => url.startsWith("turn")) ?? true, "must include a turn: or turns: address"),
   TURN_SECRET: secret,
   TURN_RELAY_ONLY: z.stringbool({ truthy: ["true"], falsy: ["false"], error: "must be true or false" }).default(false),
+  PRIVACY_URL: z.url({ protocol: /^https$/, error: "must start with https://" }).optional(),
   REQUESTS_PER_MINUTE: z.coerce.number(RATE_MESSAGE).int(RATE_MESSAGE).min(1, RATE_MESSAGE).default(6000),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], "must be debug, info, warn, error or silent")

@@ -1,5 +1,5 @@
 import { emailField, requiredText } from "@senior-pet-care/core";
-import { eq, inArray } from "drizzle-orm";
+import { eq, inArray, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
 import { users, vetProfiles } from "../db/schema/accounts";
@@ -53,13 +53,21 @@ export function listVets({ db }: Pick<Context, "db">): Promise<VetListing[]> {
     .orderBy(users.email);
 }
 
-/** The account and its notes stay, but it can no longer see the queue or take a call. */
-export async function withdrawVet({ db, bus }: Dependencies, email: string): Promise<void> {
-  const [vet] = await db
+/** The accounts and their notes stay, but they can no longer see the queue or take a call. Gives how many matched. */
+export async function withdrawVets({ db, bus }: Dependencies, which: SQL): Promise<number> {
+  const vets = await db
     .update(vetProfiles)
     .set({ verified: false, available: false })
-    .where(inArray(vetProfiles.userId, db.select({ id: users.id }).from(users).where(eq(users.email, email))))
+    .where(which)
     .returning({ userId: vetProfiles.userId });
-  if (!vet) throw new OperatorError(`No vet has the address ${email}.`);
-  await bus.publish(ACCOUNT_CHANGED, { userId: vet.userId, change: "withdrawn" } satisfies AccountChange);
+  await Promise.all(
+    vets.map(({ userId }) => bus.publish(ACCOUNT_CHANGED, { userId, change: "withdrawn" } satisfies AccountChange)),
+  );
+  return vets.length;
+}
+
+export async function withdrawVet(context: Dependencies, email: string): Promise<void> {
+  const withAddress = context.db.select({ id: users.id }).from(users).where(eq(users.email, email));
+  const count = await withdrawVets(context, inArray(vetProfiles.userId, withAddress));
+  if (count === 0) throw new OperatorError(`No vet has the address ${email}.`);
 }

@@ -25,6 +25,9 @@ export function announceMoves(context: Pick<Context, "bus">, moved: Consultation
   for (const consultation of moved) announce(context, { kind: "moved", consultation });
 }
 
-export function onCallEvent({ bus }: Pick<Context, "bus">, listener: (event: CallEvent) => void): () => void {
+export function onCallEvent(
+  { bus }: Pick<Context, "bus">,
+  listener: (event: CallEvent, isOwn: boolean) => void,
+): () => void {
   return bus.subscribe(TOPIC, listener);
 }

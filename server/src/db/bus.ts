@@ -8,7 +8,8 @@ const CHANNEL = "senior_pet_care";
 const PIECE_LENGTH = 7900;
 
 type Envelope = [topic: string, message: unknown];
-type Handler<Message> = (message: Message) => unknown;
+/** `isOwn` is true in the one process that published the message. */
+type Handler<Message> = (message: Message, isOwn: boolean) => unknown;
 
 /** Carries JSON messages to every server process on the database, this one included. */
 export interface Bus {
@@ -30,10 +31,10 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
   let lastSend = Promise.resolve();
   let pieces: string[] = [];
 
-  function deliver([topic, message]: Envelope): void {
+  function deliver([topic, message]: Envelope, isOwn: boolean): void {
     handlers.get(topic)?.forEach(async (handler) => {
       try {
-        await handler(message as never);
+        await handler(message as never, isOwn);
       } catch (error) {
         log.error({ err: error, topic }, "bus subscriber failed");
       }
@@ -59,7 +60,7 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
     if (remaining !== "0") return;
     const text = Buffer.from(pieces.splice(0).join(""), "base64").toString();
     try {
-      (JSON.parse(text) as Envelope[]).forEach(deliver);
+      (JSON.parse(text) as Envelope[]).forEach((envelope) => deliver(envelope, false));
     } catch (error) {
       log.warn({ err: error }, "unreadable bus message");
     }
@@ -75,7 +76,7 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
     onPayload: receive,
     onReconnect() {
       pieces = [];
-      deliver([RECONNECTED, undefined]);
+      deliver([RECONNECTED, undefined], true);
     },
   });
 
@@ -84,7 +85,7 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
       if (outbox.push([topic, message]) === 1) {
         lastSend = lastSend.then(sendOutbox).catch((error: unknown) => log.warn({ err: error }, "bus messages lost"));
       }
-      deliver([topic, message]);
+      deliver([topic, message], true);
       return lastSend;
     },
     subscribe,

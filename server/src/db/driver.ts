@@ -21,7 +21,7 @@ export interface Listener {
 export interface Driver {
   db: Db;
   /** Gives `work` one connection to itself, inside a transaction and with no time limit. */
-  inScriptTransaction(work: (run: ScriptRunner) => Promise<void>): Promise<void>;
+  inScriptTransaction<Result>(work: (run: ScriptRunner) => Promise<Result>): Promise<Result>;
   listen(channel: string, listener: Listener): Promise<void>;
   close(): Promise<void>;
 }

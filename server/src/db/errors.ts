@@ -11,6 +11,12 @@ export function sqlStateOf(error: unknown): string | undefined {
   return cause instanceof Error && "severity" in cause && "code" in cause ? String(cause.code) : undefined;
 }
 
+/** The database's own words for a failure, without the query that Drizzle puts round them. */
+export function reasonOf(error: unknown): string {
+  const { message, code } = (error instanceof DrizzleQueryError ? error.cause : error) as NodeJS.ErrnoException;
+  return message || String(code);
+}
+
 /** True when the same request may well succeed in a moment. */
 export function isDatabaseUnavailable(error: unknown): boolean {
   const state = sqlStateOf(error);

@@ -3,26 +3,33 @@ import type { FastifyBaseLogger } from "fastify";
 import pg from "pg";
 import { OperatorError } from "../operator-error";
 import type { Db, Driver } from "./driver";
-import { ConnectionError, isDatabaseUnavailable } from "./errors";
+import { ConnectionError, isDatabaseUnavailable, reasonOf } from "./errors";
 import { listenOnPostgres } from "./postgres-listener";
 
 const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 10_000;
 
+const APPLICATION_NAME = "senior-pet-care";
+/** How `pg_stat_activity` names the one connection that each running server always holds. */
+export const LISTENER_NAME = `${APPLICATION_NAME} listener`;
+
+// Set after connecting, because PgBouncer refuses start-up parameters that it does not know.
+const FORMATS = "set timezone = 'UTC'; set datestyle = 'ISO'";
+const TIMEOUTS = `set statement_timeout = ${STATEMENT_TIMEOUT_MS};
+  set idle_in_transaction_session_timeout = ${STATEMENT_TIMEOUT_MS}`;
+
 export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Driver> {
   const options: pg.ClientConfig = {
     connectionString: url,
-    application_name: "senior-pet-care",
-    options: "-c timezone=UTC -c datestyle=ISO",
+    application_name: APPLICATION_NAME,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
   };
   const pool = new pg.Pool({
     ...options,
     max: POOL_SIZE,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
-    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    onConnect: (client) => client.query(`${FORMATS}; ${TIMEOUTS}`),
     // The database's own timeout cannot help when the database is what has gone.
     query_timeout: STATEMENT_TIMEOUT_MS + 2000,
   });
@@ -31,9 +38,9 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
   // The pool listens only to idle connections; an unheard error on a borrowed one would end the process.
   pool.on("connect", (client) => client.on("error", noteLoss));
 
-  await pool.query("select 1").catch(async (error: NodeJS.ErrnoException) => {
+  await pool.query("select 1").catch(async (error: unknown) => {
     await pool.end();
-    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${error.message || error.code}`);
+    throw new OperatorError(`Cannot reach the database in DATABASE_URL: ${reasonOf(error)}`, { cause: error });
   });
 
   const db = drizzle(pool) as Db;
@@ -60,15 +67,18 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
       const client = new pg.Client(options).on("error", noteLoss);
       await client.connect();
       try {
-        await client.query("begin");
-        await work(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
+        await client.query(`${FORMATS}; begin`);
+        const result = await work(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
         await client.query("commit");
+        return result;
       } finally {
         await client.end();
       }
     },
     async listen(channel, listener) {
-      stopListeners.push(await listenOnPostgres(options, channel, listener, log));
+      stopListeners.push(
+        await listenOnPostgres({ ...options, application_name: LISTENER_NAME }, channel, listener, log),
+      );
     },
     async close() {
       await Promise.all([...stopListeners.map((stop) => stop()), pool.end()]);

@@ -34,9 +34,12 @@ describe("deleting an owner's account", () => {
     const filled = await tablesHolding(...tracesOf(leaving));
     const unfilled = Object.keys(await readAllTables(server.context.db)).filter((name) => !filled.includes(name));
     expect(unfilled).toEqual([
+      "audit_events",
       "erased_accounts",
       "migrations",
+      "revocations",
       "secrets",
+      "service",
       "sign_in_codes",
       "sign_in_counters",
       "vet_profiles",

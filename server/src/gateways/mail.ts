@@ -1,7 +1,8 @@
 import { Refusal } from "@senior-pet-care/core";
 import type { FastifyBaseLogger } from "fastify";
 import nodemailer, { type Transporter } from "nodemailer";
-import { isLoopback, type Config, type MailConfig } from "../config";
+import { isLoopback, parseAddress } from "../addresses";
+import type { Config, MailConfig } from "../config";
 
 // The app gives a request 15 s, and should hear that mail is down before then.
 const SMTP_TIMEOUT_MS = 5000;
@@ -51,7 +52,7 @@ function createTransport({ url }: MailConfig): Transporter {
   const { protocol, hostname, port, username, password } = new URL(url);
   const isOnThisMachine = isLoopback(hostname);
   return nodemailer.createTransport({
-    host: hostname.replace(/^\[|\]$/g, ""),
+    host: parseAddress(hostname)?.toString() ?? hostname,
     port: Number(port) || undefined,
     secure: protocol === "smtps:",
     requireTLS: !isOnThisMachine,

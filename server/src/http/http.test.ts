@@ -113,10 +113,20 @@ describe("the rate limit", () => {
     expect((await colleague.call("GET", "/info")).status).toBe(200);
   });
 
+  it("counts requests for unknown addresses with all the rest", async () => {
+    const user = await server.signIn();
+    for (let sent = 0; sent < REQUESTS_PER_MINUTE; sent++)
+      expect((await user.call("GET", "/nowhere")).status).toBe(404);
+
+    expect([(await user.call("GET", "/nowhere")).status, (await user.call("GET", "/info")).status]).toEqual([429, 429]);
+  });
+
   it.each([
     ["2001:db8::1", "2001:0DB8:0:0:ffff::2", true],
     ["2001:db8::1", "2001:db8:0:1::1", false],
     ["::ffff:192.0.2.1", "192.0.2.1", true],
+    ["::ffff:c000:201", "192.0.2.1", true],
+    ["fe80::1%eth0", "fe80::2", true],
     ["::ffff:192.0.2.1", "::ffff:192.0.2.2", false],
   ])("counts %s and %s as one client: %s", (first, second, isSame) => {
     expect(clientOf({ ip: first }) === clientOf({ ip: second })).toBe(isSame);

@@ -1,29 +1,22 @@
-import { isIP } from "node:net";
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE_MS, Refusal } from "@senior-pet-care/core";
 import type { FastifyRequest } from "fastify";
 import helmet from "helmet";
 import { TooFast } from "../account/quotas";
-import { isLoopback, type Config } from "../config";
+import { isLoopback, parseAddress, subscriberOf } from "../addresses";
+import type { Config } from "../config";
 import type { Context } from "../context";
 import type { App } from "./app-type";
 import { bearerToken } from "./guard";
 
-/** One IPv6 subscriber holds a whole /64, so that is the client. */
+/** Who a request came from, for limits. A socket that has already closed has no address. */
 export function clientOf({ ip }: Pick<FastifyRequest, "ip">): string {
-  const address = String(ip).replace(/^::ffff:(?=\d+\.)|%.*/gi, "");
-  if (isIP(address) !== 6) return address;
-  const [head = [], tail = []] = address.split("::").map((half) => half.split(":").filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill("0"), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(":");
+  return subscriberOf(String(ip));
 }
 
 /** A name that an attacker's DNS cannot point here. Bare addresses include an Android emulator's 10.0.2.2. */
 function isBeyondDns(hostname: string): boolean {
-  return isIP(hostname.replace(/^\[|\]$/g, "")) !== 0 || /(^|\.)localhost$/i.test(hostname);
+  return parseAddress(hostname) !== null || /(^|\.)localhost$/i.test(hostname);
 }
 
 function foreignRequestRefusal(request: FastifyRequest, config: Config): Refusal | undefined {
@@ -69,10 +62,12 @@ export async function registerProtection(app: App, context: Context): Promise<vo
 
   app.addHook("onRequest", (request, reply, done) => {
     reply.header("cache-control", "no-store");
-    setSecurityHeaders(request.raw, reply.raw, () => done(foreignRequestRefusal(request, config)));
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
   await app.register(rateLimit, {
+    // The plugin's own hooks are on routes, so a request for an unknown address would meet none.
+    global: false,
     max: config.requestsPerMinute,
     timeWindow: MINUTE_MS,
     cache: 50_000,
@@ -84,4 +79,6 @@ export async function registerProtection(app: App, context: Context): Promise<vo
     },
     errorResponseBuilder: (_request, { ttl }) => new TooFast(ttl),
   });
+  app.addHook("onRequest", app.rateLimit());
+  app.addHook("onRequest", (request, _reply, done) => done(foreignRequestRefusal(request, config)));
 }

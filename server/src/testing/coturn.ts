@@ -6,8 +6,11 @@ import { freePort, isListening, startProgram } from "./programs";
 
 export type TestCoturn = Awaited<ReturnType<typeof startCoturn>>;
 
-/** A real relay. `env` points a server at it. `through` is a command that runs it in a network namespace. */
-export async function startCoturn({ address = "127.0.0.1", through = [] as string[] } = {}) {
+/**
+ * A real relay. `env` points a server at it. `through` is a command that runs it in a network namespace, and `settings`
+ * are lines of a turnserver.conf.
+ */
+export async function startCoturn({ address = "127.0.0.1", through = [] as string[], settings = [] as string[] } = {}) {
   const folder = await mkdtemp(join(tmpdir(), "senior-pet-care-coturn-"));
   const port = await freePort();
   const secret = randomBytes(32).toString("hex");
@@ -23,6 +26,7 @@ export async function startCoturn({ address = "127.0.0.1", through = [] as strin
     "--realm=localhost",
     "--allow-loopback-peers",
     "--relay-threads=1",
+    ...settings.map((setting) => `--${setting}`),
     "--no-cli",
     "--no-tls",
     "--no-dtls",

@@ -1,6 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import { fileURLToPath, pathToFileURL } from "node:url";
 import type { SignIn } from "@senior-pet-care/core";
 import type { Environment } from "../settings";
@@ -11,6 +13,9 @@ import type { TestSmtp } from "./smtp";
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
 const CLI = fileURLToPath(new URL("../cli.ts", import.meta.url));
 
+/** For servers on PostgreSQL, whose revocation logs each have a name of their own. */
+const SHARED_DATA_DIR = join(tmpdir(), `senior-pet-care-logs-${process.getuid?.()}`);
+
 /** Node's arguments for running a TypeScript file. */
 export const fromSource = (entry: string) => ["--import", TSX, entry];
 
@@ -18,7 +23,7 @@ export const fromSource = (entry: string) => ["--import", TSX, entry];
 export function runCli(args: string[], env: Environment, nodeArgs = fromSource(CLI)): Program {
   return startProgram(process.execPath, [...nodeArgs, ...args], {
     cwd: fileURLToPath(new URL(".", import.meta.url)),
-    env: { PATH: process.env.PATH, ...env },
+    env: { PATH: process.env.PATH, DATA_DIR: SHARED_DATA_DIR, ...env },
   });
 }
 
