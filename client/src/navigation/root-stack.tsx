@@ -19,6 +19,7 @@ export function RootStack(): ReactElement {
       </Stack.Protected>
       <Stack.Protected guard={Boolean(role)}>
         <Stack.Screen name="call" options={{ animation: "none" }} />
+        <Stack.Screen name="check" />
       </Stack.Protected>
     </Stack>
   );

@@ -33,7 +33,8 @@ export async function deleteRetiredChannels(expo: typeof Expo): Promise<void> {
   for (const id of RETIRED_IDS) await expo.deleteNotificationChannelAsync(id);
 }
 
-/** False if its user has turned it off. One that has not been needed yet counts as on. */
-export async function isChannelOn(expo: typeof Expo, channel: ChannelName): Promise<boolean> {
-  return (await expo.getNotificationChannelAsync(CHANNELS[channel].id))?.importance !== expo.AndroidImportance.NONE;
+/** False if the user has turned one off, or made it silent. One that has not been needed yet counts as on. */
+export async function areChannelsOn(expo: typeof Expo, names: ChannelName[]): Promise<boolean> {
+  const channels = await Promise.all(names.map((name) => expo.getNotificationChannelAsync(CHANNELS[name].id)));
+  return channels.every((channel) => !channel || channel.importance >= expo.AndroidImportance.DEFAULT);
 }

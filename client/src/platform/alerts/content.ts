@@ -1,6 +1,6 @@
 import { alertSchema, SNOOZE_MINUTES, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
-import type { AlertAnswer } from "./types";
+import type { AlertAnswer, TestArrival } from "./types";
 
 const SNOOZE = { action: "snooze", title: `Snooze ${SNOOZE_MINUTES} min` };
 
@@ -33,6 +33,13 @@ const dataSchema = z
 
 export function readNotificationData(data: unknown): Pick<AlertAnswer, "alert" | "href"> {
   return dataSchema.parse(data);
+}
+
+/** Null for any alert but a test. */
+export function arrivalOf(alert: Alert | null, shownAtMs: number, appWasOpen: boolean): TestArrival | null {
+  return alert?.kind === "test" && "atMs" in alert.trigger
+    ? { dueAtMs: alert.trigger.atMs, shownAtMs, appWasOpen }
+    : null;
 }
 
 export function readAction(identifier: string): AlertAnswer["action"] {

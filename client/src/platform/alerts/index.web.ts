@@ -1,8 +1,14 @@
 import { LATE_ALERT_MS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
 import { canNotify, closeInBrowser, showInBrowser } from "../browser-notifications";
-import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
-import { ALERT_ID_PREFIX, type AlertDevice, type AlertListeners, type NotificationPermission } from "./types";
+import { ALERT_BUTTONS, arrivalOf, readAction, readNotificationData } from "./content";
+import {
+  ALERT_ID_PREFIX,
+  type AlertDevice,
+  type AlertListeners,
+  type NotificationPermission,
+  type TestArrival,
+} from "./types";
 
 /** public/notification-clicks.js leaves each click in this cache, and says so on the channel of the same name. */
 const CLICKS = "notification-clicks";
@@ -12,6 +18,7 @@ const MAX_WAIT_MS = 5 * SECOND_MS;
 const clickSchema = z.object({ action: z.string(), data: z.unknown(), shownAtMs: z.number(), clickedAtMs: z.number() });
 
 const pending = new Map<string, { alert: Alert; atMs: number }>();
+const arrivals = new Map<string, TestArrival>();
 let timer: ReturnType<typeof setTimeout> | undefined;
 let listeners: AlertListeners | undefined;
 
@@ -20,14 +27,16 @@ function permission(): NotificationPermission {
   return Notification.permission === "default" ? "undetermined" : Notification.permission;
 }
 
-function show(alert: Alert): Promise<void> {
+async function show(alert: Alert): Promise<void> {
   const options = {
     body: alert.body,
     tag: ALERT_ID_PREFIX + alert.id,
     data: { alert },
     actions: ALERT_BUTTONS[alert.kind],
   };
-  return showInBrowser(alert.title, options);
+  await showInBrowser(alert.title, options);
+  const arrival = permission() === "granted" && arrivalOf(alert, Date.now(), !document.hidden);
+  if (arrival) arrivals.set(alert.id, arrival);
 }
 
 function showDue(): void {
@@ -99,6 +108,7 @@ export const alertDevice: AlertDevice = {
       shownAtMs: 0,
     })),
   dismiss: (id) => closeInBrowser(ALERT_ID_PREFIX + id),
+  testArrival: async (id) => arrivals.get(id) ?? null,
   listen(next) {
     listeners = next;
     if (!canNotify) return;

@@ -38,6 +38,12 @@ test("turning off the channel of such alerts is noticed", async () => {
   expect(await device.access()).toMatchObject({ channelOn: false });
 });
 
+test("notifications that Android 13 has permitted but switched off count as denied", async () => {
+  const { system, device } = phone("android");
+  system.switchedOff = true;
+  expect(await device.access()).toMatchObject({ permission: "denied" });
+});
+
 test("iOS is given no null to store, and hands the alert back whole", async () => {
   const { device } = phone("ios");
   const daily = { ...ALERT, trigger: { time: "08:00", timeZone: "UTC", weekday: null } };

@@ -1,8 +1,8 @@
 import { ANDROID_LIMITS, IOS_LIMITS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import type * as Expo from "expo-notifications";
-import { deleteRetiredChannels, isChannelOn, openChannel, type ChannelName } from "./channels";
-import { ALERT_BUTTONS, readAction, readNotificationData } from "./content";
-import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert } from "./types";
+import { areChannelsOn, deleteRetiredChannels, openChannel, type ChannelName } from "./channels";
+import { ALERT_BUTTONS, arrivalOf, readAction, readNotificationData } from "./content";
+import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert, type TestArrival } from "./types";
 
 // iOS rejects a date that has just passed, after cutting it to whole seconds, and Android drops one in silence.
 const MIN_LEAD_MS = 2 * SECOND_MS;
@@ -37,6 +37,7 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
   const shownAtMs = ({ date }: Expo.Notification): number => (isIos ? date * SECOND_MS : date);
   const channelIds: Partial<Record<ChannelName, string>> = {};
   const channelId = async (name: ChannelName): Promise<string> => (channelIds[name] ??= await openChannel(expo, name));
+  const arrivals = new Map<string, TestArrival>();
   let isPrepared = false;
 
   async function prepare(): Promise<void> {
@@ -81,16 +82,24 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
     };
   }
 
+  function noteArrival(notification: Expo.Notification, appWasOpen: boolean): void {
+    for (const { id, alert } of ownAlert(notification.request)) {
+      const arrival = arrivalOf(alert, shownAtMs(notification), appWasOpen);
+      if (arrival && arrival.dueAtMs !== arrivals.get(id)?.dueAtMs) arrivals.set(id, arrival);
+    }
+  }
+
   return {
     limits: isIos ? IOS_LIMITS : ANDROID_LIMITS,
     needsOpenApp: false,
     readAnswer,
     async access() {
       await prepare();
-      const { granted, canAskAgain } = await expo.getPermissionsAsync();
+      // On Android 13, `granted` stays true when notifications are allowed but switched off.
+      const { status, granted, canAskAgain } = await expo.getPermissionsAsync();
       return {
-        permission: granted ? "granted" : canAskAgain ? "undetermined" : "denied",
-        channelOn: isIos || ((await isChannelOn(expo, "reminders")) && (await isChannelOn(expo, "alarms"))),
+        permission: status === "granted" ? "granted" : canAskAgain && !granted ? "undetermined" : "denied",
+        channelOn: isIos || (await areChannelsOn(expo, ["reminders", "alarms"])),
         exact: await allowsExactAlarms(),
       };
     },
@@ -122,8 +131,13 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
         ownAlert(notification.request).map((held) => ({ ...held, shownAtMs: shownAtMs(notification) })),
       ),
     dismiss: (id) => expo.dismissNotificationAsync(ALERT_ID_PREFIX + id),
+    async testArrival(id) {
+      for (const notification of await expo.getPresentedNotificationsAsync()) noteArrival(notification, false);
+      return arrivals.get(id) ?? null;
+    },
     listen({ onAnswer, onShown }) {
       const deliver = (response: Expo.NotificationResponse): void => {
+        noteArrival(response.notification, false);
         onAnswer(readAnswer(response)).then(() => expo.clearLastNotificationResponse(), console.error);
       };
       expo.setNotificationHandler({
@@ -135,7 +149,11 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
           shouldSetBadge: false,
         }),
       });
-      expo.addNotificationReceivedListener(() => setTimeout(onShown, SETTLE_MS));
+      // Both systems report this only to an app that is in front.
+      expo.addNotificationReceivedListener((notification) => {
+        noteArrival(notification, true);
+        setTimeout(onShown, SETTLE_MS);
+      });
       expo.addNotificationResponseReceivedListener(deliver);
       const atLaunch = expo.getLastNotificationResponse();
       if (atLaunch) deliver(atLaunch);

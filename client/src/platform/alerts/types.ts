@@ -1,13 +1,16 @@
-import type { Alert, AlertLimits } from "@senior-pet-care/core";
+import type { Alert, AlertLimits, Role } from "@senior-pet-care/core";
 
 /** Marks the reminders' own notifications. Any other, such as a call's, is left alone. */
 export const ALERT_ID_PREFIX = "reminder/";
+
+/** The test alert of "Check this phone". */
+export const CHECK_ALERT_ID = "check";
 
 export type NotificationPermission = "granted" | "denied" | "undetermined" | "unsupported";
 
 export interface AlertAccess {
   permission: NotificationPermission;
-  /** False if the owner has turned off one of Android's channels for reminders. */
+  /** False if the owner has turned off, or silenced, one of Android's channels for reminders. */
   channelOn: boolean;
   /** False if Android may deliver alerts late. */
   exact: boolean;
@@ -21,6 +24,23 @@ export interface HeldAlert {
 
 export interface ShownAlert extends HeldAlert {
   shownAtMs: number;
+}
+
+/** When a test alert really came. */
+export interface TestArrival {
+  dueAtMs: number;
+  shownAtMs: number;
+  appWasOpen: boolean;
+}
+
+/** One of the system's settings that can keep an alert from being noticed. */
+export interface SystemSwitch {
+  label: string;
+  onlyFor?: Role;
+  isRight(): Promise<boolean>;
+  whenRight: string;
+  whenWrong: string;
+  open: (() => Promise<void>) | null;
 }
 
 /** A tap on any of the app's notifications, or on one of its buttons. */
@@ -57,6 +77,8 @@ export interface AlertDevice {
   cancel(id: string): Promise<void>;
   shown(): Promise<ShownAlert[]>;
   dismiss(id: string): Promise<void>;
+  /** Null if the test alert has not come, or was swiped away unseen. */
+  testArrival(id: string): Promise<TestArrival | null>;
   /** For the life of the process. It also delivers the answer that started the app. */
   listen(listeners: AlertListeners): void;
 }

@@ -13,6 +13,7 @@ export interface AppProcess {
   beforeCall(name: string): Promise<void>;
   lastResponse: Expo.NotificationResponse | null;
   onResponse?(response: Expo.NotificationResponse): void;
+  onReceived?(notification: Expo.Notification): void;
   handler?: Expo.NotificationHandler;
 }
 
@@ -22,9 +23,11 @@ export function simulatedExpo(
   app: AppProcess = { beforeCall: async () => {}, lastResponse: null },
 ) {
   const permissions = () => ({
-    status: phone.permission,
+    status: phone.switchedOff ? "denied" : phone.permission,
     granted: phone.permission === "granted",
     canAskAgain: phone.permission !== "denied",
+    android: { interruptionFilter: phone.doNotDisturb ? 2 : 1 },
+    ios: { allowsSound: phone.soundAllowed, allowsDisplayOnLockScreen: true },
   });
   const calls = {
     getPermissionsAsync: permissions,
@@ -57,10 +60,13 @@ export function simulatedExpo(
   return {
     ...Object.fromEntries(asyncCalls),
     SchedulableTriggerInputTypes: { DATE: "date", CALENDAR: "calendar" },
-    AndroidImportance: { NONE: 2, HIGH: 6 },
+    AndroidImportance: { NONE: 2, DEFAULT: 5, HIGH: 6 },
     AndroidAudioUsage: { ALARM: ALARM_USAGE },
     setNotificationHandler: (handler: Expo.NotificationHandler) => void (app.handler = handler),
-    addNotificationReceivedListener: () => subscription,
+    addNotificationReceivedListener(listener: AppProcess["onReceived"]) {
+      app.onReceived = listener;
+      return subscription;
+    },
     addNotificationResponseReceivedListener(listener: AppProcess["onResponse"]) {
       app.onResponse = listener;
       return subscription;

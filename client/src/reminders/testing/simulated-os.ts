@@ -37,6 +37,10 @@ function nextCalendarMatch(
 export class SimulatedOs {
   permission: "granted" | "denied" | "undetermined" = "granted";
   exactAllowed = true;
+  soundAllowed = true;
+  doNotDisturb = false;
+  /** Android 13: the permission is held, but the app's notifications are off. */
+  switchedOff = false;
   readonly channels = new Map<string, Channel>();
   readonly categories = new Map<string, Expo.NotificationAction[]>();
   /** What the library lists. */

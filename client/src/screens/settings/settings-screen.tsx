@@ -1,4 +1,5 @@
 import { profileBody, type User } from "@senior-pet-care/core";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 import { account, clinicPhonePreference, useUser } from "@/account";
@@ -52,6 +53,14 @@ export function SettingsScreen(): ReactElement | null {
         )}
       </Card>
       <NotificationsCard role={user.role} />
+      <Card flush>
+        <ListRow
+          icon="phone-portrait-outline"
+          label="Check this phone"
+          hint="Tests alerts, the microphone, the camera and the connection."
+          onPress={() => router.push("/check")}
+        />
+      </Card>
       <UnitsCard />
       <CallStandIns />
       <Card flush eyebrow="Account">

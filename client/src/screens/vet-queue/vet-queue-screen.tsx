@@ -11,6 +11,7 @@ import { duty } from "@/platform/calls/duty";
 import { useOnline } from "@/platform/network";
 import { Banner, Card, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
 import { StartProblemBanner, StartProblemDialog } from "../call-shared/start-problem";
+import { FirstShiftOffer } from "../phone-check/first-shift-offer";
 import { RequestCard } from "./request-card";
 import { UnwrittenNotes } from "./unwritten-notes";
 
@@ -125,6 +126,7 @@ export function VetQueueScreen(): ReactElement {
       {presence?.verified && (
         <>
           <Availability available={presence.available} />
+          {!presence.available && <FirstShiftOffer />}
           {presence.available ? (
             <Requests isReachable={isReachable} />
           ) : (

@@ -1,0 +1,3 @@
+import type { SystemSwitch } from "./types";
+
+export const SYSTEM_SWITCHES: SystemSwitch[] = [];
