@@ -11,7 +11,7 @@ const microphonePermission = "The microphone lets you talk during a consultation
 
 const permissions = (...names: string[]): string[] => names.map((name) => `android.permission.${name}`);
 
-const onDuty = "Keeps a vet who has switched on Available connected, so that an owner's urgent call can ring.";
+const onDuty = "Keeps a vet who has switched on Available connected, so that an urgent call from an owner can ring.";
 
 /** expo-notifications claims remote push, and expo-task-manager background fetch. The app uses neither. */
 const withoutUnusedClaims: ConfigPlugin = (config) => {

@@ -7,6 +7,7 @@ import { clinicPhoneField } from "@/account/clinic-phone";
 import { usePreference } from "@/store";
 import { Card, ListRow, Screen } from "@/ui";
 import { CallStandIns } from "../call-stand-ins/call-stand-ins";
+import { PrivacyLink } from "../privacy/privacy-link";
 import { DeleteAccountRow } from "./delete-account-row";
 import { NotificationsCard } from "./notifications-card";
 import { SignOutRow } from "./sign-out-row";
@@ -67,6 +68,7 @@ export function SettingsScreen(): ReactElement | null {
         <SignOutRow role={user.role} />
         <DeleteAccountRow role={user.role} />
       </Card>
+      <PrivacyLink />
     </Screen>
   );
 }

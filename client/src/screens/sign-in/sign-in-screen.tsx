@@ -6,6 +6,7 @@ import { account } from "@/account";
 import type { CodeOutcome } from "@/api";
 import { Card, Logo, Text } from "@/ui";
 import { setPageTitle } from "@/ui/page";
+import { PrivacyLink } from "../privacy/privacy-link";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
 import { Notices } from "./notices";
@@ -58,6 +59,7 @@ export function SignInScreen(): ReactElement {
                 <EmailStep key={email} initialEmail={email} onSent={askForCode} />
               )}
             </Card>
+            <PrivacyLink />
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
