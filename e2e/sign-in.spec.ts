@@ -189,7 +189,7 @@ mailTest(
     for (let asked = 0; asked < 15; asked++) await server.call("POST", "/auth/request-code", { email });
     const { page } = await open.signedOut();
     await requestCode(page, email);
-    await expect(page.getByText("Enter the newest one")).toBeVisible();
+    await expect(page.getByText("Enter the newest 16-digit one")).toBeVisible();
     await expect(page.getByText("look in your spam folder")).toBeVisible();
     await screenshot(page, "sign-in-many-codes");
 

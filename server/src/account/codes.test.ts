@@ -66,6 +66,10 @@ describe("a mailed code", () => {
     expect((await verify(email, code)).status).toBe(status);
   });
 
+  it("is announced by /info, though the server is local", async () => {
+    expect((await server.call("GET", "/info")).body).toMatchObject({ local: true, sendsMail: true });
+  });
+
   it("is for one address, and the stand-in is for none", async () => {
     const code = await mailedCode(newAddress());
     expect((await verify(newAddress(), code)).status).toBe(401);

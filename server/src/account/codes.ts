@@ -24,7 +24,7 @@ const TRIES_PER_SHORT_CODE = 5;
 /** In the order in which every transaction locks them. */
 const QUOTAS_OF_ADDRESS = [SHORT_CODE_ALLOWANCE, CODES_PER_EMAIL];
 
-const MAILBOX_HAS_CODES = "Too many codes have been asked for. Enter the newest one that was sent to this address.";
+const MAILBOX_HAS_CODES = "Too many codes have been asked for. Enter the newest 16-digit one in this mailbox.";
 const NEEDS_LONG_CODE = "Too many codes have been tried on this network. Ask for a new one, which will be longer.";
 
 function codeMail(to: string, code: string): Mail {

@@ -62,7 +62,10 @@ export function CodeStep({ email, firstOutcome, onBack }: CodeStepProps): ReactE
       />
       {resend.data === "sent" && <Banner tone="success" message="A new code is on its way." />}
       {(resend.data ?? firstOutcome) === "already-sent" && (
-        <Banner tone="warning" message="Many codes have just been sent to this address. Enter the newest one." />
+        <Banner
+          tone="warning"
+          message="Many codes have just been sent to this address. Enter the newest 16-digit one."
+        />
       )}
       {failure && <ErrorState message={failure} />}
       <Button label="Sign in" busy={formState.isSubmitting} onPress={submit} />
