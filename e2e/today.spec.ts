@@ -1,5 +1,7 @@
 import type { TestServer } from "../server/src/testing";
+import { pullRows } from "../server/src/records/testing/rows";
 import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { pullRows } from "../server/src/records/testing/rows";
 import { doseRow, runUntil, shownAlerts, waitUntilSetFor } from "./harness/reminder-steps";
 
 test.use({ serverOptions: { now: "2027-01-11T13:20:00Z" } });
@@ -86,7 +88,7 @@ test("two devices share doses and reminders, and neither brings back the old one
     await doseRow(page, name).getByRole("button", { name: label }).click();
     await expect(doseRow(page, name)).toContainText(shows);
   };
-  const onServer = async () => (await user.call("GET", "/sync?cursor=0")).body;
+  const onServer = () => pullRows(user);
   await expect(doseRow(away.page, EVENING)).toBeVisible();
 
   await away.context.setOffline(true);

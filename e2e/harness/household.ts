@@ -1,5 +1,5 @@
 import { addCalendarDays, type Pet, type Reminder } from "@senior-pet-care/core";
-import { doseRow, save } from "../../server/src/records/testing/rows";
+import { doseRow, push, save } from "../../server/src/records/testing/rows";
 import type { TestUser } from "../../server/src/testing";
 import { seedLog, seedPet, seedReminder } from "./seed";
 
@@ -44,10 +44,9 @@ async function seedDosesGiven(owner: TestUser, reminder: Reminder): Promise<void
   for (let date = startDate; date <= TODAY; date = addCalendarDays(date, intervalDays ?? 1)) {
     const at = new Date(Date.parse(`${date}T${time}:00Z`) + 4 * 60_000).toISOString();
     if (date < daysAgo(14) || at > HOUSEHOLD_NOW) continue;
-    changes.push(save("doses", doseRow(reminder, { date, at, label: `${title} · ${dose} · ${time}` })));
+    changes.push(save("doses", doseRow(reminder, { date, at, label: `${title} · ${dose} · ${time}` }), owner.id));
   }
-  const { status, body } = await owner.call("POST", "/sync", { changes });
-  if (status !== 200) throw new Error(`POST /sync answered ${status}: ${JSON.stringify(body)}`);
+  await push(owner, ...changes);
 }
 
 /** A month in the life of a diabetic cat who is going off her food, and of an arthritic dog who is on the mend. */

@@ -13,6 +13,7 @@ const MAY_IMPORT = {
     calls: ["schemas", "time"],
     reminders: ["schemas", "time"],
     records: ["reminders", "schemas", "time"],
+    sync: ["records", "reminders", "schemas", "time"],
     trends: ["records", "schemas", "time"],
   },
   client: {
@@ -23,7 +24,7 @@ const MAY_IMPORT = {
     store: ["platform", "lib"],
     account: FOUNDATIONS,
     sync: FOUNDATIONS,
-    reminders: ["account", "store", "platform", "lib"],
+    reminders: ["account", "sync", "store", "platform", "lib"],
     calls: ["account", "sync", ...FOUNDATIONS],
     screens: ["ui", ...FEATURES, ...FOUNDATIONS],
     navigation: ["ui", ...FEATURES, ...FOUNDATIONS],
@@ -39,10 +40,10 @@ const MAY_IMPORT = {
     calls: ["audit", "records", "account", "db", "gateways"],
     erasure: ["calls", "account", "db"],
     http: ["erasure", "calls", "records", "account", "db"],
-    socket: ["http", "calls", "account", "db"],
+    socket: ["http", "calls", "records", "account", "db"],
     revocations: ["erasure", "account", "db"],
     metrics: ["http", "calls", "gateways"],
-    commands: ["revocations", "erasure", "audit", "calls", "account", "db", "gateways"],
+    commands: ["revocations", "erasure", "audit", "calls", "records", "account", "db", "gateways"],
   },
 };
 

@@ -24,6 +24,7 @@ import { registerSyncRoutes } from "./http/sync-routes";
 import { registerWebApp } from "./http/web-app";
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from "./limits";
 import { loggerOptions } from "./logging";
+import { createRecords } from "./records/service";
 import { registerSocket } from "./socket/socket-route";
 
 export interface Server {
@@ -64,9 +65,10 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   await registerWebApp(app, context.config.webDir);
   registerStatusRoutes(app, context);
   await registerAuthRoutes(app, context);
-  registerAccountRoutes(app, context);
-  registerRecordRoutes(app, context);
-  registerSyncRoutes(app, context);
+  const records = createRecords(context);
+  registerAccountRoutes(app, context, records);
+  registerRecordRoutes(app, context, records);
+  registerSyncRoutes(app, context, records);
   registerConsultationRoutes(app, context);
   await registerMessageRoutes(app, context);
   registerSocket(app, context);

@@ -1,6 +1,7 @@
 import { errorBodySchema, serverFrameSchema } from "@senior-pet-care/core";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, it } from "vitest";
+import { pull } from "./records/testing/rows";
 import { openSocket } from "./socket/testing/test-socket";
 import { startTestServer } from "./testing";
 import { createHousehold } from "./testing/household";
@@ -77,7 +78,8 @@ it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }
         examples: places.map((place) => [place, UNKNOWN_ID]),
       },
     );
-    for (const path of ["/sync", "/consultations", `/consultations/${id}`]) {
+    expect((await pull(household.owner)).status, `/sync after ${route}`).toBe(200);
+    for (const path of ["/pets", "/reminders", "/consultations", `/consultations/${id}`]) {
       expect((await household.owner.call("GET", path)).status, `${path} after ${route}`).toBe(200);
     }
   }

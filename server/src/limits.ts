@@ -7,10 +7,17 @@ export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 export const SILENCE_TIMEOUT_MS = 30 * SECOND_MS;
 export const MAX_DEVICE_TOKENS = 20;
 
-export const MAX_PETS = 200;
-export const MAX_REMINDERS = 5000;
-/** Records of all kinds, and tombstones. Ten pets, each logged and dosed twice a day for ten years, make 110,000. */
-export const MAX_ROWS_PER_ACCOUNT = 500_000;
+/** Ten pets, each logged and dosed twice a day for ten years, take about a fifth of it. */
+export const MAX_ACCOUNT_BYTES = 256 * 1024 * 1024;
+export const MAX_RECORD_BYTES = 512 * 1024;
+/** What a record is counted as beside its edits: its key and its indexes. */
+export const RECORD_OVERHEAD_BYTES = 200;
+/** A sync reply ends with the record that takes it past this. */
+export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+/** For a list that comes in one reply. */
+export const MAX_LIST_BYTES = 8 * 1024 * 1024;
+export const MAX_WAITING_PER_HOUSEHOLD = 100;
+export const MAX_SERIES_PER_HOUSEHOLD = 200;
 
 export interface Quota {
   name: string;

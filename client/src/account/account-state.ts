@@ -24,8 +24,6 @@ const stateSchema = z.object({
   serverInfo: optional(serverInfoSchema),
   /** A sign-out that the server has not heard of yet. */
   mustRevoke: z.boolean().default(false),
-  /** A restored backup ends sign-ins, so each new one offers the server what this device kept. */
-  mustResend: z.boolean().default(false),
   /** Clean-up is recorded before it starts, so that it finishes even if the app is killed half way. */
   mustCancelAlarms: z.boolean().default(false),
   /** Store ids. */

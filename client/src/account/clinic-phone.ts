@@ -1,19 +1,21 @@
-import { withPlainDigits } from "@senior-pet-care/core";
+import { profileSchema, withPlainDigits } from "@senior-pet-care/core";
 import { z } from "zod";
-import { definePreference } from "@/store/preferences";
 
-const PHONE_NUMBER = /^\(?\+?(?:[\s().\p{Pd}/]*\d){3,20}\)?$/u;
+const NUMBER = String.raw`\(?\+?(?:[\s().\p{Pd}/]*\d){3,20}\)?`;
+const EXTENSION = String.raw`[\s(]*(?:[,;]?\s*(?:extension|extn?|x|#)[\s.:=]*|[,;]+\s*)(\d{1,8})[#)]?`;
+const PHONE_NUMBER = new RegExp(`^(${NUMBER})(?:${EXTENSION})?$`, "iu");
 
 /** Kept as typed, apart from the digits' script and the direction marks that a contacts app pastes. Empty is none. */
 export const clinicPhoneField = z
   .string()
   .overwrite((text) => withPlainDigits(text.normalize("NFKC")))
-  .refine((text) => text === "" || PHONE_NUMBER.test(text), "Enter a phone number, like 020 7946 0123");
-
-/** The owner's own clinic, offered wherever the app says to go to one. */
-export const clinicPhonePreference = definePreference("clinic-phone", clinicPhoneField, "");
+  .pipe(profileSchema.shape.clinicPhone.unwrap())
+  .refine((text) => text === "" || PHONE_NUMBER.test(text), "Enter a phone number, like 020 7946 0123 ext. 4");
 
 export function telephoneUrl(phoneNumber: string): string {
+  const [, number = phoneNumber, extension] = PHONE_NUMBER.exec(phoneNumber) ?? [];
   // In "+44 (0)20…" the bracketed zero is dialled only from inside the country.
-  return `tel:${phoneNumber.replace(/(\+.*)\(0\)/, "$1").replace(/[^\d+]/g, "")}`;
+  const digits = number.replace(/(\+.*)\(0\)/, "$1").replace(/[^\d+]/g, "");
+  // A dialler waits at a comma, and then sends the rest as tones.
+  return extension ? `tel:${digits},${extension}` : `tel:${digits}`;
 }

@@ -20,7 +20,7 @@ async function ownerWithUnsentPet() {
   const app = await phone.launch();
   const email = newEmail();
   const { id } = await app.signIn(email);
-  await app.store().savePet({ name: "Biscuit", species: "dog", birthDate: "2012-06-01" });
+  await app.store().save("pets", { name: "Biscuit", species: "dog", birthDate: "2012-06-01" });
   const { refreshToken } = JSON.parse(phone.os.keychain.get("tokens")!);
   return { ...phone, app, email, id, refreshToken };
 }
@@ -28,7 +28,7 @@ async function ownerWithUnsentPet() {
 async function ownerWhoseRefreshWasRefused() {
   const owner = await ownerWithUnsentPet();
   server.clock.advance(400 * DAY_MS);
-  await expect(owner.app.account.setDisplayName("Ann")).rejects.toThrow();
+  await expect(owner.app.server.http.put("/account", { displayName: "Ann" })).rejects.toThrow();
   await owner.app.settled();
   return owner;
 }
@@ -267,7 +267,9 @@ describe("deleting the account", () => {
     const { app, os, email, id, hasDataOf } = await ownerWithUnsentPet();
     await (await server.signIn(email)).call("DELETE", "/account");
     server.clock.advance(days * DAY_MS);
-    await expect(app.account.setDisplayName("Ann")).rejects.toMatchObject({ code: "account-deleted" });
+    await expect(app.server.http.put("/account", { displayName: "Ann" })).rejects.toMatchObject({
+      code: "account-deleted",
+    });
     await app.settled();
     expect([app.user(), hasDataOf(id), os.alarms.size]).toEqual([null, false, 0]);
     expect(app.account.state.getState().deleted).toBe(true);

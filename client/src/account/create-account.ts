@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MS, isRefusal, Refusal, userSchema, type User } from "@senior-pet-care/core";
+import { CODE_LIFETIME_MS, isRefusal, Refusal, type User } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import type { StoreApi } from "zustand/vanilla";
 import type { Api, CodeOutcome } from "@/api/create-api";
@@ -26,7 +26,6 @@ export interface Account {
   dismissDeleted(): void;
   /** Asks about each account that has data here, signed in or not, and gives up those that were deleted. */
   forgetDeleted(): Promise<void>;
-  setDisplayName(displayName: string): Promise<void>;
   /** Sends an unsent sign-out, and learns of deletions and the server's mode. For each start and return of the network. */
   catchUp(): Promise<void>;
 }
@@ -84,7 +83,7 @@ export function createAccount({ server, memory, newUuid, now }: AccountDependenc
     const wasDeleted = earlierId !== user.id && (await server.wasDeleted(earlierId));
     state.setState((before) => {
       const current = { ...before, ...(wasDeleted && forget(before, earlierId)) };
-      return { ...current, ...admit(current, user, email), mustResend: true, codeRequest: null, retryKey: null };
+      return { ...current, ...admit(current, user, email), codeRequest: null, retryKey: null };
     });
   }
 
@@ -127,9 +126,6 @@ export function createAccount({ server, memory, newUuid, now }: AccountDependenc
     },
     dismissDeleted: () => state.setState({ deleted: false }),
     forgetDeleted,
-    setDisplayName: async (displayName) => {
-      update(userSchema.parse((await server.http.put<unknown>("/account", { displayName })).data));
-    },
     catchUp: async () => {
       await Promise.all([
         tryToRevoke(),

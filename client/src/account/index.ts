@@ -9,7 +9,7 @@ import { createAccount } from "./create-account";
 
 export { storeIdOf } from "./account-state";
 export { cleanUp } from "./clean-up";
-export { clinicPhonePreference, telephoneUrl } from "./clinic-phone";
+export { telephoneUrl } from "./clinic-phone";
 
 export const account = createAccount({ server, memory: deviceMemory, newUuid, now: () => Date.now() });
 

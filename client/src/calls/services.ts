@@ -11,7 +11,7 @@ import { connectsBeforeAccept } from "@/platform/calls/standby";
 import { onNetworkChange } from "@/platform/network";
 import { serverUrl } from "@/platform/server-url";
 import { deviceTimeZone } from "@/platform/time-zone";
-import { flushChanges } from "@/sync";
+import { flushChanges, followChanges } from "@/sync";
 import { createCallMemory } from "./session/call-memory";
 import type { Lobby } from "./call-types";
 import { createConsultationsApi } from "./consultations-api";
@@ -62,6 +62,7 @@ export function startCalls({ role }: User): () => void {
     onForeground(() => socket.probe(2 * SECOND_MS)),
     // A socket from the old network is dead, though it never says so.
     onNetworkChange((online) => (online ? socket.reconnect() : socket.probe(SECOND_MS))),
+    followChanges(socket),
     session.stop,
     socket.stop,
   ];

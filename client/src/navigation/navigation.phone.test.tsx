@@ -10,7 +10,7 @@ const press = async (name: string) => {
 
 test("the whole app starts offline, and an owner moves between the tabs and the Daily Log", async () => {
   const { store } = await signInOnDevice("owner");
-  await store.savePet({ name: "Biscuit", species: "dog" });
+  await store.save("pets", { name: "Biscuit", species: "dog" });
   renderRouter("src/app");
   await screen.findByText("Biscuit");
 

@@ -13,7 +13,7 @@ async function recordGiven(store: Store, { reminderId, date }: DoseRef, atMs: nu
   const records = await store.doses({ petId, from: date, to: date });
   // Someone else in the house may have recorded it first, and theirs is the true time.
   if (records.some((record) => record.reminderId === reminderId && record.status === "given")) return;
-  await store.saveDose(doseDraft({ reminderId, petId, date, reminder, record: null }, "given", atMs));
+  await store.save("doses", doseDraft({ reminderId, petId, date, reminder, record: null }, "given", atMs));
 }
 
 async function routeOf(store: Store, alert: Alert, doses: DoseRef[]): Promise<string> {

@@ -22,8 +22,8 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     const [off, deleted] = [await save(), await save(), await save({ petId: BISCUIT.id })];
     expect(phone.waitUntil(at("11 08:01"))).toHaveLength(3);
     await save({ ...off, enabled: false });
-    await store.deleteReminder(deleted.id);
-    await store.deletePet(BISCUIT.id);
+    await store.remove("reminders", deleted);
+    await store.remove("pets", BISCUIT);
     await phone.settle();
     expect([...system.stored.keys(), ...system.tray.keys()]).toEqual([]);
   });
@@ -31,7 +31,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
   test("renaming a pet renames its alerts", async () => {
     const { phone, save, store } = await scene(os, at("11 07:00"));
     await save();
-    await store.savePet({ ...(await store.pet(MISO.id))!, name: "Mochi" });
+    await store.save("pets", { ...(await store.pet(MISO.id))!, name: "Mochi" });
     await phone.settle();
     expect(phone.waitUntil(at("11 09:00"))[0]?.content.title).toBe("Mochi: Insulin");
   });
@@ -113,7 +113,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
   test("sign-out cancels everything, even against a run that is under way", async () => {
     const { phone, store, save, system } = await scene(os, at("11 07:00"));
     const insulin = await save({ endDate: "2027-02-28" });
-    await store.saveReminder({ ...insulin, time: "09:00" });
+    await store.save("reminders", { ...insulin, time: "09:00" });
     phone.hasResident = false;
     await phone.app!.reminders.cancelAll();
     await phone.open();

@@ -95,7 +95,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     expect(phone.state.route).toBeNull();
 
     phone.kill();
-    await store.deletePet(BISCUIT.id);
+    await store.remove("pets", BISCUIT);
     await phone.press(second!);
     expect(phone.state.route).toBe("/pets");
   });

@@ -51,5 +51,5 @@ export async function recordDose(
   status: DoseRecord["status"],
   atMs: number = defaultRecordedAtMs(dose, Date.now()),
 ): Promise<void> {
-  await currentStore().saveDose(doseDraft(dose, status, atMs));
+  await currentStore().save("doses", doseDraft(dose, status, atMs));
 }

@@ -86,13 +86,14 @@ test.for(SEEDS)(
 
     async function add(device: Device) {
       const { store, timeZone } = device.phone;
-      if ((await store.reminders()).length >= 14) return withReminder(device, ({ id }) => store.deleteReminder(id));
+      if ((await store.reminders()).length >= 14)
+        return withReminder(device, (reminder) => store.remove("reminders", reminder));
       const pets = await store.pets();
       const pet =
         pets.length < 2
-          ? await store.savePet({ id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" })
+          ? await store.save("pets", { id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" })
           : pick(pets)!;
-      await store.saveReminder({
+      await store.save("reminders", {
         ...randomRule(device),
         id: nextId(),
         petId: pet.id,
@@ -116,7 +117,8 @@ test.for(SEEDS)(
       const records = await store.doses({ from: addCalendarDays(day, -2), to: addCalendarDays(day, 2) });
       const dose = pick(dosesOfDay(await store.reminders(), records, day, timeZone));
       if (dose)
-        await store.saveDose(
+        await store.save(
+          "doses",
           doseDraft(dose, dose.record ? "unrecorded" : pick(["given", "skipped"] as const)!, clock.nowMs),
         );
     }
@@ -131,12 +133,14 @@ test.for(SEEDS)(
       async (device) => {
         const { store } = device.phone;
         await withReminder(device, ({ id, petId }) =>
-          random() < 0.1 ? store.deletePet(petId) : store.deleteReminder(id),
+          random() < 0.1 ? store.remove("pets", { id: petId }) : store.remove("reminders", { id, petId }),
         );
       },
       async ({ phone: { store, timeZone } }) => {
         const away = remindersAway(await store.reminders(), clock.nowMs, timeZone);
-        await store.saveReminders(away.map((reminder) => ({ ...reminder, timeZone })));
+        await store.saveAll(async ({ save }) => {
+          for (const reminder of away) await save("reminders", { ...reminder, timeZone });
+        });
       },
     ];
 

@@ -3,14 +3,13 @@ import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { type AccountState, signedInUser, storeIdOf, type Tenant } from "@/account/account-state";
 import { cleanUp, type Cleaner } from "@/account/clean-up";
-import type { Store } from "@/store/create-store";
 
 /** Runs while a user is signed in and their store is open. It returns the function that stops it. */
 export type Feature = (user: User) => () => void;
 
 export interface Device extends Cleaner {
   /** Waits for as long as another tab holds the store. */
-  openStore(userId: string, storeId: string): Promise<Pick<Store, "queueRecentAgain">>;
+  openStore(userId: string, storeId: string): Promise<unknown>;
   closeStore(): Promise<void>;
 }
 
@@ -42,12 +41,10 @@ export function createStartup(account: StoreApi<AccountState>, device: Device, f
 
   async function start(resident: Tenant): Promise<void> {
     const { user } = resident;
-    const store = await device.openStore(user.id, storeIdOf(resident));
+    await device.openStore(user.id, storeIdOf(resident));
     running = { userId: user.id, stops: [] };
-    if (account.getState().mustResend) await store.queueRecentAgain();
     // Sync must not send this store's rows with the tokens of whoever signed in while it opened.
     if (signedInUser(account.getState())?.id !== user.id) return stop();
-    if (account.getState().mustResend) account.setState({ mustResend: false });
     for (const feature of features) running.stops.push(feature(user));
     state.setState({ userId: user.id, phase: "ready" });
   }

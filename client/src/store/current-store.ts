@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createStore as createState } from "zustand/vanilla";
-import { newLocalId, newUuid } from "@/platform/ids";
+import { newUuid } from "@/platform/ids";
 import { openSqlite } from "@/platform/storage/sqlite";
 import { acquireStorage } from "@/platform/storage/storage-lock";
 import { createStore, type Store } from "./create-store";
@@ -37,9 +37,9 @@ export function openStore(userId: string, storeId = userId): Promise<Store> {
       await acquireStorage(() => storeState.setState({ status: "other-tab" }, true));
       const store = await createStore({
         driver: await openSqlite(databaseName(storeId)),
+        userId,
         now: () => Date.now(),
         newUuid,
-        newLocalId,
       });
       storeState.setState({ status: "open", userId, storeId, store }, true);
       return store;

@@ -1,117 +1,91 @@
 import {
+  addressOf,
+  alreadyDeleted,
+  deleteRecord,
+  editRecord,
+  entryOf,
   movedToAnotherPet,
-  nextStamp,
-  parseRow,
-  petDeleted,
-  petIdOf,
-  recordKey,
-  Refusal,
-  withIdentityOf,
-  type AnyRow,
-  type DeletableKind,
-  type DoseRecord,
-  type HealthLog,
-  type Pet,
-  type RECORD_SCHEMAS,
+  rowOf,
+  type Draft,
+  type RecordAddress,
   type RecordKind,
-  type Reminder,
   type RowOf,
+  type StoredRecord,
 } from "@senior-pet-care/core";
-import type { z } from "zod";
 import type { Database, Transaction } from "./database";
-import { findRow, putRow, removeRow } from "./rows";
+import { enqueue } from "./outbox";
+import { editsText, findRecord, OWN_HOUSEHOLD, putRecord, type HeldRecord } from "./stored-records";
 
-/** The store sets the stamps, and the id of a new record. */
-type Draft<Kind extends RecordKind> = Omit<z.input<(typeof RECORD_SCHEMAS)[Kind]>, "id" | "createdAt" | "updatedAt">;
+/**
+ * Saves the fields in which `after` differs from `before`, which is the row that the form opened on: null if there was
+ * none, and left out to compare with the row as it is now. `editRecord` has the details. A new record gets its id here.
+ */
+type Save = <Kind extends RecordKind>(
+  kind: Kind,
+  after: Draft<Kind>,
+  before?: Draft<Kind> | null,
+) => Promise<RowOf<Kind>>;
 
-export type PetDraft = Draft<"pets"> & { id?: string };
-export type ReminderDraft = Draft<"reminders"> & { id?: string };
-export type LogDraft = Draft<"logs">;
-export type DoseDraft = Draft<"doses">;
+export interface Editor {
+  save: Save;
+  /** `row` need only hold the key, and its pet. A pet takes all that belongs to it. */
+  remove<Kind extends RecordKind>(kind: Kind, row: Draft<Kind>): Promise<void>;
+}
 
-/** Each call is one transaction that holds the rows and their queue entries. Bad input throws a `Refusal`. */
-export interface Edits {
-  savePet(draft: PetDraft): Promise<Pet>;
-  saveReminder(draft: ReminderDraft): Promise<Reminder>;
-  saveReminders(drafts: ReminderDraft[]): Promise<Reminder[]>;
-  /** Replaces that pet's log of that date, together with the doses ticked on it. */
-  saveLog(draft: LogDraft, doses?: DoseDraft[]): Promise<HealthLog>;
-  saveDose(draft: DoseDraft): Promise<DoseRecord>;
-  /** Takes the pet's logs, reminders and dose records too. */
-  deletePet(id: string): Promise<void>;
-  deleteReminder(id: string): Promise<void>;
+/** Each call is one transaction that holds the records and their queue entries. Bad input throws a `Refusal`. */
+export interface Edits extends Editor {
+  /** Keeps all that `work` saves and removes, or none of it. It must not call the store itself, which would wait. */
+  saveAll<Result>(work: (editor: Editor) => Promise<Result>): Promise<Result>;
 }
 
 export interface EditDependencies {
+  userId: string;
+  deviceId: string;
   now: () => number;
   newUuid: () => string;
-  newLocalId: () => string;
 }
 
-async function checkSavable(tx: Transaction, kind: RecordKind, row: AnyRow, previous: AnyRow | null): Promise<void> {
-  if (previous !== null) {
-    if (petIdOf(previous) !== petIdOf(row)) throw movedToAnotherPet();
-    return;
-  }
-  if (kind !== "pets" && (await findRow(tx, "pets", petIdOf(row))) === null) throw petDeleted();
-  const deletes = await tx.all("SELECT 1 FROM outbox WHERE kind = ? AND key = ?", [kind, recordKey(row)]);
-  if (deletes.length > 0) throw new Refusal("deleted", "This has been deleted");
+/** The record to edit, with no edits if it is new. */
+async function openRecord<Kind extends RecordKind>(
+  tx: Transaction,
+  address: RecordAddress<Kind>,
+): Promise<HeldRecord<Kind>> {
+  const held = await findRecord(tx, address);
+  if (held?.edits && held.petId !== address.petId) throw movedToAnotherPet();
+  if (held) return held;
+  if (entryOf(address.kind).parent === "account") return { ...address, household: OWN_HOUSEHOLD, edits: [] };
+  const pet = await findRecord(tx, { kind: "pets", key: address.petId! });
+  if (!pet?.edits) throw alreadyDeleted("pets");
+  return { ...address, household: pet.household, edits: [] };
 }
 
-export function createEdits({ write }: Database, { now, newUuid, newLocalId }: EditDependencies): Edits {
-  /** A later edit replaces the record's entry. Its new change id keeps a reply to the earlier one from clearing it. */
-  async function enqueue(tx: Transaction, kind: RecordKind, row: AnyRow, previous: AnyRow | null): Promise<void> {
-    await tx.run(
-      `INSERT INTO outbox (kind, key, pet_id, change_id, server_body) VALUES (?, ?, ?, ?, ?)
-     ON CONFLICT (kind, key) DO UPDATE SET change_id = excluded.change_id, refusal = NULL`,
-      [kind, recordKey(row), petIdOf(row), newLocalId(), previous && JSON.stringify(previous)],
-    );
-    // What was refused for the want of this pet gets another chance along with it.
-    if (kind === "pets") await tx.run("UPDATE outbox SET refusal = NULL WHERE pet_id = ?", [petIdOf(row)]);
-    tx.touch("sync");
-  }
+async function keep(tx: Transaction, held: HeldRecord, edited: StoredRecord): Promise<void> {
+  if (editsText(edited) === editsText(held)) return;
+  await putRecord(tx, { ...edited, household: held.household });
+  await enqueue(tx, held);
+}
 
-  async function save<Kind extends RecordKind>(
-    tx: Transaction,
-    kind: Kind,
-    draft: Draft<Kind> & { id?: string },
-  ): Promise<RowOf<Kind>> {
-    const nowMs = now();
-    const stamp = nextStamp(nowMs);
-    const edit = parseRow(kind, { ...draft, id: draft.id ?? newUuid(), createdAt: stamp, updatedAt: stamp });
-    const previous = await findRow(tx, kind, recordKey(edit));
-    await checkSavable(tx, kind, edit, previous);
-    const row = { ...withIdentityOf(previous, edit), updatedAt: nextStamp(nowMs, previous?.updatedAt) };
-    await putRow(tx, kind, recordKey(row), petIdOf(row), JSON.stringify(row));
-    await enqueue(tx, kind, row, previous);
-    return row;
-  }
+export function createEdits({ write }: Database, { userId, deviceId, now, newUuid }: EditDependencies): Edits {
+  const editorIn = (tx: Transaction): Editor => ({
+    async save(kind, draft, before) {
+      const nowMs = now();
+      const { id = kind === "profiles" ? userId : newUuid() } = draft as { id?: string };
+      const after = { createdAt: new Date(nowMs).toISOString(), ...draft, id };
+      const held = await openRecord(tx, addressOf(kind, after));
+      const edited = editRecord(held, { before, after }, { device: deviceId, userId, nowMs });
+      await keep(tx, held, edited);
+      return rowOf(edited)!;
+    },
+    async remove(kind, row) {
+      const held = await findRecord(tx, addressOf(kind, row));
+      if (held?.edits) await keep(tx, held, deleteRecord(held));
+    },
+  });
 
-  function remove(kind: DeletableKind, id: string): Promise<void> {
-    return write(async (tx) => {
-      const row = await findRow(tx, kind, id);
-      if (row === null) return;
-      await removeRow(tx, kind, id);
-      await enqueue(tx, kind, row, null);
-    });
-  }
-
+  const saveAll: Edits["saveAll"] = (work) => write((tx) => work(editorIn(tx)));
   return {
-    savePet: (draft) => write((tx) => save(tx, "pets", draft)),
-    saveReminder: (draft) => write((tx) => save(tx, "reminders", draft)),
-    saveReminders: (drafts) =>
-      write(async (tx) => {
-        const saved: Reminder[] = [];
-        for (const draft of drafts) saved.push(await save(tx, "reminders", draft));
-        return saved;
-      }),
-    saveLog: (draft, doses = []) =>
-      write(async (tx) => {
-        for (const dose of doses) await save(tx, "doses", dose);
-        return save(tx, "logs", draft);
-      }),
-    saveDose: (draft) => write((tx) => save(tx, "doses", draft)),
-    deletePet: (id) => remove("pets", id),
-    deleteReminder: (id) => remove("reminders", id),
+    saveAll,
+    save: (kind, after, before) => saveAll(({ save }) => save(kind, after, before)),
+    remove: (kind, row) => saveAll(({ remove }) => remove(kind, row)),
   };
 }

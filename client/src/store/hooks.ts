@@ -1,22 +1,23 @@
-import type { CalendarDate, DoseRecord, HealthLog, Pet, Reminder, WeightUnit } from "@senior-pet-care/core";
+import type { CalendarDate, RowOf, WeightUnit } from "@senior-pet-care/core";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useCallback, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 import { currentStore, storeState, type StoreState } from "./current-store";
-import { decodePreference, weightUnitPreference, type Preference } from "./preferences";
-import type { DayRange } from "./reads";
+import { decodePreference, type Preference } from "./preferences";
+import { EMPTY_PROFILE, type ProfileFields } from "./profile";
+import type { DayRange, HeldPet } from "./reads";
 import { useStoreQuery } from "./use-store-query";
 
 export function useStoreStatus(): StoreState["status"] {
   return useStore(storeState, (state) => state.status);
 }
 
-export function usePets(): UseQueryResult<Pet[]> {
+export function usePets(): UseQueryResult<HeldPet[]> {
   return useStoreQuery(["pets"], ["pets"], (store) => store.pets());
 }
 
 /** Picks from the list that Pet List keeps loaded, so a pet's screens open without a read. */
-export function usePet(id: string): UseQueryResult<Pet | null> {
+export function usePet(id: string): UseQueryResult<HeldPet | null> {
   return useStoreQuery(
     ["pets"],
     ["pets"],
@@ -25,7 +26,7 @@ export function usePet(id: string): UseQueryResult<Pet | null> {
   );
 }
 
-export function useReminders(petId?: string): UseQueryResult<Reminder[]> {
+export function useReminders(petId?: string): UseQueryResult<RowOf<"reminders">[]> {
   return useStoreQuery(
     ["reminders", "pets"],
     ["reminders"],
@@ -34,15 +35,15 @@ export function useReminders(petId?: string): UseQueryResult<Reminder[]> {
   );
 }
 
-export function useLogs(range: DayRange): UseQueryResult<HealthLog[]> {
+export function useLogs(range: DayRange): UseQueryResult<RowOf<"logs">[]> {
   return useStoreQuery(["logs"], ["logs", range], (store) => store.logs(range));
 }
 
-export function useLog(petId: string, date: CalendarDate): UseQueryResult<HealthLog | null> {
+export function useLog(petId: string, date: CalendarDate): UseQueryResult<RowOf<"logs"> | null> {
   return useStoreQuery(["logs"], ["log", petId, date], (store) => store.log(petId, date));
 }
 
-export function useDoses(range: DayRange): UseQueryResult<DoseRecord[]> {
+export function useDoses(range: DayRange): UseQueryResult<RowOf<"doses">[]> {
   return useStoreQuery(["doses"], ["doses", range], (store) => store.doses(range));
 }
 
@@ -58,6 +59,22 @@ export function usePreference<Value>(preference: Preference<Value>): [Value, (va
   return [decodePreference(preference, text), setValue];
 }
 
+/** Immediate: the user's name, units and clinics are held in memory. */
+export function useProfile(): ProfileFields {
+  const profile = useStore(storeState, (state) => (state.status === "open" ? state.store.profile : null));
+  const subscribe = useCallback((notify: () => void) => profile?.subscribe(notify) ?? (() => undefined), [profile]);
+  return useSyncExternalStore(subscribe, () => profile?.getState() ?? EMPTY_PROFILE);
+}
+
 export function useWeightUnit(): WeightUnit {
-  return usePreference(weightUnitPreference)[0];
+  return useProfile().weightUnit;
+}
+
+/** The clinics that the user has saved, the one for emergencies first. */
+export function useClinics(): { label: string; phone: string }[] {
+  const { emergencyPhone, clinicPhone } = useProfile();
+  return [
+    { label: "emergency clinic", phone: emergencyPhone },
+    { label: "my clinic", phone: clinicPhone },
+  ].filter(({ phone }) => phone !== "");
 }

@@ -1,53 +1,114 @@
-import { petIdOf, RECORD_KINDS, recordKey, type AnyRow, type PullPage, type RecordKind } from "@senior-pet-care/core";
+import {
+  hasNews,
+  mergeRecords,
+  rowOf,
+  type PullPage,
+  type PushReply,
+  type RecordAddress,
+  type StoredRecord,
+} from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
-import { removeRow } from "./rows";
+import { dequeue, enqueue } from "./outbox";
+import { editsText, findRecord, putRecord, removeBelongings, selectRecords, type HeldRecord } from "./stored-records";
 
+/** Takes in what the server says. Each call stores a reply with its receipt, so an interrupted sync just resumes. */
 export interface Inbox {
-  /** Null until the first page has arrived. */
-  cursor(): Promise<number | null>;
-  /** Stores a page and its cursor together, so that an interrupted pull resumes where it stopped. */
-  applyPage(page: PullPage): Promise<void>;
+  applyPage(householdId: string, page: PullPage): Promise<void>;
+  applyOutcomes(householdId: string, sent: StoredRecord[], reply: PushReply): Promise<void>;
 }
 
-const INCOMING =
-  "(SELECT value ->> 0 AS key, value ->> 1 AS pet_id, value ->> 2 AS body FROM json_each(?2)) AS incoming";
+// Many records go to SQLite as one parameter, because each call crosses to another thread.
+const listOf = (records: RecordAddress[]): string => JSON.stringify(records.map(({ kind, key }) => [kind, key]));
+const LISTED = "(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
+const nameOf = ({ kind, key }: RecordAddress): string => `${kind} ${key}`;
 
-/**
- * A whole page goes to SQLite as one parameter, because each call crosses to another thread. A record with an unsent
- * change keeps it: the server picks the winner when that is sent. Nothing is stored for a pet whose delete is unsent.
- */
-async function applyRows(tx: Transaction, kind: RecordKind, rows: AnyRow[], hasUnsent: boolean): Promise<void> {
-  const params = [kind, JSON.stringify(rows.map((row) => [recordKey(row), petIdOf(row), row]))];
-  const changed = await tx.run(
-    `INSERT INTO records (kind, key, pet_id, body) SELECT ?1, key, pet_id, body FROM ${INCOMING}
-     WHERE key NOT IN (SELECT key FROM outbox WHERE kind = ?1)
-       AND pet_id NOT IN (SELECT key FROM outbox LEFT JOIN records USING (kind, key) WHERE kind = 'pets' AND body IS NULL)
-     ON CONFLICT DO UPDATE SET body = excluded.body WHERE body <> excluded.body`,
-    params,
-  );
-  if (changed > 0) tx.touch(kind);
-  if (!hasUnsent) return;
-  await tx.run(
-    `UPDATE outbox SET server_body = incoming.body FROM ${INCOMING} WHERE kind = ?1 AND outbox.key = incoming.key`,
-    params,
-  );
+/** Joins the server's copy with the device's, and leaves the record queued only if the server still lacks something. */
+async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord): Promise<void> {
+  await putRecord(tx, { ...mergeRecords(onServer, held), household: held.household });
+  if (!hasNews(held, onServer)) return dequeue(tx, held);
+  const updated = await tx.run("UPDATE outbox SET server_edits = ?, is_unchecked = 0 WHERE kind = ? AND key = ?", [
+    editsText(onServer),
+    held.kind,
+    held.key,
+  ]);
+  if (updated === 0) await enqueue(tx, { ...onServer, household: held.household });
 }
 
-export function createInbox({ read, write }: Database): Inbox {
+async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[]): Promise<void> {
+  if (arrived.length === 0) return;
+  const deleted = await tx.all<{ key: string }>("SELECT key FROM records WHERE kind = 'pets' AND edits IS NULL", []);
+  const deletedPets = new Set<string | null>(deleted.map(({ key }) => key));
+  const records = arrived.filter(({ kind, petId }) => kind === "pets" || !deletedPets.has(petId));
+  const added = await tx.run(
+    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?2 FROM json_each(?1)`,
+    [JSON.stringify(records.map(({ kind, key, petId, edits }) => [kind, key, petId, edits])), household],
+  );
+  if (added > 0) tx.touch(...new Set(records.map(({ kind }) => kind)));
+
+  if (added < records.length) {
+    const held = await selectRecords(tx, `records WHERE ${LISTED}`, [listOf(records)]);
+    const heldByName = new Map(held.map((record) => [nameOf(record), record]));
+    const same: StoredRecord[] = [];
+    for (const record of records) {
+      const own = heldByName.get(nameOf(record))!;
+      if (editsText(own) === editsText(record)) same.push(record);
+      else await mergeIn(tx, own, record);
+    }
+    await tx.run(`DELETE FROM outbox WHERE ${LISTED}`, [listOf(same)]);
+  }
+  // An earlier page, or this one, may have brought what belonged to a pet before the news that it is deleted.
+  for (const { kind, key, edits } of records) if (kind === "pets" && edits === null) await removeBelongings(tx, key);
+}
+
+async function setAside(tx: Transaction, sent: StoredRecord, message: string): Promise<void> {
+  const held = await findRecord(tx, sent);
+  // An edit made while the request was under way may have cured it.
+  if (!held || editsText(held) !== editsText(sent)) return;
+  // A refused deletion holds nothing to show or to keep.
+  if (rowOf(held) === null) return dequeue(tx, held);
+  await tx.run("UPDATE outbox SET refusal = ?, is_unchecked = 0 WHERE kind = ? AND key = ?", [
+    message,
+    held.kind,
+    held.key,
+  ]);
+}
+
+export function createInbox({ write }: Database, now: () => number): Inbox {
+  /** A household that the user has left since the request was made stays gone. */
+  function inHousehold(householdId: string, receipt: number, work: (tx: Transaction) => Promise<void>): Promise<void> {
+    return write(async (tx) => {
+      const found = await tx.run("UPDATE households SET receipt = max(receipt, ?) WHERE id = ?", [
+        receipt,
+        householdId,
+      ]);
+      if (found > 0) await work(tx);
+      tx.touch("sync");
+    }, "server");
+  }
+
   return {
-    async cursor() {
-      const [row] = await read((sql) => sql.all<{ cursor: string }>("SELECT cursor FROM sync_cursor", []));
-      return row === undefined ? null : Number(row.cursor);
-    },
-    applyPage: (page) =>
-      write(async (tx) => {
-        const hasUnsent = (await tx.all("SELECT 1 FROM outbox LIMIT 1", [])).length > 0;
-        for (const kind of RECORD_KINDS) {
-          if (page[kind].length > 0) await applyRows(tx, kind, page[kind], hasUnsent);
+    applyPage: (householdId, { records, receipt, cursor, more }) =>
+      inHousehold(householdId, receipt, async (tx) => {
+        await takeRecords(tx, householdId, records);
+        await tx.run("UPDATE households SET cursor = ?, checked_at = coalesce(?, checked_at) WHERE id = ?", [
+          cursor,
+          more ? null : now(),
+          householdId,
+        ]);
+        // What no page has matched by the end is what the server lacks.
+        if (!more)
+          await tx.run("UPDATE outbox SET is_unchecked = 0 WHERE household = ? AND is_unchecked", [householdId]);
+      }),
+    applyOutcomes: (householdId, sent, { outcomes, receipt, from, to }) =>
+      inHousehold(householdId, receipt, async (tx) => {
+        const saved = new Map<string, StoredRecord>();
+        for (const [index, outcome] of outcomes.entries()) {
+          if ("record" in outcome) saved.set(nameOf(outcome.record), outcome.record);
+          else await setAside(tx, sent[index]!, outcome.refusal.message);
         }
-        for (const { kind, id } of page.tombstones) await removeRow(tx, kind, id);
-        await tx.run("REPLACE INTO sync_cursor VALUES (1, ?)", [String(page.cursor)]);
-        tx.touch("sync");
-      }, "server"),
+        await takeRecords(tx, householdId, [...saved.values()]);
+        await tx.run("UPDATE households SET cursor = ? WHERE id = ? AND cursor = ?", [to, householdId, from]);
+      }),
   };
 }

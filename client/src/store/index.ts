@@ -2,6 +2,6 @@ export type { Store } from "./create-store";
 export { clearStore, closeStore, currentStore, openStore } from "./current-store";
 export * from "./hooks";
 export type { RefusedChange } from "./outbox";
-export { weightUnitPreference } from "./preferences";
+export type { HeldPet } from "./reads";
 export { useStoreQuery } from "./use-store-query";
 export { onEachMinute, shownTimeZone, today, useToday } from "./use-today";

@@ -1,25 +1,55 @@
-import { copyFileSync, mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { afterAll, expect, it } from "vitest";
-import { everythingIn, FIXTURES } from "./testing/contents";
+import { afterAll, expect, it, onTestFinished } from "vitest";
+import { openDevice } from "@/sync/testing/test-device";
+import { pullRows } from "../../../server/src/records/testing/rows";
+import { startTestServer } from "../../../server/src/testing";
+import { contentsOf, FIXTURES } from "./testing/contents";
 import { openNodeDriver } from "./testing/node-driver";
 import { openTestStore } from "./testing/test-store";
 
 const folder = mkdtempSync(join(tmpdir(), "device-"));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-it.each(readdirSync(FIXTURES).filter((name) => name.endsWith(".db")))(
-  "opens the released %s whole, with its unsent changes",
-  async (name) => {
-    const path = join(folder, name);
-    copyFileSync(join(FIXTURES, name), path);
-    const expected = JSON.parse(readFileSync(join(FIXTURES, name.replace(/db$/, "json")), "utf8"));
-    const store = await openTestStore({ path });
-    expect(await everythingIn(store)).toMatchObject(expected);
-    await store.close();
-  },
-);
+function released(version: number) {
+  const path = join(mkdtempSync(join(folder, "copy-")), "device.db");
+  copyFileSync(join(FIXTURES, `device-${version}.db`), path);
+  return { path, held: JSON.parse(readFileSync(join(FIXTURES, `device-${version}.json`), "utf8")) };
+}
+
+const withoutStamps = (rows: { updatedAt: string }[]) => rows.map(({ updatedAt, ...row }) => row);
+
+it("opens version 1 whole, with its unsent and refused changes and its settings", async () => {
+  const { path, held } = released(1);
+  const store = await openTestStore({ path });
+  expect(await contentsOf(store)).toMatchObject({
+    pets: held.pets,
+    reminders: held.reminders,
+    logs: withoutStamps(held.logs),
+    doses: held.doses,
+  });
+  expect(await store.refusedChanges()).toMatchObject([{ row: { mood: 1 }, message: "Refused" }]);
+  expect([await store.waitingCount(), store.profile.getState().weightUnit]).toEqual([3, "lb"]);
+
+  await store.discardRefused((await store.refusedChanges())[0]!);
+  expect(await store.log(held.pets[0].id, "2026-03-10")).toMatchObject({ note: "Slept well", medsGiven: ["Fish oil"] });
+  await store.close();
+});
+
+it("sends a server all that version 1 held and the server lacks, its unsent deletion too", async () => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { path, held } = released(1);
+  const { owner, store, sync } = await openDevice(server, undefined, { path });
+  await store.retryRefused();
+  await sync();
+  expect(await pullRows(owner)).toEqual(await contentsOf(store));
+  expect(await pullRows(owner)).toMatchObject({ logs: withoutStamps(held.logs), profiles: [{ weightUnit: "lb" }] });
+  const deleted = held.waiting.find(({ change }) => change.action === "delete").key;
+  expect((await owner.call("PUT", "/reminders", { ...held.reminders[0], id: deleted })).status).toBe(410);
+  await store.close();
+});
 
 it("leaves alone a database that a newer app has written", async () => {
   const path = join(folder, "newer.db");

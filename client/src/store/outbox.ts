@@ -1,145 +1,128 @@
 import {
-  MAX_CHANGES_PER_PUSH,
+  MAX_RECORDS_PER_PUSH,
   RECORD_KINDS,
-  type AnyRow,
-  type Change,
-  type ChangeOutcome,
-  type DeletableKind,
+  rowOf,
+  type RecordAddress,
   type RecordKind,
+  type RowOf,
+  type StoredRecord,
 } from "@senior-pet-care/core";
-import type { Database, Sql, Transaction } from "./database";
-import { putRow, removeRow } from "./rows";
+import type { Database, Transaction } from "./database";
+import {
+  editsText,
+  findRecord,
+  parseEdits,
+  putRecord,
+  RECORD_COLUMNS,
+  removeBelongings,
+  selectRecords,
+  type HeldRecord,
+} from "./stored-records";
 
 // At four bytes a character, a request stays under the megabyte that servers and proxies commonly allow.
 const MAX_BATCH_CHARACTERS = 200_000;
-// Twice the age of the oldest backup that an operator may keep, since a change made offline arrives after its stamp.
-const RECENT_DAYS = 60;
-const STAMP_DAY = "julianday(body ->> 'updatedAt')";
 
-export interface QueuedChange {
-  changeId: string;
-  key: string;
-  petId: string;
-  change: Change;
-}
-
-export interface RefusedChange {
-  changeId: string;
-  kind: RecordKind;
-  row: AnyRow;
-  /** The server's reason, fit to show. */
-  message: string;
-}
+export type RefusedChange = {
+  [Kind in RecordKind]: RecordAddress<Kind> & {
+    row: RowOf<Kind>;
+    /** The server's reason, fit to show. */
+    message: string;
+  };
+}[RecordKind];
 
 export interface Outbox {
-  /** Changes that the server does not have: those waiting, and those it refused. */
+  /** Records of which the server may lack something: those waiting, those it refused, and those not yet compared. */
   unsentCount(): Promise<number>;
-  /** The next changes to send, pets first. */
-  nextBatch(): Promise<QueuedChange[]>;
-  /** Takes the server's answers to a batch, in the same order. */
-  settle(batch: QueuedChange[], outcomes: ChangeOutcome[]): Promise<void>;
+  /** Of those, the ones that are known to be waiting. */
+  waitingCount(): Promise<number>;
+  /** A household's next records to send, pets first. */
+  nextBatch(householdId: string): Promise<StoredRecord[]>;
   refusedChanges(): Promise<RefusedChange[]>;
   /** Queues every refused change again, since one may have been refused only for the want of another. */
   retryRefused(): Promise<void>;
   /** Returns the record to what the server has, which may be nothing. */
-  discardRefused(changeId: string): Promise<void>;
-  /** Queues whatever a server that was restored from a backup may lack. Where it has the row, nothing changes. */
-  queueRecentAgain(): Promise<void>;
+  discardRefused(address: RecordAddress): Promise<void>;
 }
 
-interface Entry {
-  kind: RecordKind;
-  key: string;
-  petId: string;
-  changeId: string;
-  body: string | null;
-  serverBody: string | null;
-  refusal: string | null;
-}
-
+const QUEUED = "outbox CROSS JOIN records USING (kind, key)";
 const SEND_ORDER = `CASE kind ${RECORD_KINDS.map((kind, rank) => `WHEN '${kind}' THEN ${rank}`).join(" ")} END`;
 
-function selectEntries(sql: Sql, clause: string, params: string[] = []): Promise<Entry[]> {
-  return sql.all(
-    `SELECT kind, key, outbox.pet_id AS petId, change_id AS changeId, body, server_body AS serverBody, refusal
-     FROM outbox LEFT JOIN records USING (kind, key) ${clause}`,
-    params,
+/** Queues a record that has just been edited. `previous` is what it was, which is the server's unless it is queued. */
+export async function enqueue(tx: Transaction, previous: HeldRecord): Promise<void> {
+  const { kind, key, petId, household, edits } = previous;
+  await tx.run(
+    `INSERT INTO outbox (kind, key, pet_id, household, server_edits) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET refusal = NULL, is_unchecked = 0`,
+    [kind, key, petId, household, edits?.length ? editsText(previous) : null],
   );
+  // What was refused for the want of this pet gets another chance along with it.
+  if (kind === "pets") await tx.run("UPDATE outbox SET refusal = NULL WHERE pet_id = ?", [petId]);
+  tx.touch("sync");
 }
 
-function changeOf({ kind, key, body }: Entry): Change {
-  return body === null
-    ? { action: "delete", kind: kind as DeletableKind, id: key }
-    : { action: "save", kind, row: JSON.parse(body) };
+export async function dequeue(tx: Transaction, { kind, key }: RecordAddress): Promise<void> {
+  if ((await tx.run("DELETE FROM outbox WHERE kind = ? AND key = ?", [kind, key])) > 0) tx.touch("sync");
 }
 
-async function settleOne(tx: Transaction, sent: QueuedChange, outcome: ChangeOutcome): Promise<void> {
-  const { changeId, key, petId, change } = sent;
-  if (outcome.result === "deleted") return removeRow(tx, outcome.tombstone.kind, outcome.tombstone.id);
-  if (outcome.result === "refused") {
-    await tx.run("UPDATE outbox SET refusal = ? WHERE change_id = ?", [outcome.refusal.message, changeId]);
-    return;
-  }
-  const body = JSON.stringify(outcome.row);
-  const isLatestEdit = (await tx.run("DELETE FROM outbox WHERE change_id = ?", [changeId])) > 0;
-  if (isLatestEdit) await putRow(tx, change.kind, key, petId, body);
-  else await tx.run("UPDATE outbox SET server_body = ? WHERE kind = ? AND key = ?", [body, change.kind, key]);
+async function discardRefused(tx: Transaction, address: RecordAddress): Promise<void> {
+  const { kind, key } = address;
+  const [entry] = await tx.all<{ serverEdits: string | null }>(
+    "SELECT server_edits AS serverEdits FROM outbox WHERE kind = ? AND key = ? AND refusal IS NOT NULL",
+    [kind, key],
+  );
+  const held = await findRecord(tx, address);
+  if (!entry || !held) return;
+  await dequeue(tx, address);
+  if (entry.serverEdits !== null) return putRecord(tx, { ...held, edits: parseEdits(entry.serverEdits) });
+  await tx.run("DELETE FROM records WHERE kind = ? AND key = ?", [kind, key]);
+  tx.touch(kind);
+  if (kind === "pets") await removeBelongings(tx, key);
 }
 
 export function createOutbox({ read, write }: Database): Outbox {
+  async function count(where: string): Promise<number> {
+    const [row] = await read((sql) => sql.all<{ count: number }>(`SELECT count(*) AS count FROM outbox ${where}`, []));
+    return row?.count ?? 0;
+  }
+
   return {
-    async unsentCount() {
-      const [row] = await read((sql) => sql.all<{ count: number }>("SELECT count(*) AS count FROM outbox", []));
-      return row?.count ?? 0;
-    },
-    async nextBatch() {
-      const entries = await read((sql) =>
-        selectEntries(sql, `WHERE refusal IS NULL ORDER BY ${SEND_ORDER}, outbox.rowid LIMIT ${MAX_CHANGES_PER_PUSH}`),
+    unsentCount: () => count(""),
+    waitingCount: () => count("WHERE refusal IS NULL AND NOT is_unchecked"),
+    async nextBatch(householdId) {
+      // Years of history wait to be compared. Pets and reminders go at once, as new logs and doses may need them.
+      const queued = await read((sql) =>
+        selectRecords(
+          sql,
+          `${QUEUED} WHERE outbox.household = ? AND refusal IS NULL AND NOT (is_unchecked AND instr(key, '/'))
+           ORDER BY ${SEND_ORDER}, outbox.rowid LIMIT ${MAX_RECORDS_PER_PUSH}`,
+          [householdId],
+        ),
       );
       let characters = 0;
-      return entries
-        .filter((entry, index) => (characters += entry.body?.length ?? 0) <= MAX_BATCH_CHARACTERS || index === 0)
-        .map((entry) => ({ changeId: entry.changeId, key: entry.key, petId: entry.petId, change: changeOf(entry) }));
+      return queued
+        .filter(
+          (record, index) => (characters += editsText(record)?.length ?? 0) <= MAX_BATCH_CHARACTERS || index === 0,
+        )
+        .map(({ household, ...record }) => record);
     },
-    settle: (batch, outcomes) =>
-      write(async (tx) => {
-        for (const [index, sent] of batch.entries()) {
-          const outcome = outcomes[index];
-          if (outcome === undefined) throw new Error("The server left a change unanswered");
-          await settleOne(tx, sent, outcome);
-        }
-        tx.touch("sync");
-      }, "server"),
     async refusedChanges() {
-      const entries = await read((sql) => selectEntries(sql, `WHERE refusal IS NOT NULL ORDER BY ${SEND_ORDER}, key`));
-      return entries.flatMap(({ changeId, kind, body, refusal }) =>
-        body === null || refusal === null ? [] : { changeId, kind, row: JSON.parse(body) as AnyRow, message: refusal },
+      const refused = await read((sql) =>
+        sql.all<RecordAddress & { edits: string | null; message: string }>(
+          `SELECT ${RECORD_COLUMNS}, refusal AS message FROM ${QUEUED} WHERE refusal IS NOT NULL
+           ORDER BY ${SEND_ORDER}, key`,
+          [],
+        ),
       );
+      return refused.flatMap(({ kind, key, petId, edits, message }) => {
+        const row = rowOf({ kind, key, petId, edits: parseEdits(edits) });
+        return row ? ({ kind, key, petId, row, message } as RefusedChange) : [];
+      });
     },
     retryRefused: () =>
       write(async (tx) => {
         await tx.run("UPDATE outbox SET refusal = NULL", []);
         tx.touch("sync");
       }),
-    queueRecentAgain: () =>
-      write(async (tx) => {
-        const queued = await tx.run(
-          `INSERT INTO outbox (kind, key, pet_id, change_id, server_body)
-           SELECT kind, key, pet_id, hex(randomblob(16)), body FROM records
-           WHERE kind IN ('pets', 'reminders') OR ${STAMP_DAY} >= (SELECT max(${STAMP_DAY}) - ${RECENT_DAYS} FROM records)
-           ON CONFLICT DO NOTHING`,
-          [],
-        );
-        if (queued > 0) tx.touch("sync");
-      }),
-    discardRefused: (changeId) =>
-      write(async (tx) => {
-        const [entry] = await selectEntries(tx, "WHERE change_id = ? AND refusal IS NOT NULL", [changeId]);
-        if (entry === undefined) return;
-        if (entry.serverBody === null) return removeRow(tx, entry.kind, entry.key);
-        await putRow(tx, entry.kind, entry.key, entry.petId, entry.serverBody);
-        await tx.run("DELETE FROM outbox WHERE change_id = ?", [changeId]);
-        tx.touch("sync");
-      }),
+    discardRefused: (address) => write((tx) => discardRefused(tx, address)),
   };
 }

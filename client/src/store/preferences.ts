@@ -1,5 +1,4 @@
-import { WEIGHT_UNITS } from "@senior-pet-care/core";
-import { z } from "zod";
+import type { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Database } from "./database";
 
@@ -18,8 +17,6 @@ export function definePreference<Value>(
 ): Preference<Value> {
   return { key, schema, fallback };
 }
-
-export const weightUnitPreference = definePreference("weight-unit", z.enum(WEIGHT_UNITS), "kg");
 
 export interface Preferences {
   /** Immediate: preferences are held in memory. */

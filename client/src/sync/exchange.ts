@@ -1,81 +1,123 @@
 import {
-  MAX_CHANGES_PER_PUSH,
-  MAX_ROWS_PER_PULL,
   isRefusal,
-  type Change,
-  type ChangeOutcome,
+  MAX_RECORDS_PER_PULL,
+  MAX_RECORDS_PER_PUSH,
+  SYNC_FORMAT,
   type PullPage,
   type PushReply,
+  type StoredRecord,
+  type SyncRequest,
 } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import type { AxiosInstance } from "axios";
-import { TimedOut } from "@/api/errors";
+import { TimedOut, Unreachable } from "@/api/errors";
 import type { Store } from "@/store/create-store";
-import type { QueuedChange } from "@/store/outbox";
+import type { Household } from "@/store/households";
 
-const MIN_CHANGES_PER_PUSH = 10;
-const MIN_ROWS_PER_PULL = 50;
+const MIN_RECORDS_PER_PUSH = 5;
+const MIN_RECORDS_PER_PULL = 50;
 /** After a timeout. On a link too slow for a full request, trying the same again would never end. */
 const SHRINK_BY = 4;
 
 export interface Exchange {
   /** Resolves when every queued change has been taken or refused. */
   push(): Promise<void>;
-  /** Fetches and stores one page, and says whether there are more. */
+  /** Fetches and stores the next page of each household, and says whether sync has more to do. */
   pullPage(): Promise<boolean>;
 }
 
-/**
- * The two halves of sync, for every kind of record. They take turns, so each answer from the server is at least as
- * new as the one before, and the store can take it without comparing stamps.
- */
+function requestFor({ id, series, receipt }: Household): SyncRequest {
+  return { format: SYNC_FORMAT, household: id || undefined, series, receipt };
+}
+
+/** The two halves of sync, for every kind of record. They take turns, so that receipts reach the store in order. */
 export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "post">): Exchange {
   const turn = new Mutex();
-  let pushLimit = MAX_CHANGES_PER_PUSH;
-  let pullLimit = MAX_ROWS_PER_PULL;
-  // A request that was given up on may still arrive, and from a fast clock it would beat the edits that followed it.
-  // So it goes again as it was, before them: the server then knows it for a repeat.
-  let unanswered: QueuedChange[] = [];
+  let pushLimit = MAX_RECORDS_PER_PUSH;
+  let pullLimit = MAX_RECORDS_PER_PULL;
+  /** The page after the one that is being stored, by the request that asked for it. */
+  let fetchedAhead: { request: string; page: Promise<PullPage> } | null = null;
 
-  async function send(changes: Change[]): Promise<ChangeOutcome[]> {
+  async function send(household: Household, records: StoredRecord[]): Promise<PushReply> {
     try {
-      return (await http.post<PushReply>("/sync", { changes })).data.outcomes;
+      const { data } = await http.post<PushReply>("/sync", { ...requestFor(household), records });
+      // A captive portal answers with a page of its own.
+      if (!data.outcomes?.length) throw new Unreachable();
+      return data;
     } catch (error) {
+      if (error instanceof TimedOut) pushLimit = Math.max(MIN_RECORDS_PER_PUSH, Math.floor(records.length / SHRINK_BY));
       if (!isRefusal(error, "invalid", "too-large")) throw error;
-      if (changes.length === 1) return [{ result: "refused", refusal: error.body }];
-      // The whole request was turned down: halving it finds the change at fault, and lets the others through.
-      const half = Math.ceil(changes.length / 2);
-      return [...(await send(changes.slice(0, half))), ...(await send(changes.slice(half)))];
+      // The whole request was turned down: halving it finds the record at fault, and lets the others through.
+      if (records.length > 1) return send(household, records.slice(0, Math.ceil(records.length / 2)));
+      return { outcomes: [{ refusal: error.body }], receipt: household.receipt, from: 0, to: 0 };
     }
   }
 
-  async function push(): Promise<void> {
-    for (;;) {
-      if (unanswered.length === 0) unanswered = await store.nextBatch();
-      if (unanswered.length === 0) break;
-      const part = unanswered.slice(0, pushLimit);
-      const outcomes = await send(part.map((queued) => queued.change)).catch((error: unknown) => {
-        if (error instanceof TimedOut) pushLimit = Math.max(MIN_CHANGES_PER_PUSH, Math.floor(part.length / SHRINK_BY));
-        throw error;
-      });
-      await store.settle(part, outcomes);
-      unanswered = unanswered.slice(part.length);
+  async function pushBatch(household: Household): Promise<boolean> {
+    const batch = (await store.nextBatch(household.id)).slice(0, pushLimit);
+    if (batch.length === 0) return false;
+    await store.applyOutcomes(household.id, batch, await send(household, batch));
+    return true;
+  }
+
+  async function fetchPage(household: Household): Promise<PullPage> {
+    const params = { ...requestFor(household), cursor: household.cursor ?? undefined, limit: pullLimit };
+    const { data } = await http.get<PullPage>("/sync", { params }).catch((error: unknown) => {
+      if (error instanceof TimedOut) pullLimit = Math.max(MIN_RECORDS_PER_PULL, Math.floor(pullLimit / SHRINK_BY));
+      throw error;
+    });
+    if (!Array.isArray(data.records)) throw new Unreachable();
+    return data;
+  }
+
+  /** In a long history, the network fetches one page while SQLite stores the last. */
+  async function pullOne(household: Household): Promise<boolean> {
+    const nameOf = ({ series, receipt, cursor }: Household): string => `${series} ${receipt} ${cursor}`;
+    const ahead = fetchedAhead?.request === nameOf(household) ? fetchedAhead.page : null;
+    if (ahead) fetchedAhead = null;
+    const page = await (ahead ?? fetchPage(household));
+    if (page.more && !fetchedAhead) {
+      const next = { ...household, receipt: page.receipt, cursor: page.cursor };
+      fetchedAhead = { request: nameOf(next), page: fetchPage(next) };
     }
-    pushLimit = MAX_CHANGES_PER_PUSH;
+    const [stored] = await Promise.allSettled([store.applyPage(household.id, page), fetchedAhead?.page]);
+    if (stored.status === "rejected") throw stored.reason;
+    return page.more || (await store.nextBatch(household.id)).length > 0;
   }
 
-  async function pullPage(): Promise<boolean> {
-    const cursor = (await store.cursor()) ?? undefined;
-    const { data: page } = await http
-      .get<PullPage>("/sync", { params: { cursor, limit: pullLimit } })
-      .catch((error: unknown) => {
-        if (error instanceof TimedOut) pullLimit = Math.max(MIN_ROWS_PER_PULL, Math.floor(pullLimit / SHRINK_BY));
-        throw error;
-      });
-    if (page.cursor !== cursor) await store.applyPage(page);
-    if (!page.more) pullLimit = MAX_ROWS_PER_PULL;
-    return page.more;
+  /** Takes one step in each household, and says whether any has more to do. */
+  async function inEachHousehold(step: (household: Household) => Promise<boolean>): Promise<boolean> {
+    let hasMore = false;
+    for (const household of await store.households()) {
+      try {
+        if (await step(household)) hasMore = true;
+      } catch (error) {
+        fetchedAhead = null;
+        if (!isRefusal(error, "went-back")) throw error;
+        await store.compareAgain(household.id);
+        hasMore = true;
+      }
+    }
+    return hasMore;
   }
 
-  return { push: () => turn.runExclusive(push), pullPage: () => turn.runExclusive(pullPage) };
+  return {
+    push: () =>
+      turn.runExclusive(async () => {
+        // A page that was fetched before a push would bring an older receipt than the push's.
+        while (await inEachHousehold(pushBatch)) fetchedAhead = null;
+        pushLimit = MAX_RECORDS_PER_PUSH;
+      }),
+    pullPage: () =>
+      turn.runExclusive(async () => {
+        const hasMore = await inEachHousehold(pullOne);
+        if (!hasMore) [pullLimit, fetchedAhead] = [MAX_RECORDS_PER_PULL, null];
+        return hasMore;
+      }),
+  };
+}
+
+export async function syncFully({ push, pullPage }: Exchange): Promise<void> {
+  do await push();
+  while (await pullPage());
 }

@@ -1,2 +1,2 @@
-export { flushChanges, startSync, useSyncActivity } from "./start-sync";
-export { useIsAwaitingFirstPull } from "./use-first-pull";
+export { useIsAwaitingFirstPull, useLastCheckedMs } from "./hooks";
+export { flushChanges, followChanges, startSync, syncOnce, useSyncActivity } from "./start-sync";

@@ -1,58 +1,108 @@
-import { DAY_MS } from "@senior-pet-care/core";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { addCalendarDays, DAY_MS } from "@senior-pet-care/core";
 import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, test } from "vitest";
-import { startPhone } from "@/account/testing/test-phone";
-import { doseDraft, logDraft, petDraft, reminderDraft } from "@/store/testing/drafts";
-import { openTestStore } from "@/store/testing/test-store";
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from "vitest";
+import { contentsOf } from "@/store/testing/contents";
+import { logDraft, petDraft } from "@/store/testing/drafts";
+import { pullRows } from "../../../server/src/records/testing/rows";
 import { startTestServer, type TestServer } from "../../../server/src/testing";
-import { createExchange } from "./exchange";
-import { syncFully } from "./testing/test-device";
+import { backUp, openDevice } from "./testing/test-device";
 
 let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
+beforeAll(async () => void (server = await startTestServer({ now: "2026-03-10T12:00:00Z" })));
 afterAll(() => server.close());
 
-test("after a backup is restored, signing in again sends what it lacks and overwrites nothing newer", async () => {
-  const email = "restored@example.com";
-  const app = await (await startPhone(server.url)).launch();
-  const sync = () => syncFully(createExchange(app.store(), app.server.http));
-  await app.signIn(email);
-  const kept = await app.store().savePet(petDraft({ name: "In the backup" }));
-  const lost = await app.store().savePet(petDraft({ name: "After the backup" }));
-  const reminder = await app.store().saveReminder(reminderDraft(lost.id));
-  await app.store().saveLog(logDraft(lost.id), [doseDraft(reminder)]);
-  await sync();
-  const before = (await app.server.http.get("/sync?cursor=0")).data;
+async function ownerWithBackup(history = 0) {
+  const device = await openDevice(server);
+  const pet = await device.store.save("pets", petDraft());
+  const logDay = (day: number, fields = {}) =>
+    device.store.save("logs", logDraft(pet.id, { date: addCalendarDays("2026-03-10", -day), ...fields }));
+  for (let day = 1; day <= history; day++) await logDay(100 + day);
+  await device.sync();
+  return { ...device, pet, logDay, restore: await backUp(server, device.owner.id) };
+}
 
-  await server.context.db.execute(sql`delete from pets where id = ${lost.id}`);
-  await server.context.db.execute(sql`delete from sign_ins`);
-  const elsewhere = await server.signIn(email);
-  await elsewhere.call("PUT", "/pets", { ...kept, name: "Renamed since", updatedAt: "2999-01-01T00:00:00Z" });
-  await expect(app.server.refreshAccessToken()).rejects.toThrow();
-  await app.settled();
-  await app.signIn(email);
+test("a pet deleted after the backup is gone everywhere again, with what the backup held of it", async () => {
+  const { owner, store, sync, pet, restore } = await ownerWithBackup(2);
+  await store.remove("pets", pet);
   await sync();
-
-  const { reminders, logs, doses, pets } = (await elsewhere.call("GET", "/sync?cursor=0")).body;
-  expect(before).toMatchObject({ reminders, logs, doses });
-  expect(pets.map(({ name }: { name: string }) => name).sort()).toEqual(["After the backup", "Renamed since"]);
-  expect(await app.store().unsentCount()).toBe(0);
+  await restore();
+  const newPhone = await openDevice(server, owner);
+  await newPhone.sync();
+  await sync();
+  await newPhone.sync();
+  for (const rows of [await pullRows(owner), await contentsOf(store), await contentsOf(newPhone.store)]) {
+    expect(rows).toMatchObject({ pets: [], logs: [] });
+  }
 });
 
-test("history that is older than any backup is not sent again", async () => {
-  let nowMs = Date.parse("2025-01-01T12:00:00Z");
-  const store = await openTestStore({ now: () => nowMs });
-  const pet = await store.savePet(petDraft());
-  await store.saveLog(logDraft(pet.id, { date: "2025-01-01" }));
-  nowMs += 90 * DAY_MS;
-  await store.saveLog(logDraft(pet.id, { date: "2025-04-01" }));
-  const { call } = await server.signIn();
-  const batch = await store.nextBatch();
-  await store.settle(
-    batch,
-    (await call("POST", "/sync", { changes: batch.map(({ change }) => change) })).body.outcomes,
-  );
+test("the server regains what it lacks and is sent nothing else, beside a log refused for a year ahead", async () => {
+  const { owner, store, http, sync, logDay, restore } = await ownerWithBackup(30);
+  for (let day = 0; day < 5; day++) await logDay(day);
+  await logDay(-365);
+  await sync();
+  await restore();
+  const post = vi.spyOn(http, "post");
+  await sync();
+  expect((await pullRows(owner)).logs).toHaveLength(35);
+  const sent = post.mock.calls.flatMap(([, body]) => body.records);
+  expect(sent.filter(({ kind }) => kind === "logs")).toHaveLength(5);
+  expect([await store.unsentCount(), await store.refusedChanges()]).toMatchObject([1, [{ kind: "logs" }]]);
+});
 
-  await store.queueRecentAgain();
-  expect((await store.nextBatch()).map(({ key }) => key)).toEqual([pet.id, `2025-04-01/${pet.id}`]);
+test("a device notices though the server's clock went back and others have since written past its cursor", async () => {
+  const { owner, store, sync, pet, logDay, restore } = await ownerWithBackup();
+  await logDay(1, { note: "Only on this phone now" });
+  await store.save("pets", { ...pet, name: "Renamed before" });
+  await sync();
+  await restore();
+  const other = await openDevice(server, owner);
+  await other.sync();
+  await other.store.save("pets", { ...pet, breed: "Set since" });
+  for (const day of ["01", "02", "03"]) await other.store.save("logs", logDraft(pet.id, { date: `2026-02-${day}` }));
+  server.clock.advance(-DAY_MS);
+  await other.sync();
+  await sync();
+  server.clock.advance(DAY_MS);
+
+  expect(await contentsOf(store)).toEqual(await pullRows(owner));
+  expect(await pullRows(owner)).toMatchObject({
+    pets: [{ name: "Renamed before", breed: "Set since" }],
+    logs: [{}, {}, {}, { note: "Only on this phone now" }],
+  });
+});
+
+test("another device's change comes back from whichever device still has it", async () => {
+  const { owner, sync, pet, restore } = await ownerWithBackup();
+  const lostPhone = await openDevice(server, owner);
+  await lostPhone.sync();
+  await lostPhone.store.save("logs", logDraft(pet.id));
+  await lostPhone.sync();
+  await sync();
+  await restore();
+  await sync();
+  expect((await pullRows(owner)).logs).toHaveLength(1);
+});
+
+test("data whose account the server has lost becomes the new account's, settings and authorship too", async () => {
+  const folder = mkdtempSync(join(tmpdir(), "restore-"));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const path = join(folder, "device.db");
+  const before = await openDevice(server, undefined, { path });
+  await before.store.save("logs", logDraft((await before.store.save("pets", petDraft())).id));
+  await before.store.save("profiles", { weightUnit: "lb" });
+  await before.sync();
+  await before.store.close();
+  await server.context.db.execute(sql`delete from users where id = ${before.owner.id}`);
+
+  const { owner, store, sync } = await openDevice(server, await server.signIn(before.owner.email), { path });
+  await sync();
+  expect(await pullRows(owner)).toMatchObject({
+    profiles: [{ id: owner.id, weightUnit: "lb" }],
+    pets: [{ name: "Biscuit" }],
+    logs: [{ createdBy: owner.id }],
+  });
+  await store.close();
 });

@@ -55,6 +55,14 @@ describe("the sync scheduler", () => {
     expect(activities.at(-1)).toBe("idle");
   });
 
+  it("is not idle after a break until a run that began after the break has ended", async () => {
+    const { activities, scheduler } = setUp();
+    scheduler.syncNow();
+    scheduler.checkAgain();
+    await vi.advanceTimersByTimeAsync(0);
+    expect(activities).toEqual(["checking", "idle"]);
+  });
+
   it("makes no request offline, or after it is stopped", async () => {
     const { world, scheduler } = setUp();
     world.online = false;

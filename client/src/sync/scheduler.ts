@@ -1,12 +1,14 @@
-import { SECOND_MS } from "@senior-pet-care/core";
+import { isRefusal, SECOND_MS } from "@senior-pet-care/core";
 import { describeError } from "@/api/errors";
 import type { Exchange } from "./exchange";
 
-/** Soon enough for two people in one house to see each other's doses. */
+/** The socket tells of changes at once. This is for when it is down, or has died without saying so. */
 export const PULL_INTERVAL_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 
-export type SyncActivity = { status: "idle" } | { status: "fetching-history" } | { status: "failing"; reason: string };
+/** Only "idle" means that the device has all the server's changes. */
+export type SyncActivity =
+  { status: "checking" | "fetching-history" | "idle" } | { status: "failing" | "update-required"; reason: string };
 
 export interface SchedulerDependencies {
   exchange: Exchange;
@@ -18,6 +20,8 @@ export interface SchedulerDependencies {
 export interface Scheduler {
   /** Syncs now, or straight after the run in progress. */
   syncNow(): void;
+  /** As `syncNow`, after a time in which the device may have missed changes: it is not idle until it has asked again. */
+  checkAgain(): void;
   stop(): void;
 }
 
@@ -29,6 +33,7 @@ function retryDelayMs(failures: number, random: () => number): number {
 export function createScheduler({ exchange, isOnline, random, onActivity }: SchedulerDependencies): Scheduler {
   let phase: "waiting" | "running" | "stopped" = "waiting";
   let askedAgain = false;
+  let mustCheckAgain = false;
   let failures = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -40,7 +45,10 @@ export function createScheduler({ exchange, isOnline, random, onActivity }: Sche
       await exchange.push();
       return { status: !isStopped() && (await exchange.pullPage()) ? "fetching-history" : "idle" };
     } catch (error) {
-      return { status: "failing", reason: describeError(error) };
+      return {
+        status: isRefusal(error, "update-required") ? "update-required" : "failing",
+        reason: describeError(error),
+      };
     }
   }
 
@@ -48,11 +56,11 @@ export function createScheduler({ exchange, isOnline, random, onActivity }: Sche
     phase = "running";
     let activity: SyncActivity;
     do {
-      askedAgain = false;
+      askedAgain = mustCheckAgain = false;
       activity = await step();
       if (isStopped()) return;
-      failures = activity.status === "failing" ? failures + 1 : 0;
-      onActivity(activity);
+      failures = "reason" in activity ? failures + 1 : 0;
+      if (!mustCheckAgain) onActivity(activity);
     } while (isOnline() && (askedAgain || activity.status === "fetching-history"));
     phase = "waiting";
     timer = setTimeout(syncNow, failures > 0 ? retryDelayMs(failures, random) : PULL_INTERVAL_MS);
@@ -67,6 +75,11 @@ export function createScheduler({ exchange, isOnline, random, onActivity }: Sche
 
   return {
     syncNow,
+    checkAgain() {
+      mustCheckAgain = true;
+      onActivity({ status: "checking" });
+      syncNow();
+    },
     stop() {
       phase = "stopped";
       clearTimeout(timer);

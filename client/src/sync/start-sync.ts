@@ -1,44 +1,69 @@
-import type { User } from "@senior-pet-care/core";
 import { create } from "zustand";
 import { api } from "@/api";
+import type { ServerSocket } from "@/api/socket";
 import { onForeground } from "@/platform/foreground";
 import { isOnline, onNetworkChange } from "@/platform/network";
-import { currentStore } from "@/store";
-import { createExchange, type Exchange } from "./exchange";
-import { createScheduler, type SyncActivity } from "./scheduler";
+import { currentStore, type Store } from "@/store";
+import { createExchange, syncFully, type Exchange } from "./exchange";
+import { createScheduler, type Scheduler, type SyncActivity } from "./scheduler";
 
-export const useSyncActivity = create<SyncActivity>(() => ({ status: "idle" }));
+export const useSyncActivity = create<SyncActivity>(() => ({ status: "checking" }));
 
-let currentExchange: Exchange | null = null;
+const exchanges = new WeakMap<Store, Exchange>();
+let scheduler: Scheduler | null = null;
 
-/** Keeps the open store and the server in step until the returned function is called. Vets have no records. */
-export function startSync(user: User): () => void {
-  if (user.role !== "owner") return () => undefined;
+/** One for each open store, whether a screen or a background task asks first. */
+function currentExchange(): Exchange {
   const store = currentStore();
-  const exchange = createExchange(store, api);
-  const scheduler = createScheduler({
-    exchange,
+  if (!exchanges.has(store)) exchanges.set(store, createExchange(store, api));
+  return exchanges.get(store)!;
+}
+
+/** Keeps the open store and the server in step until the returned function is called. */
+export function startSync(): () => void {
+  const started = createScheduler({
+    exchange: currentExchange(),
     isOnline,
     random: Math.random,
     onActivity: (activity) => useSyncActivity.setState(activity, true),
   });
   const stops = [
-    store.subscribe(({ origin }) => origin === "device" && scheduler.syncNow()),
-    onNetworkChange(scheduler.syncNow),
-    onForeground(scheduler.syncNow),
-    scheduler.stop,
+    currentStore().subscribe(({ origin }) => origin === "device" && started.syncNow()),
+    onNetworkChange(started.checkAgain),
+    onForeground(started.checkAgain),
+    started.stop,
   ];
-  currentExchange = exchange;
-  scheduler.syncNow();
+  scheduler = started;
+  started.checkAgain();
 
   return () => {
     stops.forEach((stop) => stop());
-    currentExchange = null;
-    useSyncActivity.setState({ status: "idle" }, true);
+    scheduler = null;
+    useSyncActivity.setState({ status: "checking" }, true);
   };
 }
 
+/** Pulls as soon as the server tells of a change, and after the socket was down, when it could not tell. */
+export function followChanges(socket: Pick<ServerSocket, "onFrame">): () => void {
+  return socket.onFrame(({ type }) => {
+    if (type === "records:changed" || type === "ready") scheduler?.syncNow();
+  });
+}
+
 /** Resolves once the server has answered every waiting change, and rejects if it cannot be reached. */
-export async function flushChanges(): Promise<void> {
-  await currentExchange?.push();
+export function flushChanges(): Promise<void> {
+  return currentExchange().push();
+}
+
+/** Sends and fetches all changes, and says whether that was done within the deadline. It goes on after it. */
+export function syncOnce(deadlineMs: number): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), deadlineMs);
+    syncFully(currentExchange())
+      .then(
+        () => resolve(true),
+        () => resolve(false),
+      )
+      .finally(() => clearTimeout(timer));
+  });
 }

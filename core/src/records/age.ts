@@ -1,6 +1,8 @@
 import type { Pet, Species } from "../schemas/records";
 import type { CalendarDate } from "../time/calendar";
 
+export const FUTURE_BIRTH_DATE = "Choose a birth date that is not in the future";
+
 export type AgeFacts = Pick<Pet, "birthDate" | "estimatedAgeYears" | "ageEstimatedOn" | "createdAt">;
 
 export interface PetAge {

@@ -1,7 +1,4 @@
 export * from "./age";
-export * from "./identity";
 export * from "./medications";
 export * from "./numbers";
-export * from "./stamp";
-export * from "./validation";
 export * from "./weight";

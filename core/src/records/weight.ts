@@ -1,9 +1,7 @@
 import { z } from "zod";
+import { WEIGHT_UNITS, type WeightUnit } from "../schemas/profile";
 import { weightKgField } from "../schemas/records";
 import { parseDecimal } from "./numbers";
-
-export const WEIGHT_UNITS = ["kg", "lb"] as const;
-export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 const TYPED_UNIT = /(kg|lb)s?$/;

@@ -154,12 +154,15 @@ const earlierNoteSchema = consultationSchema.pick({
   referredAt: true,
 });
 
+/** Several people's texts are all kept, so together they may be longer than one can be typed. */
+const joinedText = z.string().nullable();
+
 /** What the assigned vet sees of the pet during the call. */
 export const petBriefSchema = z.object({
-  pet: petSchema,
+  pet: petSchema.extend({ conditions: joinedText, carePlan: joinedText }),
   /** The owner's calendar day. */
   today: dateField,
-  logs: z.array(healthLogSchema),
+  logs: z.array(healthLogSchema.extend({ note: joinedText, medsGiven: z.array(z.string()) })),
   medications: z.array(z.object({ reminder: reminderSchema, lastGivenAt: instantField.nullable() })),
   earlierNotes: z.array(earlierNoteSchema),
 });

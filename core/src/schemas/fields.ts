@@ -40,3 +40,16 @@ export const instantField = z.iso
   .refine(isInRange, RANGE_MESSAGE);
 
 export const timeZoneField = z.string().max(64, { abort: true }).refine(isTimeZone, "Use an IANA time zone name");
+
+/**
+ * A form's optional text: empty gives null. Text that still reads as `saved` passes unchecked, since two people's texts
+ * together may be longer than `field` allows.
+ */
+export function optionalText(field: z.ZodType<string | null>, saved?: string | null): z.ZodType<string | null, string> {
+  return z.string().transform((typed, context) => {
+    if (typed === saved) return saved;
+    const { data = null, error } = field.safeParse(typed.trim() || null);
+    if (error) context.addIssue(error.issues[0]!.message);
+    return data;
+  });
+}

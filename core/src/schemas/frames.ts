@@ -59,6 +59,8 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("pong"), now: z.number() }),
   /** `lapsed`: the vet was silent for so long that owners stopped counting them. */
   z.object({ type: z.literal("presence"), available: z.boolean(), verified: z.boolean(), lapsed: z.boolean() }),
+  /** Records that this user can read have changed: pull. */
+  z.object({ type: z.literal("records:changed") }),
   z.object({ type: z.literal("vets:update"), online: z.number(), busy: z.number() }),
   z.object({ type: z.literal("queue:update"), requests: z.array(queueEntrySchema) }),
   z.object({

@@ -12,9 +12,6 @@ import {
 
 export const SPECIES = ["dog", "cat", "other"] as const;
 export const REMINDER_TYPES = ["medication", "treatment", "appointment"] as const;
-/** In the order that changes are sent: a pet before what belongs to it. */
-export const RECORD_KINDS = ["pets", "reminders", "logs", "doses"] as const;
-
 export const REPEAT_KINDS = ["once", "daily", "weekly", "everyN"] as const;
 
 export const weightKgField = z

@@ -1,4 +1,5 @@
-import { formatWeight, type WeightUnit } from "../records/weight";
+import { formatWeight } from "../records/weight";
+import type { WeightUnit } from "../schemas/profile";
 import { calendarDaysBetween } from "../time/calendar";
 import type { Metric } from "./series";
 import { PRIOR_DAYS, RECENT_DAYS, type TrendWarning } from "./warnings";

@@ -1,22 +1,12 @@
-import type { deviceTokenBody, User } from "@senior-pet-care/core";
+import type { deviceTokenBody } from "@senior-pet-care/core";
 import { and, desc, eq, notInArray } from "drizzle-orm";
 import type { z } from "zod";
 import type { Context } from "../context";
-import { deviceTokens, users } from "../db/schema/accounts";
+import { deviceTokens } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
 import { MAX_DEVICE_TOKENS } from "../limits";
 import { refusalFor, type SignedInUser } from "./authenticate";
-import { lockSignIn, USER_COLUMNS } from "./sign-ins";
-
-export async function setDisplayName(context: Context, user: User, displayName: string): Promise<User> {
-  const [saved] = await context.db
-    .update(users)
-    .set({ displayName })
-    .where(eq(users.id, user.id))
-    .returning(USER_COLUMNS);
-  if (!saved) throw await refusalFor(context, user.id);
-  return saved;
-}
+import { lockSignIn } from "./sign-ins";
 
 /** A device belongs to whoever signed in on it last, until that sign-in ends. An account keeps its most recent devices. */
 export async function saveDeviceToken(

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import { addCalendarDays, wallClockAt } from "@senior-pet-care/core";
 import { sql } from "drizzle-orm";
 import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
-import { doseRow, logRow, reminderRow, save } from "../records/testing/rows";
+import { doseRow, logRow, push, reminderRow, save } from "../records/testing/rows";
 import { startTestServer, type TestServer } from "../testing";
 import { acceptedCall, activeCall, clearScene, onlineVet, ownerWithPet } from "./testing/scenes";
 
@@ -46,7 +46,6 @@ test("the queue is oldest first, shows no more than it must, and tells each owne
     reason: "Not eating",
     mode: "video",
     requestedAt,
-    offerRound: null,
   });
   await second.socket.next("queue:place", ({ place }) => place === 2);
   await first.call("POST", `/consultations/${id}/cancel`);
@@ -90,7 +89,7 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
     save("reminders", over),
     save("doses", doseRow(insulin)),
   ];
-  await owner.call("POST", "/sync", { changes });
+  await push(owner, ...changes);
   const path = `/consultations/${(await owner.ask({ timeZone })).body.id}`;
   const reads = (who: typeof vet) =>
     Promise.all([who.call("GET", `${path}/brief`), who.call("GET", `/pets/${owner.pet.id}/logs?from=2020-01-01`)]);

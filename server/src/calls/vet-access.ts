@@ -1,6 +1,5 @@
 import {
   addCalendarDays,
-  type CalendarDate,
   type HealthLog,
   LIVE_STATUSES,
   type PetBrief,
@@ -12,15 +11,10 @@ import { and, eq, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import { consultations } from "../db/schema/consultations";
 import { pets } from "../db/schema/records";
-import { readLastGivenDoses, readLogs, readPet, readReminders } from "../records/reads";
-import { notFound } from "../records/save-rows";
+import { readDays, readLogs, readPet, readReminders, type DayRange } from "../records/reads";
+import { notFound } from "../records/refusals";
 import { hasStatus } from "./consultations";
 import { readEarlierNotes } from "./notes";
-
-interface DayRange {
-  from: CalendarDate;
-  to: CalendarDate;
-}
 
 /** The one way in which a vet reaches a pet: being its assigned vet, in a consultation that is accepted or active. */
 async function grantFor({ db, now }: Context, vetId: string, which: SQL): Promise<{ petId: string; days: DayRange }> {
@@ -42,19 +36,21 @@ export async function readLogsAsVet(
   asked: DayRange,
 ): Promise<HealthLog[]> {
   const { days } = await grantFor(context, vetId, eq(consultations.petId, petId));
-  return readLogs(context.db, petId, { ...asked, from: asked.from > days.from ? asked.from : days.from });
+  const logs = await readLogs(context.db, petId, { ...asked, from: asked.from > days.from ? asked.from : days.from });
+  return logs.map(({ createdBy, updatedBy, ...log }) => log);
 }
 
 export async function readBrief(context: Context, vetId: string, consultationId: string): Promise<PetBrief> {
   const { db } = context;
   const { petId, days } = await grantFor(context, vetId, eq(consultations.id, consultationId));
-  const [pet, logs, reminders, lastGiven] = await Promise.all([
-    readPet(db, petId),
-    readLogs(db, petId, days),
-    readReminders(db, { petId }),
-    readLastGivenDoses(db, petId),
-  ]);
+  const pet = await readPet(db, petId);
   if (!pet) throw notFound();
+  const [logs, reminders, doses] = await Promise.all([
+    readLogs(db, petId, days),
+    readReminders(db, { ownerId: pet.ownerId, petId }),
+    readDays(db, "doses", petId, { from: addCalendarDays(days.to, -400), to: addCalendarDays(days.to, 2) }),
+  ]);
+  const lastGiven = doses.filter(({ status }) => status === "given").reverse();
   const medications = reminders
     .filter((reminder) => reminder.type !== "appointment")
     .map((reminder) => ({

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import pg from "pg";
 import { OperatorError } from "../operator-error";
 import { MIGRATIONS_DIR } from "../paths";
+import { DATA_STEPS } from "./data-steps";
 import type { Driver, ScriptRunner } from "./driver";
 import { sqlStateOf } from "./errors";
 
@@ -44,6 +45,7 @@ export async function migrate(driver: Driver, folder: string = MIGRATIONS_DIR): 
     await run("select pg_advisory_xact_lock(hashtext('senior-pet-care migrations'))");
     await run("create table if not exists migrations (name text primary key)").catch(explainPrivilege);
     for (const name of await missingMigrations(run, folder)) {
+      await DATA_STEPS[name]?.(run);
       await run(await readFile(join(folder, name), "utf8"));
       await run(`insert into migrations values (${pg.escapeLiteral(name)})`);
     }

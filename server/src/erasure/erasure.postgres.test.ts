@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
-import { logRow, petRow, save } from "../records/testing/rows";
+import { logRow, petRow, save, syncFields } from "../records/testing/rows";
 import { openSocket } from "../socket/testing/test-socket";
 import { queryPostgres, readAllTables, startPostgres, startTestServer } from "../testing";
 import { createHousehold } from "../testing/household";
@@ -75,7 +75,9 @@ describe("deleting an owner's account", () => {
     const reborn = await server.signIn(owner.email);
 
     const refusal = { status: 401, body: { error: "account-deleted" } };
-    expect(await tablet.call("POST", "/sync", { changes: [save("pets", pet)] })).toMatchObject(refusal);
+    expect(await tablet.call("POST", "/sync", { ...syncFields(), records: [save("pets", pet)] })).toMatchObject(
+      refusal,
+    );
     expect(await otherServer.call("POST", "/auth/refresh", { refreshToken: tablet.refreshToken })).toMatchObject(
       refusal,
     );

@@ -1,18 +1,25 @@
-import { deviceTokenBody, profileBody, userSchema } from "@senior-pet-care/core";
+import { addressOf, deviceTokenBody, editRecord, profileBody, rowOf, userSchema } from "@senior-pet-care/core";
 import { eraseAccount } from "../erasure/erase-account";
-import { saveDeviceToken, setDisplayName } from "../account/profile";
+import { saveDeviceToken } from "../account/profile";
 import type { Context } from "../context";
+import { accessTo } from "../records/access";
+import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
 
-export function registerAccountRoutes(app: App, context: Context): void {
+export function registerAccountRoutes(app: App, context: Context, records: Records): void {
   app.put(
     "/account",
     {
       config: { access: "owner" },
       schema: { summary: "Set the name that vets see", body: profileBody, response: { 200: userSchema } },
     },
-    ({ user, body }) => setDisplayName(context, user, body.displayName),
+    async ({ user, body }) => {
+      const profile = await records.change(await accessTo(context, user), addressOf("profiles", user), (held, author) =>
+        editRecord(held, { before: {}, after: body }, author),
+      );
+      return { ...user, displayName: rowOf(profile)?.displayName ?? "" };
+    },
   );
 
   app.delete(

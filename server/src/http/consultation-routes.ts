@@ -18,7 +18,7 @@ import { acceptConsultation, exitConsultation, handBack, requestConsultation } f
 import { readBrief } from "../calls/vet-access";
 import type { Context } from "../context";
 import { readPet } from "../records/reads";
-import { notFound } from "../records/save-rows";
+import { notFound } from "../records/refusals";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
 import { clientOf } from "./protection";

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import {
   dateField,
+  deleteRecord,
   healthLogSchema,
   idField,
   logBody,
@@ -12,25 +13,25 @@ import { z } from "zod";
 import { readLogsAsVet } from "../calls/vet-access";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
-import { deleteOne, saveOne } from "../records/changes";
-import { readLogs, readOwnerPets, readPet, readReminders } from "../records/reads";
-import { createSaveLog } from "../records/save-log";
-import { notFound } from "../records/save-rows";
+import { accessTo } from "../records/access";
+import { readLogs, readOwnerId, readOwnerPets, readPet, readReminders } from "../records/reads";
+import { notFound } from "../records/refusals";
+import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
-import { OWNER_RECORDS } from "./sync-routes";
+import { UNCHECKED_REPLY } from "./sync-routes";
 
+const OWNER_RECORDS = { ...UNCHECKED_REPLY, config: { access: "owner" } } as const;
 const idParams = z.object({ id: idField });
 const dayRange = z.object({ from: dateField.default("1900-01-01"), to: dateField.default("2999-12-31") });
 
-export function registerRecordRoutes(app: App, context: Context): void {
+export function registerRecordRoutes(app: App, context: Context, records: Records): void {
   const { db } = context;
-  const saveLog = createSaveLog(context);
 
   app.get(
     "/pets",
     { ...OWNER_RECORDS, schema: { summary: "List the owner's pets", response: { 200: z.array(ownedPetSchema) } } },
-    ({ user }) => readOwnerPets(db, user.id),
+    ({ user }) => records.inTurn(user.id, () => readOwnerPets(db, user.id)),
   );
 
   app.put(
@@ -41,7 +42,7 @@ export function registerRecordRoutes(app: App, context: Context): void {
     },
     async ({ user, body }) => {
       const pet = { ...body, createdAt: body.createdAt ?? toInstant(context.now()) };
-      return { ...(await saveOne(context, user.id, "pets", pet)), ownerId: user.id };
+      return { ...(await records.put(await accessTo(context, user), "pets", pet)), ownerId: user.id };
     },
   );
 
@@ -59,8 +60,10 @@ export function registerRecordRoutes(app: App, context: Context): void {
     },
     async ({ user, params, query }) => {
       if (user.verified) return readLogsAsVet(context, user.id, params.id, query);
-      if ((await readPet(db, params.id))?.ownerId !== user.id) throw notFound();
-      return readLogs(db, params.id, query);
+      const pet = await readPet(db, params.id);
+      if (!pet) throw notFound();
+      const { ownerId } = await accessTo(context, user, pet.ownerId);
+      return records.inTurn(ownerId, () => readLogs(db, params.id, query));
     },
   );
 
@@ -75,14 +78,16 @@ export function registerRecordRoutes(app: App, context: Context): void {
         response: { 200: healthLogSchema },
       },
     },
-    ({ user, params, body }) =>
-      saveLog(user.id, { ...body, id: body.id ?? randomUUID(), petId: params.id, date: params.date }),
+    async ({ user, params, body }) => {
+      const log = { ...body, id: body.id ?? randomUUID(), petId: params.id, date: params.date };
+      return records.put(await accessTo(context, user), "logs", log);
+    },
   );
 
   app.get(
     "/reminders",
     { ...OWNER_RECORDS, schema: { summary: "List the owner's reminders", response: { 200: z.array(reminderSchema) } } },
-    ({ user }) => readReminders(db, { ownerId: user.id }),
+    ({ user }) => records.inTurn(user.id, () => readReminders(db, { ownerId: user.id })),
   );
 
   app.put(
@@ -95,7 +100,7 @@ export function registerRecordRoutes(app: App, context: Context): void {
         response: { 200: reminderSchema },
       },
     },
-    ({ user, body }) => saveOne(context, user.id, "reminders", body),
+    async ({ user, body }) => records.put(await accessTo(context, user), "reminders", body),
   );
 
   const deletions = { pets: "Delete a pet with its logs, reminders and dose records", reminders: "Delete a reminder" };
@@ -104,7 +109,10 @@ export function registerRecordRoutes(app: App, context: Context): void {
       `/${kind}/:id`,
       { config: { access: "owner" }, schema: { summary: deletions[kind], params: idParams, response: NO_CONTENT } },
       async ({ user, params }, reply) => {
-        await deleteOne(context, user.id, { kind, id: params.id });
+        const ownerId = await readOwnerId(db, kind, params.id);
+        if (!ownerId) throw notFound();
+        const address = { kind, key: params.id, petId: kind === "pets" ? params.id : null };
+        await records.change(await accessTo(context, user, ownerId), address, deleteRecord);
         return reply.status(204).send();
       },
     );

@@ -1,90 +1,76 @@
-import { addCalendarDays, latestDateOnEarth, type PullPage, type PullQuery } from "@senior-pet-care/core";
-import { and, desc, eq, gt, gte, inArray, lte, sql, type SQL } from "drizzle-orm";
+import { addCalendarDays, entryOf, latestDateOnEarth, RECORD_KINDS, type PullQuery } from "@senior-pet-care/core";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Db } from "../db/driver";
-import { doseRecords, healthLogs, ledgers, pets, reminders, tombstones } from "../db/schema/records";
-import { recordColumns, type RecordTable } from "./kinds";
+import { builtOnce } from "../db/prepared";
+import { ledgers, syncReceipts } from "../db/schema/records";
+import { MAX_PAGE_BYTES, RECORD_OVERHEAD_BYTES } from "../limits";
+import { IS_UNDATED } from "./reads";
+import { nextReceipt } from "./receipts";
+import { wentBack } from "./refusals";
 
-const NOTHING = { pets: [], reminders: [], logs: [], doses: [], tombstones: [] };
-const RECENT_LOG_DAYS = 92;
-const RECENT_DOSE_DAYS = 16;
+const headQuery = builtOnce((db) =>
+  db
+    .select({ version: ledgers.version, receipt: syncReceipts.count })
+    .from(ledgers)
+    .leftJoin(
+      syncReceipts,
+      and(eq(syncReceipts.ownerId, ledgers.ownerId), eq(syncReceipts.series, sql.placeholder("series"))),
+    )
+    .where(eq(ledgers.ownerId, sql.placeholder("ownerId")))
+    .prepare("household_head"),
+);
 
-/** What a new device needs for its first screens and its alerts. The pages from cursor 0 then bring everything. */
-async function firstPage({ db, now }: Context, ownerId: string, limit: number): Promise<PullPage> {
-  const ownPets = await db.select(recordColumns(pets)).from(pets).where(eq(pets.ownerId, ownerId));
-  const isRecent = (table: typeof healthLogs | typeof doseRecords, days: number): SQL | undefined =>
-    and(
-      inArray(
-        table.petId,
-        ownPets.map(({ id }) => id),
-      ),
-      gte(table.date, addCalendarDays(latestDateOnEarth(now()), -days)),
-    );
-
-  return {
-    pets: ownPets,
-    reminders: await db
-      .select(recordColumns(reminders))
-      .from(reminders)
-      .where(eq(reminders.ownerId, ownerId))
-      .orderBy(desc(reminders.version))
-      .limit(limit),
-    logs: await db
-      .select(recordColumns(healthLogs))
-      .from(healthLogs)
-      .where(isRecent(healthLogs, RECENT_LOG_DAYS))
-      .orderBy(desc(healthLogs.date))
-      .limit(limit),
-    doses: await db
-      .select(recordColumns(doseRecords))
-      .from(doseRecords)
-      .where(isRecent(doseRecords, RECENT_DOSE_DAYS))
-      .orderBy(desc(doseRecords.date))
-      .limit(limit),
-    tombstones: [],
-    cursor: 0,
-    more: true,
-  };
+/** The first of `chosen`, by `place`, that fit in a page: as JSON that the database joins, and the last one's version. */
+async function readPage(db: Db, chosen: SQL): Promise<{ json: string; lastVersion: number | null }> {
+  const { rows } = await db.execute<{ json: string | null; last: string | null }>(sql`
+    select max(version)::text as last, string_agg(
+      '{"kind":"' || kind || '","key":' || to_json(key)::text || ',"petId":' || coalesce('"' || pet_id || '"', 'null')
+        || ',"edits":' || coalesce(edits, 'null') || '}', ',') as json
+    from (
+      select *, sum(${RECORD_OVERHEAD_BYTES}::int + coalesce(octet_length(edits), 0))
+        over (order by place rows between unbounded preceding and 1 preceding) as bytes_before
+      from (${chosen}) chosen
+    ) sized where coalesce(bytes_before, 0) < ${MAX_PAGE_BYTES}`);
+  const [{ json, last } = { json: null, last: null }] = rows;
+  return { json: json ?? "", lastVersion: last === null ? null : Number(last) };
 }
 
-/** The version of the `limit`th change after the cursor, if there are that many. */
-async function pageEnd(db: Db, ownerId: string, cursor: number, limit: number): Promise<number | undefined> {
-  const versions = [pets, reminders, healthLogs, doseRecords, tombstones].map(
-    (table) =>
-      sql`(select version from ${table} where owner_id = ${ownerId} and version > ${cursor} order by version limit ${limit})`,
-  );
-  const [end] = await db
-    .select({ version: sql`version`.mapWith(Number) })
-    .from(sql`(${sql.join(versions, sql` union all `)}) as changes`)
-    .orderBy(sql`version`)
-    .offset(limit - 1)
-    .limit(1);
-  return end?.version;
+/** What a new device needs for its first screens and its alerts: pets first, then reminders, then the latest days. */
+function firstRecords(ownerId: string, limit: number, nowMs: number): SQL {
+  const recent = RECORD_KINDS.flatMap((kind) => {
+    const { recentDays } = entryOf(kind);
+    if (recentDays === undefined) return [];
+    const from = addCalendarDays(latestDateOnEarth(nowMs), -recentDays);
+    return sql`select recent.*, '3' || (date '2999-12-31' - substr(key, 38, 10)::date) as place from pets, lateral (
+      select * from records where kind = ${kind} and key between pets.id || '/' || ${from}::text and pets.id || '/~'
+      order by key desc limit ${limit}) recent where pets.owner_id = ${ownerId}`;
+  });
+  const undated = sql`select *, case when kind in ('profiles', 'pets') then '0' when kind = 'reminders' then '1'
+    else '4' end as place from records where owner_id = ${ownerId} and ${IS_UNDATED} and edits is not null`;
+  return sql`${sql.join([undated, ...recent], sql` union all `)} order by place limit ${limit}`;
 }
 
 /**
- * A page ends at a version that has committed, and with it all earlier ones. A row that changes while the page is
- * read moves past that end and comes in a later page, so the reads need no transaction.
+ * A household's versions commit in order, so a page that ends at one cannot have stepped over an earlier. A record that
+ * changes while the page is read moves past its end, and comes in a later page.
  */
-export async function pullChanges(context: Context, ownerId: string, { cursor, limit }: PullQuery): Promise<PullPage> {
-  if (cursor === undefined) return firstPage(context, ownerId, limit);
-  const { db } = context;
-  const [ledger] = await db.select({ version: ledgers.version }).from(ledgers).where(eq(ledgers.ownerId, ownerId));
-  if (!ledger || ledger.version <= cursor) return { ...NOTHING, cursor, more: false };
+export async function pullPage({ db, now }: Context, ownerId: string, query: PullQuery): Promise<string> {
+  const { cursor, limit, series } = query;
+  const [head] = await headQuery(db).execute({ ownerId, series });
+  if ((head?.receipt ?? 0) < query.receipt) throw wentBack();
+  if (!head || head.version <= (cursor ?? 0)) {
+    return JSON.stringify({ records: [], receipt: query.receipt, cursor: cursor ?? 0, more: false });
+  }
 
-  const end = (await pageEnd(db, ownerId, cursor, limit)) ?? ledger.version;
-  const isInPage = (table: RecordTable | typeof tombstones): SQL | undefined =>
-    and(eq(table.ownerId, ownerId), gt(table.version, cursor), lte(table.version, end));
-  return {
-    pets: await db.select(recordColumns(pets)).from(pets).where(isInPage(pets)),
-    reminders: await db.select(recordColumns(reminders)).from(reminders).where(isInPage(reminders)),
-    logs: await db.select(recordColumns(healthLogs)).from(healthLogs).where(isInPage(healthLogs)),
-    doses: await db.select(recordColumns(doseRecords)).from(doseRecords).where(isInPage(doseRecords)),
-    tombstones: await db
-      .select({ kind: tombstones.kind, id: tombstones.id })
-      .from(tombstones)
-      .where(isInPage(tombstones)),
-    cursor: end,
-    more: end < ledger.version,
-  };
+  const { json, lastVersion } = await readPage(
+    db,
+    cursor === undefined
+      ? firstRecords(ownerId, limit, now())
+      : sql`select *, version as place from records where owner_id = ${ownerId} and version > ${cursor}
+          order by version limit ${limit}`,
+  );
+  const end = cursor === undefined ? 0 : (lastVersion ?? head.version);
+  const receipt = await nextReceipt(db, ownerId, series, head.version);
+  return `{"records":[${json}],"receipt":${receipt},"cursor":${end},"more":${end < head.version}}`;
 }

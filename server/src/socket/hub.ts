@@ -5,6 +5,8 @@ import { type CallEvent, onCallEvent } from "../calls/events";
 import { markVetsSeen, type Sighting } from "../calls/lobby";
 import { markSideSeen } from "../calls/rooms";
 import type { Context } from "../context";
+import { peopleWithAccess } from "../records/access";
+import { onRecordsChanged, type RecordsChanged } from "../records/events";
 import { CallFeed } from "./call-feed";
 import { Directory } from "./directory";
 import { LobbyFeed } from "./lobby-feed";
@@ -40,6 +42,7 @@ export class Hub {
     this.subscriptions = [
       onCallEvent(context, (event) => this.handleEvent(event)),
       context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.handleAccountChange(change)),
+      onRecordsChanged(context, (event) => this.tellOfRecords(event)),
     ];
   }
 
@@ -100,6 +103,12 @@ export class Hub {
     if (event.kind === "presence") this.sendPresence(event.vetId, event.available, true);
     const startsCall = event.kind === "moved" && event.consultation.status === "active";
     if (["moved", "presence", "passed"].includes(event.kind) && !startsCall) this.refreshLobby();
+  }
+
+  private async tellOfRecords({ ownerId }: RecordsChanged): Promise<void> {
+    for (const userId of await peopleWithAccess(this.context, ownerId)) {
+      for (const connection of this.directory.of(userId)) connection.send({ type: "records:changed" });
+    }
   }
 
   private handleAccountChange({ userId, signInId, change }: AccountChange): void {

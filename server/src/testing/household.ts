@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { setAvailable } from "../calls/lobby";
-import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
+import { deletion, doseRow, logRow, petRow, push, reminderRow, save } from "../records/testing/rows";
 import type { Json, Reply } from "./http";
 import type { TestServer, TestUser } from "./test-server";
 
@@ -36,10 +36,10 @@ export async function createHousehold(server: TestServer, mark = randomUUID().sl
     save("reminders", reminder),
     save("logs", logRow(pet.id, { date, note: `Note ${mark}`, medsGiven: [`Oil ${mark}`] })),
     save("doses", doseRow(reminder, { date, label: `Dose ${mark}` })),
-    { action: "delete", kind: "reminders", id: randomUUID() },
+    deletion("reminders", randomUUID()),
   ];
-  const { outcomes } = await bodyOf(owner.call("POST", "/sync", { changes }));
-  if (outcomes.some(({ result }: Json) => result === "refused")) throw new Error(JSON.stringify(outcomes));
+  const outcomes = await push(owner, ...changes);
+  if (outcomes.some(({ refusal }) => refusal)) throw new Error(JSON.stringify(outcomes));
   await bodyOf(owner.call("PUT", "/account", { displayName: `Name ${mark}` }));
   await bodyOf(owner.call("PUT", "/device-token", { pushToken: `push-${mark}`, platform: "ios" }));
 

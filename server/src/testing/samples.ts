@@ -2,7 +2,7 @@ import { EXITS } from "@senior-pet-care/core";
 import { randomUUID } from "node:crypto";
 import diagnostics from "node:diagnostics_channel";
 import type { FastifyInstance } from "fastify";
-import { doseRow, logRow, petRow, reminderRow, save } from "../records/testing/rows";
+import { deletion, doseRow, logRow, petRow, reminderRow, save, syncFields } from "../records/testing/rows";
 import { type Household, TINY_PNG } from "./household";
 
 /** Collects "METHOD /pattern" for every route of the servers built from now on, the hidden ones too. */
@@ -42,11 +42,12 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
       updatedAt,
     }),
     "POST /sync": {
-      changes: [
+      ...syncFields(),
+      records: [
         save("pets", petRow({ id: pet.id, updatedAt })),
         save("logs", logRow(pet.id, { date, updatedAt })),
         save("doses", doseRow(reminder, { date, updatedAt })),
-        { action: "delete", kind: "reminders", id: reminder.id },
+        deletion("reminders", reminder.id),
       ],
     },
     "POST /consultations": {
@@ -66,9 +67,9 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
     "POST /consultations/:id/messages": { id: randomUUID(), text: "Changed" },
     "PUT /consultations/:id/photos/:photoId": TINY_PNG,
   };
-  const queries: Record<string, Record<string, string>> = {
+  const queries: Record<string, object> = {
     "GET /pets/:id/logs": { from: "2020-01-01", to: date },
-    "GET /sync": { cursor: "0", limit: "100" },
+    "GET /sync": { ...syncFields(), cursor: "0", limit: "100" },
     "GET /consultations": {
       petId: pet.id,
       unwritten: "false",

@@ -52,7 +52,7 @@ export async function startPhone(serverUrl: string) {
     const startup = createStartup(
       account.state,
       {
-        openStore: async (_userId, storeId) => (store = await openTestStore({ path: fileOf(storeId) })),
+        openStore: async (userId, storeId) => (store = await openTestStore({ userId, path: fileOf(storeId) })),
         closeStore,
         clearStore: async (storeId) => {
           if (os.isDiskBroken) throw new Error("The disk failed");

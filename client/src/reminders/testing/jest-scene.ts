@@ -14,8 +14,8 @@ afterEach(async () => {
 /** An owner whose cat has insulin at 08:00, with the app's reminders running. */
 export async function startWithInsulin(fields: Partial<Reminder> = {}) {
   const { user, store } = await signInOnDevice();
-  await store.savePet({ ...MISO, species: "cat", birthDate: "2012-01-01" });
-  const insulin = await store.saveReminder(aReminder({ timeZone: "UTC", ...fields }));
+  await store.save("pets", { ...MISO, species: "cat", birthDate: "2012-01-01" });
+  const insulin = await store.save("reminders", aReminder({ timeZone: "UTC", ...fields }));
   stop = startReminders(user);
   await reminders.settled();
   return { user, store, insulin };

@@ -14,11 +14,11 @@ export async function scene(os: Os, nowMs: number, timeZone = NEW_YORK) {
   const phone = await SimulatedPhone.create(os, { nowMs }, timeZone);
   const { store, system } = phone;
   onTestFinished(() => expect(system.violations).toEqual([]));
-  for (const pet of [MISO, BISCUIT]) await store.savePet({ ...pet, species: "cat", birthDate: "2012-01-01" });
+  for (const pet of [MISO, BISCUIT]) await store.save("pets", { ...pet, species: "cat", birthDate: "2012-01-01" });
   await phone.open();
 
   async function save(fields: Partial<Reminder> = {}) {
-    const reminder = await store.saveReminder(aReminder(fields));
+    const reminder = await store.save("reminders", aReminder(fields));
     await phone.settle();
     return reminder;
   }
@@ -29,7 +29,8 @@ export async function scene(os: Os, nowMs: number, timeZone = NEW_YORK) {
   }
 
   async function record({ id }: Reminder, day: string, status: DoseRecord["status"], atMs = phone.clock.nowMs) {
-    await store.saveDose(
+    await store.save(
+      "doses",
       doseDraft(
         (await doses(day)).find(({ reminderId }) => reminderId === id)!,
         status,

@@ -1,13 +1,13 @@
 import { openURL } from "expo-linking";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { clinicPhonePreference, telephoneUrl } from "@/account";
-import { usePreference } from "@/store";
+import { telephoneUrl } from "@/account";
+import { useProfile } from "@/store";
 import { Banner, Button, Text } from "@/ui";
 
 /** Shown wherever an owner might be kept waiting, so that no state is a dead end. */
 export function EmergencyAdvice({ offerToSave = false }: { offerToSave?: boolean }): ReactElement {
-  const [clinicPhone] = usePreference(clinicPhonePreference);
+  const { clinicPhone } = useProfile();
   const [cannotDial, setCannotDial] = useState(false);
   return (
     <Banner tone="warning" icon="medkit" title="In an emergency, go to a clinic now">

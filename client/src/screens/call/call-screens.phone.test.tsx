@@ -2,7 +2,7 @@ import { Refusal } from "@senior-pet-care/core";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
 import { MediaStream } from "react-native-webrtc";
-import { account, clinicPhonePreference } from "@/account";
+import { account } from "@/account";
 import { queryClient } from "@/api";
 import { forgetAccess } from "@/calls/access";
 import type { CallView } from "@/calls/call-types";
@@ -37,7 +37,7 @@ beforeEach(() => {
 
 test("Consult Request explains a refused camera, links to settings, and calls by voice", async () => {
   const { store } = await signInOnDevice();
-  const pet = await store.savePet({ name: "Biscuit", species: "dog" });
+  const pet = await store.save("pets", { name: "Biscuit", species: "dog" });
   const { session } = stageCalls({}, { vets: { online: 2, busy: 0 } });
   phone.permissions.camera = "denied";
   renderScreen(ConsultRequestScreen);
@@ -54,8 +54,8 @@ test("Consult Request explains a refused camera, links to settings, and calls by
 
 test("with no vets, Call is disabled and the owner's clinic is one tap away", async () => {
   const { store } = await signInOnDevice();
-  await store.savePet({ name: "Biscuit", species: "dog" });
-  await store.setPreference(clinicPhonePreference, "020 7946 0123");
+  await store.save("pets", { name: "Biscuit", species: "dog" });
+  await store.save("profiles", { clinicPhone: "020 7946 0123" });
   stageCalls({}, { vets: { online: 0, busy: 0 } });
   renderScreen(ConsultRequestScreen);
   await screen.findByText("No vets available right now");
@@ -111,9 +111,9 @@ test("a failed call asks again with the same reason, and stays on screen if that
 
 test("the vet's panel shows each medication's last dose, and is forgotten with the call", async () => {
   const { store } = await signInOnDevice("vet");
-  const pet = await store.savePet({ name: "Biscuit", species: "dog", conditions: "Arthritis" });
+  const pet = await store.save("pets", { name: "Biscuit", species: "dog", conditions: "Arthritis" });
   const rule = { time: "08:00", repeat: "daily", startDate: "2026-01-01" } as const;
-  const reminder = await store.saveReminder({ petId: pet.id, type: "medication", title: "Insulin", ...rule });
+  const reminder = await store.save("reminders", { petId: pet.id, type: "medication", title: "Insulin", ...rule });
   const medications = [{ reminder, lastGivenAt: "2026-06-10T08:10:00.000Z" }];
   jest.spyOn(consultationsApi, "brief").mockResolvedValue({ pet, today: "2026-06-10", logs: [], medications });
   const { session } = stageCalls(live());
@@ -188,7 +188,7 @@ test("a draft is removed once its owner has deleted their account, and no other 
 
 test("Consult History opens from the device, and a follow-up leads to a filled-in reminder", async () => {
   const { store } = await signInOnDevice();
-  const pet = await store.savePet({ name: "Biscuit", species: "dog" });
+  const pet = await store.save("pets", { name: "Biscuit", species: "dog" });
   const note = { vetNote: "Sore tooth", followUp: "Dental check & X-ray", endedAt: secondsFromNow(655) };
   await store.setPreference(historyPreference, [consultation({ petId: pet.id, status: "ended", ...note })]);
   renderScreen(ConsultHistoryScreen, { url: `/pets/${pet.id}/history`, route: "pets/[id]/history" });

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
+import { NotFetchedYet } from "@/screens/sync-status/not-fetched-yet";
 import { useLogs, usePets, useToday } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
@@ -26,8 +27,10 @@ export function DailyLogScreen(): ReactElement {
     <Screen title="Daily Log" back>
       {pets.isError || logs.isError ? (
         <ErrorState message="Your pets could not be read from this device." onRetry={retry} />
-      ) : pets.isPending || logs.isPending || isAwaitingFirstPull ? (
+      ) : pets.isPending || logs.isPending ? (
         <LoadingState />
+      ) : isAwaitingFirstPull ? (
+        <NotFetchedYet />
       ) : petId ? (
         <EmptyState
           icon="paw"

@@ -14,12 +14,12 @@ async function scoreAll() {
 
 test("opens on the pet that has no log yet, and saves doses and a medication that was typed but not added", async () => {
   const { store } = await signInOnDevice();
-  const biscuit = await store.savePet({ name: "Biscuit", species: "dog" });
-  const miso = await store.savePet({ name: "Miso", species: "cat" });
-  await store.saveLog({ petId: biscuit.id, date: today(), appetite: 5, mobility: 5, mood: 5 });
+  const biscuit = await store.save("pets", { name: "Biscuit", species: "dog" });
+  const miso = await store.save("pets", { name: "Miso", species: "cat" });
+  await store.save("logs", { petId: biscuit.id, date: today(), appetite: 5, mobility: 5, mood: 5 });
   const rule = { petId: miso.id, time: "00:00", repeat: "daily", startDate: "2020-01-01" } as const;
-  await store.saveReminder({ ...rule, type: "medication", title: "Insulin", dose: "2 units" });
-  await store.saveReminder({ ...rule, type: "appointment", title: "Check-up" });
+  await store.save("reminders", { ...rule, type: "medication", title: "Insulin", dose: "2 units" });
+  await store.save("reminders", { ...rule, type: "appointment", title: "Check-up" });
   renderScreen(DailyLogScreen);
 
   await scoreAll();
@@ -44,9 +44,9 @@ test("opens on the pet that has no log yet, and saves doses and a medication tha
 
 test("ticking a dose that is hours away asks first", async () => {
   const { store } = await signInOnDevice();
-  const { id: petId } = await store.savePet({ name: "Biscuit", species: "dog" });
+  const { id: petId } = await store.save("pets", { name: "Biscuit", species: "dog" });
   const rule = { time: "20:00", repeat: "daily", startDate: "2026-01-01" } as const;
-  await store.saveReminder({ ...rule, petId, type: "medication", title: "Insulin" });
+  await store.save("reminders", { ...rule, petId, type: "medication", title: "Insulin" });
   jest.useFakeTimers({ now: new Date("2026-06-10T08:00:00Z") });
   renderScreen(DailyLogScreen);
 
@@ -61,7 +61,7 @@ test("ticking a dose that is hours away asks first", async () => {
 
 test("a failed save is shown, and keeps what was entered", async () => {
   const { store } = await signInOnDevice();
-  await store.savePet({ name: "Biscuit", species: "dog" });
+  await store.save("pets", { name: "Biscuit", species: "dog" });
   jest.spyOn(store, "saveLog").mockRejectedValue(new Error("The disk is full"));
   renderScreen(DailyLogScreen);
 
@@ -74,11 +74,11 @@ test("a failed save is shown, and keeps what was entered", async () => {
 
 test("an edit from another device fills the untouched fields and leaves the touched ones", async () => {
   const { store } = await signInOnDevice();
-  const { id: petId } = await store.savePet({ name: "Biscuit", species: "dog" });
+  const { id: petId } = await store.save("pets", { name: "Biscuit", species: "dog" });
   renderScreen(DailyLogScreen);
   await press(await score("Appetite", "2"));
 
-  await act(() => store.saveLog({ petId, date: today(), appetite: 4, mobility: 4, mood: 4, note: "Long walk" }));
+  await act(() => store.save("logs", { petId, date: today(), appetite: 4, mobility: 4, mood: 4, note: "Long walk" }));
 
   expect(await screen.findByDisplayValue("Long walk")).toBeOnTheScreen();
   expect(await score("Appetite", "2")).toBeChecked();

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { CalendarDate, Pet } from "@senior-pet-care/core";
+import type { CalendarDate, Draft, HealthLog, Pet } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -18,7 +18,7 @@ import {
 } from "@/ui";
 import { PetField } from "../pet-shared/pet-field";
 import { DayField } from "./log-choosers";
-import { dateProblem, logDraft, logFormSchema, logValues, type CheckedLog } from "./log-form";
+import { dateProblem, logAsSeen, logDraft, logFormSchema, logValues, type CheckedLog } from "./log-form";
 import { MedicationChecklist } from "./medication-checklist";
 import { ScoreFields } from "./score-fields";
 
@@ -29,7 +29,8 @@ interface PetDay {
 
 export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): ReactElement {
   const today = useToday();
-  const unit = useWeightUnit();
+  // Another device may change the unit while a weight is being typed in this one.
+  const [unit] = useState(useWeightUnit());
   // The field holds whatever was typed; the form stays on the last day that could be logged.
   const [typedDate, setTypedDate] = useState(start.date);
   const [day, setDay] = useState(dateProblem(start.date, today) ? { ...start, date: today } : start);
@@ -40,18 +41,22 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
   const saved = log.isSuccess && doses.isSuccess ? logValues(log.data, doses.data, unit) : undefined;
   const isUnreadable = log.isError || doses.isError;
 
+  const stored = log.data ?? null;
+  const [seen, setSeen] = useState<{ stored: HealthLog | null; log: Draft<"logs"> | null }>({ stored, log: stored });
+
   const form = useForm({
-    resolver: zodResolver(logFormSchema(unit, log.data?.weightKg ?? null)),
+    resolver: zodResolver(logFormSchema(unit, seen.log)),
     defaultValues: logValues(null, [], unit),
     // An edit that syncs in from another device fills every field that has not been touched here.
     values: saved,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, dirtyFields } = form.formState;
+  if (seen.stored !== stored) setSeen({ stored, log: logAsSeen(seen.log, stored, dirtyFields) });
   const leave = useLeaveGuard(isDirty);
 
   const save = useMutation({
-    mutationFn: (checked: CheckedLog) => currentStore().saveLog(logDraft(day, checked)),
+    mutationFn: (checked: CheckedLog) => currentStore().save("logs", logDraft(day, checked), seen.log),
     onSuccess: () => leave(() => goBack()),
   });
 

@@ -3,17 +3,19 @@ import {
   healthLogSchema,
   MEDICATION_MAX_LENGTH,
   medsGivenOn,
+  optionalText,
+  SCORE_METRICS,
   textField,
   weightInput,
   weightText,
   type CalendarDate,
   type DoseRecord,
+  type Draft,
   type HealthLog,
   type ScoreMetric,
   type WeightUnit,
 } from "@senior-pet-care/core";
 import { z } from "zod";
-import type { LogDraft } from "@/store/edits";
 
 /** A medication that no reminder plans. Unticking one keeps its row, so that a slip can be undone. */
 interface Addition {
@@ -28,11 +30,11 @@ interface Medications {
 }
 
 export type LogValues = Record<ScoreMetric, number | null> & Medications & { weight: string; note: string };
-export type CheckedLog = Record<ScoreMetric, number> & Medications & { weight: number | null; note: string };
+export type CheckedLog = Record<ScoreMetric, number> & Medications & { weight: number | null; note: string | null };
 
 const { appetite, mobility, mood, note } = healthLogSchema.shape;
 
-export function logFormSchema(unit: WeightUnit, savedKg: number | null): z.ZodType<CheckedLog, LogValues> {
+export function logFormSchema(unit: WeightUnit, seen: Draft<"logs"> | null): z.ZodType<CheckedLog, LogValues> {
   const chosen = z.number().nullable();
   return z.object({
     appetite: chosen.pipe(appetite),
@@ -40,8 +42,8 @@ export function logFormSchema(unit: WeightUnit, savedKg: number | null): z.ZodTy
     mood: chosen.pipe(mood),
     additions: z.array(z.object({ label: z.string(), isGiven: z.boolean() })),
     newMedication: textField(MEDICATION_MAX_LENGTH),
-    weight: weightInput(unit, savedKg),
-    note: note.unwrap().unwrap(),
+    weight: weightInput(unit, seen?.weightKg ?? null),
+    note: optionalText(note, seen?.note),
   });
 }
 
@@ -77,7 +79,7 @@ export function withTypedMedication({ additions, newMedication }: Medications): 
 }
 
 /** Planned doses stay in their dose records alone. A copy here would be listed as a second dose once one is corrected. */
-export function logDraft(day: { petId: string; date: CalendarDate }, checked: CheckedLog): LogDraft {
+export function logDraft(day: { petId: string; date: CalendarDate }, checked: CheckedLog): Draft<"logs"> {
   const ownEntries = withTypedMedication(checked).flatMap(({ label, isGiven }) => (isGiven ? [label] : []));
   return {
     ...day,
@@ -86,6 +88,26 @@ export function logDraft(day: { petId: string; date: CalendarDate }, checked: Ch
     mood: checked.mood,
     medsGiven: ownEntries,
     weightKg: checked.weight,
-    note: checked.note || null,
+    note: checked.note,
   };
+}
+
+/**
+ * The log as the person has seen it, once `arrived` has filled every field that they had not touched. A save changes
+ * only what differs from this, so it keeps whatever arrived behind a field that they were typing in.
+ */
+export function logAsSeen(
+  seen: Draft<"logs"> | null,
+  arrived: HealthLog | null,
+  touched: Partial<Record<keyof LogValues, unknown>>,
+): Draft<"logs"> | null {
+  return (
+    arrived && {
+      ...arrived,
+      ...Object.fromEntries(SCORE_METRICS.filter((name) => touched[name]).map((name) => [name, seen?.[name]])),
+      ...(Boolean(touched.weight) && { weightKg: seen?.weightKg ?? null }),
+      ...(Boolean(touched.note) && { note: seen?.note ?? null }),
+      ...(Boolean(touched.additions) && { medsGiven: seen?.medsGiven ?? [] }),
+    }
+  );
 }

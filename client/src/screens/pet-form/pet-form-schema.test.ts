@@ -1,6 +1,6 @@
 import { petSchema } from "@senior-pet-care/core";
 import { describe, expect, it } from "vitest";
-import { editedDetails, petFormSchema, petFormValues, type PetFormBasis } from "./pet-form-schema";
+import { petFormSchema, petFormValues, type PetFormBasis } from "./pet-form-schema";
 
 const blank: PetFormBasis = { pet: null, today: "2026-09-01", unit: "kg" };
 const pet = petSchema.parse({
@@ -13,6 +13,9 @@ const pet = petSchema.parse({
   createdAt: "2025-03-01T09:00:00Z",
   updatedAt: "2025-03-01T09:00:00Z",
 });
+
+const editedDetails = (opened, details) =>
+  Object.fromEntries(Object.entries(details).filter(([field, value]) => value !== opened[field]));
 
 describe("the pet form", () => {
   it("shows an estimate as it has grown, and changes nothing if saved untouched", () => {

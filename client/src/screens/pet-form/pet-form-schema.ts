@@ -1,6 +1,7 @@
 import {
   dateField,
   FUTURE_BIRTH_DATE,
+  optionalText,
   parseDecimal,
   petAge,
   petSchema,
@@ -53,13 +54,6 @@ export function petFormValues(basis: PetFormBasis): PetFormValues {
   };
 }
 
-function optionalText(field: z.ZodType<string | null, string | null | undefined>): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .transform((text): string | null | undefined => text.trim() || null)
-    .pipe(field);
-}
-
 function birthDateInput({ today }: PetFormBasis): z.ZodType<AgeFields, string> {
   return z
     .string()
@@ -101,13 +95,8 @@ export function petFormSchema(basis: PetFormBasis): z.ZodType<PetDetails, PetFor
         z.object({ given: z.literal("years"), birthDate: z.string(), years: estimateInput(basis) }),
       ]),
       weightKg: weightInput(basis.unit, basis.pet?.weightKg ?? null),
-      conditions: optionalText(shape.conditions),
-      carePlan: optionalText(shape.carePlan),
+      conditions: optionalText(shape.conditions, basis.pet?.conditions),
+      carePlan: optionalText(shape.carePlan, basis.pet?.carePlan),
     })
     .transform(({ age, ...details }) => ({ ...details, ...(age.given === "years" ? age.years : age.birthDate) }));
-}
-
-/** Only what was edited, so that a change that arrived from another device while the form was open is kept. */
-export function editedDetails(opened: Pet, details: PetDetails): Partial<PetDetails> {
-  return Object.fromEntries(Object.entries(details).filter(([field, value]) => value !== opened[field as keyof Pet]));
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { petDeleted, type Pet } from "@senior-pet-care/core";
+import type { Pet } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
@@ -9,16 +9,7 @@ import { PetGate } from "@/screens/pet-profile/pet-gate";
 import { currentStore, useToday, useWeightUnit } from "@/store";
 import { Button, confirm, ErrorState, goBack, Screen, useLeaveGuard } from "@/ui";
 import { PetFields } from "./pet-fields";
-import { editedDetails, petFormSchema, petFormValues, type PetDetails } from "./pet-form-schema";
-
-async function savePet(opened: Pet | null, details: PetDetails): Promise<Pet> {
-  const store = currentStore();
-  if (opened === null) return store.savePet(details);
-  const latest = await store.pet(opened.id);
-  if (latest === null) throw petDeleted();
-  const edits = editedDetails(opened, details);
-  return Object.keys(edits).length === 0 ? latest : store.savePet({ ...latest, ...edits });
-}
+import { petFormSchema, petFormValues, type PetDetails } from "./pet-form-schema";
 
 async function confirmDelete(pet: Pet): Promise<boolean> {
   return confirm({
@@ -40,11 +31,11 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
   const leave = useLeaveGuard(formState.isDirty);
 
   const save = useMutation({
-    mutationFn: (details: PetDetails) => savePet(basis.pet, details),
+    mutationFn: (details: PetDetails) => currentStore().save("pets", { ...details, id: basis.pet?.id }, basis.pet),
     onSuccess: ({ id }) => leave(() => (pet ? goBack(`/pets/${id}`) : router.replace(`/pets/${id}`))),
   });
   const remove = useMutation({
-    mutationFn: (id: string) => currentStore().deletePet(id),
+    mutationFn: (id: string) => currentStore().remove("pets", { id }),
     onSuccess: () => leave(() => router.dismissTo("/pets")),
   });
   const failure = save.error ?? remove.error;

@@ -7,7 +7,7 @@ const pressSave = () => fireEvent.press(screen.getByRole("button", { name: "Save
 
 async function openEdit() {
   const { store } = await signInOnDevice();
-  const pet = await store.savePet(petDraft({ birthDate: "2012-06-01" }));
+  const pet = await store.save("pets", petDraft({ birthDate: "2012-06-01" }));
   renderScreen(EditPetScreen, { url: `/pets/${pet.id}/edit`, route: "pets/[id]/edit" });
   fireEvent.changeText(await screen.findByLabelText(/^Weight in kg/), "4,5");
   return { store, pet };
@@ -23,7 +23,7 @@ test("says what a new pet lacks", async () => {
 
 test("saves an edit without undoing one that arrived while the form was open", async () => {
   const { store, pet } = await openEdit();
-  await store.savePet({ ...pet, carePlan: "Ramp for the sofa" });
+  await store.save("pets", { ...pet, carePlan: "Ramp for the sofa" });
   pressSave();
   await waitFor(() => expect(screen).toHavePathname(`/pets/${pet.id}`));
   expect(await store.pet(pet.id)).toMatchObject({ weightKg: 4.5, carePlan: "Ramp for the sofa" });

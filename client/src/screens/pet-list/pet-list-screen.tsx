@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { NotFetchedYet } from "@/screens/sync-status/not-fetched-yet";
 import { RefusedChanges } from "@/screens/sync-status/refused-changes";
 import { SyncLine } from "@/screens/sync-status/sync-line";
 import { TodayCard } from "@/screens/today/today-card";
@@ -22,8 +23,8 @@ function PetCards(): ReactElement {
     const retry = (): void => void Promise.all([pets.refetch(), logs.refetch()]);
     return <ErrorState message="Your pets could not be read from this device." onRetry={retry} />;
   }
-  if (!pets.data || !logs.data || (pets.data.length === 0 && isAwaitingFirstPull))
-    return <LoadingState label="Loading your pets…" />;
+  if (!pets.data || !logs.data) return <LoadingState label="Loading your pets…" />;
+  if (pets.data.length === 0 && isAwaitingFirstPull) return <NotFetchedYet />;
   if (pets.data.length === 0) {
     return (
       <EmptyState

@@ -1,6 +1,7 @@
 import type { Pet } from "@senior-pet-care/core";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { NotFetchedYet } from "@/screens/sync-status/not-fetched-yet";
 import { usePet } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
@@ -15,8 +16,10 @@ export function PetGate({ children }: { children: (pet: Pet) => ReactElement }):
     <Screen title="Pet" back="/pets">
       {pet.isError ? (
         <ErrorState message="This pet could not be read from this device." onRetry={() => void pet.refetch()} />
-      ) : pet.isPending || pet.isFetching || isAwaitingFirstPull ? (
+      ) : pet.isPending || pet.isFetching ? (
         <LoadingState />
+      ) : isAwaitingFirstPull ? (
+        <NotFetchedYet />
       ) : (
         <EmptyState
           icon="paw"

@@ -1,15 +1,16 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { today, weightUnitPreference } from "@/store";
+import { today } from "@/store";
 import { doseDraft, logDraft, petDraft, pullPage, reminderDraft } from "@/store/testing/drafts";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { PetProfileScreen } from "./pet-profile-screen";
 
 test("shows the latest log with that day's doses, and leads to the pet's other screens", async () => {
   const { store } = await signInOnDevice();
-  const pet = await store.savePet(petDraft({ weightKg: 4.5359237 }));
-  const reminder = await store.saveReminder(reminderDraft(pet.id));
-  await store.saveLog(logDraft(pet.id, { date: today() }), [doseDraft(reminder, { date: today() })]);
-  await store.setPreference(weightUnitPreference, "lb");
+  const pet = await store.save("pets", petDraft({ weightKg: 4.5359237 }));
+  const reminder = await store.save("reminders", reminderDraft(pet.id));
+  await store.save("logs", logDraft(pet.id, { date: today() }));
+  await store.save("doses", doseDraft(reminder, { date: today() }));
+  await store.save("profiles", { weightUnit: "lb" });
   renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
 
   expect(await screen.findByText("Insulin · 2 units · 08:00")).toBeOnTheScreen();
@@ -21,7 +22,7 @@ test("shows the latest log with that day's doses, and leads to the pet's other s
 
 test("says so when another device deletes the pet", async () => {
   const { store } = await signInOnDevice();
-  const pet = await store.savePet(petDraft());
+  const pet = await store.save("pets", petDraft());
   renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
   await screen.findByText("Biscuit");
   await store.applyPage(pullPage({ tombstones: [{ kind: "pets", id: pet.id }] }));

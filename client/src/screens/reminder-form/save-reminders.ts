@@ -86,7 +86,9 @@ export async function saveReminders(drafts: Reminder[]): Promise<boolean> {
 
   const isMoved = edited && (edited.time !== existing?.time || edited.timeZone !== existing.timeZone);
   const again = isMoved ? await dosesToAlertAgain(edited) : [];
-  await store.saveReminders(rows);
+  await store.saveAll(async ({ save }) => {
+    for (const row of rows) await save("reminders", row);
+  });
   if (again.length > 0) await service.alertAgain(again);
   if (service.state.getState().access?.permission === "undetermined") void service.requestPermission();
   return true;

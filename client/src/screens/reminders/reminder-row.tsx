@@ -49,7 +49,7 @@ export function ReminderRow(props: ReminderRowProps): ReactElement {
           <Switch
             label={name}
             value={reminder.enabled}
-            onChange={(enabled) => attempt(() => currentStore().saveReminder({ ...reminder, enabled }))}
+            onChange={(enabled) => attempt(() => currentStore().save("reminders", { ...reminder, enabled }, reminder))}
           />
           <IconButton
             icon="trash-outline"

@@ -42,7 +42,9 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
   }
 
   const followDevice = (): Promise<unknown> =>
-    currentStore().saveReminders(away.map((reminder) => ({ ...reminder, timeZone: deviceZone })));
+    currentStore().saveAll(async ({ save }) => {
+      for (const { id, petId } of away) await save("reminders", { id, petId, timeZone: deviceZone });
+    });
 
   return (
     <Banner

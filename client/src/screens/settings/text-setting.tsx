@@ -13,17 +13,19 @@ interface TextSettingProps {
   value: string;
   schema: z.ZodType<string, string>;
   input: Pick<TextInputProps, "inputMode" | "autoComplete" | "autoCapitalize">;
-  onSave: (value: string) => Promise<void>;
+  /** `opened` is the value that the form opened on. */
+  onSave: (value: string, opened: string) => Promise<unknown>;
 }
 
 function Editor(props: TextSettingProps & { onClose: () => void }): ReactElement {
   const { label, hint, value, schema, input, onSave, onClose } = props;
+  const [opened] = useState(value);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: value },
   });
   const save = handleSubmit(({ text }) =>
-    onSave(text).then(onClose, (error: unknown) => setError("root", { message: describeError(error) })),
+    onSave(text, opened).then(onClose, (error: unknown) => setError("root", { message: describeError(error) })),
   );
 
   return (

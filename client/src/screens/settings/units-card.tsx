@@ -1,6 +1,7 @@
+import type { WeightUnit } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
-import { usePreference, weightUnitPreference } from "@/store";
+import { currentStore, useWeightUnit } from "@/store";
 import { Card, SegmentedControl } from "@/ui";
 
 const UNITS = [
@@ -9,8 +10,8 @@ const UNITS = [
 ] as const;
 
 export function UnitsCard(): ReactElement {
-  const [unit, setUnit] = usePreference(weightUnitPreference);
-  const save = useMutation({ mutationFn: setUnit });
+  const unit = useWeightUnit();
+  const save = useMutation({ mutationFn: (weightUnit: WeightUnit) => currentStore().save("profiles", { weightUnit }) });
   return (
     <Card eyebrow="Units">
       <SegmentedControl

@@ -1,4 +1,3 @@
-import { petIdOf } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -10,18 +9,18 @@ import { useRefusedChanges } from "./use-refused-changes";
 
 const SHOWN_AT_ONCE = 10;
 
-async function discard({ changeId, kind }: RefusedChange, title: string): Promise<void> {
+async function discard(change: RefusedChange, title: string): Promise<void> {
   const isConfirmed = await confirm({
     title: "Discard this change?",
     message: `${title} will go back to what was last synced. ${
-      kind === "pets"
+      change.kind === "pets"
         ? "A pet that never synced is removed, with its logs and reminders."
         : "If it never synced, it is removed."
     }`,
     confirmLabel: "Discard",
     destructive: true,
   });
-  if (isConfirmed) await currentStore().discardRefused(changeId);
+  if (isConfirmed) await currentStore().discardRefused(change);
 }
 
 function Review({ changes }: { changes: RefusedChange[] }): ReactElement {
@@ -31,10 +30,10 @@ function Review({ changes }: { changes: RefusedChange[] }): ReactElement {
   return (
     <>
       {changes.slice(0, SHOWN_AT_ONCE).map((change) => {
-        const petName = pets.find(({ id }) => id === petIdOf(change.row))?.name ?? "Your pet";
-        const { title, lines } = describeRow(change.row, petName, unit);
+        const petName = pets.find(({ id }) => id === change.petId)?.name ?? "Your pet";
+        const { title, lines } = describeRow(change, petName, unit);
         return (
-          <View key={change.changeId} className="gap-2 rounded-lg border border-line bg-card p-3">
+          <View key={`${change.kind} ${change.key}`} className="gap-2 rounded-lg border border-line bg-card p-3">
             <Text variant="label">{title}</Text>
             <Text selectable>{lines.join("\n")}</Text>
             <Text tone="warning">{change.message}</Text>

@@ -1,37 +1,30 @@
+import { describeInstant } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useOnline } from "@/platform/network";
-import { useUnsentCount } from "@/store";
-import { useIsAwaitingFirstPull, useSyncActivity } from "@/sync";
-import { Icon, Text, type IconName } from "@/ui";
+import { useNow } from "@/reminders";
+import { useStoreQuery } from "@/store";
+import { useLastCheckedMs, useSyncActivity } from "@/sync";
+import { Icon, Text } from "@/ui";
+import { summarizeSync } from "./sync-summary";
 import { useRefusedChanges } from "./use-refused-changes";
 
-function useSyncSummary(): { icon: IconName; text: string } {
-  const isOnline = useOnline();
-  const { status } = useSyncActivity();
-  const isFirstPull = useIsAwaitingFirstPull();
-  const refused = useRefusedChanges().length;
-  const count = useUnsentCount() - refused;
-  const waiting = count > 0 ? `${count} ${count === 1 ? "change" : "changes"} waiting to sync` : null;
-
-  if (!isOnline)
-    return { icon: "cloud-offline-outline", text: `Offline · ${waiting ?? "changes save on this device"}` };
-  if (status === "failing") {
-    return { icon: "cloud-offline-outline", text: `Can't reach the server · ${waiting ?? "trying again soon"}` };
-  }
-  if (waiting) return { icon: "cloud-upload-outline", text: waiting };
-  if (isFirstPull || status === "fetching-history")
-    return { icon: "cloud-download-outline", text: "Fetching your records…" };
-  return { icon: "cloud-done-outline", text: refused > 0 ? "Everything else is synced" : "Up to date" };
-}
-
-/** Always present, so that a save never makes the screen jump. */
+/** For every screen that shows doses. It is always present, so that a save never makes the screen jump. */
 export function SyncLine(): ReactElement {
-  const { icon, text } = useSyncSummary();
+  const { nowMs, deviceZone } = useNow();
+  const checkedMs = useLastCheckedMs();
+  const { icon, text, isStale } = summarizeSync({
+    isOnline: useOnline(),
+    activity: useSyncActivity(),
+    waiting: useStoreQuery(["sync"], ["waiting"], (store) => store.waitingCount()).data ?? 0,
+    refused: useRefusedChanges().length,
+    lastChecked: checkedMs === null ? null : describeInstant(checkedMs, nowMs, deviceZone),
+  });
+  const tone = isStale ? "warning" : "muted";
   return (
     <View className="flex-row items-center gap-2">
-      <Icon name={icon} tone="muted" size={18} />
-      <Text variant="caption" className="flex-1">
+      <Icon name={icon} tone={tone} size={18} />
+      <Text variant="caption" tone={tone} className="flex-1">
         {text}
       </Text>
     </View>

@@ -1,20 +1,20 @@
 import { addCalendarDays } from "@senior-pet-care/core";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { LineChart } from "react-native-gifted-charts";
-import { today, weightUnitPreference } from "@/store";
+import { today } from "@/store";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { TrendsScreen } from "./trends-screen";
 
 test("draws four charts, and words a weight warning in the owner's unit", async () => {
   const { store } = await signInOnDevice();
-  const { id: petId } = await store.savePet({ name: "Biscuit", species: "dog" });
-  await store.setPreference(weightUnitPreference, "lb");
+  const { id: petId } = await store.save("pets", { name: "Biscuit", species: "dog" });
+  await store.save("profiles", { weightUnit: "lb" });
   for (const [daysAgo, weightKg] of [
     [0, 9],
     [1, null],
     [21, 10],
   ]) {
-    await store.saveLog({
+    await store.save("logs", {
       petId,
       date: addCalendarDays(today(), -daysAgo),
       appetite: 4,

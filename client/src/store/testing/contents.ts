@@ -1,25 +1,27 @@
 import { join } from "node:path";
+import { entryOf, RECORD_KINDS, type DatedKind, type RecordKind } from "@senior-pet-care/core";
 import type { Store } from "../create-store";
-import { weightUnitPreference } from "../preferences";
 import { ALL_DAYS } from "./drafts";
 
 export const FIXTURES = join(__dirname, "released");
 
+/** Every row, by kind, in key order. */
 export async function contentsOf(store: Store) {
-  return {
-    pets: await store.pets(),
-    reminders: await store.reminders(),
-    logs: await store.logs(ALL_DAYS),
-    doses: await store.doses(ALL_DAYS),
-  };
+  const contents = {} as Record<RecordKind, Record<string, unknown>[]>;
+  for (const kind of RECORD_KINDS) {
+    const { recentDays, key } = entryOf(kind);
+    const rows = await (recentDays ? store.days(kind as DatedKind, ALL_DAYS) : store.all(kind as "pets"));
+    const keyOf = (row: Record<string, unknown>) => key.map((name) => row[name]).join("/");
+    contents[kind] = (rows as Record<string, unknown>[]).sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+  }
+  return contents;
 }
 
 export async function everythingIn(store: Store) {
   return {
     ...(await contentsOf(store)),
-    waiting: await store.nextBatch(),
+    waiting: await store.nextBatch(""),
     refused: await store.refusedChanges(),
-    cursor: await store.cursor(),
-    weightUnit: store.preference(weightUnitPreference),
+    households: await store.households(),
   };
 }

@@ -1,9 +1,8 @@
-import type { PullPage } from "@senior-pet-care/core";
-import type { DoseDraft, LogDraft, PetDraft, ReminderDraft } from "../edits";
+import type { Draft } from "@senior-pet-care/core";
 
-export const petDraft = (fields: Partial<PetDraft> = {}): PetDraft => ({ name: "Biscuit", species: "dog", ...fields });
+export const petDraft = (fields: Draft<"pets"> = {}): Draft<"pets"> => ({ name: "Biscuit", species: "dog", ...fields });
 
-export const logDraft = (petId: string, fields: Partial<LogDraft> = {}): LogDraft => ({
+export const logDraft = (petId: string, fields: Draft<"logs"> = {}): Draft<"logs"> => ({
   petId,
   date: "2026-03-10",
   appetite: 2,
@@ -12,7 +11,7 @@ export const logDraft = (petId: string, fields: Partial<LogDraft> = {}): LogDraf
   ...fields,
 });
 
-export const reminderDraft = (petId: string, fields: Partial<ReminderDraft> = {}): ReminderDraft => ({
+export const reminderDraft = (petId: string, fields: Draft<"reminders"> = {}): Draft<"reminders"> => ({
   petId,
   type: "medication",
   title: "Insulin",
@@ -23,7 +22,7 @@ export const reminderDraft = (petId: string, fields: Partial<ReminderDraft> = {}
   ...fields,
 });
 
-export const doseDraft = (reminder: { id: string; petId: string }, fields: Partial<DoseDraft> = {}): DoseDraft => ({
+export const doseDraft = (reminder: { id: string; petId: string }, fields: Draft<"doses"> = {}): Draft<"doses"> => ({
   reminderId: reminder.id,
   petId: reminder.petId,
   date: "2026-03-10",
@@ -33,15 +32,4 @@ export const doseDraft = (reminder: { id: string; petId: string }, fields: Parti
   ...fields,
 });
 
-export const pullPage = (fields: Partial<PullPage>): PullPage => ({
-  pets: [],
-  reminders: [],
-  logs: [],
-  doses: [],
-  tombstones: [],
-  cursor: 1,
-  more: false,
-  ...fields,
-});
-
-export const ALL_DAYS = { from: "1900-01-01", to: "2999-12-31" };
+export { ALL_DAYS } from "../stored-records";

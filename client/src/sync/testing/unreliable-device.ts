@@ -17,7 +17,7 @@ export interface Faults {
 }
 
 /** A real store in a file and a real exchange, with faults injected beneath them. */
-export async function openUnreliableDevice(path: string, http: AxiosInstance, now: () => number) {
+export async function openUnreliableDevice(path: string, http: AxiosInstance, userId: string, now: () => number) {
   const device = {
     store: undefined as unknown as Store,
     exchange: undefined as unknown as Exchange,
@@ -52,7 +52,7 @@ export async function openUnreliableDevice(path: string, http: AxiosInstance, no
     const real = openNodeDriver(path);
     await real.exec("PRAGMA synchronous = OFF");
     const driver = { ...real, exec: mortal(real.exec), run: mortal(real.run), all: mortal(real.all) };
-    device.store = await createStore({ driver, now, newUuid: randomUUID, newLocalId: randomUUID });
+    device.store = await createStore({ driver, userId, now, newUuid: randomUUID });
     device.exchange = createExchange(device.store, {
       post: (url, body) => overNetwork(() => http.post(url, body)),
       // Small pages put edits and faults between the pages of one pull.

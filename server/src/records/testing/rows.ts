@@ -1,5 +1,14 @@
 import { randomUUID } from "node:crypto";
-import type { RecordKind } from "@senior-pet-care/core";
+import {
+  addressOf,
+  editRecord,
+  RECORD_KINDS,
+  rowsOf,
+  SYNC_FORMAT,
+  type RecordKind,
+  type StoredRecord,
+} from "@senior-pet-care/core";
+import type { Call, Json } from "../../testing/http";
 
 const updatedAt = "2026-03-10T08:00:00.000Z";
 
@@ -47,4 +56,35 @@ export const doseRow = (reminder: { id: string; petId: string }, fields: object 
   ...fields,
 });
 
-export const save = (kind: RecordKind, row: unknown) => ({ action: "save" as const, kind, row });
+/** A record as a device sends it that has just made `row`. */
+export function save(kind: RecordKind, row: { updatedAt: string }, userId: string = randomUUID()): StoredRecord {
+  const author = { device: randomUUID().slice(-12), userId, nowMs: Date.parse(row.updatedAt) };
+  return editRecord({ ...addressOf(kind, row), edits: [] }, { after: row as never }, author);
+}
+
+export const deletion = (kind: RecordKind, id: string) => ({ kind, key: id, petId: null, edits: null });
+
+/** What a device that has never synced sends with each request. */
+export const syncFields = () => ({ format: SYNC_FORMAT, series: randomUUID(), receipt: 0 });
+
+export async function push(user: { call: Call }, ...records: unknown[]): Promise<Json[]> {
+  const { status, body } = await user.call("POST", "/sync", { ...syncFields(), records });
+  if (status !== 200) throw new Error(`POST /sync answered ${status}: ${JSON.stringify(body)}`);
+  return body.outcomes;
+}
+
+export function pull(user: { call: Call }, query: object = { cursor: 0 }) {
+  const fields = Object.entries({ ...syncFields(), ...query }).map(([name, value]) => `${name}=${value}`);
+  return user.call("GET", `/sync?${fields.join("&")}`);
+}
+
+/** Every live row that the server has for this user, by kind, in key order. */
+export async function pullRows(user: { call: Call }, query: object = {}): Promise<Record<RecordKind, Json[]>> {
+  const records: StoredRecord[] = [];
+  for (let page = { cursor: 0, more: true, records }; page.more; records.push(...page.records)) {
+    page = (await pull(user, { ...query, cursor: page.cursor })).body;
+  }
+  const inKeyOrder = records.sort((a, b) => (a.key < b.key ? -1 : 1));
+  const byKind = RECORD_KINDS.map((kind) => [kind, rowsOf(inKeyOrder.filter((record) => record.kind === kind))]);
+  return Object.fromEntries(byKind);
+}

@@ -1,0 +1,42 @@
+import type { Database, Transaction } from "./database";
+
+/** How far this device has synced one owner's records. */
+export interface Household {
+  id: string;
+  /** See `series` and `receipt` in the sync protocol. */
+  series: string;
+  receipt: number;
+  /** Null until the first page has arrived. */
+  cursor: number | null;
+  /** When this device last knew that it had all the server's changes, by its own clock. */
+  checkedAtMs: number | null;
+}
+
+export interface Households {
+  /** The user's own comes first. */
+  households(): Promise<Household[]>;
+  /** For a server that has gone back: compares every record with the server's, and sends those that it lacks. */
+  compareAgain(householdId: string): Promise<void>;
+}
+
+export async function compareAgain(tx: Transaction, householdId: string, series: string): Promise<void> {
+  await tx.run("UPDATE households SET series = ?, receipt = 0, cursor = 0 WHERE id = ?", [series, householdId]);
+  await tx.run("UPDATE outbox SET server_edits = NULL WHERE household = ?", [householdId]);
+  await tx.run(
+    `INSERT INTO outbox (kind, key, pet_id, household, is_unchecked)
+     SELECT kind, key, pet_id, household, 1 FROM records WHERE household = ? ON CONFLICT DO NOTHING`,
+    [householdId],
+  );
+  tx.touch("sync");
+}
+
+export function createHouseholds({ read, write }: Database, newUuid: () => string): Households {
+  return {
+    async households() {
+      // Some drivers give only 32 bits of an integer, and a cursor can be longer.
+      const columns = "id, series, receipt, cursor * 1.0 AS cursor, checked_at * 1.0 AS checkedAtMs";
+      return read((sql) => sql.all<Household>(`SELECT ${columns} FROM households ORDER BY id`, []));
+    },
+    compareAgain: (householdId) => write((tx) => compareAgain(tx, householdId, newUuid()), "server"),
+  };
+}

@@ -1,0 +1,73 @@
+// Release 0.1.0 stored whole rows. The server's migration and the device's each turn them into records with this file,
+// and must agree to the letter, so nothing here may depend on the clock, on chance or on which side runs it.
+import type { Edit } from "../schemas/edits";
+import { fieldsOf } from "./fields";
+import { fieldsSetBy, mergeRecords } from "./merge";
+import { isSameValue, type ListItem } from "./merge-rules";
+import type { StoredRecord } from "./record";
+
+export type Version1Kind = "pets" | "reminders" | "logs" | "doses";
+export type Version1Row = Record<string, unknown> & { updatedAt: string };
+
+type Converted = Pick<StoredRecord, "key" | "petId"> & Pick<Edit, "values" | "replaced">;
+
+/** Items are named by their text, so that two versions of one log agree on which items they share. */
+function listItems(texts: string[]): ListItem[] {
+  const hash = (text: string): number => [...text].reduce((sum, char) => (sum * 31 + char.codePointAt(0)!) % 1e9, 7);
+  return texts.map((text, index) => {
+    const repeats = texts.slice(0, index).filter((earlier) => earlier === text).length;
+    return [`v1-${hash(text)}-${repeats}`, text];
+  });
+}
+
+const CONVERSIONS: Record<Version1Kind, (row: Record<string, unknown>) => Converted> = {
+  pets: ({ id, ...values }) => ({ key: `${id}`, petId: `${id}`, values }),
+  reminders: ({ id, petId, ...values }) => ({ key: `${id}`, petId: `${petId}`, values }),
+  logs: ({ petId, date, medsGiven, ...values }) => ({
+    key: `${petId}/${date}`,
+    petId: `${petId}`,
+    values: { ...values, medsGiven: listItems(medsGiven as string[]) },
+  }),
+  doses: ({ petId, date, reminderId, ...values }) => ({
+    key: `${petId}/${date}/${reminderId}`,
+    petId: `${petId}`,
+    values,
+  }),
+};
+
+/** A row that the server has. All such edits count as one device's, so a newer version of a row replaces an older. */
+export function fromVersion1(kind: Version1Kind, { updatedAt, ...row }: Version1Row): StoredRecord {
+  const { key, petId, ...fields } = CONVERSIONS[kind](row);
+  const at = Date.parse(updatedAt);
+  return mergeRecords(null, { kind, key, petId, edits: [{ device: "v1", count: at, at, by: null, ...fields }] });
+}
+
+/** A row that a device changed and had not sent. Only what differs from `onServer` counts as that device's edit. */
+export function fromUnsentVersion1(
+  kind: Version1Kind,
+  row: Version1Row,
+  onServer: Version1Row | null,
+  device: string,
+): StoredRecord {
+  const unsent = fromVersion1(kind, row);
+  const edit = unsent.edits![0]!;
+  const base = onServer && fromVersion1(kind, onServer).edits![0]!;
+  const fields = fieldsOf(kind);
+  const isChanged = (name: string): boolean =>
+    !isSameValue(edit.values[name], base ? base.values[name] : fields.get(name)!.fallback);
+  const changed = fieldsSetBy(edit).filter((name) => fields.get(name)!.group.some(isChanged));
+  const values = Object.fromEntries(Object.entries(edit.values).filter(([name]) => changed.includes(name)));
+  if (base && values.medsGiven) {
+    const kept = values.medsGiven as ListItem[];
+    const removed = (base.values.medsGiven as ListItem[]).filter(([name]) => !kept.some((item) => item[0] === name));
+    values.medsGiven = [...kept, ...removed.map(([name]) => [name, null])];
+  }
+  const at = Math.max(edit.at, (base?.at ?? 0) + 1);
+  const earlier = base ? [{ ...base, replaced: [...(base.replaced ?? []), ...changed] }] : [];
+  return mergeRecords(null, { ...unsent, edits: [...earlier, { ...edit, device, count: at, at, values }] });
+}
+
+/** The name from the server, or the units and clinic from a device. Their time is unknown, so any edit beats them. */
+export function profileFromVersion1(userId: string, values: Edit["values"], device: string): StoredRecord {
+  return { kind: "profiles", key: userId, petId: null, edits: [{ device, count: 0, at: 0, by: null, values }] };
+}
