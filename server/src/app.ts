@@ -19,6 +19,7 @@ import { registerMessageRoutes } from "./http/message-routes";
 import { registerOpenApi } from "./http/openapi";
 import { registerProtection } from "./http/protection";
 import { registerRecordRoutes } from "./http/record-routes";
+import { registerRelayRoutes } from "./http/relay-routes";
 import { registerStatusRoutes } from "./http/status-routes";
 import { registerSyncRoutes } from "./http/sync-routes";
 import { registerWebApp } from "./http/web-app";
@@ -71,6 +72,7 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   registerSyncRoutes(app, context, records);
   registerConsultationRoutes(app, context);
   await registerMessageRoutes(app, context);
+  registerRelayRoutes(app, context);
   registerSocket(app, context);
 }
 
