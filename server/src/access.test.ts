@@ -84,6 +84,8 @@ const FRAMES = {
   "room:signal": [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
   "room:report": [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
   "room:leave":  [OUT, GONE, NO, NO,           NO, NO,         OK, OK],
+  "standby:signal": [OUT, GONE, OK, OK,        OK, OK,         OK, OK],
+  "call:choices":   [OUT, GONE, OK, OK,        OK, OK,         OK, OK],
 };
 
 const STRANGERS = WHO.slice(0, WHO.indexOf("pastVet"));
