@@ -5,6 +5,7 @@ import { account, useUser } from "@/account";
 import { Card, ListRow, Screen } from "@/ui";
 import { CallStandIns } from "../call-stand-ins/call-stand-ins";
 import { PrivacyLink } from "../privacy/privacy-link";
+import { ConnectionLogRow } from "./connection-log-row";
 import { DeleteAccountRow } from "./delete-account-row";
 import { NotificationsCard } from "./notifications-card";
 import { OwnerDetails } from "./owner-details";
@@ -32,6 +33,7 @@ export function SettingsScreen(): ReactElement | null {
           hint="Tests alerts, the microphone, the camera and the connection."
           onPress={() => router.push("/check")}
         />
+        <ConnectionLogRow />
       </Card>
       <UnitsCard />
       <CallStandIns />
