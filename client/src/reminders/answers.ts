@@ -1,5 +1,5 @@
 import { dosesOfAlert, withSnooze, type Alert, type DoseRef } from "@senior-pet-care/core";
-import type { AlertAnswer } from "@/platform/alerts/types";
+import { CHECK_ALERT_ID, type AlertAnswer } from "@/platform/alerts/types";
 import type { Store } from "@/store/create-store";
 import { doseDraft } from "./dose-records";
 import { alertMemoryPreference, updateAlertMemory } from "./preferences";
@@ -17,6 +17,7 @@ async function recordGiven(store: Store, { reminderId, date }: DoseRef, atMs: nu
 }
 
 async function routeOf(store: Store, alert: Alert, doses: DoseRef[]): Promise<string> {
+  if (alert.id === CHECK_ALERT_ID) return "/check";
   if (doses.length === 0) return "/reminders";
   for (const { reminderId, date } of doses) {
     if (!(await store.reminder(reminderId))) continue;

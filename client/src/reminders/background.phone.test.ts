@@ -1,5 +1,6 @@
+import { waitFor } from "@testing-library/react-native";
 import { account } from "@/account";
-import { server } from "@/api";
+import { api, server } from "@/api";
 import { currentStore } from "@/store";
 import { reminders } from "./service";
 import { system } from "./testing/jest-expo";
@@ -7,8 +8,17 @@ import { startWithInsulin } from "./testing/jest-scene";
 import { notificationOf } from "./testing/simulated-expo";
 
 const mockTasks = new Map();
-jest.mock("expo-task-manager", () => ({ defineTask: (name, run) => mockTasks.set(name, run) }));
-jest.mock("expo-background-task", () => ({ registerTaskAsync: async () => {}, BackgroundTaskResult: { Success: 1 } }));
+// As the first release left it.
+const mockRegistered = new Map([["reminders-top-up", { minimumInterval: 720 }]]);
+jest.mock("expo-task-manager", () => ({
+  defineTask: (name, run) => mockTasks.set(name, run),
+  getTaskOptionsAsync: async (name) => mockRegistered.get(name) ?? null,
+}));
+jest.mock("expo-background-task", () => ({
+  registerTaskAsync: async (name, options) => mockRegistered.has(name) || mockRegistered.set(name, options),
+  unregisterTaskAsync: async (name) => mockRegistered.delete(name),
+  BackgroundTaskResult: { Success: 1 },
+}));
 
 beforeAll(() => require("./background"));
 beforeEach(() => void jest.spyOn(server, "wasDeleted").mockResolvedValue(false));
@@ -21,6 +31,18 @@ test("the top-up task extends the alerts without a screen", async () => {
   expect(system.stored.size).toBe(held - 10);
   await mockTasks.get("reminders-top-up")();
   expect(system.stored.size).toBe(held);
+});
+
+test("an owner's top-up runs as often as the OS allows, syncs, and gives up on a server that never answers", async () => {
+  await startWithInsulin();
+  expect(mockRegistered.get("reminders-top-up")).toEqual({ minimumInterval: 15 });
+
+  const post = jest.spyOn(api, "post").mockReturnValue(new Promise(() => {}));
+  const topUp = mockTasks.get("reminders-top-up")();
+  await waitFor(() => expect(post).toHaveBeenCalledWith("/sync", expect.anything()));
+  await jest.advanceTimersByTimeAsync(20_000);
+  expect(await topUp).toBe(1);
+  post.mockRestore();
 });
 
 test("the top-up task stops the alerts of an account that was deleted elsewhere", async () => {

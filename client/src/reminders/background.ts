@@ -1,16 +1,27 @@
-import { account, cleanUp } from "@/account";
-import { defineAlertTasks } from "@/platform/alerts/tasks";
+import { account, cleanUp, currentUser } from "@/account";
+import { defineAlertTasks, paceTopUp } from "@/platform/alerts/tasks";
 import { clearStore } from "@/store";
-import { listenToDevice, reminders } from "./service";
+import { syncOnce } from "@/sync";
+import { createBackgroundWork } from "./background-work";
+import { listenToDevice, reminders, residentStore } from "./service";
 
-/** Alerts come first, as they need no network. An account deleted elsewhere then stops ringing, with the app unopened. */
+const work = createBackgroundWork({
+  reminders,
+  sync: async (deadlineMs) => (await residentStore()) && currentUser() && syncOnce(deadlineMs),
+});
+
+/** An account that was deleted elsewhere also stops ringing, with the app unopened. */
 async function topUp(): Promise<void> {
-  await reminders.reconcile();
+  await work.topUp();
   await account.forgetDeleted();
   await cleanUp(account.state, { cancelAlarms: reminders.cancelAll, clearStore });
 }
 
+const pace = (): void => paceTopUp(currentUser()?.role === "owner" ? "often" : "seldom");
+
 // The entry file imports this, so it runs whoever is signed in, and when the OS starts the app without a screen.
-defineAlertTasks({ onAnswer: reminders.answer, topUp });
+defineAlertTasks({ onAnswer: work.onAnswer, topUp });
+pace();
+account.state.subscribe(pace);
 listenToDevice();
 void reminders.reconcile();

@@ -3,6 +3,7 @@ import {
   advanceMemory,
   ALERT_MEMORY_DAYS,
   doseKey,
+  HOUR_MS,
   LAST_DATE,
   remindersAway,
   SECOND_MS,
@@ -17,9 +18,16 @@ import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts/ty
 import type { Store } from "@/store/create-store";
 import { applyAnswer } from "./answers";
 import { applyPlan, type Outcome } from "./apply-plan";
-import { alertMemoryPreference, homeTimeKeptInPreference, updateAlertMemory } from "./preferences";
+import {
+  alertMemoryPreference,
+  homeTimeKeptInPreference,
+  lastArmingPreference,
+  updateAlertMemory,
+} from "./preferences";
 
 export const TEST_ALERT_SECONDS = 5;
+/** Setting hundreds of alarms takes seconds, which a top-up every 15 minutes must not spend each time. */
+const BACKGROUND_REARM_MS = 12 * HOUR_MS;
 
 export interface RemindersState extends Outcome {
   /** Null until the device has been asked. */
@@ -32,6 +40,7 @@ export interface RemindersDependencies {
   device: AlertDevice;
   /** The store of the owner whose alerts this device holds, also after the server has ended their sign-in. */
   residentStore(): Promise<Store | null>;
+  isInFront(): boolean;
   now(): number;
   timeZone(): string;
 }
@@ -44,6 +53,7 @@ export interface Reminders {
   settled(): Promise<void>;
   /** Reconciles now and after each change to the store, typed or synced. Stopping leaves the alerts set. */
   watch(store: Store): () => void;
+  /** Resolves once the answer is stored. The alerts follow. */
   answer(answer: AlertAnswer): Promise<void>;
   /** Lets doses that have come due already alert again, at the later time that they have been moved to. */
   alertAgain(doses: DoseRef[]): Promise<void>;
@@ -64,13 +74,12 @@ async function readHousehold(store: Store, nowMs: number): Promise<Household> {
   return { pets, reminders, records };
 }
 
-export function createReminders({ device, residentStore, now, timeZone }: RemindersDependencies): Reminders {
+export function createReminders({ device, residentStore, isInFront, now, timeZone }: RemindersDependencies): Reminders {
   const state = createState<RemindersState>(() => ({ ...NOTHING_SET, access: null }));
   const changes = new Mutex();
   const answers = new Mutex();
   let waiting: Promise<void> | null = null;
-  // Null in a new process, since a force-stop or a withdrawn permission kills alarms that Android still lists.
-  let armedUnder: string | null = null;
+  let hasArmed = false;
 
   async function run(): Promise<void> {
     const access = await device.access();
@@ -83,9 +92,17 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
     const wasClockSetBack = store.preference(alertMemoryPreference).armedAtMs > nowMs;
     // Saved before the device changes: if the app dies between the two, a dose may alert twice but is never silenced.
     const memory = await updateAlertMemory(store, (old) => advanceMemory(old, household, nowMs, deviceZone));
-    const rearm = wasClockSetBack || armedUnder !== JSON.stringify(access);
+    const arming = { access: JSON.stringify(access), atMs: nowMs };
+    const last = store.preference(lastArmingPreference);
+    // A force-stop or a withdrawn permission kills the app, and alarms that Android still lists. After a force-stop,
+    // nothing runs until the app is opened.
+    const mayBeLost = !hasArmed && (isInFront() || nowMs - last.atMs > BACKGROUND_REARM_MS);
+    const rearm = wasClockSetBack || mayBeLost || last.access !== arming.access;
     const outcome = await applyPlan(device, { ...household, memory, nowMs, deviceZone }, { rearm, now });
-    if (!outcome.failed) armedUnder = JSON.stringify(access);
+    if (rearm && !outcome.failed) {
+      hasArmed = true;
+      await store.setPreference(lastArmingPreference, arming);
+    }
     state.setState(outcome);
 
     const isHomeAgain = remindersAway(household.reminders, nowMs, deviceZone).length === 0;
@@ -126,7 +143,7 @@ export function createReminders({ device, residentStore, now, timeZone }: Remind
         if (route) state.setState({ route });
         if (answer.action !== "open") await device.dismiss(alert.id);
       });
-      await reconcile();
+      void reconcile();
     },
     async alertAgain(doses) {
       const keys = new Set(doses.map(doseKey));

@@ -5,6 +5,13 @@ import { definePreference } from "@/store/preferences";
 
 export const alertMemoryPreference = definePreference("alert-memory", alertMemorySchema, EMPTY_ALERT_MEMORY);
 
+/** When every alert was last set afresh, and under which permissions. */
+export const lastArmingPreference = definePreference(
+  "last-arming",
+  z.object({ access: z.string(), atMs: z.number() }),
+  { access: "", atMs: 0 },
+);
+
 /** The device's zone when the owner last chose to keep home time, so that each trip asks once. */
 export const homeTimeKeptInPreference = definePreference("home-time-kept-in", z.string().nullable(), null);
 

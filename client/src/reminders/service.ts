@@ -2,13 +2,13 @@ import { defaultRecordedAtMs, type Dose, type DoseRecord, type User } from "@sen
 import { account, storeIdOf } from "@/account";
 import { alertDevice } from "@/platform/alerts";
 import type { NotificationPermission } from "@/platform/alerts/types";
-import { onForeground } from "@/platform/foreground";
+import { isInFront, onForeground } from "@/platform/foreground";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentStore, openStore, type Store } from "@/store";
 import { createReminders } from "./create-reminders";
 import { doseDraft } from "./dose-records";
 
-async function residentStore(): Promise<Store | null> {
+export async function residentStore(): Promise<Store | null> {
   const { resident, mustCancelAlarms } = account.state.getState();
   return resident?.user.role === "owner" && !mustCancelAlarms ? openStore(resident.user.id, storeIdOf(resident)) : null;
 }
@@ -16,6 +16,7 @@ async function residentStore(): Promise<Store | null> {
 export const reminders = createReminders({
   device: alertDevice,
   residentStore,
+  isInFront,
   now: () => Date.now(),
   timeZone: deviceTimeZone,
 });

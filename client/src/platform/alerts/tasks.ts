@@ -1,13 +1,17 @@
+import { Mutex } from "async-mutex";
 import * as BackgroundTask from "expo-background-task";
 import { registerTaskAsync, type NotificationTaskPayload } from "expo-notifications";
-import { defineTask } from "expo-task-manager";
+import { defineTask, getTaskOptionsAsync } from "expo-task-manager";
 import { Platform } from "react-native";
 import { alertDevice } from "./index";
 import type { AlertAnswer } from "./types";
 
 const ANSWER_TASK = "reminders-answer";
 const TOP_UP_TASK = "reminders-top-up";
-const TOP_UP_INTERVAL_MINUTES = 12 * 60;
+/** Neither system runs a task more often than every 15 minutes. */
+const TOP_UP_MINUTES = { often: 15, seldom: 12 * 60 };
+
+const turns = new Mutex();
 
 export interface AlertTasks {
   onAnswer(answer: AlertAnswer): Promise<void>;
@@ -24,5 +28,17 @@ export function defineAlertTasks({ onAnswer, topUp }: AlertTasks): void {
     return BackgroundTask.BackgroundTaskResult.Success;
   });
   if (Platform.OS === "android") registerTaskAsync(ANSWER_TASK).catch(console.error);
-  BackgroundTask.registerTaskAsync(TOP_UP_TASK, { minimumInterval: TOP_UP_INTERVAL_MINUTES }).catch(console.error);
+}
+
+/** Asks the OS to run the top-up task. It does so only online, and later than asked if it likes. */
+export function paceTopUp(pace: keyof typeof TOP_UP_MINUTES): void {
+  const minimumInterval = TOP_UP_MINUTES[pace];
+  const register = async (): Promise<void> => {
+    const options = await getTaskOptionsAsync<BackgroundTask.BackgroundTaskOptions | null>(TOP_UP_TASK);
+    if (options?.minimumInterval === minimumInterval) return;
+    // Registering a task that exists leaves its interval as it was.
+    await BackgroundTask.unregisterTaskAsync(TOP_UP_TASK);
+    await BackgroundTask.registerTaskAsync(TOP_UP_TASK, { minimumInterval });
+  };
+  turns.runExclusive(register).catch(console.error);
 }

@@ -26,6 +26,7 @@ export class SimulatedPhone {
   changesUntilKilled = Infinity;
   /** False after sign-out. */
   hasResident = true;
+  private isInFront = true;
 
   private constructor(
     readonly system: SimulatedOs,
@@ -53,7 +54,13 @@ export class SimulatedPhone {
     const allowsExactAlarms = async () => this.system.os === "ios" || this.system.exactAllowed;
     const device = createNativeAlerts({ expo, os: this.system.os, allowsExactAlarms, now });
     const residentStore = async () => (this.hasResident ? this.store : null);
-    const reminders = createReminders({ device, residentStore, now, timeZone: () => this.timeZone });
+    const reminders = createReminders({
+      device,
+      residentStore,
+      isInFront: () => this.isInFront,
+      now,
+      timeZone: () => this.timeZone,
+    });
     const unwatch = reminders.watch(this.store);
     const app: RunningApp = {
       process,
@@ -82,9 +89,17 @@ export class SimulatedPhone {
 
   /** Launches the app, or brings it to the front. */
   async open() {
+    this.isInFront = true;
     if (this.app) void this.app.reminders.reconcile();
     else this.start(null);
     await this.settle();
+  }
+
+  /** The OS starts the app afresh for a background task. */
+  wake(): RunningApp {
+    this.kill();
+    this.isInFront = false;
+    return this.start(null);
   }
 
   kill() {
@@ -114,6 +129,7 @@ export class SimulatedPhone {
     if (this.system.os === "ios" || action === TAP) this.system.tray.delete(shown.identifier);
     if (!opensApp && !this.app && this.system.os === "ios") return;
 
+    this.isInFront = opensApp;
     if (this.app) this.app.process.onResponse?.(response);
     const app = this.app ?? this.start(response);
     if (!opensApp) {
