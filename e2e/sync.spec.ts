@@ -30,7 +30,6 @@ test("a pet added offline survives a reload offline, and later reaches a second 
 
   await context.setOffline(false);
   await expect(page.getByText("Up to date")).toBeVisible();
-  await second.page.clock.fastForward(30_000);
   await expect(button(second.page, /Biscuit/)).toBeVisible();
 });
 
@@ -87,4 +86,72 @@ test("a second tab says so, and carries on when the first one closes", async ({ 
   await page.close();
   await addPet(tab, "Miso");
   await expect(button(tab, /Log missing/)).toHaveText([/Biscuit/, /Miso/]);
+});
+
+test("two people log one day, one of them offline, and all that each typed is kept", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user);
+  const [home, away] = [await open.as(user, { path: "/log" }), await open.as(user, { path: "/log" })];
+  async function score(page: Page, value: number) {
+    for (const name of ["Appetite", "Mobility", "Mood"]) {
+      await page
+        .getByRole("radiogroup", { name })
+        .getByRole("radio", { name: String(value) })
+        .click();
+    }
+  }
+  await score(away.page, 4);
+  await away.context.setOffline(true);
+  await score(home.page, 2);
+  await home.page.getByLabel(/^Weight/).fill("9,4");
+  await home.page.getByLabel("Other medication").fill("Gabapentin");
+  await home.page.getByLabel(/^Note/).fill("Vomited twice");
+  await button(home.page, "Save").click();
+  await expect(home.page.getByText("up to date")).toBeVisible();
+  await away.page.getByLabel(/^Note/).fill("Bright on his walk");
+  await button(away.page, "Save").click();
+  await expect(away.page.getByText(/Offline · 1 change waiting to sync · Last checked/)).toBeVisible();
+
+  // This form is open, with a note half typed, when the other note arrives behind it.
+  await home.goto("/log");
+  await expect(home.page.getByLabel(/^Note/)).toHaveValue("Vomited twice");
+  await home.page.getByLabel(/^Note/).fill("Vomited twice, and again at noon");
+  await away.context.setOffline(false);
+  await expect(home.page.getByRole("radiogroup", { name: "Mood" }).getByRole("radio", { name: "4" })).toBeChecked();
+  await button(home.page, "Save").click();
+  await expect
+    .poll(async () => (await user.call("GET", `/pets/${pet.id}/logs`)).body)
+    .toMatchObject([
+      {
+        mood: 4,
+        weightKg: 9.4,
+        medsGiven: ["Gabapentin"],
+        note: "Bright on his walk\n\nVomited twice, and again at noon",
+      },
+    ]);
+});
+
+test("a new device claims nothing until the server answers, then has the account's units and clinic", async ({
+  open,
+}) => {
+  const first = await open.owner({ path: "/settings" });
+  await first.page.getByRole("radio", { name: /pounds/ }).click();
+  await first.page.getByRole("button", { name: /Your clinic's phone/ }).click();
+  await first.page.getByRole("textbox", { name: "Your clinic's phone" }).fill("020 7946 0123 ext. 4");
+  await button(first.page, "Save").click();
+  await seedPet(first.user);
+
+  const { page, context, goto } = await open.as(first.user, { path: null, serviceWorkers: "block" });
+  await context.route("**/sync?*", () => undefined);
+  await goto("/pets");
+  await expect(page.getByText("Checking…")).toBeVisible();
+  await page.clock.fastForward(16_000);
+  await expect(page.getByText("Your pets have not been fetched yet")).toBeVisible();
+  await expect(page.getByText(/up to date|Add your first pet/)).toHaveCount(0);
+  await screenshot(page, "pets-not-fetched");
+
+  await context.unrouteAll({ behavior: "ignoreErrors" });
+  await goto("/settings");
+  await expect(page.getByText("020 7946 0123 ext. 4")).toBeVisible();
+  await expect(page.getByRole("radio", { name: /pounds/ })).toBeChecked();
 });
