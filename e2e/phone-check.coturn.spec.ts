@@ -51,18 +51,36 @@ test("a new vet is offered the check, which tests the alert, the devices and the
   await expect(page.getByText("Before your first shift")).toBeHidden();
 });
 
-test("an owner's check names a refused camera, a wrong clock and a relay that does not answer", async ({
+test("an owner's check names a silent microphone, a refused camera, a wrong clock and a relay that does not answer", async ({
   open,
   coturn,
 }) => {
   await coturn.close();
   const { page } = await open.owner({ path: "/settings", permissions: ["microphone"], clock: Date.now() + 420_000 });
-  await page.getByRole("button", { name: /^Check this phone/ }).click();
+  await page.evaluate(() => {
+    const openDevices = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (constraints) => {
+      (await openDevices(constraints)).getTracks().forEach((track) => track.stop());
+      const { stream } = new AudioContext().createMediaStreamDestination();
+      Object.assign(window, { microphone: stream });
+      return stream;
+    };
+  });
+  const openCheck = () => page.getByRole("button", { name: /^Check this phone/ }).click();
+
+  // Leaving in the middle of a test closes the microphone.
+  await openCheck();
+  await button(page, "Test a call").click();
+  await expect.poll(() => page.evaluate("window.microphone?.active")).toBe(true);
+  await button(page, "Back").click();
+  await expect.poll(() => page.evaluate("window.microphone.active")).toBe(false);
+
+  await openCheck();
   await button(page, "Test a call").click();
   await expect(line(page, "Connection through the relay")).toContainText("No connection", { timeout: 30_000 });
-  await expect(line(page, "Microphone")).toContainText("Passed");
+  await expect(line(page, "Microphone")).toContainText("It picked up nothing");
   await expect(line(page, "Camera")).toContainText("Needs attention. Not allowed. Allow it in this site's settings");
   await expect(line(page, "Clock")).toContainText("7 minutes fast");
-  await expect(page.getByText("4 checks need attention")).toBeVisible();
+  await expect(page.getByText("5 checks need attention")).toBeVisible();
   await screenshot(page, "phone-check-faults");
 });
