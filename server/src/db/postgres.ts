@@ -18,6 +18,8 @@ export const LISTENER_NAME = `${APPLICATION_NAME} listener`;
 const FORMATS = "set timezone = 'UTC'; set datestyle = 'ISO'";
 const TIMEOUTS = `set statement_timeout = ${STATEMENT_TIMEOUT_MS};
   set idle_in_transaction_session_timeout = ${STATEMENT_TIMEOUT_MS}`;
+// PostgreSQL guesses that a JSON list is long, and would then spend 40 ms compiling a query that runs in one.
+const NO_JIT = "set jit = off";
 
 export async function openPostgres(url: string, log: FastifyBaseLogger): Promise<Driver> {
   const options: pg.ClientConfig = {
@@ -29,7 +31,7 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
   const pool = new pg.Pool({
     ...options,
     max: POOL_SIZE,
-    onConnect: (client) => client.query(`${FORMATS}; ${TIMEOUTS}`),
+    onConnect: (client) => client.query(`${FORMATS}; ${TIMEOUTS}; ${NO_JIT}`),
     // The database's own timeout cannot help when the database is what has gone.
     query_timeout: STATEMENT_TIMEOUT_MS + 2000,
   });
