@@ -6,6 +6,7 @@ import { addSampleVets } from "./account/sample-vets";
 import type { Config } from "./config";
 import { createContext, type Context } from "./context";
 import { openDatabase } from "./db/open";
+import { claimDatabase } from "./db/service";
 import { eraseSampleVets } from "./erasure/erase-sample-vets";
 import { registerAccountRoutes } from "./http/account-routes";
 import type { App } from "./http/app-type";
@@ -26,6 +27,8 @@ import { registerWebApp } from "./http/web-app";
 import { MAX_BODY_BYTES, MAX_FRAME_BYTES, REQUEST_TIMEOUT_MS, SILENCE_TIMEOUT_MS } from "./limits";
 import { loggerOptions } from "./logging";
 import { createRecords } from "./records/service";
+import { countSyncErrors } from "./metrics/count-sync";
+import { keepRevocationLog } from "./revocations/keeper";
 import { registerSocket } from "./socket/socket-route";
 
 export interface Server {
@@ -33,9 +36,12 @@ export interface Server {
   context: Context;
 }
 
+// Node looks for late requests only every 30 s, and takes its 60 s for headers as the limit for the whole request.
+const TIME_LIMITS = { headersTimeout: REQUEST_TIMEOUT_MS, connectionsCheckingInterval: 1000 };
+
 function createApp(config: Config): App {
   const app: App = Fastify({
-    https: config.tls,
+    ...(config.tls ? { https: { ...config.tls, ...TIME_LIMITS } } : { https: null, http: TIME_LIMITS }),
     logger: loggerOptions(config),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
@@ -62,6 +68,7 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   await app.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES, perMessageDeflate: false } });
   await registerProtection(app, context);
   registerGuard(app, context);
+  countSyncErrors(app, context.metrics);
   await registerOpenApi(app);
   await registerWebApp(app, context.config.webDir);
   registerStatusRoutes(app, context);
@@ -83,7 +90,9 @@ export async function buildServer(config: Config, { now = Date.now }: { now?: ()
   // Close hooks run last first, so the database outlives everything that uses it.
   app.addHook("onClose", () => driver.close());
   try {
+    await claimDatabase(driver.db, config);
     const context = await createContext(config, driver, app.log, now);
+    app.addHook("onClose", await keepRevocationLog(context));
     const stopPruning = startPruning(context);
     app.addHook("onClose", async () => stopPruning());
     await registerRoutes(app, context);

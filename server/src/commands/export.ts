@@ -2,7 +2,7 @@ import pg from "pg";
 import type { ScriptRunner } from "../db/driver";
 import type { Account } from "./database";
 
-const ROWS_PER_FETCH = 100;
+const ROWS_PER_FETCH = 50;
 
 /** Credentials and the server's own bookkeeping, which say nothing of the person. */
 const WITHHELD = /hash$|token$|seat$|^room_name$|offer|^passed_by$/;
@@ -48,7 +48,8 @@ function columnsFor({ name, columns }: Table, { role }: Account): string[] {
     .filter((column) => name !== "consultations" || role === "owner" || SHOWN_TO_VET.test(column.name))
     .map((column) => {
       const quoted = pg.escapeIdentifier(column.name);
-      return column.isBinary ? `translate(encode(${quoted}, 'base64'), e'\\n', '') as ${quoted}` : quoted;
+      if (column.isBinary) return `translate(encode(${quoted}, 'base64'), e'\\n', '') as ${quoted}`;
+      return name === "records" && column.name === "edits" ? "edits::json" : quoted;
     });
 }
 

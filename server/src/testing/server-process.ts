@@ -11,7 +11,7 @@ import { freePort, isListening, startProgram, type Program } from "./programs";
 import type { TestSmtp } from "./smtp";
 
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve("tsx")).href;
-const CLI = fileURLToPath(new URL("../cli.ts", import.meta.url));
+export const CLI = fileURLToPath(new URL("../cli.ts", import.meta.url));
 
 /** For servers on PostgreSQL, whose revocation logs each have a name of their own. */
 const SHARED_DATA_DIR = join(tmpdir(), `senior-pet-care-logs-${process.getuid?.()}`);
