@@ -8,6 +8,7 @@ import { useUser } from "@/account";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
 import { CallBar } from "@/screens/call/call-bar";
+import { ClinicAlert } from "@/screens/consult-referral/clinic-alert";
 import { StartupGate } from "@/startup";
 import { registerServiceWorker } from "@/platform/service-worker";
 import { ConfirmHost } from "@/ui";
@@ -26,6 +27,7 @@ export default function RootLayout(): ReactElement {
       <View className="flex-1 bg-page">
         <StartupGate>
           <CallBar />
+          <ClinicAlert />
           {/* The bar clears the status bar itself, so the screens below measure their safe area anew. */}
           <SafeAreaProvider>
             <RootStack />

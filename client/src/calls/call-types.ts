@@ -1,4 +1,4 @@
-import type { Consultation, ConsultRequest, LinkHealth, QueueEntry } from "@senior-pet-care/core";
+import type { Consultation, ConsultRequest, LinkHealth, QueueEntry, ServerFrame } from "@senior-pet-care/core";
 import type { StoreApi } from "zustand/vanilla";
 import type { Capture, MediaChoices } from "@/platform/calls/media-types";
 
@@ -81,7 +81,7 @@ export interface LobbyView {
   connected: boolean;
   /** Null until the server has said. `online` includes the `busy`. */
   vets: { online: number; busy: number } | null;
-  /** A vet's queue, oldest first. */
+  /** A vet's queue, with the next to be answered first. */
   queue: QueueEntry[];
   presence: { available: boolean; verified: boolean; lapsed: boolean } | null;
 }
@@ -95,4 +95,6 @@ export interface Lobby {
   watchVets(): () => void;
   /** Hears of each change to one of the user's consultations, its note included. */
   onConsultation(listener: (consultation: Consultation) => void): () => void;
+  /** For what goes on beside the call: messages, the pet's record and the place in the queue. */
+  onFrame(listener: (frame: ServerFrame) => void): () => void;
 }

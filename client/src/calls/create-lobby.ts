@@ -49,5 +49,6 @@ export function createLobby(socket: ServerSocket): Lobby {
       };
     },
     onConsultation: news.add,
+    onFrame: socket.onFrame,
   };
 }

@@ -1,9 +1,20 @@
-import type { Consultation, EndReason, Role, UrgentSign } from "@senior-pet-care/core";
+import type { Consultation, EndReason, QueueEntry, Role, UrgentSign } from "@senior-pet-care/core";
 
 export const OFFLINE = "You're offline";
 
 export function otherName(consultation: Consultation, role: Role): string {
   return role === "vet" ? consultation.ownerName : (consultation.vetName ?? "The vet");
+}
+
+export function petNameOf({ petName, ownerId }: Consultation): string {
+  return petName ?? (ownerId ? "Deleted pet" : "Deleted account");
+}
+
+/** For a vet who is not looking at the queue. Null when it is empty. */
+export function describeWaiting(queue: QueueEntry[]): string | null {
+  if (queue.length === 0) return null;
+  const urgent = queue.filter(({ urgentSigns }) => urgentSigns.length > 0).length;
+  return `${queue.length} ${queue.length === 1 ? "request" : "requests"} waiting${urgent ? `, ${urgent} urgent` : ""}`;
 }
 
 /** "Licence 7012345, England" */
@@ -15,8 +26,8 @@ export const URGENT_SIGN_LABELS: Record<UrgentSign, string> = {
   breathing: "Trouble breathing, or blue or pale gums",
   collapse: "Collapsed",
   seizure: "A seizure",
-  bleeding: "Bleeding for five minutes or more",
-  urine: "Straining, but passing no urine",
+  bleeding: "Bleeding for 5 minutes",
+  urine: "Straining, but no urine",
   belly: "Swollen belly, and retching",
   poison: "May have eaten poison",
   injury: "A serious injury",

@@ -70,7 +70,9 @@ export async function appendMessage(
       .insert(messages)
       .values({ ...key, ...content, position: messageCount + 1, sender: party.role, sentAt: toInstant(context.now()) })
       .returning(messageView);
-    await db.update(consultations).set({ messageCount: added!.position }).where(isThis);
+    // A call in which the vet has written did connect, even if no sound or picture ever arrived.
+    const mediaConnected = consultation.mediaConnected || party.role === "vet";
+    await db.update(consultations).set({ messageCount: added!.position, mediaConnected }).where(isThis);
     return { message: added!, consultation };
   });
   // A repeat is announced too: the process that stored it may have died before it could.

@@ -5,26 +5,52 @@ import { clearNotice, showNotice } from "@/platform/calls/notices";
 import type { Store } from "@/store";
 import type { Lobby } from "../call-types";
 import { consultationsApi } from "../services";
-import { belongsInHistory, historyHref, historyPreference, mergeHistory, unreadNotesPreference } from "./history";
+import {
+  belongsInHistory,
+  historyHref,
+  historyPreference,
+  mergeHistory,
+  unreadNotesPreference,
+  unreadReferralPreference,
+} from "./history";
 
 const NOTICE_ID = "consult-note";
+const REFERRAL_NOTICE_ID = "consult-referral";
+
+async function announceNotes(store: Store, notes: Consultation[]): Promise<void> {
+  const fresh = notes.map(({ id, petId, petName, vetName, noteVersions }) => ({
+    ...{ id, petId, petName, vetName },
+    isCorrection: noteVersions.length > 0,
+  }));
+  const [newest] = fresh;
+  if (!newest) return;
+  const title = newest.isCorrection ? "Your vet has corrected a note" : "Your vet's note is ready";
+  void showNotice({ id: NOTICE_ID, title, body: "Tap to read it", href: historyHref(newest) });
+  const older = store.preference(unreadNotesPreference).filter(({ id }) => !fresh.some((note) => note.id === id));
+  await store.setPreference(unreadNotesPreference, [...fresh, ...older]);
+}
+
+async function announceReferral(store: Store, consultation: Consultation | undefined): Promise<void> {
+  if (!consultation?.referredAt) return;
+  const { id, petId, petName, vetName, referredAt } = consultation;
+  const href = consultation.endedAt ? historyHref(consultation) : "/call";
+  void showNotice({ id: REFERRAL_NOTICE_ID, title: "Urgent message from your vet", body: "Tap to read it now", href });
+  await store.setPreference(unreadReferralPreference, { id, petId, petName, vetName, referredAt });
+}
+
+export function dismissReferral(store: Store): Promise<void> {
+  void clearNotice(REFERRAL_NOTICE_ID);
+  return store.setPreference(unreadReferralPreference, null);
+}
 
 async function keep(store: Store, incoming: Consultation[]): Promise<void> {
-  const { history, newNotes } = mergeHistory(store.preference(historyPreference), incoming, Date.now());
-  const saves = [store.setPreference(historyPreference, history)];
-  const [newest] = newNotes;
-  if (newest) {
-    const fresh = newNotes.map(({ id, petId, petName, vetName }) => ({ id, petId, petName, vetName }));
-    const older = store.preference(unreadNotesPreference).filter(({ id }) => !fresh.some((note) => note.id === id));
-    saves.push(store.setPreference(unreadNotesPreference, [...fresh, ...older]));
-    void showNotice({
-      id: NOTICE_ID,
-      title: "Your vet's note is ready",
-      body: "Tap to read it",
-      href: historyHref(newest),
-    });
-  }
-  await Promise.all(saves);
+  const { history, newNotes, newReferrals } = mergeHistory(store.preference(historyPreference), incoming, Date.now());
+  // The news is stored first: once the history holds it, it is never news again.
+  await Promise.all([
+    announceReferral(store, newReferrals[0]),
+    announceNotes(store, newNotes),
+    store.setPreference(historyPreference, history),
+  ]);
 }
 
 /** Refreshes the kept history. Screens read that, and use this only to say how the refresh is going. */
@@ -63,5 +89,6 @@ export function followNotes(lobby: Lobby, store: Store): () => void {
   return () => {
     stops.forEach((stop) => stop());
     void clearNotice(NOTICE_ID);
+    void clearNotice(REFERRAL_NOTICE_ID);
   };
 }

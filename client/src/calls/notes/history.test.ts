@@ -40,3 +40,12 @@ test("a late list does not take a note back", () => {
   const kept = [noted("a", "2026-06-10")];
   expect(mergeHistory(kept, [call("a", "2026-06-10")], NOW_MS).history).toEqual(kept);
 });
+
+test("a correction and a referral are each news once, and a late list takes neither back", () => {
+  const kept = [noted("a", "2026-06-10")];
+  const later = call("a", "2026-06-10", { notedAt: "2026-06-10T08:40:00Z", referredAt: "2026-06-10T08:41:00Z" });
+  const { history, newNotes, newReferrals } = mergeHistory(kept, [later], NOW_MS);
+  expect([ids(newNotes), ids(newReferrals)]).toEqual([["a"], ["a"]]);
+  const late = { ...later, referredAt: null };
+  expect(mergeHistory(history, [late, later], NOW_MS)).toEqual({ history, newNotes: [], newReferrals: [] });
+});

@@ -73,6 +73,7 @@ export function stageCalls(view: Partial<CallView> = {}, lobbyView: Partial<Lobb
     dismissLapse: command(),
     watchVets: () => () => {},
     onConsultation: () => () => {},
+    onFrame: () => () => {},
   };
   callServices.setState({ session, lobby }, true);
   shownCall.setState({ session, isPractice: false, wantsCallScreen: false });

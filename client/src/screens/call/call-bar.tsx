@@ -1,4 +1,4 @@
-import type { Role } from "@senior-pet-care/core";
+import type { Role, Stall } from "@senior-pet-care/core";
 import { router, usePathname, type Href } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
@@ -9,8 +9,9 @@ import type { CallState } from "@/calls/call-types";
 import { useCall, useIsPractice, useLobbyView, useSession } from "@/calls/hooks";
 import { markNotesRead } from "@/calls/notes/follow-notes";
 import { historyHref, unreadNotesPreference } from "@/calls/notes/history";
+import { STALL_TITLES, useStall } from "@/calls/queue-stall";
 import { shownCall } from "@/calls/shown-call";
-import { otherName, outcomeTitle, wasCutShort } from "@/calls/wording";
+import { describeWaiting, otherName, outcomeTitle, wasCutShort } from "@/calls/wording";
 import { currentStore, usePreference } from "@/store";
 import { formatTimer, Icon, IconButton, Text, useAnnouncement, type IconName } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
@@ -30,10 +31,11 @@ interface Bar {
   onDismiss?: () => void;
 }
 
-function callBar(call: CallState, role: Role, isLost: boolean, onDismiss: () => void): Bar | null {
+function callBar(call: CallState, role: Role, isLost: boolean, stall: Stall | null, onDismiss: () => void): Bar | null {
   const back = { icon: "call", action: "Return to call", href: "/call" } as const;
   switch (call.phase) {
     case "waiting":
+      if (stall) return { ...back, fill: "warning", text: STALL_TITLES[stall] };
       return { ...back, fill: "teal", text: "Waiting for a vet" };
     case "live":
       if (isLost) return { ...back, fill: "warning", text: "Reconnecting…" };
@@ -58,19 +60,19 @@ function useBar(): Bar | null {
   const role = useIsPractice() ? "owner" : userRole;
   const call = useCall((view) => view.call);
   const isLost = useCall(({ link }) => "lostAtMs" in link.health);
-  const waiting = useLobbyView(({ queue }) => queue.length);
+  const waiting = useLobbyView(({ queue }) => describeWaiting(queue));
+  const stall = useStall();
   const [[note]] = usePreference(unreadNotesPreference);
   if (!session || !role || path === "/call") return null;
 
-  const ofCall = callBar(call, role, isLost, session.dismiss);
+  const ofCall = callBar(call, role, isLost, stall, session.dismiss);
   if (ofCall && call.phase !== "over") return ofCall;
-  if (waiting > 0 && path !== "/queue") {
-    const text = waiting === 1 ? "1 request waiting" : `${waiting} requests waiting`;
-    return { fill: "teal", icon: "people", text, action: "View", href: "/queue" };
+  if (waiting && path !== "/queue") {
+    return { fill: "teal", icon: "people", text: waiting, action: "View", href: "/queue" };
   }
   if (!note) return ofCall;
   const onDismiss = (): void => void markNotesRead(currentStore(), [note.id]);
-  const text = `New note from ${note.vetName}`;
+  const text = note.isCorrection ? `${note.vetName} corrected a note` : `New note from ${note.vetName}`;
   return { fill: "teal", icon: "document-text", text, action: "Read", href: historyHref(note), onDismiss };
 }
 

@@ -12,9 +12,10 @@ import { isInFront, onVisibilityChange } from "@/platform/foreground";
 import { useOnline } from "@/platform/network";
 import { EmptyState, goBack, LoadingState, Screen } from "@/ui";
 import { setPageTitle } from "@/ui/page";
+import { VetOutcome } from "../consult-note/vet-outcome";
 import { JoinableView } from "./joinable-view";
 import { LiveView } from "./live-view";
-import { OwnerOutcome, VetOutcome } from "./outcome-view";
+import { OwnerOutcome } from "./outcome-view";
 import { WaitingView } from "./waiting-view";
 
 /** Tells the session whether the user is looking. An outcome that was shown is done with once the screen is left. */

@@ -5,7 +5,7 @@ import type { Absence, CallSession } from "@/calls/call-types";
 import type { CallStart } from "@/calls/use-call-start";
 import { Button, formatTimer, Screen, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
-import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import { ClinicAdvice } from "../call-shared/clinic-advice";
 import { StartProblemBanner } from "../call-shared/start-problem";
 import { Avatar } from "./avatar";
 import { invitationTo } from "./joining";
@@ -53,7 +53,7 @@ export function JoinableView({ session, consultation, why, role, starter, onJoin
           />
         )}
       </View>
-      {status === "requested" && <EmergencyAdvice />}
+      {status === "requested" && <ClinicAdvice />}
     </Screen>
   );
 }

@@ -1,17 +1,18 @@
 import type { Consultation, EndReason } from "@senior-pet-care/core";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { CallRequest } from "@/calls/call-types";
 import { useIsPractice } from "@/calls/hooks";
+import { sendWithNextRequest } from "@/calls/messages/follow-messages";
+import { useUnsent } from "@/calls/messages/hooks";
 import { historyHref } from "@/calls/notes/history";
 import type { CallStart } from "@/calls/use-call-start";
 import { otherName, outcomeTitle, talkTimeMs, wasCutShort } from "@/calls/wording";
-import { Button, Card, formatDuration, goBack, IconDisc, Screen, Text, type IconName } from "@/ui";
-import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import { Button, Card, CheckboxRow, formatDuration, goBack, IconDisc, Screen, Text, type IconName } from "@/ui";
+import { ClinicAdvice } from "../call-shared/clinic-advice";
 import { StartProblemBanner } from "../call-shared/start-problem";
-import { NoteForm } from "../consult-note/note-form";
-import { ReasonCard } from "../consult-note/reason-card";
+import { Transcript, useHasMessages } from "../consult-messages/transcript";
 
 const ASK_AGAIN = "One tap puts you back in the queue.";
 const CHECK_SIGNAL = "You can ask again with one tap. If your signal is weak, move closer to your Wi-Fi first.";
@@ -43,24 +44,38 @@ interface OwnerOutcomeProps {
 
 export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcomeProps): ReactElement {
   const isPractice = useIsPractice();
-  const { endReason, petId, petName, mode, reason, notedAt } = consultation;
+  const { id, endReason, petId, petName, mode, reason, urgentSigns, needsText, notedAt, handBackReason } = consultation;
   const talkedMs = talkTimeMs(consultation);
   const { icon, advice } = OUTCOMES[endReason ?? "hung-up"];
   const wentWell = endReason === "hung-up";
-  const request = petId && petName ? { petId, mode, reason: reason ?? "" } : null;
+  const isUrgent = consultation.referredAt !== null || (urgentSigns.length > 0 && !wentWell);
+  const request = petId && petName ? { petId, mode, reason: reason ?? "", urgentSigns, needsText } : null;
   const urgesRetry = request && wasCutShort(consultation);
+  const hasMessages = useHasMessages(consultation);
+  const unsent = useUnsent(id);
+  const [carryChoice, setCarryChoice] = useState<boolean>();
+  const carries = hasMessages && (carryChoice ?? wasCutShort(consultation));
+
+  function ask(again: CallRequest): void {
+    sendWithNextRequest(carries ? unsent : []);
+    onAskAgain({ ...again, carryOverFrom: carries ? id : undefined });
+  }
+
   const askAgain = request && (
     <Button
       label="Ask again"
       icon="refresh"
       variant={urgesRetry ? "teal" : "outline"}
       busy={starter.isStarting}
-      onPress={() => onAskAgain(request)}
+      onPress={() => ask(request)}
     />
   );
   const footer = (
     <>
       {notedAt && <Button label="Read the note" onPress={() => router.dismissTo(historyHref(consultation))} />}
+      {request && hasMessages && (
+        <CheckboxRow label="Show the next vet these messages and photos" value={carries} onChange={setCarryChoice} />
+      )}
       {askAgain}
       <Button label="Done" variant={urgesRetry || notedAt ? "outline" : "teal"} onPress={() => goBack()} />
     </>
@@ -70,7 +85,7 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
     <Screen title={isPractice ? "Practice call" : "Consultation"} subtitle={petName ?? undefined} footer={footer}>
       <StartProblemBanner
         problem={starter.problem}
-        onVoice={request ? () => onAskAgain({ ...request, mode: "voice" }) : undefined}
+        onVoice={request ? () => ask({ ...request, mode: "voice" }) : undefined}
       />
       <View className="grow items-center justify-center gap-3 py-2">
         <IconDisc name={icon} tone={wentWell ? "success" : urgesRetry ? "warning" : "secondary"} size={88} />
@@ -86,26 +101,18 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
           {isPractice ? "That was only practice: nobody saw or heard you." : (advice ?? aboutNote(consultation))}
         </Text>
       </View>
-      {!wentWell && !isPractice && <EmergencyAdvice />}
+      {handBackReason !== null && (
+        <Card eyebrow="The vet's reason">
+          <Text>{handBackReason}</Text>
+        </Card>
+      )}
+      {(isUrgent || !wentWell) && !isPractice && <ClinicAdvice isUrgent={isUrgent} />}
+      <Transcript consultation={consultation} role="owner" />
       {Boolean(urgesRetry && reason) && (
         <Card eyebrow="Your reason">
           <Text>{reason}</Text>
         </Card>
       )}
-    </Screen>
-  );
-}
-
-/** A vet goes straight on to the note. */
-export function VetOutcome({ consultation }: { consultation: Consultation }): ReactElement {
-  const talkedMs = talkTimeMs(consultation);
-  const subtitle = [consultation.petName, talkedMs !== null && formatDuration(talkedMs)].filter(Boolean).join(" · ");
-  const toQueue = (): void => router.dismissTo("/queue");
-  return (
-    <Screen title={outcomeTitle(consultation)} subtitle={subtitle}>
-      <ReasonCard reason={consultation.reason} />
-      <NoteForm consultation={consultation} onSaved={toQueue} />
-      <Button label={consultation.notedAt ? "Back to the queue" : "Write it later"} variant="ghost" onPress={toQueue} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import type { Consultation, Role } from "@senior-pet-care/core";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useCall, useIsPractice } from "@/calls/hooks";
-import { otherName } from "@/calls/wording";
+import { describeLicence, otherName } from "@/calls/wording";
 import { VideoView } from "@/platform/calls/video-view";
 import { Badge, formatTimer, goBack, Icon, IconButton, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
@@ -19,6 +19,8 @@ interface StageProps {
   topInset: number;
   /** Sits at the top right. */
   action?: ReactNode;
+  /** Laid over the picture, below the name. */
+  children?: ReactNode;
 }
 
 const PREVIEW_SIZES = {
@@ -31,6 +33,7 @@ const PREVIEW_SIZES = {
 function Heading({ consultation, role }: Pick<StageProps, "consultation" | "role">): ReactElement {
   const isConnecting = useCall(({ link }) => link.health.kind === "connecting");
   const { startedAt, petName } = consultation;
+  const licence = role === "owner" ? describeLicence(consultation) : null;
   const about = role === "owner" && petName ? ` · ${petName}` : "";
   return (
     <View className="shrink flex-row items-center rounded-3xl bg-page/90 pr-[16px]">
@@ -39,6 +42,7 @@ function Heading({ consultation, role }: Pick<StageProps, "consultation" | "role
         <Text variant="label" heading={1} numberOfLines={1}>
           {otherName(consultation, role)}
         </Text>
+        {licence !== null && <Text variant="caption">{licence}</Text>}
         <ClockText
           role="timer"
           variant="caption"
@@ -69,7 +73,7 @@ function Preview({ size }: Pick<StageProps, "size">): ReactElement | null {
 }
 
 /** The other side's picture, with all that is laid over it. */
-export function Stage({ consultation, role, size, topInset, action }: StageProps): ReactElement {
+export function Stage({ consultation, role, size, topInset, action, children }: StageProps): ReactElement {
   const { health, remoteStream, other } = useCall((view) => view.link);
   const isPractice = useIsPractice();
   const name = otherName(consultation, role);
@@ -97,6 +101,7 @@ export function Stage({ consultation, role, size, topInset, action }: StageProps
           <Heading consultation={consultation} role={role} />
           {action}
         </View>
+        {children}
         {isPractice && (
           <View className="self-start rounded bg-page">
             <Badge label="Practice call: no real vet" tone="warning" />

@@ -3,11 +3,14 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import type { CallSession } from "@/calls/call-types";
 import { useCall, useIsPractice, useLobbyView } from "@/calls/hooks";
+import { STALL_TITLES, useStall } from "@/calls/queue-stall";
 import { OFFLINE } from "@/calls/wording";
 import { useOnline } from "@/platform/network";
-import { Banner, Button, colors, formatTimer, Screen, Text } from "@/ui";
+import { Banner, Button, Card, colors, formatTimer, Screen, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
-import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import { ClinicAdvice } from "../call-shared/clinic-advice";
+import { Composer } from "../consult-messages/composer";
+import { MessageList } from "../consult-messages/message-list";
 import { Avatar } from "./avatar";
 import { CallControls } from "./call-controls";
 import { OwnPicture } from "./own-picture";
@@ -27,6 +30,8 @@ export function WaitingView({
   const place = useCall((view) => view.place);
   const hasPicture = useCall(({ capture }) => capture?.cameraLive);
   const isPractice = useIsPractice();
+  const stall = useStall();
+  const isUrgent = consultation.urgentSigns.length > 0;
   const isOnline = useOnline();
   const isCutOff = useLobbyView(({ connected }) => !connected) || !isOnline;
   const deadlineMs = Date.parse(consultation.deadlineAt ?? consultation.requestedAt);
@@ -46,11 +51,20 @@ export function WaitingView({
           message="Your request keeps its place, but you need a connection to be answered."
         />
       )}
+      {stall && !isCutOff && (
+        <Banner
+          tone="danger"
+          icon="moon"
+          title={STALL_TITLES[stall]}
+          message="Your request stays open in case another comes online, but don't count on it."
+        />
+      )}
+      {(isUrgent || stall) && <ClinicAdvice isUrgent={isUrgent} />}
       <View className="overflow-hidden rounded-2xl border border-line bg-card">
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-[16px]">
           <ActivityIndicator aria-hidden color={colors.teal} />
           <Text role="status" variant="label" className="shrink grow">
-            {placeInWords(place)}
+            {stall ? "Still waiting" : placeInWords(place)}
           </Text>
           <ClockText role="timer" tone="secondary" say={(nowMs) => `${formatTimer(deadlineMs - nowMs)} left`} />
         </View>
@@ -74,7 +88,14 @@ export function WaitingView({
           <CallControls session={session} />
         </View>
       </View>
-      <EmergencyAdvice />
+      {!isPractice && (
+        <Card eyebrow="Messages and photos">
+          <Text variant="caption">Nobody reads these until a vet accepts.</Text>
+          <MessageList consultation={consultation} role="owner" />
+          <Composer consultation={consultation} role="owner" />
+        </Card>
+      )}
+      {!isUrgent && !stall && <ClinicAdvice />}
     </Screen>
   );
 }

@@ -3,15 +3,14 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { describeError } from "@/api";
 import { consultationQuery } from "@/calls/notes/vet-queries";
-import { OFFLINE } from "@/calls/wording";
+import { OFFLINE, petNameOf } from "@/calls/wording";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { Banner, ErrorState, formatDateTime, goBack, LoadingState, Screen } from "@/ui";
-import { NoteForm } from "./note-form";
-import { ReasonCard } from "./reason-card";
+import { AfterCall } from "./after-call";
 
 export function ConsultNoteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { data: consultation, error, isPaused, refetch } = useQuery(consultationQuery(id));
+  const { data: consultation, error, isPaused, isPlaceholderData, refetch } = useQuery(consultationQuery(id));
   if (!consultation) {
     return (
       <Screen title="Consult note" back="/queue">
@@ -22,12 +21,11 @@ export function ConsultNoteScreen(): ReactElement {
       </Screen>
     );
   }
-  const { petName, requestedAt, reason } = consultation;
-  const subtitle = `${petName ?? "Deleted pet"} · ${formatDateTime(requestedAt, deviceTimeZone())}`;
+  const subtitle = `${petNameOf(consultation)} · ${formatDateTime(consultation.requestedAt, deviceTimeZone())}`;
   return (
     <Screen title="Consult note" subtitle={subtitle} back="/queue">
-      <ReasonCard reason={reason} />
-      <NoteForm key={id} consultation={consultation} onSaved={() => goBack("/queue")} />
+      {/* The copy from the list may be older than the note, so the form starts again from the fresh one. */}
+      <AfterCall key={`${id} ${isPlaceholderData}`} consultation={consultation} onSaved={() => goBack("/queue")} />
     </Screen>
   );
 }

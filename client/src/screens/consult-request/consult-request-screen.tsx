@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { usePets } from "@/store";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
-import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import { ClinicAdvice } from "../call-shared/clinic-advice";
 import { HistoryButton } from "./history-button";
 import { RequestForm } from "./request-form";
 
@@ -23,7 +23,7 @@ export function ConsultRequestScreen(): ReactElement {
           action={{ label: "Add a pet", icon: "add", onPress: () => router.push("/pets/new") }}
         />
       )}
-      <EmergencyAdvice offerToSave />
+      <ClinicAdvice offerToSave />
     </Screen>
   );
 }

@@ -1,20 +1,25 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { consultRequestBody, VET_LOG_DAYS, type CallMode, type Pet } from "@senior-pet-care/core";
+import { consultRequestBody, VET_LOG_DAYS, type CallMode, type Pet, type UrgentSign } from "@senior-pet-care/core";
 import { router, useFocusEffect } from "expo-router";
-import { useCallback, useEffect, type ReactElement } from "react";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard, View } from "react-native";
 import type { CallRequest } from "@/calls/call-types";
 import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
+import { sendWithNextRequest } from "@/calls/messages/follow-messages";
 import { hasOpenCall } from "@/calls/shown-call";
 import { useCallStart } from "@/calls/use-call-start";
+import { useServerDown } from "@/calls/use-server-down";
 import { useOnline } from "@/platform/network";
-import { Button, FormSegmentedControl, FormTextField, Icon, Screen, Text } from "@/ui";
-import { EmergencyAdvice } from "../call-shared/emergency-advice";
+import type { Photo } from "@/platform/photos";
+import { Button, FormSegmentedControl, FormTextField, Icon, Screen, SwitchRow, Text } from "@/ui";
+import { EMERGENCY, ClinicAdvice } from "../call-shared/clinic-advice";
 import { PracticeButton } from "../call-shared/practice-button";
 import { StartProblemDialog } from "../call-shared/start-problem";
 import { PetField } from "../pet-shared/pet-field";
 import { HistoryButton } from "./history-button";
+import { RequestPhotos } from "./request-photos";
+import { UrgentSigns } from "./urgent-signs";
 import { VetsOnline } from "./vets-online";
 
 const requestSchema = consultRequestBody.pick({ petId: true, mode: true, reason: true });
@@ -29,6 +34,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
   const lobby = useLobby();
   const isOnline = useOnline();
   const vets = useLobbyView((view) => view.vets);
+  const isServerDown = useServerDown();
   const isInCall = useCall(hasOpenCall);
   const { start, cancel, isStarting, problem } = useCallStart();
   const { control, handleSubmit, setValue } = useForm({
@@ -36,6 +42,10 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
     defaultValues: { petId: suggested.id, mode: "video" as CallMode, reason: "" },
   });
   const [petId, mode] = useWatch({ control, name: ["petId", "mode"] });
+  const [urgentSigns, setUrgentSigns] = useState<UrgentSign[]>([]);
+  const [needsText, setNeedsText] = useState(false);
+  const [photos, setPhotos] = useState<Photo[]>([]);
+  const [callCount, setCallCount] = useState(0);
   const pet = pets.find(({ id }) => id === petId) ?? suggested;
 
   useFocusEffect(useCallback(() => lobby?.watchVets(), [lobby]));
@@ -43,10 +53,14 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
 
   async function call(values: CallRequest): Promise<void> {
     Keyboard.dismiss();
-    const request = { ...values, petId: pet.id };
+    const request = { ...values, petId: pet.id, urgentSigns, needsText };
+    sendWithNextRequest(photos.map((photo) => ({ photo })));
     if (!(await start(request.mode === "video" ? "required" : "none", () => session?.request(request)))) return;
     router.navigate("/call");
     setValue("reason", "");
+    setUrgentSigns([]);
+    setPhotos([]);
+    setCallCount(callCount + 1);
   }
 
   function callByVoice(): void {
@@ -60,13 +74,14 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
   }
 
   const canCall = isOnline && Boolean(vets?.online);
-  const isStuck = !isOnline || vets?.online === 0;
+  const isUrgent = urgentSigns.length > 0;
+  const isStuck = !isOnline || isServerDown || vets?.online === 0;
   const footer =
     isInCall && !isStarting ? (
       <Button label="Open your consultation" icon="call" onPress={() => router.navigate("/call")} />
     ) : (
       <>
-        <VetsOnline isOnline={isOnline} vets={vets} />
+        <VetsOnline isOnline={isOnline} isServerDown={isServerDown} vets={vets} />
         <View className="flex-row flex-wrap gap-3">
           {isStarting && <Button label="Cancel" variant="outline" onPress={giveUp} />}
           <Button
@@ -83,14 +98,23 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
 
   return (
     <Screen
+      // The next request starts at the top again, with the urgent signs.
+      key={callCount}
       title="Talk to a vet"
-      subtitle={pets.length === 1 ? `About ${pet.name}` : undefined}
+      subtitle="The vet gives advice, and may not be able to prescribe."
       action={<HistoryButton />}
       footer={footer}
     >
-      <EmergencyAdvice offerToSave={isStuck} />
+      {isStuck || isUrgent ? (
+        <ClinicAdvice isUrgent={isUrgent} offerToSave={!isUrgent} />
+      ) : (
+        <Text variant="label" tone="warning">
+          {EMERGENCY}
+        </Text>
+      )}
       {isStuck && <PracticeButton />}
       <PetField pets={pets} petId={pet.id} onChange={(id) => setValue("petId", id)} />
+      <UrgentSigns petName={pet.name} value={urgentSigns} onChange={setUrgentSigns} />
       <FormTextField
         control={control}
         name="reason"
@@ -99,12 +123,20 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
         multiline
         numberOfLines={3}
       />
+      <RequestPhotos photos={photos} setPhotos={setPhotos} />
       <FormSegmentedControl control={control} name="mode" label="Kind of call" hideLabel options={MODES} />
+      <SwitchRow
+        label="I need text"
+        hint="The vet is asked to type, as well as talk."
+        value={needsText}
+        onChange={setNeedsText}
+      />
       <View className="flex-row gap-2">
         <Icon name="lock-closed-outline" size={18} />
         <Text variant="caption" className="flex-1">
-          Vets on duty see {pet.name}'s name, species, age and your reason. The one who answers also sees conditions,
-          care plan, weight, medications and the last {VET_LOG_DAYS} days of logs, only during the call.
+          Vets on duty see {pet.name}'s name, species, age, urgent signs and your reason. The one who answers also reads
+          your messages and, only during the call, sees your photos, conditions, care plan, weight, medications, earlier
+          vets' notes and the last {VET_LOG_DAYS} days of logs.
         </Text>
       </View>
       <StartProblemDialog problem={problem} onVoice={callByVoice} onDismiss={cancel} />

@@ -12,9 +12,19 @@ interface Status {
   hint?: string;
 }
 
-function statusOf(isOnline: boolean, vets: LobbyView["vets"]): Status {
+interface VetsOnlineProps {
+  isOnline: boolean;
+  isServerDown: boolean;
+  vets: LobbyView["vets"];
+}
+
+function statusOf({ isOnline, isServerDown, vets }: VetsOnlineProps): Status {
   if (!isOnline) {
     return { icon: "cloud-offline", tone: "warning", title: OFFLINE, hint: "A call needs Wi-Fi or mobile data." };
+  }
+  if (isServerDown) {
+    const hint = "The app keeps trying. If you are worried, ring a clinic.";
+    return { icon: "cloud-offline", tone: "warning", title: "Can't reach the vet service", hint };
   }
   if (!vets) return { icon: null, tone: "secondary", title: "Checking for vets…" };
   if (vets.online === 0) {
@@ -26,8 +36,8 @@ function statusOf(isOnline: boolean, vets: LobbyView["vets"]): Status {
   return { icon: "radio-button-on", tone: "success", title, hint };
 }
 
-export function VetsOnline({ isOnline, vets }: { isOnline: boolean; vets: LobbyView["vets"] }): ReactElement {
-  const { icon, tone, title, hint } = statusOf(isOnline, vets);
+export function VetsOnline(props: VetsOnlineProps): ReactElement {
+  const { icon, tone, title, hint } = statusOf(props);
   return (
     <View role="status" aria-live="polite" className="items-center">
       <View className="max-w-full flex-row items-center gap-2">

@@ -3,6 +3,7 @@ import {
   describeRule,
   formatAge,
   formatWeight,
+  isRefusal,
   petAge,
   SPECIES_LABELS,
   type Consultation,
@@ -12,12 +13,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useDeferredValue, type ReactElement } from "react";
 import { View } from "react-native";
 import { describeError } from "@/api";
-import { consultationsApi } from "@/calls/services";
+import { briefQuery } from "@/calls/notes/vet-queries";
 import { OFFLINE } from "@/calls/wording";
 import { useSession } from "@/calls/hooks";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { useWeightUnit } from "@/store";
 import { Banner, Card, ErrorState, formatShortDate, LoadingState, Text } from "@/ui";
+import { EarlierNotes } from "./earlier-notes";
 import { medicinesOf } from "./medicines";
 import { RecentLogs } from "./recent-logs";
 
@@ -81,17 +83,11 @@ function Medications({ medications, nowMs }: Pick<PetBrief, "medications"> & { n
 }
 
 export function PetBriefPanel({ consultation }: { consultation: Consultation }): ReactElement {
-  const session = useSession();
-  const query = useQuery({
-    queryKey: ["pet-brief", consultation.id],
-    queryFn: async () => ({
-      brief: await consultationsApi.brief(consultation.id),
-      readAtMs: Math.round(session?.now() ?? 0),
-    }),
-    // Nothing of the pet may stay on the vet's device, so it goes with this panel.
-    gcTime: 0,
-  });
+  const query = useQuery(briefQuery(consultation.id, useSession()));
   const loaded = useDeferredValue(query.data);
+  if (isRefusal(query.error, "not-found")) {
+    return <Banner tone="warning" title="The record is gone" message="The owner may have deleted this pet." />;
+  }
   if (query.isError && !loaded) return <ErrorState message={describeError(query.error)} onRetry={query.refetch} />;
   if (query.isPaused && !loaded)
     return <Banner tone="warning" title={OFFLINE} message="The record loads when you are back." />;
@@ -99,8 +95,15 @@ export function PetBriefPanel({ consultation }: { consultation: Consultation }):
   const { brief, readAtMs } = loaded;
   return (
     <>
+      {(query.isError || query.isPaused) && (
+        <Text variant="caption" tone="warning">
+          This is the record as read {describeInstant(readAtMs, readAtMs, deviceTimeZone())}. It updates once the server
+          is back.
+        </Text>
+      )}
       <Summary brief={brief} reason={consultation.reason} />
       <Medications medications={brief.medications} nowMs={readAtMs} />
+      <EarlierNotes notes={brief.earlierNotes} />
       <RecentLogs logs={brief.logs} today={brief.today} />
     </>
   );

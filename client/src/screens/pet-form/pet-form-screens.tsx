@@ -5,16 +5,25 @@ import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { describeError } from "@/api";
+import { shownCall } from "@/calls/shown-call";
 import { PetGate } from "@/screens/pet-profile/pet-gate";
 import { currentStore, useToday, useWeightUnit } from "@/store";
 import { Button, confirm, ErrorState, goBack, Screen, useLeaveGuard } from "@/ui";
 import { PetFields } from "./pet-fields";
 import { petFormSchema, petFormValues, type PetDetails } from "./pet-form-schema";
 
+function warningAboutCall({ id, name }: Pet): string {
+  const call = shownCall.getState().session?.store.getState().call;
+  if (!call || !("consultation" in call) || call.phase === "over" || call.consultation.petId !== id) return "";
+  return call.consultation.status === "requested"
+    ? `You are waiting for a vet about ${name}, and that request will be cancelled. `
+    : `You are in a call about ${name}, and the vet will lose sight of the record. `;
+}
+
 async function confirmDelete(pet: Pet): Promise<boolean> {
   return confirm({
     title: `Delete ${pet.name}?`,
-    message: "Their logs, reminders and alerts go too, on all your devices. This cannot be undone.",
+    message: `${warningAboutCall(pet)}Their logs, reminders and alerts go too, on all your devices. This cannot be undone.`,
     confirmLabel: "Delete",
     destructive: true,
   });

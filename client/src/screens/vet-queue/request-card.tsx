@@ -1,8 +1,12 @@
 import { formatAge, SPECIES_LABELS, type QueueEntry } from "@senior-pet-care/core";
+import { useMutation } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { describeError } from "@/api";
+import { consultationsApi } from "@/calls/services";
 import { Badge, Button, Card, formatTimer, Text } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
+import { UrgentSignList } from "../call-shared/urgent-sign-list";
 import { SpeciesDisc } from "../pet-shared/species-disc";
 
 interface RequestCardProps {
@@ -13,15 +17,13 @@ interface RequestCardProps {
 }
 
 export function RequestCard({ entry, isAccepting, disabled, onAccept }: RequestCardProps): ReactElement {
-  const { petName, species, ageYears, reason, mode, requestedAt } = entry;
-  const age =
-    ageYears === null
-      ? null
-      : { years: Math.floor(ageYears), months: Math.round((ageYears % 1) * 12), estimated: false };
+  const { id, petName, species, age, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack } = entry;
+  const pass = useMutation({ mutationFn: () => consultationsApi.pass(id) });
   const icon = mode === "video" ? "videocam" : "call";
   return (
     <View role="listitem">
       <Card>
+        <UrgentSignList signs={urgentSigns} />
         <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
           <SpeciesDisc species={species} size={44} />
           <View className="shrink grow">
@@ -34,22 +36,44 @@ export function RequestCard({ entry, isAccepting, disabled, onAccept }: RequestC
           </View>
           <Badge label={mode} icon={icon} tone="teal" />
         </View>
+        {(needsText || afterHandBack) && (
+          <View className="flex-row flex-wrap gap-2">
+            {needsText && <Badge label="Needs text" icon="chatbubble-ellipses" tone="indigo" />}
+            {afterHandBack && <Badge label="Handed back" icon="swap-horizontal" tone="warning" />}
+          </View>
+        )}
         <Text tone={reason ? "main" : "secondary"}>{reason || "No reason given"}</Text>
-        <View className="flex-row flex-wrap items-center justify-between gap-3">
+        {pass.isError && (
+          <Text role="alert" tone="danger">
+            Not passed. {describeError(pass.error)}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-center gap-2">
           <ClockText
             variant="label"
             tone="warning"
+            className="grow"
             say={(nowMs) => `Waiting ${formatTimer(nowMs - Date.parse(requestedAt))}`}
           />
-          <Button
-            label="Accept"
-            accessibilityLabel={`Accept ${petName}`}
-            icon={icon}
-            busy={isAccepting}
-            disabled={disabled}
-            onPress={onAccept}
-            className="min-w-36"
-          />
+          <View className="grow flex-row flex-wrap gap-2">
+            <Button
+              label="Pass"
+              accessibilityLabel={`Pass on ${petName}`}
+              variant="outline"
+              busy={pass.isPending}
+              disabled={isAccepting}
+              onPress={pass.mutate}
+            />
+            <Button
+              label="Accept"
+              accessibilityLabel={`Accept ${petName}`}
+              icon={icon}
+              busy={isAccepting}
+              disabled={disabled}
+              onPress={onAccept}
+              className="grow"
+            />
+          </View>
         </View>
       </Card>
     </View>

@@ -1,38 +1,49 @@
-import { isOpen } from "@senior-pet-care/core";
 import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { describeError } from "@/api";
-import { useLobby, useLobbyView } from "@/calls/hooks";
-import { noteDraftsPreference } from "@/calls/notes/drafts";
-import { unwrittenNotesQuery } from "@/calls/notes/vet-queries";
-import { deviceTimeZone } from "@/platform/time-zone";
+import { noteDraftsPreference, type NoteDraft } from "@/calls/notes/drafts";
+import { callsQuery, consultationQuery } from "@/calls/notes/vet-queries";
+import { petNameOf } from "@/calls/wording";
 import { usePreference } from "@/store";
-import { Badge, Card, ErrorState, formatDateTime, ListRow } from "@/ui";
+import { Badge, Card, ErrorState, ListRow } from "@/ui";
+import { whenRequested } from "./past-calls";
 
+const PREVIEW_LENGTH = 60;
+
+function NoteRow({ id, label, hint }: { id: string; label: string; hint: string }): ReactElement {
+  return <ListRow icon="create-outline" label={label} hint={hint} onPress={() => router.push(`/notes/${id}`)} />;
+}
+
+/** It is listed from the device, so it shows offline too. Reading its call also drops it if the owner has left. */
+function DraftRow({ id, draft }: { id: string; draft: NoteDraft }): ReactElement {
+  const { data: call } = useQuery(consultationQuery(id));
+  if (!call) return <NoteRow id={id} label="Draft" hint={[...draft.vetNote].slice(0, PREVIEW_LENGTH).join("")} />;
+  const kind = call.notedAt ? "Correction not sent" : "Draft";
+  return <NoteRow id={id} label={petNameOf(call)} hint={`${whenRequested(call)} · ${kind}`} />;
+}
+
+/** Every draft that was not sent, and every finished call that has no note. */
 export function UnwrittenNotes(): ReactElement | null {
-  const lobby = useLobby();
-  // Calls may have ended while the server was out of reach, so the list is read again on each return.
-  const enabled = useLobbyView(({ connected }) => connected);
-  const { data, error, refetch } = useQuery({ ...unwrittenNotesQuery, enabled });
+  const { data, error, refetch } = useQuery(callsQuery({ unwritten: true }));
   const [drafts] = usePreference(noteDraftsPreference);
-  useEffect(() => lobby?.onConsultation(({ status }) => !isOpen(status) && void refetch()), [lobby, refetch]);
-
-  if (error && !data) {
-    return <ErrorState title="Notes to write could not be listed" message={describeError(error)} onRetry={refetch} />;
-  }
-  if (!data?.length) return null;
+  const unstarted = data?.filter(({ id, ownerId }) => ownerId !== null && !drafts[id]) ?? [];
+  const count = unstarted.length + Object.keys(drafts).length;
   return (
-    <Card flush eyebrow="Notes to write" aside={<Badge label={String(data.length)} tone="warning" />}>
-      {data.map(({ id, petName, requestedAt }) => (
-        <ListRow
-          key={id}
-          icon="create-outline"
-          label={petName ?? "Deleted pet"}
-          hint={formatDateTime(requestedAt, deviceTimeZone()) + (drafts[id] ? " · Draft" : "")}
-          onPress={() => router.push(`/notes/${id}`)}
-        />
-      ))}
-    </Card>
+    <>
+      {count > 0 && (
+        <Card flush eyebrow="Notes to write" aside={<Badge label={String(count)} tone="warning" />}>
+          {Object.entries(drafts).map(([id, draft]) => (
+            <DraftRow key={id} id={id} draft={draft} />
+          ))}
+          {unstarted.map((call) => (
+            <NoteRow key={call.id} id={call.id} label={petNameOf(call)} hint={whenRequested(call)} />
+          ))}
+        </Card>
+      )}
+      {error && !data && (
+        <ErrorState title="Notes to write could not be listed" message={describeError(error)} onRetry={refetch} />
+      )}
+    </>
   );
 }

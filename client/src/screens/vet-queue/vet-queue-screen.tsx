@@ -1,7 +1,7 @@
 import type { QueueEntry } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useUser } from "@/account";
 import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
 import { hasOpenCall } from "@/calls/shown-call";
@@ -11,7 +11,9 @@ import { duty } from "@/platform/calls/duty";
 import { useOnline } from "@/platform/network";
 import { Banner, Card, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
 import { StartProblemBanner, StartProblemDialog } from "../call-shared/start-problem";
+import { WIDE_PX } from "../call-shared/wide";
 import { FirstShiftOffer } from "../phone-check/first-shift-offer";
+import { PastCalls } from "./past-calls";
 import { RequestCard } from "./request-card";
 import { UnwrittenNotes } from "./unwritten-notes";
 
@@ -71,7 +73,7 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
       ) : (
         <>
           <Text variant="eyebrow" heading={2}>
-            {queue.length} waiting, oldest first
+            {queue.length} waiting, urgent first
           </Text>
           <View role="list" className="gap-3">
             {queue.map((entry) => (
@@ -97,6 +99,8 @@ export function VetQueueScreen(): ReactElement {
   const isOnline = useOnline();
   const isReachable = useLobbyView(({ connected }) => connected) && isOnline;
   const presence = useLobbyView((view) => view.presence);
+  const isWide = useWindowDimensions().width >= WIDE_PX;
+  const column = isWide ? "flex-1 gap-4" : "gap-4";
   return (
     <Screen title="Queue" subtitle={user?.displayName}>
       {!isReachable && (presence || !isOnline) && (
@@ -124,20 +128,25 @@ export function VetQueueScreen(): ReactElement {
         />
       )}
       {presence?.verified && (
-        <>
-          <Availability available={presence.available} />
-          {!presence.available && <FirstShiftOffer />}
-          {presence.available ? (
-            <Requests isReachable={isReachable} />
-          ) : (
-            <EmptyState
-              icon="moon-outline"
-              title="You are off duty"
-              message="Turn on Available to see and take requests."
-            />
-          )}
-          <UnwrittenNotes />
-        </>
+        <View className={isWide ? "flex-row gap-8" : "gap-8"}>
+          <View className={column}>
+            <Availability available={presence.available} />
+            {!presence.available && <FirstShiftOffer />}
+            {presence.available ? (
+              <Requests isReachable={isReachable} />
+            ) : (
+              <EmptyState
+                icon="moon-outline"
+                title="You are off duty"
+                message="Turn on Available to see and take requests."
+              />
+            )}
+            <UnwrittenNotes />
+          </View>
+          <View className={column}>
+            <PastCalls />
+          </View>
+        </View>
       )}
     </Screen>
   );

@@ -1,0 +1,46 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { handBackBody } from "@senior-pet-care/core";
+import { useMutation } from "@tanstack/react-query";
+import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
+import { describeError } from "@/api";
+import { consultationsApi } from "@/calls/services";
+import { Button, Dialog, ErrorState, FormTextField } from "@/ui";
+
+/** The server ends the call, and both apps follow its word. */
+export function HandBackButton({ consultationId }: { consultationId: string }): ReactElement {
+  const [isAsking, setIsAsking] = useState(false);
+  const { control, handleSubmit } = useForm({ resolver: zodResolver(handBackBody), defaultValues: { reason: "" } });
+  const handBack = useMutation({
+    gcTime: 0,
+    mutationFn: ({ reason }: { reason: string }) => consultationsApi.handBack(consultationId, reason),
+  });
+  return (
+    <>
+      <Button
+        label="Hand back"
+        icon="swap-horizontal"
+        variant="outline"
+        onPress={() => setIsAsking(true)}
+        className="grow"
+      />
+      <Dialog visible={isAsking} title="Hand this call back?" onClose={() => setIsAsking(false)}>
+        <FormTextField
+          control={control}
+          name="reason"
+          label="Reason"
+          hint="The call ends. The owner reads this, and goes first if they ask again."
+          multiline
+          numberOfLines={2}
+        />
+        {handBack.isError && <ErrorState title="Not handed back" message={describeError(handBack.error)} />}
+        <Button
+          label="End and hand back"
+          variant="danger"
+          busy={handBack.isPending || handBack.isSuccess}
+          onPress={() => void handleSubmit((values) => handBack.mutate(values))()}
+        />
+      </Dialog>
+    </>
+  );
+}
