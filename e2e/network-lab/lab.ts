@@ -11,7 +11,7 @@ import type { Role } from "@senior-pet-care/core";
 import { startCoturn, startProgram } from "../../server/src/testing";
 import { launchOptions } from "../harness/chromium";
 
-export const SERVER_ADDRESS = "10.77.0.1";
+const SERVER_ADDRESS = "10.77.0.1";
 /** Each phone has two interfaces, as for Wi-Fi and mobile data, and uses one at a time. */
 const SUBNETS = { server: [0], owner: [1, 2], vet: [3, 4] };
 type Host = keyof typeof SUBNETS;
@@ -20,6 +20,10 @@ type Host = keyof typeof SUBNETS;
 export interface Loss {
   media?: number;
   signalling?: number;
+  /** Media is lost in bursts of this average length, not packet by packet. */
+  burstMs?: number;
+  /** The link's rate in each direction. What does not fit queues for up to 200 ms, and is then lost. */
+  kbitPerSecond?: number;
 }
 
 export type Lab = Awaited<ReturnType<typeof startLab>>;
@@ -32,8 +36,9 @@ export async function startLab(roundTripMs: number) {
   const namespace = (host: Host) => `${basename(folder)}-${host}`;
   const inside = (host: Host) => ["ip", "netns", "exec", namespace(host)];
   const undo: (() => unknown)[] = [() => rmSync(folder, { recursive: true })];
+  const relayBytes = new BigInt64Array(new SharedArrayBuffer(8));
   const router = new Worker(new URL("router.js", import.meta.url), {
-    workerData: { oneWayMs: roundTripMs / 2 },
+    workerData: { oneWayMs: roundTripMs / 2, relayBytes: relayBytes.buffer },
     execArgv: [],
   });
   undo.push(() => router.terminate());
@@ -111,6 +116,9 @@ export async function startLab(roundTripMs: number) {
     },
 
     setLoss: (side: Role, loss: Loss) => router.postMessage({ subnets: SUBNETS[side], loss }),
+
+    /** All the UDP that has gone to and from the server's host, with its IP headers. */
+    relayBytes: () => Number(Atomics.load(relayBytes, 0)),
 
     /** The side has no network until `joinOtherNetwork`. */
     leaveNetwork: (side: Role) =>
