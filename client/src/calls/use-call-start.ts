@@ -5,7 +5,7 @@ import { Unreachable } from "@/api";
 import type { Access } from "@/platform/calls/call-access-types";
 import { isOnline } from "@/platform/network";
 import { ensureAccess, forgetAccess } from "./access";
-import { onProblemOutdated } from "./problem-expiry";
+import { onProblemOutdated, type ProblemCause } from "./problem-expiry";
 import { OFFLINE } from "./wording";
 
 export interface DeviceProblem {
@@ -13,7 +13,7 @@ export interface DeviceProblem {
   access: Exclude<Access, "granted">;
 }
 
-export type StartProblem = DeviceProblem | { message: string };
+export type StartProblem = DeviceProblem | { message: string; cause?: ProblemCause };
 
 /**
  * `required` stops at a refused camera, so that the user can choose voice. `wanted` goes on without it, and
@@ -32,6 +32,7 @@ export interface CallStart {
 
 function problemOf(error: unknown): StartProblem {
   if (error instanceof Unreachable && !isOnline()) return { message: OFFLINE };
+  if (error instanceof Refusal && error.code === "no-vets") return { message: error.message, cause: "no-vets" };
   if (error instanceof Refusal || error instanceof Unreachable) return { message: error.message };
   forgetAccess();
   return { device: "microphone", access: "unavailable" };
@@ -72,7 +73,7 @@ export function useCallStart(): CallStart {
   useEffect(() => {
     if (!state.problem) return;
     const clear = (): void => setState((before) => ({ ...before, problem: null }));
-    return onProblemOutdated("device" in state.problem ? "device" : "server", clear);
+    return onProblemOutdated("device" in state.problem ? "device" : (state.problem.cause ?? "other"), clear);
   }, [state.problem]);
 
   async function start(camera: CameraNeed, action: () => Promise<void> | void): Promise<boolean> {
