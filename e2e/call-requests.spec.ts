@@ -156,7 +156,10 @@ test("C8: every track is stopped however a call ends, and the next call works", 
   });
 });
 
-test("Rejoin takes one tap after a reload, and takes the call over on a second device", async ({ open, server }) => {
+test("Rejoin takes one tap after a reload, and takes the call over on a second device, as it was left", async ({
+  open,
+  server,
+}) => {
   const parties = await openParties(open, server);
   const { owner, vet } = parties;
   await connect(parties);
@@ -177,13 +180,15 @@ test("Rejoin takes one tap after a reload, and takes the call over on a second d
   expect(await liveTracks(owner.page)).toEqual(["audio live"]);
   await expectMore(vet.page, "audioPackets", 20);
   expect((await received(vet.page)).frames).toBe(0);
-  await button(owner.page, "Unmute").click();
-  await expectSound(vet.page);
 
   const tablet = await open.as(owner.user, { path: null });
   await observeMedia(tablet);
   await tablet.goto("/call");
   await button(tablet.page, "Rejoin").click();
+  await expectSound(tablet.page);
+  expect(await liveTracks(tablet.page)).toEqual(["audio live"]);
+  await button(tablet.page, "Unmute").click();
+  await button(tablet.page, "Turn camera on").click();
   await expectBothWays([tablet.page, vet.page]);
   await expect(heading(owner.page, "The call moved to another device")).toBeVisible();
   await expectAllReleased(owner.page);

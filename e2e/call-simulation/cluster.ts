@@ -3,7 +3,7 @@ import { loadConfig } from "../../server/src/config";
 import { type Context, createContext } from "../../server/src/context";
 import { openDatabase } from "../../server/src/db/open";
 import { users, vetProfiles } from "../../server/src/db/schema/accounts";
-import { saveOne } from "../../server/src/records/changes";
+import { createRecords } from "../../server/src/records/service";
 import { petRow } from "../../server/src/records/testing/rows";
 import { Hub } from "../../server/src/socket/hub";
 import { createDataDir } from "../../server/src/testing";
@@ -88,7 +88,7 @@ export async function startCluster(time: Timeline, dice: Dice, { relayOnly = tru
     },
     async addOwner(name: string) {
       const user = await addUser(name, "owner");
-      const pet = await saveOne(base, user.id, "pets", petRow({ id: dice.uuid() }));
+      const pet = await createRecords(base).put({ ownerId: user.id, user }, "pets", petRow({ id: dice.uuid() }));
       return { ...user, petId: pet.id };
     },
     async addVet(name: string) {

@@ -24,7 +24,7 @@ export function createPhone(world: World, story: Story, name: string, user, { is
   let moves = 0;
 
   function launch() {
-    const run = { alive: true, microphones: new Set(), peers: new Set() };
+    const run = { alive: true, microphones: new Set(), peers: new Set(), hasRoomToken: false };
     const clock = {
       now: time.now,
       after(delayMs: number, work: () => void) {
@@ -43,6 +43,7 @@ export function createPhone(world: World, story: Story, name: string, user, { is
       clock,
       random: () => dice.between(0, 100) / 100,
     });
+    socket.onFrame(({ type }) => (run.hasRoomToken ||= type === "room:token"));
     // Every vet would otherwise stand by for the three oldest requests of all the stories.
     const isOurs = ({ id }) => story.ids.has(id);
     const lobby = createLobby({
@@ -61,7 +62,10 @@ export function createPhone(world: World, story: Story, name: string, user, { is
       log: (event, error) => story.note(`${name}: ${event} ${error ?? ""}`),
       connectsBeforeAccept: !isIphone,
       api: createApi(world, reach, user, onText),
-      createPeer: story.peers(reach, run.peers),
+      createPeer(ice, events) {
+        if (isIphone && !run.hasRoomToken) story.fault(`${name}, an iPhone, made a connection before Accept`);
+        return story.peers(reach, run.peers)(ice, events);
+      },
       async openMedia() {
         await time.sleep(dice.between(50, 600));
         if (phone.refusesMicrophone) throw new Error("Not allowed");

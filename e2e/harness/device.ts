@@ -28,7 +28,10 @@ interface Credentials {
 }
 
 /** What signing in through the screen leaves in a browser. */
-function signedInState(url: URL, { email, user, refreshToken }: Credentials): BrowserContextOptions["storageState"] {
+export function signedInState(
+  url: URL,
+  { email, user, refreshToken }: Credentials,
+): BrowserContextOptions["storageState"] {
   const cookie = { name: "refresh_token", value: refreshToken, domain: url.hostname, path: "/auth", expires: -1 };
   const account = JSON.stringify({ resident: { user, email }, signedIn: true });
   return {

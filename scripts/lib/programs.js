@@ -19,15 +19,20 @@ export function findChromium() {
   return process.env.CHROMIUM || [...installed, MAC_CHROME].find((path) => path && existsSync(path));
 }
 
+export const findFirefox = () => find("firefox-esr") ?? find("firefox");
+
 /** Each Debian package that tests need, and the test files that need it. */
 const PROGRAMS = [
   { name: "chromium", find: findChromium, files: /\.spec\.ts$/ },
+  { name: "firefox-esr", find: findFirefox, files: /\.firefox\./ },
   { name: "postgresql", find: () => find("initdb", [...pathFolders(), ...postgresFolders()]), files: /\.postgres\./ },
   { name: "coturn", find: () => find("turnserver"), files: /\.coturn\./ },
   { name: "nginx-light", find: () => find("nginx", [...pathFolders(), "/usr/sbin"]), files: /\.nginx\./ },
   { name: "pgbouncer", find: () => find("pgbouncer", [...pathFolders(), "/usr/sbin"]), files: /\.pgbouncer\./ },
   { name: "iproute2", find: () => find("ip"), files: /\.netns\./ },
   { name: "socat", find: () => find("socat"), files: /\.netns\./ },
+  // Only the benchmark of calls needs it, for speech.
+  { name: "espeak-ng", find: () => find("espeak-ng"), files: /^bench\// },
 ];
 
 /** No package gives this: the tests that lose packets make network namespaces, and one that fills a disk mounts it. */

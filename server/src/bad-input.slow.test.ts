@@ -53,7 +53,7 @@ it("no request gets a 500, and every refusal is explained", { timeout: 180_000 }
     if (!route.includes(":") && method === "DELETE") continue;
     const household = await createHousehold(server);
     const vet = await server.signInVet();
-    const id = await household.consult(vet, { waiting: /offer|setup|accept|cancel|pass/.test(route) });
+    const id = await household.consult(vet, { waiting: /accept|cancel|pass/.test(route) });
     const sample = () => sampleRequest(route, household, id);
     const places = placesIn(sample()).filter(
       ([part, name]) =>
