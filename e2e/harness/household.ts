@@ -1,7 +1,15 @@
-import { addCalendarDays, type Pet, type Reminder } from "@senior-pet-care/core";
+import {
+  addCalendarDays,
+  DAY_MS,
+  MINUTE_MS,
+  plannedBetween,
+  stepSchema,
+  type Pet,
+  type Reminder,
+} from "@senior-pet-care/core";
 import { doseRow, push, save } from "../../server/src/records/testing/rows";
 import type { TestUser } from "../../server/src/testing";
-import { seedLog, seedPet, seedReminder } from "./seed";
+import { seedCourse, seedLog, seedPet } from "./seed";
 
 const TODAY = "2026-06-10";
 /** In UTC, just as the evening doses fall due. */
@@ -39,13 +47,11 @@ async function seedMonth(owner: TestUser, pet: Pet, loses: number, notes: Record
 
 /** Each dose of the last two weeks, up to this morning's. */
 async function seedDosesGiven(owner: TestUser, reminder: Reminder): Promise<void> {
-  const { title, dose, time, startDate, intervalDays } = reminder;
-  const changes = [];
-  for (let date = startDate; date <= TODAY; date = addCalendarDays(date, intervalDays ?? 1)) {
-    const at = new Date(Date.parse(`${date}T${time}:00Z`) + 4 * 60_000).toISOString();
-    if (date < daysAgo(14) || at > HOUSEHOLD_NOW) continue;
-    changes.push(save("doses", doseRow(reminder, { date, at, label: `${title} · ${dose} · ${time}` }), owner.id));
-  }
+  const nowMs = Date.parse(HOUSEHOLD_NOW);
+  const changes = plannedBetween(reminder, nowMs - 15 * DAY_MS, nowMs, { nowMs, deviceZone: "UTC" }).map((dose) => {
+    const at = new Date(dose.atMs + 4 * MINUTE_MS).toISOString();
+    return save("doses", doseRow(reminder, { ...dose, at }), owner.id);
+  });
   await push(owner, ...changes);
 }
 
@@ -69,16 +75,25 @@ export async function seedHousehold(owner: TestUser): Promise<{ cat: Pet; dog: P
   await seedMonth(owner, cat, 0.18, CAT_NOTES);
   await seedMonth(owner, dog, 0.3, DOG_NOTES);
 
-  const taper = { title: "Prednisolone", time: "12:00" };
+  const step = (amount: string, from: number, to: number) =>
+    stepSchema.parse({
+      repeat: "daily",
+      startDate: daysAgo(from),
+      endDate: daysAgo(to),
+      doses: [{ slot: "1", amount }],
+    });
+  const taper = {
+    title: "Prednisolone",
+    time: "12:00",
+    regimen: [step("5 mg", 11, 5), step("2.5 mg", 4, -2), step("1 mg", -3, -9)],
+  };
   const fluids = { type: "treatment", title: "Fluids", repeat: "everyN", intervalDays: 3 } as const;
   const running = [
-    await seedReminder(owner, cat.id, { dose: "2 units" }),
-    await seedReminder(owner, cat.id, { dose: "2 units", time: "20:00" }),
-    await seedReminder(owner, cat.id, { ...fluids, dose: "100 ml", time: "21:00", startDate: daysAgo(30) }),
-    await seedReminder(owner, cat.id, { ...taper, dose: "2.5 mg", startDate: daysAgo(4), endDate: daysAgo(-2) }),
-    await seedReminder(owner, dog.id, { title: "Meloxicam", dose: "0.8 ml with food", time: "20:00" }),
+    await seedCourse(owner, cat.id, { dose: "2 units", evening: "20:00", instructions: "After she has eaten" }),
+    await seedCourse(owner, cat.id, { ...fluids, dose: "100 ml", time: "21:00", startDate: daysAgo(30) }),
+    await seedCourse(owner, cat.id, taper),
+    await seedCourse(owner, dog.id, { title: "Meloxicam", dose: "0.8 ml", instructions: "With food", time: "20:00" }),
   ];
   for (const reminder of running) await seedDosesGiven(owner, reminder);
-  await seedReminder(owner, cat.id, { ...taper, dose: "1 mg", startDate: daysAgo(-3), endDate: daysAgo(-9) });
   return { cat, dog };
 }

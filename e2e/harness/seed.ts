@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
-import type { HealthLog, Pet, Reminder } from "@senior-pet-care/core";
+import type { FlatReminder, HealthLog, Pet, Reminder } from "@senior-pet-care/core";
+import { aReminder, type Sample } from "../../core/src/reminders/testing/household";
+import { push, save } from "../../server/src/records/testing/rows";
 import type { TestUser } from "../../server/src/testing";
 
 // Older than anything that a test then edits, wherever its clocks stand.
@@ -24,7 +26,11 @@ export function seedLog(
   return put(owner, `/pets/${petId}/logs/${date}`, { appetite: 4, mobility: 4, mood: 4, ...log });
 }
 
-export function seedReminder(owner: TestUser, petId: string, reminder: Partial<Reminder> = {}): Promise<Reminder> {
+export function seedReminder(
+  owner: TestUser,
+  petId: string,
+  reminder: Partial<FlatReminder> = {},
+): Promise<FlatReminder> {
   const rule = { time: "08:00", repeat: "daily", startDate: "2026-01-01" };
   return put(owner, "/reminders", {
     id: randomUUID(),
@@ -34,4 +40,19 @@ export function seedReminder(owner: TestUser, petId: string, reminder: Partial<R
     ...rule,
     ...reminder,
   });
+}
+
+/** A course that the flat route cannot make, such as one with an evening dose or several steps. */
+export async function seedCourse(owner: TestUser, petId: string, sample: Sample): Promise<Reminder> {
+  const reminder = aReminder({
+    id: randomUUID(),
+    petId,
+    startDate: "2026-01-01",
+    timeZone: null,
+    updatedAt,
+    ...sample,
+  });
+  const [{ refusal }] = await push(owner, save("reminders", reminder, owner.id));
+  if (refusal) throw new Error(`The course was refused: ${JSON.stringify(refusal)}`);
+  return reminder;
 }

@@ -30,8 +30,8 @@ function dueAtMs({ alert }: Pick<HeldAlert, "alert">): number {
   return alert && "atMs" in alert.trigger ? alert.trigger.atMs : -Infinity;
 }
 
-function isStillWanted(alert: Alert | null, shownAtMs: number, isOpen: (dose: DoseRef) => boolean): boolean {
-  return alert !== null && (alert.kind === "test" || dosesOfAlert(alert, shownAtMs).some(isOpen));
+function isStillWanted(alert: Alert | null, shownAtMs: number, openDose: (dose: DoseRef) => unknown): boolean {
+  return alert !== null && (["test", "refill"].includes(alert.kind) || dosesOfAlert(alert, shownAtMs).some(openDose));
 }
 
 /**
@@ -44,12 +44,12 @@ export async function applyPlan(
   { rearm, now }: Options,
 ): Promise<Outcome> {
   const { nowMs } = input;
-  const isOpen = openDoses(input);
+  const openDose = openDoses(input, input);
   const pending = await device.pending();
   // An alert whose time has passed may be on its way. No plan holds it any more, and cancelling it would lose it.
   const kept = pending.filter((held) => {
     const isLate = dueAtMs(held) <= nowMs && dueAtMs(held) > nowMs - LATE_ALERT_MS;
-    return (isLate || held.alert?.kind === "test") && isStillWanted(held.alert, nowMs, isOpen);
+    return (isLate || held.alert?.kind === "test") && isStillWanted(held.alert, nowMs, openDose);
   });
   const lateCount = kept.filter(({ alert }) => alert?.kind !== "test").length;
   const slots = Math.max(device.limits.slots - lateCount, 1);
@@ -77,7 +77,7 @@ export async function applyPlan(
   }
 
   for (const { id, alert, shownAtMs } of await device.shown()) {
-    if (!isStillWanted(alert, shownAtMs, isOpen)) await attempt(device.dismiss(id));
+    if (!isStillWanted(alert, shownAtMs, openDose)) await attempt(device.dismiss(id));
   }
   const dated = alerts.map((alert) => dueAtMs({ alert })).filter(Number.isFinite);
   return { reach, nextAtMs: dated.length > 0 ? Math.min(...dated) : null, failed };

@@ -13,7 +13,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     expect(system.changes).toEqual([]);
     await save({ ...tablet, dose: "1 tablet" });
     expect(system.changes).toEqual(
-      ["11", "12", "13"].map((day) => `schedule reminder/dose/${tablet.id}/2027-01-${day}`),
+      ["11", "12", "13"].map((day) => `schedule reminder/dose/${tablet.id}/2027-01-${day}/1`),
     );
   });
 
@@ -22,7 +22,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     const [off, deleted] = [await save(), await save(), await save({ petId: BISCUIT.id })];
     expect(phone.waitUntil(at("11 08:01"))).toHaveLength(3);
     await save({ ...off, enabled: false });
-    await store.remove("reminders", deleted);
+    await save({ ...deleted, deleted: true });
     await store.remove("pets", BISCUIT);
     await phone.settle();
     expect([...system.stored.keys(), ...system.tray.keys()]).toEqual([]);
@@ -47,21 +47,65 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     expect(times(again)).toEqual([at("11 08:12")]);
     await phone.press(again[0]!, "snooze");
     await record(insulin, "2027-01-11", "given");
-    await record(insulin, "2027-01-11", "unrecorded");
+    await record(insulin, "2027-01-11", "undo");
     expect(phone.waitUntil(at("11 23:00"))).toEqual([]);
   });
 
-  test("Given keeps an earlier record's time, and a replayed Given does not take back an undo", async () => {
+  test("Given adds to a record made elsewhere, and a replayed Given does not take back an undo", async () => {
     const { phone, save, record, doses } = await scene(os, at("11 07:00"));
     const insulin = await save();
     const [shown] = phone.waitUntil(at("11 08:30"));
     await record(insulin, "2027-01-11", "given", at("11 08:05"));
     await phone.press(shown!, "given");
-    expect(await doses("2027-01-11")).toMatchObject([{ record: { at: "2027-01-11T13:05:00.000Z" } }]);
-    await record(insulin, "2027-01-11", "unrecorded");
+    const instants = ["2027-01-11T13:05:00.000Z", "2027-01-11T13:30:00.000Z"];
+    expect(await doses("2027-01-11")).toMatchObject([{ records: instants.map((at) => ({ at })) }]);
+    for (let count = 0; count < 2; count++) await record(insulin, "2027-01-11", "undo");
     phone.kill();
     await phone.press(shown!, "given");
-    expect(await doses("2027-01-11")).toMatchObject([{ record: null }]);
+    expect(await doses("2027-01-11")).toMatchObject([{ records: [] }]);
+  });
+
+  test("Given records the amount that the alert said, and no time if it is tapped hours late", async () => {
+    const { phone, save, doses } = await scene(os, at("11 07:00"));
+    const insulin = await save();
+    const [first] = phone.waitUntil(at("11 08:05"));
+    await save({ ...insulin, dose: "4 units" });
+    await phone.press(first!, "given");
+    await phone.press(phone.waitUntil(at("12 17:00"))[0]!, "given");
+    expect([...(await doses("2027-01-11")), ...(await doses("2027-01-12"))]).toMatchObject([
+      { records: [{ amount: "2 units", at: "2027-01-11T13:05:00.000Z" }] },
+      { records: [{ amount: "4 units", at: null }] },
+    ]);
+  });
+
+  test("an unanswered alert comes again with the app closed, and Given on both is one giving", async () => {
+    const { phone, save, doses } = await scene(os, at("11 07:00"));
+    await save({ followUps: 2 });
+    phone.kill();
+    const shown = phone.waitUntil(at("11 08:45"));
+    expect(times(shown)).toEqual([at("11 08:00"), at("11 08:30")]);
+    for (const alert of shown) await phone.press(alert, "given");
+    expect(await doses("2027-01-11")).toMatchObject([{ records: [{ status: "given" }] }]);
+    expect(phone.waitUntil(at("12 07:59"))).toEqual([]);
+  });
+
+  test("starting with the next dose ends a snooze and the follow-ups", async () => {
+    const { phone, save } = await scene(os, at("11 07:00"));
+    const insulin = await save({ followUps: 2 });
+    await phone.press(phone.waitUntil(at("11 08:02"))[0]!, "snooze");
+    await save({ ...insulin, time: "10:00", followUps: 2 });
+    await phone.app!.reminders.snooze({ reminderId: insulin.id, slot: "1", date: "2027-01-11" }, null);
+    expect(times(phone.waitUntil(at("12 10:01")))).toEqual([at("12 10:00")]);
+  });
+
+  test("a refill alert comes once, and stays in the tray", async () => {
+    const { phone, save, system } = await scene(os, at("11 07:00"));
+    await save({ repeat: "asNeeded", stock: { quantity: 2, unit: null, countedAt: "2027-01-11T00:00:00Z" } });
+    expect(phone.waitUntil(at("11 10:01"))).toMatchObject([
+      { content: { body: "Time for a refill. Little is left." } },
+    ]);
+    await phone.open();
+    expect([system.tray.size, phone.waitUntil(at("20 00:00"))]).toEqual([1, []]);
   });
 
   test("a dose that has alerted stays silent at a later time that day, unless the owner asks", async () => {
@@ -71,7 +115,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     await save({ ...insulin, time: "09:00" });
     expect(phone.waitUntil(at("11 09:30"))).toEqual([]);
     await save({ ...insulin, time: "10:00" });
-    await phone.app!.reminders.alertAgain([{ reminderId: insulin.id, date: "2027-01-11" }]);
+    await phone.app!.reminders.snooze({ reminderId: insulin.id, slot: "1", date: "2027-01-11" }, at("11 10:00"));
     expect(times(phone.waitUntil(at("12 11:00")))).toEqual([at("11 10:00"), at("12 10:00")]);
   });
 
@@ -113,7 +157,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
   test("sign-out cancels everything, even against a run that is under way", async () => {
     const { phone, store, save, system } = await scene(os, at("11 07:00"));
     const insulin = await save({ endDate: "2027-02-28" });
-    await store.save("reminders", { ...insulin, time: "09:00" });
+    await store.save("reminders", { ...insulin, times: { 1: "09:00" } });
     phone.hasResident = false;
     await phone.app!.reminders.cancelAll();
     await phone.open();
@@ -158,7 +202,7 @@ test("Android's Given works without opening the app; iOS opens it at the dose", 
     const { id } = await save();
     phone.kill();
     await phone.press(phone.waitUntil(at("11 08:01"))[0]!, "given");
-    expect(phone.state.route).toBe(os === "ios" ? `/today?date=2027-01-11&reminderId=${id}` : null);
+    expect(phone.state.route).toBe(os === "ios" ? `/today?date=2027-01-11&reminderId=${id}&slot=1` : null);
     expect(system.tray.size).toBe(0);
   }
 });

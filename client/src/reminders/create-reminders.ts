@@ -1,16 +1,12 @@
 import {
-  addCalendarDays,
   advanceMemory,
-  ALERT_MEMORY_DAYS,
-  doseKey,
   HOUR_MS,
-  LAST_DATE,
   remindersAway,
   SECOND_MS,
   testAlert,
   wallClockAt,
+  withSnooze,
   type DoseRef,
-  type Household,
 } from "@senior-pet-care/core";
 import { Mutex } from "async-mutex";
 import { createStore as createState, type StoreApi } from "zustand/vanilla";
@@ -18,6 +14,7 @@ import type { AlertAccess, AlertAnswer, AlertDevice } from "@/platform/alerts/ty
 import type { Store } from "@/store/create-store";
 import { applyAnswer } from "./answers";
 import { applyPlan, type Outcome } from "./apply-plan";
+import { readHousehold } from "./history";
 import {
   alertMemoryPreference,
   homeTimeKeptInPreference,
@@ -43,6 +40,7 @@ export interface RemindersDependencies {
   isInFront(): boolean;
   now(): number;
   timeZone(): string;
+  uses12HourClock(): boolean;
 }
 
 export interface Reminders {
@@ -55,8 +53,8 @@ export interface Reminders {
   watch(store: Store): () => void;
   /** Resolves once the answer is stored. The alerts follow. */
   answer(answer: AlertAnswer): Promise<void>;
-  /** Lets doses that have come due already alert again, at the later time that they have been moved to. */
-  alertAgain(doses: DoseRef[]): Promise<void>;
+  /** Makes a dose that has come due alert once more at `untilMs`, or with null not again. */
+  snooze(dose: DoseRef, untilMs: number | null): Promise<void>;
   requestPermission(): Promise<void>;
   sendTestAlert(): Promise<void>;
   cancelAll(): Promise<void>;
@@ -64,17 +62,8 @@ export interface Reminders {
 
 const NOTHING_SET = { reach: null, nextAtMs: null, failed: false, route: null };
 
-async function readHousehold(store: Store, nowMs: number): Promise<Household> {
-  const from = addCalendarDays(wallClockAt(nowMs, "UTC").date, -ALERT_MEMORY_DAYS - 1);
-  const [pets, reminders, records] = await Promise.all([
-    store.pets(),
-    store.reminders(),
-    store.doses({ from, to: LAST_DATE }),
-  ]);
-  return { pets, reminders, records };
-}
-
-export function createReminders({ device, residentStore, isInFront, now, timeZone }: RemindersDependencies): Reminders {
+export function createReminders(dependencies: RemindersDependencies): Reminders {
+  const { device, residentStore, isInFront, now, timeZone, uses12HourClock } = dependencies;
   const state = createState<RemindersState>(() => ({ ...NOTHING_SET, access: null }));
   const changes = new Mutex();
   const answers = new Mutex();
@@ -86,26 +75,26 @@ export function createReminders({ device, residentStore, isInFront, now, timeZon
     state.setState({ access });
     const store = await residentStore();
     if (!store) return;
-    const household = await readHousehold(store, now());
+    const household = await readHousehold(store, wallClockAt(now(), timeZone()).date);
     const nowMs = now();
-    const deviceZone = timeZone();
+    const present = { nowMs, deviceZone: timeZone(), hour12: uses12HourClock() };
     const wasClockSetBack = store.preference(alertMemoryPreference).armedAtMs > nowMs;
     // Saved before the device changes: if the app dies between the two, a dose may alert twice but is never silenced.
-    const memory = await updateAlertMemory(store, (old) => advanceMemory(old, household, nowMs, deviceZone));
+    const memory = await updateAlertMemory(store, (old) => advanceMemory(old, household, present));
     const arming = { access: JSON.stringify(access), atMs: nowMs };
     const last = store.preference(lastArmingPreference);
     // A force-stop or a withdrawn permission kills the app, and alarms that Android still lists. After a force-stop,
     // nothing runs until the app is opened.
     const mayBeLost = !hasArmed && (isInFront() || nowMs - last.atMs > BACKGROUND_REARM_MS);
     const rearm = wasClockSetBack || mayBeLost || last.access !== arming.access;
-    const outcome = await applyPlan(device, { ...household, memory, nowMs, deviceZone }, { rearm, now });
+    const outcome = await applyPlan(device, { ...household, ...present, memory }, { rearm, now });
     if (rearm && !outcome.failed) {
       hasArmed = true;
       await store.setPreference(lastArmingPreference, arming);
     }
     state.setState(outcome);
 
-    const isHomeAgain = remindersAway(household.reminders, nowMs, deviceZone).length === 0;
+    const isHomeAgain = remindersAway(household.reminders, present).length === 0;
     if (isHomeAgain && store.preference(homeTimeKeptInPreference)) {
       await store.setPreference(homeTimeKeptInPreference, null);
     }
@@ -139,22 +128,15 @@ export function createReminders({ device, residentStore, isInFront, now, timeZon
       // Not behind a run, which can take seconds that a background task may not get.
       await answers.runExclusive(async () => {
         const store = await residentStore();
-        const route = store && (await applyAnswer(store, alert, answer));
+        const route = store && (await applyAnswer(store, alert, answer, timeZone()));
         if (route) state.setState({ route });
         if (answer.action !== "open") await device.dismiss(alert.id);
       });
       void reconcile();
     },
-    async alertAgain(doses) {
-      const keys = new Set(doses.map(doseKey));
-      // The run that the move began must first note that they came due.
-      await changes.waitForUnlock();
+    async snooze(dose, untilMs) {
       const store = await residentStore();
-      if (!store) return;
-      await updateAlertMemory(store, (memory) => ({
-        ...memory,
-        cameDue: memory.cameDue.filter((dose) => !keys.has(doseKey(dose))),
-      }));
+      if (store) await updateAlertMemory(store, (memory) => withSnooze(memory, dose, untilMs));
       await reconcile();
     },
     async requestPermission() {

@@ -35,8 +35,10 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     await save({ petId: BISCUIT.id, time: "23:30" });
     phone.kill();
     await phone.press(phone.waitUntil(at("11 00:20"))[0]!, "given");
-    expect(await doses("2027-01-10")).toMatchObject([{ record: { status: "given", at: "2027-01-11T05:20:00.000Z" } }]);
-    expect(await doses("2027-01-11")).toMatchObject([{ record: null }]);
+    expect(await doses("2027-01-10")).toMatchObject([
+      { records: [{ status: "given", at: "2027-01-11T05:20:00.000Z" }] },
+    ]);
+    expect(await doses("2027-01-11")).toMatchObject([{ records: [] }]);
     expect(times(phone.waitUntil(at("12 00:00")))).toEqual([at("11 23:30")]);
   });
 
@@ -53,7 +55,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
 
   test("R4: in London, insulin stays 12 hours apart on New York time", async () => {
     const { phone, save } = await scene(os, at("11 07:00"));
-    for (const time of ["08:00", "20:00"]) await save({ time });
+    await save({ evening: "20:00" });
     phone.timeZone = "Europe/London";
     await phone.open();
     expect(phone.waitUntil("2027-01-12T02:00:00Z")).toMatchObject([
@@ -77,7 +79,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     phone.forceStop();
     phone.waitUntil(at("11 09:10"));
     await phone.open();
-    expect(doseState((await doses("2027-01-11"))[0]!, phone.clock.nowMs)).toBe("unrecorded");
+    expect(doseState((await doses("2027-01-11"))[0]!, phone.clock.nowMs)).toBe("missed");
     expect(times(phone.waitUntil(at("13 12:00")))).toEqual([at("12 08:00"), at("13 08:00")]);
   });
 
@@ -87,7 +89,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     phone.kill();
     const [first, second] = phone.waitUntil(at("12 08:01"));
     await phone.press(first!);
-    expect(phone.state.route).toBe(`/today?date=2027-01-11&reminderId=${id}`);
+    expect(phone.state.route).toBe(`/today?date=2027-01-11&reminderId=${id}&slot=1`);
     expect(phone.app?.process.lastResponse).toBeNull();
 
     phone.kill();
@@ -102,17 +104,14 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
 
   test("R10: two alerts for one medicine differ, and recording one leaves the other unrecorded and silent", async () => {
     const { phone, save, doses, system } = await scene(os, at("11 07:00"));
-    for (const time of ["08:00", "20:00"]) await save({ time });
+    await save({ evening: "20:00" });
     const shown = phone.waitUntil(at("11 20:01"));
     expect(shown.map(({ content }) => `${content.title}, ${content.body}`)).toEqual([
       "Miso: Insulin, 2 units · Planned for 08:00",
       "Miso: Insulin, 2 units · Planned for 20:00",
     ]);
     await phone.press(shown[1]!, "given");
-    expect((await doses("2027-01-11")).map((dose) => doseState(dose, phone.clock.nowMs))).toEqual([
-      "unrecorded",
-      "given",
-    ]);
+    expect((await doses("2027-01-11")).map((dose) => doseState(dose, phone.clock.nowMs))).toEqual(["missed", "given"]);
     expect([...system.tray.values()]).toEqual([shown[0]]);
     expect(phone.waitUntil(at("12 07:59"))).toEqual([]);
   });
@@ -124,19 +123,22 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
     phone.waitUntil(at("11 17:00"));
     system.tray.clear();
     await phone.open();
-    expect(await doses("2027-01-11")).toMatchObject([{ record: null }, { record: null }]);
+    expect(await doses("2027-01-11")).toMatchObject([{ records: [] }, { records: [] }]);
 
     await record(insulin, "2027-01-11", "given", at("11 08:10"));
     await record(tablet, "2027-01-11", "given");
-    await record(tablet, "2027-01-11", "unrecorded");
-    expect(await doses("2027-01-11")).toMatchObject([{ record: { at: "2027-01-11T13:10:00.000Z" } }, { record: null }]);
+    await record(tablet, "2027-01-11", "undo");
+    expect(await doses("2027-01-11")).toMatchObject([
+      { records: [{ at: "2027-01-11T13:10:00.000Z" }] },
+      { records: [] },
+    ]);
     expect(times(phone.waitUntil(at("11 23:00")))).toEqual([at("11 20:00")]);
   });
 });
 
 test("R7: iOS holds no more than 64, misses no dose within the reach, and warns before it ends", async () => {
   const { phone, save, system } = await scene("ios", at("11 07:00"));
-  for (const reminder of household({ endDate: "2027-04-10" })) await save(reminder);
+  for (const reminder of household({ endDate: "2027-04-10" })) await save({ ...reminder, followUps: 0 });
   const { reach } = phone.state;
   expect(system.stored.size).toBeLessThanOrEqual(64);
   phone.kill();

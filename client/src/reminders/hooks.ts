@@ -1,26 +1,39 @@
 import {
-  addCalendarDays,
-  ALERT_MEMORY_DAYS,
-  doseKey,
   dosesComeDue,
-  dosesOfDay,
-  LAST_DATE,
-  nextOccurrence,
-  PLANNED_DATE_SPREAD_DAYS,
+  dosesOfDays,
+  inOrderOfDay,
+  nextDoses,
   settledDoses,
+  wallClockAt,
   type CalendarDate,
+  type Days,
   type Dose,
-  type DoseRef,
-  type Occurrence,
+  type DoseHistory,
+  type Household,
+  type PlannedDose,
   type Reminder,
 } from "@senior-pet-care/core";
+import type { UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import type { NotificationPermission } from "@/platform/alerts/types";
-import { useDoses, usePreference, useReminders, useToday } from "@/store";
+import { usePreference, useStoreQuery, useToday } from "@/store";
+import { readHistory, readHousehold } from "./history";
 import { alertMemoryPreference } from "./preferences";
 import { reminders as service } from "./service";
+import { undoneDoses } from "./undone-doses";
 import { useNow } from "./use-now";
+
+const TOPICS = ["reminders", "doses", "pets"] as const;
+
+export function useDoseHistory(days: Days, petId?: string): UseQueryResult<DoseHistory> {
+  return useStoreQuery([...TOPICS], ["dose-history", days, petId], (store) => readHistory(store, days, petId));
+}
+
+export function useHousehold(): UseQueryResult<Household> {
+  const today = useToday();
+  return useStoreQuery([...TOPICS], ["household", today], (store) => readHousehold(store, today));
+}
 
 export interface DosesOfDay {
   /** Undefined while loading, or if the store could not be read. */
@@ -29,50 +42,39 @@ export interface DosesOfDay {
   retry(): void;
 }
 
-/** The doses of one day on the device's calendar, with their records. Without `petId`, all pets'. */
+/** The doses of one day on the device's calendar, paused ones included. Without `petId`, all pets'. */
 export function useDosesOfDay(day: CalendarDate, petId?: string): DosesOfDay {
-  const { deviceZone } = useNow();
-  const reminders = useReminders(petId);
-  const records = useDoses({
-    petId,
-    from: addCalendarDays(day, -PLANNED_DATE_SPREAD_DAYS),
-    to: addCalendarDays(day, PLANNED_DATE_SPREAD_DAYS),
-  });
-  const doses = useMemo(
-    () => reminders.data && records.data && dosesOfDay(reminders.data, records.data, day, deviceZone),
-    [reminders.data, records.data, day, deviceZone],
-  );
-  return {
-    doses,
-    error: reminders.error ?? records.error,
-    retry: () => void Promise.all([reminders.refetch(), records.refetch()]),
-  };
+  const now = useNow();
+  const undone = useStore(undoneDoses);
+  const { data: history, error, refetch } = useDoseHistory({ from: day, to: day }, petId);
+  const doses = useMemo(() => {
+    if (!history) return undefined;
+    const listed = dosesOfDays(history, { from: day, to: day }, now);
+    const gone = Object.values(undone).filter(
+      (dose) =>
+        (petId ?? dose.petId) === dose.petId &&
+        !history.reminders.some(({ id, deleted }) => id === dose.reminderId && !deleted) &&
+        wallClockAt(dose.atMs, now.deviceZone).date === day &&
+        !listed.some(({ key }) => key === dose.key),
+    );
+    return [...listed, ...gone].sort(inOrderOfDay);
+  }, [history, undone, day, petId, now]);
+  return { doses, error, retry: () => void refetch() };
 }
 
-/** By `doseKey`, the recent and coming doses that will not alert: those recorded, and those that came due already. */
-export function useSettledDoses(): ReadonlyMap<string, DoseRef> {
+/** The keys of the recent and coming doses that will not alert: those recorded, and those that came due already. */
+export function useSettledDoses(): ReadonlySet<string> | undefined {
   const { nowMs } = useNow();
-  const { data: records } = useDoses({ from: addCalendarDays(useToday(), -ALERT_MEMORY_DAYS), to: LAST_DATE });
+  const { data: household } = useHousehold();
   const [memory] = usePreference(alertMemoryPreference);
-  return useMemo(() => settledDoses(records ?? [], dosesComeDue(memory, nowMs)), [records, memory, nowMs]);
+  return useMemo(() => household && settledDoses(household, dosesComeDue(memory, nowMs)), [household, memory, nowMs]);
 }
 
-/** Gives the function that tells when a reminder will next alert. */
-export function useNextAlert(): (reminder: Reminder) => Occurrence | null {
-  const { nowMs, deviceZone } = useNow();
+/** Gives the function that finds the dose for which a reminder will next alert. Undefined while loading. */
+export function useNextDose(): ((reminder: Reminder) => PlannedDose | undefined) | undefined {
+  const now = useNow();
   const settled = useSettledDoses();
-  return (reminder) =>
-    nextOccurrence(reminder, nowMs, deviceZone, (date) => settled.has(doseKey({ reminderId: reminder.id, date })));
-}
-
-/** Null if none of the pet's reminders has a dose to come. */
-export function useNextReminder(petId: string): (Occurrence & { reminder: Reminder }) | null {
-  const nextAlert = useNextAlert();
-  const coming = (useReminders(petId).data ?? []).flatMap((reminder) => {
-    const next = nextAlert(reminder);
-    return next ? [{ ...next, reminder }] : [];
-  });
-  return coming.sort((a, b) => a.at.getTime() - b.at.getTime())[0] ?? null;
+  return settled && ((reminder) => nextDoses(reminder, settled, now, 1)[0]);
 }
 
 /** Null until the device has answered. It is read again on each return to the app. */

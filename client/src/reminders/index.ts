@@ -1,4 +1,4 @@
 export * from "./hooks";
-export { cancelAllAlerts, recordDose, requestNotificationPermission, startReminders } from "./service";
+export { cancelAllAlerts, requestNotificationPermission, startReminders } from "./service";
 export { useNotificationRoute } from "./use-notification-route";
 export { useNow } from "./use-now";

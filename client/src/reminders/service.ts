@@ -1,12 +1,12 @@
-import { defaultRecordedAtMs, type Dose, type DoseRecord, type User } from "@senior-pet-care/core";
+import type { User } from "@senior-pet-care/core";
 import { account, storeIdOf } from "@/account";
 import { alertDevice } from "@/platform/alerts";
 import type { NotificationPermission } from "@/platform/alerts/types";
+import { uses12HourClock } from "@/platform/clock-format";
 import { isInFront, onForeground } from "@/platform/foreground";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentStore, openStore, type Store } from "@/store";
 import { createReminders } from "./create-reminders";
-import { doseDraft } from "./dose-records";
 
 export async function residentStore(): Promise<Store | null> {
   const { resident, mustCancelAlarms } = account.state.getState();
@@ -19,6 +19,7 @@ export const reminders = createReminders({
   isInFront,
   now: () => Date.now(),
   timeZone: deviceTimeZone,
+  uses12HourClock,
 });
 
 let isListening = false;
@@ -44,13 +45,4 @@ export const cancelAllAlerts = reminders.cancelAll;
 export async function requestNotificationPermission(): Promise<NotificationPermission> {
   await reminders.requestPermission();
   return reminders.state.getState().access?.permission ?? "undetermined";
-}
-
-/** Records a dose as given or skipped. `unrecorded` undoes it. */
-export async function recordDose(
-  dose: Dose,
-  status: DoseRecord["status"],
-  atMs: number = defaultRecordedAtMs(dose, Date.now()),
-): Promise<void> {
-  await currentStore().save("doses", doseDraft(dose, status, atMs));
 }

@@ -1,26 +1,31 @@
 import {
   addCalendarDays,
+  clashOf,
   DAY_MS,
-  dosesOfDay,
+  dosesOfDays,
   HOUR_MS,
   MINUTE_MS,
+  plannedBetween,
+  plannedOn,
   remindersAway,
   ruleProblem,
   wallClockAt,
+  type Draft,
   type Reminder,
 } from "@senior-pet-care/core";
 import axios from "axios";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { createExchange } from "@/sync/exchange";
-import { testId } from "../../../core/src/reminders/testing/household";
+import { createExchange, syncFully } from "@/sync/exchange";
+import { testId, withAmount } from "../../../core/src/reminders/testing/household";
 import { startTestServer, type TestServer } from "../../../server/src/testing";
 import { doseDraft } from "./dose-records";
+import { readHistory } from "./history";
 import { AlertAudit } from "./testing/alert-audit";
 import { TAP } from "./testing/simulated-expo";
 import { alertOf, SimulatedPhone } from "./testing/simulated-phone";
 
 const SEEDS = process.env.REMINDER_SEEDS?.split(",").map(Number) ?? [1, 2];
-const YEARS = 3;
+const YEARS = Number(process.env.REMINDER_YEARS ?? 3);
 const ZONES = [
   "America/New_York",
   "Europe/London",
@@ -45,7 +50,7 @@ function seededRandom(seed: number) {
 }
 
 test.for(SEEDS)(
-  "over three years on an iPhone and an Android, no alert is missed, doubled or stray (seed %i)",
+  "over three years on an iPhone and an Android, no alert is missed, doubled or stray, and no edit changes the past (seed %i)",
   { timeout: 300_000 },
   async (seed) => {
     const { random, below, pick } = seededRandom(seed);
@@ -66,17 +71,26 @@ test.for(SEEDS)(
     type Device = (typeof devices)[number];
     const today = ({ phone }: Device) => wallClockAt(clock.nowMs, phone.timeZone).date;
 
-    function randomRule(device: Device) {
-      const startDate = addCalendarDays(today(device), below(20) - 15);
-      const rule = {
-        time: pick(TIMES)!,
-        repeat: pick(["daily", "daily", "daily", "weekly", "everyN", "once"] as const)!,
+    const nowOn = ({ phone }: Device) => ({ nowMs: clock.nowMs, deviceZone: phone.timeZone });
+
+    function randomStep(startDate: string, endDate: string | null) {
+      const step = {
+        repeat: pick(["daily", "daily", "daily", "daily", "weekly", "everyN", "everyNMonths", "once"] as const)!,
         weekdays: [...new Set([below(7), below(7), below(7)])],
         intervalDays: pick([1, 2, 3, 7, 30])!,
+        intervalMonths: 1,
         startDate,
-        endDate: random() < 0.5 ? null : addCalendarDays(startDate, below(200)),
+        endDate,
+        doses: pick([["1"], ["1"], ["1", "2"]])!.map((slot) => ({ slot, amount: `${below(9)} units` })),
       };
-      return ruleProblem(rule) ? { ...rule, endDate: null } : rule;
+      return ruleProblem(step) ? { ...step, repeat: "daily" as const } : step;
+    }
+
+    function randomRegimen(device: Device) {
+      const startDate = addCalendarDays(today(device), below(20) - 15);
+      const endDate = addCalendarDays(startDate, below(pick([20, 200])!));
+      const taper = [randomStep(startDate, endDate), randomStep(addCalendarDays(endDate, 1), null)];
+      return pick([[randomStep(startDate, null)], taper.slice(0, 1), taper])!;
     }
 
     async function withReminder(device: Device, change: (reminder: Reminder) => Promise<unknown>) {
@@ -84,17 +98,53 @@ test.for(SEEDS)(
       if (reminder) await change(reminder);
     }
 
+    /** When each edit was made that the other device has yet to hear of. */
+    const unheard = new Map(devices.map((device) => [device, { made: [] as number[], onServer: [] as number[] }]));
+    let clashes = 0;
+
+    /** Runs `change`, which must leave every dose before `untilMs` as it was, and make none due twice. */
+    async function keepingThePast(device: Device, untilMs: number, change: () => Promise<unknown>) {
+      const { store } = device.phone;
+      const past = (reminder: Reminder) => plannedBetween(reminder, untilMs - 5 * DAY_MS, untilMs, nowOn(device));
+      const before = await store.all("reminders");
+      await change();
+      for (const reminder of await store.all("reminders")) {
+        const old = before.find(({ id }) => id === reminder.id);
+        if (!old || reminder.type === "appointment" || JSON.stringify(old) === JSON.stringify(reminder)) continue;
+        expect(past(reminder), "An edit changed an earlier dose").toEqual(past(old));
+        const most = Math.max(...reminder.history.regimen.flatMap(({ value }) => value.map((it) => it.doses.length)));
+        for (let days = -3; days <= 3; days++) {
+          const instants = plannedOn(reminder, addCalendarDays(today(device), days), nowOn(device)).map(
+            (it) => it.atMs,
+          );
+          expect(instants.length, "A dose is doubled").toBeLessThanOrEqual(Math.min(most, new Set(instants).size));
+        }
+        if (clashOf(reminder)) clashes++;
+      }
+    }
+
+    function edited(device: Device, change: () => Promise<unknown>) {
+      unheard.get(device)!.made.push(clock.nowMs);
+      return keepingThePast(device, clock.nowMs, change);
+    }
+
+    const edit = (change: (reminder: Reminder, device: Device) => Draft<"reminders">) => (device: Device) =>
+      withReminder(device, (reminder) =>
+        edited(device, () => device.phone.store.save("reminders", { ...reminder, ...change(reminder, device) })),
+      );
+
     async function add(device: Device) {
       const { store, timeZone } = device.phone;
-      if ((await store.reminders()).length >= 14)
-        return withReminder(device, (reminder) => store.remove("reminders", reminder));
+      if ((await store.reminders()).length >= 14) return edit(() => ({ deleted: true }))(device);
       const pets = await store.pets();
       const pet =
         pets.length < 2
           ? await store.save("pets", { id: nextId(), name: "Miso", species: "cat", birthDate: "2012-01-01" })
           : pick(pets)!;
       await store.save("reminders", {
-        ...randomRule(device),
+        regimen: randomRegimen(device),
+        times: { 1: pick(TIMES)!, 2: pick(TIMES)! },
+        followUps: pick([0, 1, 1, 2])!,
         id: nextId(),
         petId: pet.id,
         title: "Insulin",
@@ -104,44 +154,46 @@ test.for(SEEDS)(
       });
     }
 
-    async function sync({ exchange }: Device) {
+    async function sync(device: Device) {
       server.clock.set(clock.nowMs);
       http.defaults.headers.common.Authorization = `Bearer ${(await server.signIn(email)).accessToken}`;
-      await exchange.push();
-      while (await exchange.pullPage());
+      const [own, other] = [unheard.get(device)!, unheard.get(devices.find((it) => it !== device)!)!];
+      own.onServer.push(...own.made.splice(0));
+      // A clock that is set back dates the edits before it earlier.
+      const untilMs = Math.min(clock.nowMs, ...other.onServer.splice(0)) - 3 * HOUR_MS;
+      await keepingThePast(device, untilMs, () => syncFully(device.exchange));
     }
 
     async function record(device: Device) {
-      const { store, timeZone } = device.phone;
-      const day = today(device);
-      const records = await store.doses({ from: addCalendarDays(day, -2), to: addCalendarDays(day, 2) });
-      const dose = pick(dosesOfDay(await store.reminders(), records, day, timeZone));
+      const { store } = device.phone;
+      const days = { from: today(device), to: today(device) };
+      const dose = pick(dosesOfDays(await readHistory(store, days), days, nowOn(device)));
+      if (dose?.records[0]) return store.remove("doses", dose.records[0]);
       if (dose)
-        await store.save(
-          "doses",
-          doseDraft(dose, dose.record ? "unrecorded" : pick(["given", "skipped"] as const)!, clock.nowMs),
-        );
+        await store.save("doses", {
+          ...doseDraft(dose, pick(["given", "skipped"] as const)!, clock.nowMs),
+          id: nextId(),
+        });
     }
 
-    const save = ({ phone }: Device) => phone.store.saveReminder;
     const inApp: ((device: Device) => Promise<unknown>)[] = [
       ...[add, add, add, record, record, record, sync, sync],
-      (device) => withReminder(device, (reminder) => save(device)({ ...reminder, time: pick(TIMES)! })),
-      (device) => withReminder(device, (reminder) => save(device)({ ...reminder, ...randomRule(device) })),
-      (device) => withReminder(device, (reminder) => save(device)({ ...reminder, enabled: random() < 0.6 })),
-      (device) => withReminder(device, (reminder) => save(device)({ ...reminder, dose: `${below(9)} units` })),
-      async (device) => {
-        const { store } = device.phone;
-        await withReminder(device, ({ id, petId }) =>
-          random() < 0.1 ? store.remove("pets", { id: petId }) : store.remove("reminders", { id, petId }),
-        );
-      },
-      async ({ phone: { store, timeZone } }) => {
-        const away = remindersAway(await store.reminders(), clock.nowMs, timeZone);
-        await store.saveAll(async ({ save }) => {
-          for (const reminder of away) await save("reminders", { ...reminder, timeZone });
-        });
-      },
+      edit(({ times }) => ({ times: { ...times, [pick(["1", "2"])!]: pick(TIMES)! } })),
+      edit((_, device) => ({ regimen: randomRegimen(device) })),
+      edit(() => ({ enabled: random() < 0.6 })),
+      edit((reminder) => withAmount(reminder, `${below(9)} units`)),
+      (device) =>
+        random() < 0.1
+          ? withReminder(device, ({ petId }) => device.phone.store.remove("pets", { id: petId }))
+          : edit(() => ({ deleted: true }))(device),
+      (device) =>
+        edited(device, async () => {
+          const { store, timeZone } = device.phone;
+          const away = remindersAway(await store.reminders(), nowOn(device));
+          await store.saveAll(async ({ save }) => {
+            for (const reminder of away) await save("reminders", { ...reminder, timeZone });
+          });
+        }),
     ];
 
     let kills = 0;
@@ -218,11 +270,14 @@ test.for(SEEDS)(
     }
 
     const [ios, android] = devices.map(({ audit }) => Object.fromEntries(audit.seen));
-    if (process.env.REMINDER_SEEDS) console.log({ seed, kills, ios, android });
+    if (process.env.REMINDER_SEEDS) console.log({ seed, kills, clashes, ios, android });
     // The run proves little unless every kind of alert took part.
-    expect(Object.keys(ios!)).toEqual(expect.arrayContaining(["dose", "repeat", "shared", "snooze", "lead", "last"]));
-    expect(Object.keys(android!)).toEqual(expect.arrayContaining(["dose", "snooze", "lead", "late"]));
+    expect(Object.keys(ios!)).toEqual(
+      expect.arrayContaining(["dose", "repeat", "shared", "snooze", "lead", "last", "follow-up"]),
+    );
+    expect(Object.keys(android!)).toEqual(expect.arrayContaining(["dose", "snooze", "lead", "late", "follow-up"]));
     expect(Math.min(ios!.all!, android!.all!)).toBeGreaterThan(1000);
     expect(kills).toBeGreaterThan(5);
+    expect(clashes).toBeGreaterThan(0);
   },
 );

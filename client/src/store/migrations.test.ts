@@ -1,6 +1,7 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { doseLabel, flatReminderOf } from "@senior-pet-care/core";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 import { openDevice } from "@/sync/testing/test-device";
 import { pullRows } from "../../../server/src/records/testing/rows";
@@ -23,12 +24,11 @@ const withoutStamps = (rows: { updatedAt: string }[]) => rows.map(({ updatedAt, 
 it("opens version 1 whole, with its unsent and refused changes and its settings", async () => {
   const { path, held } = released(1);
   const store = await openTestStore({ path });
-  expect(await contentsOf(store)).toMatchObject({
-    pets: held.pets,
-    reminders: held.reminders,
-    logs: withoutStamps(held.logs),
-    doses: held.doses,
-  });
+  expect(await contentsOf(store)).toMatchObject({ pets: held.pets, logs: withoutStamps(held.logs) });
+  const now = { nowMs: Date.now(), deviceZone: "UTC" };
+  expect((await store.reminders()).map((reminder) => flatReminderOf(reminder, now))).toMatchObject(held.reminders);
+  const doses = await store.doses({ from: "2026-01-01", to: "2026-12-31" });
+  expect(doses.map((dose) => ({ ...dose, label: doseLabel(dose) }))).toMatchObject(held.doses);
   expect(await store.refusedChanges()).toMatchObject([{ row: { mood: 1 }, message: "Refused" }]);
   expect([await store.waitingCount(), store.profile.getState().weightUnit]).toEqual([3, "lb"]);
 

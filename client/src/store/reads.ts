@@ -24,7 +24,7 @@ export interface Reads {
   /** In the order they were added. */
   pets(): Promise<HeldPet[]>;
   pet(id: string): Promise<HeldPet | null>;
-  /** By time of day. */
+  /** By title, without those that are deleted. */
   reminders(): Promise<RowOf<"reminders">[]>;
   reminder(id: string): Promise<RowOf<"reminders"> | null>;
   logs(range: DayRange): Promise<RowOf<"logs">[]>;
@@ -101,8 +101,11 @@ export function createReads({ read }: Database): Reads {
         .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
     pet: async (id) => petOf(await read((sql) => findRecord(sql, { kind: "pets", key: id }))),
     reminders: async () =>
-      (await all("reminders")).sort((a, b) => a.time.localeCompare(b.time) || a.title.localeCompare(b.title)),
-    reminder: (id) => one("reminders", id),
+      (await all("reminders")).filter(({ deleted }) => !deleted).sort((a, b) => a.title.localeCompare(b.title)),
+    async reminder(id) {
+      const reminder = await one("reminders", id);
+      return reminder?.deleted ? null : reminder;
+    },
     logs: (range) => days("logs", range),
     log: (petId, date) => one("logs", `${petId}/${date}`),
     latestLog: (petId) => latest("logs", petId),

@@ -1,5 +1,7 @@
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { formatDateTime, formatDay, formatDuration, formatTimer } from "./format";
+
+vi.mock("@/platform/clock-format", () => ({ uses12HourClock: () => false }));
 
 test("a day is named in relation to today", () => {
   const days = ["2026-01-01", "2026-01-02", "2026-01-03", "2026-03-29", "2025-12-31"];

@@ -1,12 +1,15 @@
 import {
   calendarDaysBetween,
+  capitalised,
   describeDay,
+  describeTime,
   MINUTE_MS,
   SECOND_MS,
   wallClockAt,
   type CalendarDate,
 } from "@senior-pet-care/core";
 import { format, parseISO } from "date-fns";
+import { uses12HourClock } from "@/platform/clock-format";
 
 /** "6 Jan 2027" */
 export function formatDate(date: CalendarDate): string {
@@ -22,13 +25,18 @@ export function formatShortDate(date: CalendarDate): string {
 export function formatDay(date: CalendarDate, today: CalendarDate): string {
   const isNear = Math.abs(calendarDaysBetween(today, date)) <= 1;
   if (!isNear && date.slice(0, 4) !== today.slice(0, 4)) return formatDate(date);
-  return describeDay(date, today).replace(/^./, (letter) => letter.toUpperCase());
+  return capitalised(describeDay(date, today));
 }
 
-/** "6 Jan 2027, 08:05". Times are on the 24-hour clock throughout, so a dose's time cannot be misread. */
+/** An `HH:mm` time on the 12- or 24-hour clock, as the device is set. */
+export function formatTime(time: string): string {
+  return describeTime(time, uses12HourClock());
+}
+
+/** "6 Jan 2027, 08:05" */
 export function formatDateTime(instant: string | number, timeZone: string): string {
   const { date, time } = wallClockAt(new Date(instant).getTime(), timeZone);
-  return `${formatDate(date)}, ${time}`;
+  return `${formatDate(date)}, ${formatTime(time)}`;
 }
 
 /** A running timer: "0:07", "12:30", "1:02:03". */

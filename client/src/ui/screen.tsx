@@ -1,5 +1,5 @@
 import { useFocusEffect, type Href } from "expo-router";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
@@ -21,6 +21,9 @@ interface ScreenProps {
   footer?: ReactNode;
   children?: ReactNode;
 }
+
+/** A control that ends the header of every screen below its provider. */
+export const HeaderShortcut = createContext<ReactNode>(null);
 
 const COLUMN = "w-full max-w-column self-center px-5";
 
@@ -44,6 +47,7 @@ function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
         </View>
         {action}
       </View>
+      {use(HeaderShortcut)}
     </View>
   );
 }

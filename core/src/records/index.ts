@@ -1,4 +1,3 @@
 export * from "./age";
 export * from "./medications";
-export * from "./numbers";
 export * from "./weight";

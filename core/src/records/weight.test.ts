@@ -1,7 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { withPlainDigits } from "./numbers";
-import { formatWeight, WEIGHT_UNITS, weightInput, weightText } from "./weight";
+import { withPlainDigits } from "../schemas/numbers";
+import { WEIGHT_UNITS } from "../schemas/profile";
+import { formatWeight, weightInput, weightText } from "./weight";
 
 const problemOf = (text: string) => weightInput("kg", null).safeParse(text).error?.issues[0]?.message;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { WEIGHT_UNITS, type WeightUnit } from "../schemas/profile";
 import { weightKgField } from "../schemas/records";
-import { parseDecimal } from "./numbers";
+import { parseDecimal } from "../schemas/numbers";
 
 const KG_PER_UNIT: Record<WeightUnit, number> = { kg: 1, lb: 0.45359237 };
 const TYPED_UNIT = /(kg|lb)s?$/;

@@ -1,46 +1,65 @@
-import type { Reminder } from "../schemas/records";
-import type { CalendarDate } from "../time/calendar";
+import type { Reminder } from "../schemas/reminders";
+import { wallClockAt } from "../time/zones";
 import type { Alert, AlertTrigger } from "./alert";
-import { describePlannedTime, listInWords } from "./wording";
+import type { PlannedDose } from "./planned-doses";
+import { describeDate, describePlannedTime, listInWords, type Now } from "./wording";
 
-/** One thing to say: a dose, or the advance notice of an appointment. */
-export interface AlertItem {
+export interface PetReminder {
   reminder: Reminder;
   petName: string;
-  /** Null under a repeating trigger. */
-  date: CalendarDate | null;
-  atMs: number;
-  isLead: boolean;
+}
+
+/** One thing to say: a dose, the same again because nobody answered, or the advance notice of an appointment. */
+export interface AlertItem extends PetReminder {
+  dose: PlannedDose;
+  purpose: "dose" | "follow-up" | "lead";
 }
 
 const MAX_LISTED = 8;
+const FOLLOW_UP_NOTE = "Not recorded on this phone: check before giving";
 
-function details({ reminder, atMs, isLead }: AlertItem, deviceZone: string): string {
-  const time = describePlannedTime(reminder, atMs, deviceZone);
+function details({ reminder, dose, purpose }: AlertItem, now: Now): string {
+  const time = describePlannedTime(dose, now);
   const lead = reminder.leadMinutes === 60 ? `In an hour, at ${time}` : `Tomorrow at ${time}`;
-  const when = isLead ? lead : `Planned for ${time}`;
-  return reminder.dose ? `${reminder.dose} · ${when}` : when;
+  const when = purpose === "lead" ? lead : `Planned for ${time}`;
+  return dose.amount ? `${dose.amount} · ${when}` : when;
 }
 
-const heading = ({ petName, reminder }: AlertItem): string => `${petName}: ${reminder.title}`;
+const heading = ({ petName, reminder }: PetReminder): string => `${petName}: ${reminder.title}`;
 
-export function singleAlert(id: string, item: AlertItem, trigger: AlertTrigger, deviceZone: string): Alert {
-  const kind = item.isLead ? "lead" : item.reminder.type === "appointment" ? "appointment" : "dose";
-  const doses = [{ reminderId: item.reminder.id, date: item.date }];
-  return { id, kind, title: heading(item), body: details(item, deviceZone), trigger, doses, ringsWhenSilent: false };
-}
-
-export function sharedAlert(id: string, items: AlertItem[], trigger: AlertTrigger, deviceZone: string): Alert {
-  const pets = [...new Set(items.map(({ petName }) => petName))];
-  const lines = items.slice(0, MAX_LISTED).map((item) => `${heading(item)} · ${details(item, deviceZone)}`);
-  if (items.length > MAX_LISTED) lines.push(`and ${items.length - MAX_LISTED} more`);
-  return {
+/** One item has an alert with buttons. Several are listed in one that has none. */
+export function alertFor(id: string, items: AlertItem[], trigger: AlertTrigger, now: Now): Alert {
+  const first = items[0]!;
+  const note = first.purpose === "follow-up" ? [FOLLOW_UP_NOTE] : [];
+  const common = {
     id,
-    kind: "shared",
-    title: `${items.length} reminders for ${pets.length > 3 ? `${pets.length} pets` : listInWords(pets)}`,
-    body: lines.join("\n"),
     trigger,
-    doses: items.map(({ reminder, date }) => ({ reminderId: reminder.id, date })),
+    doses: items.map(({ dose: { reminderId, slot, date, amount } }) => {
+      return { reminderId, slot, date: "atMs" in trigger ? date : null, amount };
+    }),
+    ringsWhenSilent: items.some(({ reminder, purpose }) => reminder.ringsWhenSilent && purpose !== "lead"),
+  };
+  if (items.length === 1) {
+    const kind = first.purpose === "lead" ? "lead" : first.reminder.type === "appointment" ? "appointment" : "dose";
+    return { ...common, kind, title: heading(first), body: [...note, details(first, now)].join("\n") };
+  }
+  const pets = [...new Set(items.map(({ petName }) => petName))];
+  const lines = items.slice(0, MAX_LISTED).map((item) => `${heading(item)} · ${details(item, now)}`);
+  if (items.length > MAX_LISTED) lines.push(`and ${items.length - MAX_LISTED} more`);
+  const title = `${items.length} reminders for ${pets.length > 3 ? `${pets.length} pets` : listInWords(pets)}`;
+  return { ...common, kind: "shared", title, body: [...note, ...lines].join("\n") };
+}
+
+export function refillAlert(source: PetReminder, atMs: number, runsOutAtMs: number | null, now: Now): Alert {
+  const dayOf = (instantMs: number): string => wallClockAt(instantMs, now.deviceZone).date;
+  const state = runsOutAtMs ? `It runs out about ${describeDate(dayOf(runsOutAtMs), dayOf(atMs))}` : "Little is left";
+  return {
+    id: `refill/${source.reminder.id}`,
+    kind: "refill",
+    title: heading(source),
+    body: `Time for a refill. ${state}.`,
+    trigger: { atMs },
+    doses: [],
     ringsWhenSilent: false,
   };
 }

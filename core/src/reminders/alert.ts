@@ -1,7 +1,8 @@
 import { z } from "zod";
+import { FIRST_SLOT } from "../schemas/reminders";
 import { addCalendarDays, HOUR_MS } from "../time/calendar";
 import { wallClockAt } from "../time/zones";
-import type { DoseRef } from "./doses";
+import type { DoseRef } from "./planned-doses";
 
 /**
  * How long after its time an alert may still arrive. An inexact Android alarm can take an hour, or more on low
@@ -20,12 +21,20 @@ export const alertSchema = z.object({
   /** Derived from what the alert is about, so that scheduling it again replaces it. */
   id: z.string(),
   /** `dose` and `appointment` have buttons. `last` asks the owner to open the app. */
-  kind: z.enum(["dose", "appointment", "lead", "shared", "last", "test"]),
+  kind: z.enum(["dose", "appointment", "lead", "shared", "refill", "last", "test"]),
   title: z.string(),
   body: z.string(),
   trigger: triggerSchema,
-  /** Under a repeating trigger the date is null: it follows from when the alert was shown. */
-  doses: z.array(z.object({ reminderId: z.string(), date: z.string().nullable() })),
+  doses: z.array(
+    z.object({
+      reminderId: z.string(),
+      slot: z.string().default(FIRST_SLOT),
+      /** Null under a repeating trigger: it follows from when the alert was shown. */
+      date: z.string().nullable(),
+      /** What the alert says to give, and so what Given records. An alert that release 0.1.0 set has none. */
+      amount: z.string().nullable().optional(),
+    }),
+  ),
   /** Sounds at alarm volume on a silenced phone. Only Android can do this. */
   ringsWhenSilent: z.boolean().default(false),
 });
@@ -36,7 +45,7 @@ export type AlertTrigger = Alert["trigger"];
 /** Equal for two alerts that would look and behave the same, whatever the order of their keys. */
 export function alertFingerprint({ kind, title, body, trigger, doses, ringsWhenSilent }: Alert): string {
   const when = "atMs" in trigger ? trigger.atMs : [trigger.time, trigger.timeZone, trigger.weekday];
-  const about = doses.map(({ reminderId, date }) => [reminderId, date]);
+  const about = doses.map(({ reminderId, slot, date }) => [reminderId, slot, date]);
   return JSON.stringify([kind, title, body, when, about, ringsWhenSilent]);
 }
 
@@ -44,11 +53,11 @@ export function alertFingerprint({ kind, title, body, trigger, doses, ringsWhenS
 const EARLY_DELIVERY_MS = 60_000;
 
 /** The doses that an alert was shown for. When it is answered plays no part, so a late tap credits the right day. */
-export function dosesOfAlert({ trigger, doses }: Alert, shownAtMs: number): DoseRef[] {
+export function dosesOfAlert({ trigger, doses }: Alert, shownAtMs: number): (Alert["doses"][number] & DoseRef)[] {
   let shownFor = "";
   if ("time" in trigger) {
     const { date, time } = wallClockAt(shownAtMs + EARLY_DELIVERY_MS, trigger.timeZone);
     shownFor = time >= trigger.time ? date : addCalendarDays(date, -1);
   }
-  return doses.map(({ reminderId, date }) => ({ reminderId, date: date ?? shownFor }));
+  return doses.map((dose) => ({ ...dose, date: dose.date ?? shownFor }));
 }

@@ -1,9 +1,9 @@
 import { addCalendarDays, DAY_MS, HOUR_MS, SECOND_MS } from "../time/calendar";
+import { instantOf } from "../time/zones";
 import type { Alert } from "./alert";
-import { lastAlert, sharedAlert, singleAlert, type AlertItem } from "./alert-text";
-import { doseKey, plannedInstant } from "./doses";
-import { occurrencesFrom } from "./occurrences";
-import type { PetReminder } from "./repeating-alerts";
+import { alertFor, lastAlert, type AlertItem, type PetReminder } from "./alert-text";
+import { doseKey, upcomingDoses } from "./planned-doses";
+import type { Now } from "./wording";
 
 export interface Reach {
   /** The last dose that will alert if the app is never opened. */
@@ -12,15 +12,13 @@ export interface Reach {
   runsOutAtMs: number;
 }
 
-interface Context {
-  nowMs: number;
-  deviceZone: string;
+export interface PlanContext extends Now {
   slots: number;
   /** The `doseKey`s that must stay silent. */
   settled: ReadonlySet<string>;
 }
 
-type DatedItem = AlertItem & { date: string };
+type DatedItem = AlertItem & { atMs: number };
 interface Minute {
   atMs: number;
   items: DatedItem[];
@@ -32,22 +30,24 @@ const AMPLE_REACH_MS = 90 * DAY_MS;
 const BUTTON_SHARE = 0.1;
 const LAST_ALERT_DELAY_MS = 30 * SECOND_MS;
 
-function* itemsOf({ reminder, petName }: PetReminder, isLead: boolean, context: Context): Generator<DatedItem, void> {
-  const { nowMs, deviceZone, settled } = context;
-  for (const { date, at } of occurrencesFrom(reminder, nowMs + 1, deviceZone)) {
-    let atMs = at.getTime();
+function* itemsOf(source: PetReminder, isLead: boolean, context: PlanContext): Generator<DatedItem, void> {
+  const { reminder, petName } = source;
+  for (const dose of upcomingDoses(reminder, context)) {
+    let { atMs } = dose;
     if (isLead) {
       atMs =
-        reminder.leadMinutes === 60 ? atMs - HOUR_MS : plannedInstant(reminder, addCalendarDays(date, -1), deviceZone);
+        reminder.leadMinutes === 60
+          ? atMs - HOUR_MS
+          : instantOf(addCalendarDays(dose.date, -1), dose.time, dose.timeZone);
     }
-    if (atMs > nowMs && !settled.has(doseKey({ reminderId: reminder.id, date }))) {
-      yield { reminder, petName, date, atMs, isLead };
+    if (atMs > context.nowMs && !context.settled.has(doseKey(dose))) {
+      yield { reminder, petName, dose, atMs, purpose: isLead ? "lead" : "dose" };
     }
   }
 }
 
 /** Merges every reminder's alerts into the minutes at which they are due, soonest first, as far as it is read. */
-function* minutesOf(reminders: PetReminder[], context: Context): Generator<Minute, void> {
+function* minutesOf(reminders: PetReminder[], context: PlanContext): Generator<Minute, void> {
   const streams = reminders
     .flatMap((source) => {
       const hasLead = source.reminder.type === "appointment" && source.reminder.leadMinutes;
@@ -68,17 +68,14 @@ function* minutesOf(reminders: PetReminder[], context: Context): Generator<Minut
   }
 }
 
-function alertsOf({ atMs, items }: Minute, isShared: boolean, deviceZone: string): Alert[] {
-  if (isShared) return [sharedAlert(`shared/${atMs}`, items, { atMs }, deviceZone)];
-  return items.map((item) => {
-    const id = `${item.isLead ? "lead" : "dose"}/${doseKey({ reminderId: item.reminder.id, date: item.date })}`;
-    return singleAlert(id, item, { atMs }, deviceZone);
-  });
+function alertsOf({ atMs, items }: Minute, isShared: boolean, now: Now): Alert[] {
+  if (isShared) return [alertFor(`shared/${atMs}`, items, { atMs }, now)];
+  return items.map((item) => alertFor(`${item.purpose}/${doseKey(item.dose)}`, [item], { atMs }, now));
 }
 
 /** Fills the slots soonest first. If they run out, the last one asks the owner to open the app. */
-export function planDated(reminders: PetReminder[], context: Context): { alerts: Alert[]; reach: Reach | null } {
-  const { nowMs, deviceZone, slots } = context;
+export function planDated(reminders: PetReminder[], context: PlanContext): { alerts: Alert[]; reach: Reach | null } {
+  const { nowMs, slots } = context;
   const minutes = minutesOf(reminders, context);
   const near: Minute[] = [];
   let upcoming = minutes.next().value;
@@ -106,7 +103,7 @@ export function planDated(reminders: PetReminder[], context: Context): { alerts:
     const isShared = extra > Math.min(spare, room - 1);
     // Once one minute shares, all later ones do, so that a small edit cannot reshuffle the plan.
     spare = isShared ? 0 : spare - extra;
-    alerts.push(...alertsOf(minute, isShared, deviceZone));
+    alerts.push(...alertsOf(minute, isShared, context));
     lastAtMs = minute.atMs;
   }
   return { alerts, reach: null };

@@ -64,6 +64,12 @@ test("every N days keeps its rhythm from a start date long ago", () => {
   expect(instants(rule, "2027-01-01", "2027-01-10")).toEqual(["2027-01-04T08:00:00.000Z"]);
 });
 
+test("every N months falls on the last day of a short month, and returns to the 31st", () => {
+  const rule: RepeatRule = { ...daily, repeat: "everyNMonths", intervalMonths: 1, startDate: "2027-12-31" };
+  const dates = instants(rule, "2028-01-01", "2028-06-01").map((instant) => instant.slice(5, 10));
+  expect(dates).toEqual(["01-31", "02-29", "03-31", "04-30", "05-31"]);
+});
+
 const anyDate = fc.integer({ min: 0, max: 1000 }).map((days) => addCalendarDays("2026-01-01", days));
 const anyTime = fc.constantFrom(
   "00:00",
@@ -80,7 +86,8 @@ const anyTime = fc.constantFrom(
 
 test("any rule gives the doses that rrule gives", () => {
   const anyRule = fc.record({
-    repeat: fc.constantFrom("once", "daily", "weekly", "everyN"),
+    repeat: fc.constantFrom("once", "daily", "weekly", "everyN", "everyNMonths"),
+    intervalMonths: fc.integer({ min: 1, max: 7 }),
     time: anyTime,
     weekdays: fc.subarray([0, 1, 2, 3, 4, 5, 6], { minLength: 1 }),
     intervalDays: fc.integer({ min: 1, max: 40 }),

@@ -1,9 +1,16 @@
 import { addCalendarDays, DAY_MS, type CalendarDate } from "../time/calendar";
 import { instantOf } from "../time/zones";
-import { LAST_DATE, plannedDateFrom, type RepeatRule } from "./rule";
+import { LAST_DATE, plannedDateFrom, type DateRule } from "./rule";
+
+/** One time of day on the days of a rule. */
+export interface RepeatRule extends DateRule {
+  time: string;
+  timeZone?: string | null;
+  enabled?: boolean;
+}
 
 export interface Occurrence {
-  /** The planned date, on the calendar of the reminder's zone. With the reminder's id, it identifies a dose. */
+  /** The planned date, on the calendar of the reminder's zone. */
   date: CalendarDate;
   at: Date;
 }
@@ -12,7 +19,7 @@ const EARLIEST_MS = Date.parse("1900-01-01");
 const LATEST_MS = Date.parse(LAST_DATE) + 2 * DAY_MS;
 
 /** Every dose at or after `fromMs`, lazily and in order. `deviceZone` serves a rule that has no zone of its own. */
-export function* occurrencesFrom(rule: RepeatRule, fromMs: number, deviceZone: string): Generator<Occurrence, void> {
+function* occurrencesFrom(rule: RepeatRule, fromMs: number, deviceZone: string): Generator<Occurrence, void> {
   if (rule.enabled === false || fromMs > LATEST_MS) return;
   // No zone's calendar is more than a day behind UTC's.
   const dayBefore = new Date(Math.max(fromMs - DAY_MS, EARLIEST_MS)).toISOString().slice(0, 10);
@@ -24,7 +31,7 @@ export function* occurrencesFrom(rule: RepeatRule, fromMs: number, deviceZone: s
   }
 }
 
-/** The doses due from `from` up to, but not including, `to`, in order. A reminder that is switched off has none. */
+/** When a rule is due, from `from` up to but not including `to`, in order. One that is switched off never is. */
 export function occurrences(
   rule: RepeatRule,
   from: Date,
@@ -38,17 +45,4 @@ export function occurrences(
     due.push(occurrence);
   }
   return due;
-}
-
-/** The first dose after `nowMs`, passing over the planned dates that `isSettled` names. */
-export function nextOccurrence(
-  rule: RepeatRule,
-  nowMs: number,
-  deviceZone: string,
-  isSettled: (date: CalendarDate) => boolean = () => false,
-): Occurrence | null {
-  for (const occurrence of occurrencesFrom(rule, nowMs + 1, deviceZone)) {
-    if (!isSettled(occurrence.date)) return occurrence;
-  }
-  return null;
 }

@@ -9,15 +9,29 @@ import {
   EMPTY_ALERT_MEMORY,
   occurrences,
   planAlerts,
+  withEdit,
   type Alert,
   type Reminder,
 } from "../index";
-import { aRecord, aReminder, household, MISO, NEW_YORK, planInput } from "./testing/household";
+import {
+  aFlatReminder,
+  aRecord,
+  aReminder,
+  at,
+  household,
+  MISO,
+  NEW_YORK,
+  planInput,
+  withAmount,
+  type Sample,
+} from "./testing/household";
 
 // 07:00 on a Monday in New York.
 const NOW = "2027-01-11T12:00:00Z";
 const NINETY_DAYS = { endDate: "2027-04-10" };
-const plan = (reminders: Reminder[], fields = {}, now = NOW) => planAlerts(planInput(reminders, now, fields));
+const planAll = (reminders: Reminder[], fields = {}, now = NOW) => planAlerts(planInput(reminders, now, fields));
+const withoutFollowUps = (reminders: Reminder[]) => reminders.map((reminder) => ({ ...reminder, followUps: 0 }));
+const plan = (reminders: Reminder[], fields = {}, now = NOW) => planAll(withoutFollowUps(reminders), fields, now);
 const when = ({ trigger }: Alert) => ("atMs" in trigger ? new Date(trigger.atMs).toISOString() : trigger);
 
 test("an alert names the pet, medicine, dose and planned time, and the home zone when away", () => {
@@ -51,7 +65,7 @@ describe("a repeating trigger", () => {
     expect(reach).toBeNull();
   });
 
-  test.for<[string, Partial<Reminder>]>([
+  test.for<[string, Sample]>([
     ["an end date", NINETY_DAYS],
     ["a start after its next firing", { startDate: "2027-01-12" }],
     ["every three days", { repeat: "everyN", intervalDays: 3 }],
@@ -71,7 +85,15 @@ describe("a repeating trigger", () => {
     const records = [aRecord(insulin, "2027-01-11")];
     expect(when(plan([insulin], { records }).alerts[0]!)).toBe("2027-01-12T13:00:00.000Z");
     expect(repeats(insulin, { records }, "2027-01-11T13:00:00Z")).toBe(true);
-    expect(repeats(insulin, { records: [aRecord(insulin, "2027-01-11", { status: "unrecorded" })] })).toBe(true);
+    expect(repeats(insulin, { records: [aRecord(insulin, "2027-02-11", { status: "skipped" })] })).toBe(false);
+  });
+
+  test("waits until a taper has reached its last step", () => {
+    const [step] = aReminder().regimen;
+    const last = { ...step!, startDate: "2027-01-13", doses: [{ slot: "1", amount: "1 unit" }] };
+    const taper = aReminder({ regimen: [{ ...step!, endDate: "2027-01-12" }, last] });
+    expect(repeats(taper)).toBe(false);
+    expect(plan([taper], {}, "2027-01-12T14:00:00Z").alerts).toMatchObject([{ body: "1 unit · Planned for 08:00" }]);
   });
 
   test("is shared when there are more daily doses than slots, and still never runs out", () => {
@@ -119,12 +141,13 @@ describe("when slots are short", () => {
       fc.array(anyReminder, { maxLength: 25 }),
       fc.integer({ min: 2, max: 90 }),
       (rules, slots) => {
-        const reminders = rules.map((rule) => aReminder({ repeat: "everyN", ...rule }));
+        const flats = rules.map((rule) => aFlatReminder({ repeat: "everyN", ...rule }));
+        const reminders = flats.map(aReminder);
         const limits = { slots, canRepeat: false };
         const { alerts, reach } = plan(reminders, { limits });
-        const due = reminders.flatMap((reminder) =>
+        const due = flats.flatMap((reminder) =>
           occurrences(reminder, new Date(NOW), new Date(reach?.runsOutAtMs ?? "2100-01-01")).map(({ date }) =>
-            doseKey({ reminderId: reminder.id, date }),
+            doseKey({ reminderId: reminder.id, slot: "1", date }),
           ),
         );
         expect(
@@ -160,8 +183,56 @@ test("an appointment also alerts an hour ahead, or at the same time the day befo
 
 test("a snooze outlives the reminder's last dose, and ends with the dose's record", () => {
   const last = aReminder({ endDate: "2027-01-11", time: "06:55" });
-  const snoozes = [{ reminderId: last.id, date: "2027-01-11", untilMs: Date.parse("2027-01-11T12:06:00Z") }];
+  const snoozes = [{ reminderId: last.id, slot: "1", date: "2027-01-11", untilMs: Date.parse("2027-01-11T12:06:00Z") }];
   const memory = { ...EMPTY_ALERT_MEMORY, snoozes };
   expect(plan([last], { memory, pets: [MISO] }).alerts.map(when)).toEqual(["2027-01-11T12:06:00.000Z"]);
   expect(plan([last], { memory, records: [aRecord(last, "2027-01-11", { status: "skipped" })] }).alerts).toEqual([]);
+});
+
+describe("an unanswered alert", () => {
+  const followUps = (reminders: Reminder[], fields = {}, now = NOW) =>
+    planAll(reminders, fields, now).alerts.filter(({ id }) => id.startsWith("follow-up/"));
+  const instants = (alerts: Alert[]) => alerts.map(({ trigger }) => "atMs" in trigger && trigger.atMs);
+  const once: Sample = { repeat: "once", startDate: "2027-01-11" };
+
+  test("comes again once, after 30 minutes, until the dose is recorded", () => {
+    const insulin = aReminder(once);
+    const body = "Not recorded on this phone: check before giving\n2 units · Planned for 08:00";
+    for (const now of [NOW, "2027-01-11T13:10:00Z"]) {
+      expect(followUps([insulin], {}, now)).toMatchObject([{ kind: "dose", body, trigger: { atMs: at("11 08:30") } }]);
+    }
+    expect(followUps([insulin], { records: [aRecord(insulin, "2027-01-11")] })).toEqual([]);
+    expect(followUps([aReminder({ ...once, followUps: 0 }), aReminder({ ...once, type: "appointment" })])).toEqual([]);
+  });
+
+  test("comes as often as the owner chose, but never at or after the next dose", () => {
+    const drops = aReminder({ ...once, evening: "09:30", followUps: 4 });
+    const expected = ["08:30", "09:00", "10:00", "10:30", "11:00", "11:30"];
+    expect(instants(followUps([drops]))).toEqual(expected.map((time) => at(`11 ${time}`)));
+  });
+
+  test("is shared by doses that are due together, and covers the next 24 hours when slots are short", () => {
+    const alerts = followUps(household({ ...NINETY_DAYS, followUps: 3 }));
+    expect(instants(alerts)).toEqual(
+      ["08:30", "09:00", "09:30", "20:30", "21:00", "21:30"].map((it) => at(`11 ${it}`)),
+    );
+    expect(alerts[0]).toMatchObject({ kind: "shared", title: "3 reminders for Miso and Biscuit" });
+  });
+
+  test("names the new amount if that was changed meanwhile, and is silent for a dose that never alerted", () => {
+    const insulin = aReminder(once);
+    const lowered = withEdit(insulin, withAmount(insulin, "1 unit"), at("11 08:05"));
+    expect(followUps([lowered], {}, "2027-01-11T13:10:00Z")).toMatchObject([{ doses: [{ amount: "1 unit" }] }]);
+    expect(followUps([aReminder({ ...once, updatedAt: "2027-01-11T13:05:00Z" })], {}, "2027-01-11T13:10:00Z")).toEqual(
+      [],
+    );
+  });
+});
+
+test("alerts follow the 12-hour clock, and ring on a silent phone only if a reminder in them asks to", () => {
+  const loud = aReminder({ repeat: "once", startDate: "2027-01-11", time: "20:00", ringsWhenSilent: true });
+  const quiet = aReminder({ repeat: "once", startDate: "2027-01-11", time: "20:00" });
+  const { alerts } = planAll([loud, quiet], { hour12: true });
+  expect(alerts[0]?.body).toBe("2 units · Planned for 8:00\u00a0PM");
+  expect(alerts.map(({ ringsWhenSilent }) => ringsWhenSilent)).toEqual([true, false, true]);
 });

@@ -1,12 +1,13 @@
-import type { DoseRecord, Pet, Reminder } from "../schemas/records";
-import type { CalendarDate } from "../time/calendar";
+import type { Pet } from "../schemas/records";
 import type { Alert } from "./alert";
-import { singleAlert } from "./alert-text";
+import { alertFor, refillAlert } from "./alert-text";
 import { planDated, type Reach } from "./dated-alerts";
-import { doseKey, recordsByDose, type DoseRef } from "./doses";
+import { findPlanned, recordsByDose, type DoseHistory } from "./doses";
+import { planFollowUps } from "./follow-ups";
 import type { AlertMemory } from "./memory";
-import { nextOccurrence } from "./occurrences";
+import { amountAt, doseKey, upcomingDoses, type DoseRef, type PlannedDose } from "./planned-doses";
 import { planRepeating } from "./repeating-alerts";
+import type { Now } from "./wording";
 
 export interface AlertLimits {
   /** How many alerts may be pending at once. */
@@ -19,17 +20,14 @@ export interface AlertLimits {
 export const IOS_LIMITS: AlertLimits = { slots: 60, canRepeat: true };
 export const ANDROID_LIMITS: AlertLimits = { slots: 490, canRepeat: false };
 
-export interface Household {
+/** Its records are at least those planned from three days ago onwards, and those that have drawn on a stock. */
+export interface Household extends DoseHistory {
+  /** The pets that this device alerts for. */
   pets: readonly Pick<Pet, "id" | "name">[];
-  reminders: readonly Reminder[];
-  /** At least those planned from three days ago onwards. */
-  records: readonly DoseRecord[];
 }
 
-export interface PlanInput extends Household {
-  memory: Pick<AlertMemory, "cameDue" | "snoozes">;
-  nowMs: number;
-  deviceZone: string;
+export interface PlanInput extends Household, Now {
+  memory: Pick<AlertMemory, "cameDue" | "snoozes" | "refills">;
   limits: AlertLimits;
 }
 
@@ -40,58 +38,60 @@ export interface AlertPlan {
   reach: Reach | null;
 }
 
-const MAX_SNOOZE_SHARE = 1 / 3;
+/** The most of the slots that each kind may take, so that the doses themselves always keep some. */
+const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20 };
 
-/** Tells whether a dose still calls for attention: its reminder is on, its pet exists and nobody has recorded it. */
-export function openDoses({ pets, reminders, records }: Household): (dose: DoseRef) => boolean {
+/** Finds a dose if it still calls for attention: it is planned, its reminder is on, and nobody has recorded it. */
+export function openDoses(household: Household, now: Now): (ref: DoseRef) => PlannedDose | undefined {
+  const { pets, reminders } = household;
   const petIds = new Set(pets.map(({ id }) => id));
-  const live = new Set(reminders.filter(({ enabled, petId }) => enabled && petIds.has(petId)).map(({ id }) => id));
-  const recorded = recordsByDose(records);
-  return (dose) => live.has(dose.reminderId) && !recorded.has(doseKey(dose));
+  const live = new Set(reminders.filter((it) => it.enabled && !it.deleted && petIds.has(it.petId)).map(({ id }) => id));
+  const recorded = recordsByDose(household);
+  return (ref) =>
+    live.has(ref.reminderId) && !recorded.has(doseKey(ref)) ? findPlanned(reminders, ref, now) : undefined;
 }
 
-/** The doses that must not alert at their planned time: those recorded, and those that have come due once already. */
-export function settledDoses(records: readonly DoseRecord[], cameDue: readonly DoseRef[]): Map<string, DoseRef> {
-  return new Map([...recordsByDose(records).values(), ...cameDue].map((dose) => [doseKey(dose), dose]));
+/** The keys of the doses that must not alert at their time: those recorded, and those that came due once already. */
+export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]): Set<string> {
+  return new Set([...recordsByDose(history).keys(), ...cameDue.map(doseKey)]);
 }
 
 /** The alerts that the device should hold. Pure: the same household and time give the same plan, in the same order. */
 export function planAlerts(input: PlanInput): AlertPlan {
-  const { memory, nowMs, deviceZone, limits } = input;
+  const { memory, nowMs, deviceZone, hour12, limits } = input;
+  const now = { nowMs, deviceZone, hour12 };
   const petNames = new Map(input.pets.map(({ id, name }) => [id, name]));
-  const reminders = input.reminders
+  const sources = input.reminders
     .flatMap((reminder) => {
       const petName = petNames.get(reminder.petId);
-      return petName !== undefined && reminder.enabled ? [{ reminder, petName }] : [];
+      return petName !== undefined && reminder.enabled && !reminder.deleted ? [{ reminder, petName }] : [];
     })
     .sort((a, b) => (a.reminder.petId + a.reminder.id < b.reminder.petId + b.reminder.id ? -1 : 1));
+  const sourceOf = (id: string): (typeof sources)[number] | undefined => sources.find((it) => it.reminder.id === id);
+  const capped = (alerts: Alert[], share: number): Alert[] => alerts.slice(0, Math.floor(limits.slots * share));
 
-  const isOpen = openDoses(input);
-  const snoozed = memory.snoozes
-    .flatMap(({ untilMs: atMs, ...dose }) => {
-      const source = reminders.find(({ reminder }) => reminder.id === dose.reminderId);
-      if (!source || atMs <= nowMs || !isOpen(dose)) return [];
-      const item = { ...source, date: dose.date, atMs, isLead: false };
-      return [singleAlert(`snooze/${doseKey(dose)}`, item, { atMs }, deviceZone)];
-    })
-    .slice(0, Math.floor(limits.slots * MAX_SNOOZE_SHARE));
-
-  const settled = settledDoses(input.records, memory.cameDue);
-  const lastSettled = new Map<string, CalendarDate>();
-  for (const { reminderId, date } of settled.values()) {
-    if (date > (lastSettled.get(reminderId) ?? "")) lastSettled.set(reminderId, date);
-  }
-
-  const slots = limits.slots - snoozed.length;
-  const unfinished = reminders.filter(({ reminder }) => nextOccurrence(reminder, nowMs, deviceZone));
-  const repeating = limits.canRepeat
-    ? planRepeating(unfinished, { nowMs, deviceZone, slots, lastSettled })
-    : { alerts: [], rest: unfinished };
-  const dated = planDated(repeating.rest, {
-    nowMs,
-    deviceZone,
-    slots: slots - repeating.alerts.length,
-    settled: new Set(settled.keys()),
+  const openDose = openDoses(input, now);
+  const snoozes = memory.snoozes.flatMap(({ untilMs: atMs, ...ref }) => {
+    const [source, planned] = [sourceOf(ref.reminderId), openDose(ref)];
+    if (!source || !planned || atMs === null || atMs <= nowMs) return [];
+    const dose = { ...planned, amount: amountAt(source.reminder, planned, nowMs, now) };
+    return alertFor(`snooze/${doseKey(ref)}`, [{ ...source, dose, purpose: "dose" }], { atMs }, now);
   });
-  return { alerts: [...snoozed, ...repeating.alerts, ...dated.alerts], reach: dated.reach };
+  const refills = [...memory.refills]
+    .sort((a, b) => a.atMs - b.atMs)
+    .flatMap(({ reminderId, atMs, runsOutAtMs }) => {
+      const source = sourceOf(reminderId);
+      return source && atMs > nowMs ? refillAlert(source, atMs, runsOutAtMs, now) : [];
+    });
+  const followUps = planFollowUps(sources, recordsByDose(input), memory, now);
+  const extras = [...capped(followUps.sure, MAX_SHARES.followUps), ...capped(refills, MAX_SHARES.refills)];
+  const snoozed = capped(snoozes, MAX_SHARES.snoozes);
+
+  const slots = limits.slots - snoozed.length - extras.length;
+  const context = { ...now, slots, settled: settledDoses(input, memory.cameDue) };
+  const unfinished = sources.filter(({ reminder }) => !upcomingDoses(reminder, now).next().done);
+  const repeating = limits.canRepeat ? planRepeating(unfinished, context) : { alerts: [], rest: unfinished };
+  const dated = planDated(repeating.rest, { ...context, slots: slots - repeating.alerts.length });
+  const alerts = [...snoozed, ...repeating.alerts, ...dated.alerts, ...extras, ...followUps.further];
+  return { alerts: alerts.slice(0, limits.slots), reach: dated.reach };
 }

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { dateField, idField, instantField, optional, requiredText, textField, timeZoneField } from "./fields";
-import { healthLogSchema, petSchema, reminderSchema, SPECIES } from "./records";
+import { healthLogSchema, petSchema, SPECIES } from "./records";
+import { medicineSummarySchema } from "./reminders";
 import { localIdField } from "./signals";
 
 export const CALL_MODES = ["voice", "video"] as const;
@@ -163,7 +164,7 @@ export const petBriefSchema = z.object({
   /** The owner's calendar day. */
   today: dateField,
   logs: z.array(healthLogSchema.extend({ note: joinedText, medsGiven: z.array(z.string()) })),
-  medications: z.array(z.object({ reminder: reminderSchema, lastGivenAt: instantField.nullable() })),
+  medications: z.array(medicineSummarySchema),
   earlierNotes: z.array(earlierNoteSchema),
 });
 

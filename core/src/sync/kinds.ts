@@ -1,11 +1,12 @@
 import type { z } from "zod";
 import { FUTURE_BIRTH_DATE } from "../records/age";
-import { ruleProblem } from "../reminders/rule";
+import { regimenProblem } from "../reminders/regimen";
 import type { Authorship, Revision } from "../schemas/edits";
 import { profileSchema } from "../schemas/profile";
-import { doseRecordSchema, healthLogSchema, petSchema, reminderSchema } from "../schemas/records";
+import { healthLogSchema, petSchema } from "../schemas/records";
+import { doseRecordSchema, reminderSchema } from "../schemas/reminders";
 import type { CalendarDate } from "../time/calendar";
-import { everyItem, everyText, first, type MergeRule } from "./merge-rules";
+import { everyItem, everyText, first, history, historyByKey, type MergeRule } from "./merge-rules";
 
 /** Raise it at each release that changes this table or a schema in it: an app and a server sync only if theirs agree. */
 export const SYNC_FORMAT = 2;
@@ -62,9 +63,17 @@ export const KINDS = {
     schema: reminderSchema,
     key: ["id"],
     parent: "pets",
+    // As release 0.1.0 deleted them. Deleting one now sets `deleted`, which keeps its past.
     deletion: "final",
-    together: [["dose", "repeat", "weekdays", "intervalDays", "startDate", "endDate"]],
-    problem: ruleProblem,
+    merge: {
+      title: history,
+      regimen: history,
+      times: historyByKey,
+      timeZone: history,
+      enabled: history,
+      deleted: history,
+    },
+    problem: regimenProblem,
     maxPerAccount: 5000,
   }),
   logs: kind({
@@ -78,10 +87,10 @@ export const KINDS = {
   }),
   doses: kind({
     schema: doseRecordSchema,
-    key: ["petId", "date", "reminderId"],
+    key: ["petId", "date", "id"],
     parent: "pets",
     deletion: "reversible",
-    together: [["status", "at", "label"]],
+    together: [["reminderId", "slot", "status", "title", "time"]],
     recentDays: 16,
   }),
 };

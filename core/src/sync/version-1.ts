@@ -1,6 +1,7 @@
 // Release 0.1.0 stored whole rows. The server's migration and the device's each turn them into records with this file,
 // and must agree to the letter, so nothing here may depend on the clock, on chance or on which side runs it.
 import type { Edit } from "../schemas/edits";
+import { FIRST_SLOT } from "../schemas/reminders";
 import { fieldsOf } from "./fields";
 import { fieldsSetBy, mergeRecords } from "./merge";
 import { isSameValue, type ListItem } from "./merge-rules";
@@ -20,19 +21,32 @@ function listItems(texts: string[]): ListItem[] {
   });
 }
 
+/** A label was "title · amount · time", and could lack the amount. Joined again, these parts give the same label. */
+function labelParts(label: string): { title: string; amount: string | null; time: string | null } {
+  const [, name = label, time = null] = /^(.*\S) · ((?:[01]\d|2[0-3]):[0-5]\d)$/s.exec(label) ?? [];
+  const [, title = name, amount = null] = /^(.*?\S) · (\S.*)$/s.exec(name) ?? [];
+  return { title, amount, time };
+}
+
 const CONVERSIONS: Record<Version1Kind, (row: Record<string, unknown>) => Converted> = {
   pets: ({ id, ...values }) => ({ key: `${id}`, petId: `${id}`, values }),
-  reminders: ({ id, petId, ...values }) => ({ key: `${id}`, petId: `${petId}`, values }),
+  // Each becomes a course of one step and one time. None is joined to another: only its owner can know.
+  reminders({ id, petId, dose, time, repeat, weekdays, intervalDays, startDate, endDate, ...values }) {
+    const rule = { repeat, weekdays, intervalDays, intervalMonths: null, minGapHours: null, startDate, endDate };
+    const regimen = [{ ...rule, doses: [{ slot: FIRST_SLOT, amount: dose }] }];
+    return { key: `${id}`, petId: `${petId}`, values: { ...values, regimen, times: { [FIRST_SLOT]: time } } };
+  },
   logs: ({ petId, date, medsGiven, ...values }) => ({
     key: `${petId}/${date}`,
     petId: `${petId}`,
     values: { ...values, medsGiven: listItems(medsGiven as string[]) },
   }),
-  doses: ({ petId, date, reminderId, ...values }) => ({
-    key: `${petId}/${date}/${reminderId}`,
-    petId: `${petId}`,
-    values,
-  }),
+  // A dose had one record, which takes its reminder's id. One that was undone reads as removed.
+  doses({ petId, date, reminderId, status, at, label }) {
+    const address = { key: `${petId}/${date}/${reminderId}`, petId: `${petId}` };
+    const values = { reminderId, slot: FIRST_SLOT, status, at, ...labelParts(`${label}`) };
+    return status === "unrecorded" ? { ...address, values: {}, replaced: Object.keys(values) } : { ...address, values };
+  },
 };
 
 /** A row that the server has. All such edits count as one device's, so a newer version of a row replaces an older. */

@@ -100,8 +100,10 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
   const [brief, listed] = await reads(vet);
   expect(brief.body).toMatchObject({
     today: "2026-03-11",
-    medications: [{ reminder: { id: insulin.id }, lastGivenAt: "2026-03-10T08:00:00.000Z" }],
+    medications: [{ id: insulin.id, lastGiven: { at: "2026-03-10T08:00:00.000Z" } }],
   });
+  const states = brief.body.medications[0].doses.map(({ state }) => state);
+  expect(states).toEqual([...Array(12).fill("missed"), "given", "missed"]);
   expect([brief.body.logs.length, brief.body.logs[0].date]).toEqual([14, "2026-02-26"]);
   expect(listed.body).toEqual(brief.body.logs);
   expect(JSON.stringify([brief.body, vet.socket.frames])).not.toContain(owner.email);

@@ -82,9 +82,9 @@ describe.each(readdirSync(RELEASED))("the database of release %s", (file) => {
     const owner = await server.signIn("owner-kept@example.com");
     expect(await pullRows(owner)).toMatchObject({
       pets: [{ name: "ミケ 🐈 kept", birthDate: "2012-02-29", weightKg: 4.5359237 }],
-      reminders: [{ title: "Insulin kept", weekdays: [0, 6] }],
+      reminders: [{ title: "Insulin kept", regimen: [{ weekdays: [0, 6] }] }],
       logs: [{ date: "2026-03-10", note: "Note kept", medsGiven: ["Oil kept"] }],
-      doses: [{ label: "Dose kept", at: "2026-03-10T08:00:00.000Z" }],
+      doses: [{ title: "Dose kept", at: "2026-03-10T08:00:00.000Z" }],
       profiles: [{ displayName: "Name kept" }],
     });
     expect((await pull(owner)).body.records).toContainEqual(

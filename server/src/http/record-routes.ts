@@ -7,18 +7,18 @@ import {
   logBody,
   ownedPetSchema,
   petBody,
-  reminderSchema,
 } from "@senior-pet-care/core";
 import { z } from "zod";
 import { readLogsAsVet } from "../calls/vet-access";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
 import { accessTo } from "../records/access";
-import { readLogs, readOwnerId, readOwnerPets, readPet, readReminders } from "../records/reads";
+import { readLogs, readOwnerId, readOwnerPets, readPet } from "../records/reads";
 import { notFound } from "../records/refusals";
 import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
+import { registerReminderRoutes } from "./reminder-routes";
 import { UNCHECKED_REPLY } from "./sync-routes";
 
 const OWNER_RECORDS = { ...UNCHECKED_REPLY, config: { access: "owner" } } as const;
@@ -84,37 +84,23 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     },
   );
 
-  app.get(
-    "/reminders",
-    { ...OWNER_RECORDS, schema: { summary: "List the owner's reminders", response: { 200: z.array(reminderSchema) } } },
-    ({ user }) => records.inTurn(user.id, () => readReminders(db, { ownerId: user.id })),
-  );
-
-  app.put(
-    "/reminders",
+  app.delete(
+    "/pets/:id",
     {
-      ...OWNER_RECORDS,
+      config: { access: "owner" },
       schema: {
-        summary: "Save a reminder; the later write wins",
-        body: reminderSchema,
-        response: { 200: reminderSchema },
+        summary: "Delete a pet with its logs, reminders and dose records",
+        params: idParams,
+        response: NO_CONTENT,
       },
     },
-    async ({ user, body }) => records.put(await accessTo(context, user), "reminders", body),
+    async ({ user, params: { id } }, reply) => {
+      const ownerId = await readOwnerId(db, "pets", id);
+      if (!ownerId) throw notFound();
+      await records.change(await accessTo(context, user, ownerId), { kind: "pets", key: id, petId: id }, deleteRecord);
+      return reply.status(204).send();
+    },
   );
 
-  const deletions = { pets: "Delete a pet with its logs, reminders and dose records", reminders: "Delete a reminder" };
-  for (const kind of ["pets", "reminders"] as const) {
-    app.delete(
-      `/${kind}/:id`,
-      { config: { access: "owner" }, schema: { summary: deletions[kind], params: idParams, response: NO_CONTENT } },
-      async ({ user, params }, reply) => {
-        const ownerId = await readOwnerId(db, kind, params.id);
-        if (!ownerId) throw notFound();
-        const address = { kind, key: params.id, petId: kind === "pets" ? params.id : null };
-        await records.change(await accessTo(context, user, ownerId), address, deleteRecord);
-        return reply.status(204).send();
-      },
-    );
-  }
+  registerReminderRoutes(app, context, records);
 }

@@ -100,11 +100,6 @@ export async function readOwnerPets(db: Db, ownerId: string): Promise<OwnedPet[]
   return pets.map((pet) => ({ ...pet, ownerId })).sort((a, b) => a.createdAt.localeCompare(b.createdAt));
 }
 
-/** By time of day. */
-export async function readReminders(db: Db, of: { ownerId: string; petId?: string }): Promise<RowOf<"reminders">[]> {
-  return (await readAll(db, "reminders", of)).sort((a, b) => a.time.localeCompare(b.time));
-}
-
 /** Oldest first, both ends included. Each log's `medsGiven` takes in that day's dose records. */
 export async function readLogs(db: Db, petId: string, days: DayRange): Promise<RowOf<"logs">[]> {
   const logs = await readDays(db, "logs", petId, days);

@@ -35,7 +35,7 @@ export async function createHousehold(server: TestServer, mark = randomUUID().sl
     save("pets", pet),
     save("reminders", reminder),
     save("logs", logRow(pet.id, { date, note: `Note ${mark}`, medsGiven: [`Oil ${mark}`] })),
-    save("doses", doseRow(reminder, { date, label: `Dose ${mark}` })),
+    save("doses", doseRow(reminder, { date, title: `Dose ${mark}` })),
     deletion("reminders", randomUUID()),
   ];
   const outcomes = await push(owner, ...changes);

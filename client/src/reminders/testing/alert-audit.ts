@@ -1,4 +1,4 @@
-import type { DoseRecord, Reach, Reminder } from "@senior-pet-care/core";
+import { doseKey, plannedBetween, plannedOn, type Reach, type Reminder } from "@senior-pet-care/core";
 import { oracleDoses } from "../../../../core/src/reminders/testing/oracle";
 import { oracleInstant, wallText } from "../../../../core/src/reminders/testing/wall-clock";
 import type { Delivery } from "./simulated-os";
@@ -10,6 +10,7 @@ const DAY_MS = 24 * HOUR_MS;
 
 interface Owed {
   key: string;
+  isFollowUp?: boolean;
   atMs: number;
   deadlineMs: number;
   /** `optional` may or may not come. `closed` was recorded or switched off while its alert was on its way. */
@@ -21,24 +22,72 @@ export class AlertAudit {
   readonly faults: string[] = [];
   readonly seen = new Map<string, number>();
   private owed: Owed[] = [];
-  private readonly cameDue = new Set<string>();
+  private readonly cameDue = new Map<string, number>();
   private readonly snoozes = new Map<string, number>();
   private reminders: Reminder[] = [];
-  private records: DoseRecord[] = [];
   private recorded = new Set<string>();
   private timeZone = "";
   private reach: Reach | null = null;
   private isSilenced = false;
   private graceMs = 0;
+  private ranAtMs = 0;
 
   constructor(private readonly phone: SimulatedPhone) {}
 
   get isWaitingForLateAlert() {
-    return this.owed.some(({ status }) => status === "owed");
+    return this.owed.some(({ status, atMs }) => status === "owed" && atMs <= this.phone.clock.nowMs);
+  }
+
+  private get now() {
+    return { nowMs: this.ranAtMs, deviceZone: this.timeZone };
   }
 
   private isOpen(key: string) {
-    return !this.recorded.has(key) && this.reminders.some(({ id, enabled }) => enabled && key.startsWith(id));
+    const [id, date] = key.split("/");
+    const reminder = this.reminders.find((it) => it.id === id && it.enabled);
+    return !this.recorded.has(key) && !!reminder && plannedOn(reminder, date!, this.now).map(doseKey).includes(key);
+  }
+
+  /**
+   * The doses after `afterMs` and up to `untilMs`, by the `rrule` package. Only for the days next to an edit do they come
+   * from the product, whose rules for those days the story checks by itself.
+   */
+  private dosesOf(reminder: Reminder, afterMs: number, untilMs: number) {
+    const { id, regimen, times } = reminder;
+    const timeZone = reminder.timeZone ?? this.timeZone;
+    const steadyMs = Math.min(untilMs, Math.max(afterMs, Date.parse(reminder.updatedAt) + 3 * DAY_MS));
+    const near = plannedBetween(reminder, afterMs + 1, steadyMs + 1, this.now).filter(({ isPaused }) => !isPaused);
+    const far = regimen.flatMap((step) =>
+      step.doses
+        .filter(({ slot }, index) => step.doses.findIndex((it) => times[it.slot] === times[slot]) === index)
+        .flatMap(({ slot }) => {
+          const time = times[slot]!;
+          const doses = oracleDoses({ ...step, time }, timeZone, steadyMs, untilMs);
+          return doses.map((dose) => ({ ...dose, reminderId: id, slot, time, timeZone }));
+        }),
+    );
+    return [...near, ...far].map((dose) => ({ ...dose, key: doseKey(dose) })).sort((a, b) => a.atMs - b.atMs);
+  }
+
+  /** Those of the next day's doses are owed, unless they are too many for the phone. Those of the week may come. */
+  private oweFollowUps() {
+    const nowMs = this.ranAtMs;
+    const followUps: Owed[] = [];
+    for (const reminder of this.reminders.filter(({ enabled, type }) => enabled && type !== "appointment")) {
+      const doses = this.dosesOf(reminder, nowMs - 3 * HOUR_MS, nowMs + 8 * DAY_MS);
+      for (const [index, { key, atMs: dueMs }] of doses.entries()) {
+        const hasAlerted = dueMs > nowMs ? !this.cameDue.has(key) : this.cameDue.get(key) === dueMs;
+        for (let count = 1; count <= reminder.followUps && !this.recorded.has(key); count++) {
+          const atMs = dueMs + count * 30 * MINUTE_MS;
+          if (atMs <= Math.max(nowMs, this.snoozes.get(key) ?? 0) || atMs >= (doses[index + 1]?.atMs ?? Infinity))
+            continue;
+          const status = hasAlerted && dueMs <= nowMs + DAY_MS ? "owed" : "optional";
+          followUps.push({ key, isFollowUp: true, atMs, deadlineMs: atMs + this.graceMs, status });
+        }
+      }
+    }
+    const soon = new Set(followUps.filter(({ atMs }) => atMs < nowMs + 26 * HOUR_MS).map(({ atMs }) => atMs));
+    this.owed.push(...followUps.map((it) => (soon.size > 28 ? { ...it, status: "optional" as const } : it)));
   }
 
   /** The app has just run to the end: from now on it answers for what its store holds. */
@@ -49,13 +98,12 @@ export class AlertAudit {
     // An edited appointment's late alert may give way to the alert for its new time.
     const edited = this.reminders.filter((it) => it.type === "appointment" && !before.has(JSON.stringify(it)));
     for (const entry of this.owed) if (edited.some(({ id }) => entry.key.startsWith(id))) entry.status = "optional";
-    this.records = await store.doses({
+    const records = await store.doses({
       from: new Date(clock.nowMs - 5 * DAY_MS).toISOString().slice(0, 10),
       to: "2999-12-31",
     });
-    this.recorded = new Set(
-      this.records.filter((it) => it.status !== "unrecorded").map((it) => `${it.reminderId}/${it.date}`),
-    );
+    this.recorded = new Set(records.map((record) => doseKey({ ...record, slot: record.slot! })));
+    this.ranAtMs = clock.nowMs;
     this.timeZone = this.phone.timeZone;
     this.reach = state.reach;
     this.isSilenced = false;
@@ -64,6 +112,7 @@ export class AlertAudit {
     // What lies ahead again, after the clock went back, is worked out anew.
     this.owed = this.owed.filter(({ key, atMs }) => key !== "last" && atMs <= clock.nowMs);
     for (const key of this.snoozes.keys()) if (!this.isOpen(key)) this.snoozes.delete(key);
+    this.oweFollowUps();
     if (state.failed) this.faults.push("The reconciler failed");
     if (this.reach && this.reach.lastAtMs < clock.nowMs + 3 * DAY_MS) this.faults.push("The reach is under three days");
   }
@@ -74,7 +123,7 @@ export class AlertAudit {
 
   /** Android has dropped the alerts that were on their way and, if `untilOpened`, all others. */
   alarmsLost({ untilOpened }: { untilOpened: boolean }) {
-    this.owed = [];
+    this.owed = this.owed.filter(({ atMs }) => !untilOpened && atMs > this.phone.clock.nowMs);
     this.isSilenced = untilOpened;
   }
 
@@ -86,17 +135,19 @@ export class AlertAudit {
 
   private oweBetween(afterMs: number, untilMs: number) {
     for (const reminder of this.reminders.filter(({ enabled }) => enabled)) {
-      const timeZone = reminder.timeZone ?? this.timeZone;
       const lead = reminder.type === "appointment" ? reminder.leadMinutes : null;
-      for (const { date, atMs } of oracleDoses(reminder, timeZone, afterMs, untilMs + (lead ? 2 * DAY_MS : 0))) {
-        const key = `${reminder.id}/${date}`;
+      for (const { key, date, time, timeZone, atMs } of this.dosesOf(
+        reminder,
+        afterMs,
+        untilMs + (lead ? 2 * DAY_MS : 0),
+      )) {
         const isWanted = !this.recorded.has(key) && !this.cameDue.has(key);
-        if (atMs <= untilMs && reminder.type !== "appointment") this.cameDue.add(key);
+        if (atMs <= untilMs && reminder.type !== "appointment" && !this.cameDue.has(key)) this.cameDue.set(key, atMs);
         if (!isWanted) continue;
         if (atMs <= untilMs) this.owe(key, atMs);
         if (!lead) continue;
         const dayBefore = new Date(Date.parse(date) - DAY_MS).toISOString().slice(0, 10);
-        const leadAtMs = lead === 60 ? atMs - HOUR_MS : oracleInstant(dayBefore, reminder.time, timeZone);
+        const leadAtMs = lead === 60 ? atMs - HOUR_MS : oracleInstant(dayBefore, time, timeZone);
         if (leadAtMs > afterMs && leadAtMs <= untilMs) this.owe(key, leadAtMs);
       }
     }
@@ -113,7 +164,7 @@ export class AlertAudit {
   keysOf(delivery: Delivery): string[] {
     const { kind, doses } = alertOf(delivery);
     const shownOn = () => wallText(delivery.atMs, String(delivery.trigger?.timezone)).slice(0, 10);
-    return kind === "last" ? ["last"] : doses.map(({ reminderId, date }) => `${reminderId}/${date ?? shownOn()}`);
+    return kind === "last" ? ["last"] : doses.map((dose) => doseKey({ ...dose, date: dose.date ?? shownOn() }));
   }
 
   /** The clock has run from `afterMs` to now, with these deliveries. */
@@ -125,7 +176,11 @@ export class AlertAudit {
       const plannedMs = delivery.trigger?.type === "date" ? Number(delivery.trigger.date) : atMs;
       const matches = this.keysOf(delivery).map((key) => {
         const index = this.owed.findIndex(
-          (it) => it.key === key && Math.abs(it.atMs - plannedMs) <= 2000 && atMs <= it.deadlineMs,
+          (it) =>
+            it.key === key &&
+            !!it.isFollowUp === delivery.identifier.includes("/follow-up/") &&
+            Math.abs(it.atMs - plannedMs) <= 2000 &&
+            atMs <= it.deadlineMs,
         );
         return index < 0 ? undefined : this.owed.splice(index, 1)[0];
       });

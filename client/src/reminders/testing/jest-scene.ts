@@ -1,6 +1,5 @@
-import type { Reminder } from "@senior-pet-care/core";
 import { signInOnDevice } from "@/testing/render-screen";
-import { aReminder, MISO } from "../../../../core/src/reminders/testing/household";
+import { aReminder, MISO, type Sample } from "../../../../core/src/reminders/testing/household";
 import { cancelAllAlerts, reminders, startReminders } from "../service";
 
 let stop = () => {};
@@ -12,7 +11,7 @@ afterEach(async () => {
 });
 
 /** An owner whose cat has insulin at 08:00, with the app's reminders running. */
-export async function startWithInsulin(fields: Partial<Reminder> = {}) {
+export async function startWithInsulin(fields: Sample = {}) {
   const { user, store } = await signInOnDevice();
   await store.save("pets", { ...MISO, species: "cat", birthDate: "2012-01-01" });
   const insulin = await store.save("reminders", aReminder({ timeZone: "UTC", ...fields }));

@@ -1,42 +1,38 @@
-import { dosesOfDay, type DoseRecord, type Reminder } from "@senior-pet-care/core";
+import { dosesOfDays, flatReminderOf, type DoseRecord, type FlatReminder } from "@senior-pet-care/core";
 import { expect, onTestFinished } from "vitest";
-import { aReminder, BISCUIT, MISO, NEW_YORK } from "../../../../core/src/reminders/testing/household";
+import { aReminder, BISCUIT, MISO, NEW_YORK, type Sample } from "../../../../core/src/reminders/testing/household";
 import { doseDraft } from "../dose-records";
+import { readHistory } from "../history";
 import type { Delivery, Os } from "./simulated-os";
 import { SimulatedPhone } from "./simulated-phone";
 
-/** New York's winter time, as an instant: at("11 08:00") is that time on 11 January 2027. */
-export const at = (dayAndTime: string) => Date.parse(`2027-01-${dayAndTime.replace(" ", "T")}-05:00`);
+export { at } from "../../../../core/src/reminders/testing/household";
 export const times = (deliveries: Delivery[]) => deliveries.map(({ atMs }) => atMs);
 
 /** A phone in New York with the app open, and Miso and Biscuit on it. */
 export async function scene(os: Os, nowMs: number, timeZone = NEW_YORK) {
   const phone = await SimulatedPhone.create(os, { nowMs }, timeZone);
   const { store, system } = phone;
+  const now = () => ({ nowMs: phone.clock.nowMs, deviceZone: phone.timeZone });
   onTestFinished(() => expect(system.violations).toEqual([]));
   for (const pet of [MISO, BISCUIT]) await store.save("pets", { ...pet, species: "cat", birthDate: "2012-01-01" });
   await phone.open();
 
-  async function save(fields: Partial<Reminder> = {}) {
-    const reminder = await store.save("reminders", aReminder(fields));
+  /** Gives the reminder's flat fields, to be changed and saved again. It has no follow-up unless `sample` asks. */
+  async function save(sample: Sample = {}) {
+    const reminder = await store.save("reminders", aReminder({ followUps: 0, ...sample }));
     await phone.settle();
-    return reminder;
+    return flatReminderOf(reminder, now());
   }
 
   async function doses(day: string) {
-    const records = await store.doses({ from: "2027-01-01", to: "2027-12-31" });
-    return dosesOfDay(await store.reminders(), records, day, phone.timeZone);
+    const days = { from: day, to: day };
+    return dosesOfDays(await readHistory(store, days), days, now());
   }
 
-  async function record({ id }: Reminder, day: string, status: DoseRecord["status"], atMs = phone.clock.nowMs) {
-    await store.save(
-      "doses",
-      doseDraft(
-        (await doses(day)).find(({ reminderId }) => reminderId === id)!,
-        status,
-        atMs,
-      ),
-    );
+  async function record({ id }: FlatReminder, day: string, act: DoseRecord["status"] | "undo", atMs = now().nowMs) {
+    const dose = (await doses(day)).find(({ reminderId }) => reminderId === id)!;
+    await (act === "undo" ? store.remove("doses", dose.records[0]!) : store.save("doses", doseDraft(dose, act, atMs)));
     await phone.settle();
   }
 

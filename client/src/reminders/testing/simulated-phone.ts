@@ -60,6 +60,7 @@ export class SimulatedPhone {
       isInFront: () => this.isInFront,
       now,
       timeZone: () => this.timeZone,
+      uses12HourClock: () => false,
     });
     const unwatch = reminders.watch(this.store);
     const app: RunningApp = {

@@ -1,4 +1,5 @@
 import { Refusal } from "@senior-pet-care/core";
+import { summariseMedicines } from "@senior-pet-care/core";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
 import { MediaStream } from "react-native-webrtc";
@@ -13,6 +14,7 @@ import { consultationsApi } from "@/calls/services";
 import { NO_CALL } from "@/calls/shown-call";
 import { phone, resetPhone, running, setAppState } from "@/calls/testing/call-phone";
 import { consultation, NOW_MS, queueEntry, secondsFromNow, stageCalls } from "@/calls/testing/staged-calls";
+import { doseDraft, reminderDraft } from "@/store/testing/drafts";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { CallStandIns } from "../call-stand-ins/call-stand-ins";
 import { ConsultHistoryScreen } from "../consult-history/consult-history-screen";
@@ -112,13 +114,20 @@ test("a failed call asks again with the same reason, and stays on screen if that
 test("the vet's panel shows each medication's last dose, and is forgotten with the call", async () => {
   const { store } = await signInOnDevice("vet");
   const pet = await store.save("pets", { name: "Biscuit", species: "dog", conditions: "Arthritis" });
-  const rule = { time: "08:00", repeat: "daily", startDate: "2026-01-01" } as const;
-  const reminder = await store.save("reminders", { petId: pet.id, type: "medication", title: "Insulin", ...rule });
-  const medications = [{ reminder, lastGivenAt: "2026-06-10T08:10:00.000Z" }];
+  const reminder = await store.save("reminders", reminderDraft(pet.id));
+  const records = [await store.save("doses", doseDraft(reminder, { date: "2026-06-10", at: "2026-06-10T08:10:00Z" }))];
+  const now = { nowMs: Date.parse("2026-06-10T12:00:00Z"), deviceZone: "UTC" };
+  const medications = summariseMedicines(
+    { reminders: [reminder], records },
+    { from: "2026-05-28", to: "2026-06-10" },
+    now,
+  );
   jest.spyOn(consultationsApi, "brief").mockResolvedValue({ pet, today: "2026-06-10", logs: [], medications });
   const { session } = stageCalls(live());
   renderScreen(CallScreen);
   await screen.findByText("Last given today at 08:10");
+  for (const name of ["9 Jun: Not recorded", "10 Jun: Given"])
+    expect(screen.getByRole("img", { name })).toBeOnTheScreen();
   expect(screen.getAllByText("No log")).toHaveLength(14);
   act(() => session.store.setState({ call: { phase: "over", consultation: consultation({ status: "ended" }) } }));
   await waitFor(() => expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain("Arthritis"));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { today } from "@/store";
 import { startSync } from "@/sync";
+import { reminderDraft } from "@/store/testing/drafts";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { DailyLogScreen } from "./daily-log-screen";
 
@@ -13,17 +14,17 @@ async function scoreAll() {
 }
 
 test("opens on the pet that has no log yet, and saves doses and a medication that was typed but not added", async () => {
+  jest.useFakeTimers({ now: new Date("2026-06-10T08:00:00Z") });
   const { store } = await signInOnDevice();
   const biscuit = await store.save("pets", { name: "Biscuit", species: "dog" });
   const miso = await store.save("pets", { name: "Miso", species: "cat" });
   await store.save("logs", { petId: biscuit.id, date: today(), appetite: 5, mobility: 5, mood: 5 });
-  const rule = { petId: miso.id, time: "00:00", repeat: "daily", startDate: "2020-01-01" } as const;
-  await store.save("reminders", { ...rule, type: "medication", title: "Insulin", dose: "2 units" });
-  await store.save("reminders", { ...rule, type: "appointment", title: "Check-up" });
+  await store.save("reminders", reminderDraft(miso.id));
+  await store.save("reminders", reminderDraft(miso.id, { type: "appointment", title: "Check-up" }));
   renderScreen(DailyLogScreen);
 
   await scoreAll();
-  await press(await screen.findByRole("checkbox", { name: "Insulin · 2 units · 00:00" }));
+  await press(await screen.findByRole("checkbox", { name: "Insulin · 2 units · 08:00" }));
   await screen.findByRole("checkbox", { checked: true });
   expect(screen.getAllByRole("checkbox")).toHaveLength(1);
   fireEvent.changeText(screen.getByLabelText("Other medication"), " Fish oil ");
@@ -36,26 +37,23 @@ test("opens on the pet that has no log yet, and saves doses and a medication tha
     weightKg: 4.5,
     medsGiven: ["Fish oil"],
   });
-  expect(await store.doses({ from: today(), to: today() })).toMatchObject([
-    { label: "Insulin · 2 units · 00:00", status: "given" },
-  ]);
+  expect(await store.doses({ from: today(), to: today() })).toMatchObject([{ title: "Insulin", status: "given" }]);
   expect(await store.log(biscuit.id, today())).toMatchObject({ appetite: 5 });
 });
 
 test("ticking a dose that is hours away asks first", async () => {
   const { store } = await signInOnDevice();
   const { id: petId } = await store.save("pets", { name: "Biscuit", species: "dog" });
-  const rule = { time: "20:00", repeat: "daily", startDate: "2026-01-01" } as const;
-  await store.save("reminders", { ...rule, petId, type: "medication", title: "Insulin" });
+  await store.save("reminders", reminderDraft(petId, { times: { 1: "20:00" } }));
   jest.useFakeTimers({ now: new Date("2026-06-10T08:00:00Z") });
   renderScreen(DailyLogScreen);
 
   await press(await screen.findByRole("checkbox"));
-  await press(screen.getByRole("button", { name: "Cancel" }));
+  await press(await screen.findByRole("button", { name: "Don't record it" }));
   expect(await store.doses({ from: today(), to: today() })).toEqual([]);
 
   await press(screen.getByRole("checkbox"));
-  await press(screen.getByRole("button", { name: "Yes, it was given" }));
+  await press(await screen.findByRole("button", { name: "It was given: record it" }));
   expect(await screen.findByText("Given at 08:00")).toBeOnTheScreen();
 });
 

@@ -1,33 +1,29 @@
-import { doseLabel, HOUR_MS, type Dose } from "@senior-pet-care/core";
+import { isGiven, type Dose } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
-import { recordDose, useNow } from "@/reminders";
-import { doseWords } from "@/screens/today/dose-words";
-import { CheckboxRow, confirm, ErrorState, useAttempt } from "@/ui";
+import { useNow } from "@/reminders";
+import { useNameOf } from "@/reminders/people";
+import { undoRecord } from "@/reminders/undone-doses";
+import { describeRecord, doseWords } from "@/screens/today/dose-words";
+import { GivenTwiceBanner } from "@/screens/today/given-twice-banner";
+import { useDoseActions } from "@/screens/today/use-dose-actions";
+import { CheckboxRow } from "@/ui";
 
 export function DoseCheckbox({ dose }: { dose: Dose }): ReactElement {
   const now = useNow();
-  const { failure, attempt } = useAttempt();
-  const { record, reminder } = dose;
-  const label = record?.label ?? (reminder ? doseLabel(reminder) : "");
-
-  async function tick(): Promise<void> {
-    // Ticking the whole list in the morning would silence the evening's alert.
-    if (dose.at.getTime() - now.nowMs > HOUR_MS) {
-      const message = `${label} is not due yet. Once it is ticked, you will not be reminded of it.`;
-      if (!(await confirm({ title: "Given already?", message, confirmLabel: "Yes, it was given" }))) return;
-    }
-    await recordDose(dose, "given");
-  }
-
+  const nameOf = useNameOf();
+  const { give, run, feedback } = useDoseActions();
+  const { time, state, status } = doseWords(dose, now);
+  const given = dose.records.findLast(isGiven);
   return (
     <>
       <CheckboxRow
-        label={label}
-        hint={doseWords(dose, now).status.label}
-        value={record?.status === "given"}
-        onChange={(isGiven) => attempt(isGiven ? tick : () => recordDose(dose, "unrecorded"))}
+        label={[dose.title, dose.amount, time].filter(Boolean).join(" · ")}
+        hint={dose.records.map((record) => describeRecord(dose, record, now, nameOf)).join(". ") || status.label}
+        value={given !== undefined}
+        onChange={() => (given ? run(() => undoRecord(dose, given)) : give(dose))}
       />
-      {failure && <ErrorState message={failure} />}
+      {state === "twice" && <GivenTwiceBanner dose={dose} />}
+      {feedback}
     </>
   );
 }

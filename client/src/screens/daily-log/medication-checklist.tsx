@@ -1,8 +1,10 @@
-import { doseKey, type CalendarDate } from "@senior-pet-care/core";
+import type { CalendarDate } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { useDosesOfDay } from "@/reminders";
+import { undoneDoses } from "@/reminders/undone-doses";
 import { Button, Card, CheckboxRow, ErrorState, FormTextField, Text } from "@/ui";
 import { DoseCheckbox } from "./dose-checkbox";
 import { withTypedMedication, type CheckedLog, type LogValues } from "./log-form";
@@ -15,7 +17,10 @@ interface MedicationChecklistProps {
 
 export function MedicationChecklist({ form, petId, date }: MedicationChecklistProps): ReactElement {
   const { doses = [], error, retry } = useDosesOfDay(date, petId);
-  const planned = doses.filter(({ reminder }) => reminder?.type !== "appointment");
+  const undone = useStore(undoneDoses);
+  const planned = doses.filter(
+    (dose) => dose.reminder?.type !== "appointment" && (!dose.planned?.isPaused || dose.key in undone),
+  );
   const { value: additions, onChange: setAdditions } = useController({
     control: form.control,
     name: "additions",
@@ -34,7 +39,7 @@ export function MedicationChecklist({ form, petId, date }: MedicationChecklistPr
       {planned.length + additions.length > 0 && (
         <View className="gap-1">
           {planned.map((dose) => (
-            <DoseCheckbox key={doseKey(dose)} dose={dose} />
+            <DoseCheckbox key={dose.key} dose={dose} />
           ))}
           {additions.map(({ label, isGiven }, index) => (
             <CheckboxRow

@@ -1,6 +1,5 @@
 import {
   describeInstant,
-  describeRule,
   formatAge,
   formatWeight,
   isRefusal,
@@ -16,11 +15,11 @@ import { describeError } from "@/api";
 import { briefQuery } from "@/calls/notes/vet-queries";
 import { OFFLINE } from "@/calls/wording";
 import { useSession } from "@/calls/hooks";
-import { deviceTimeZone } from "@/platform/time-zone";
+import { useNow } from "@/reminders";
 import { useWeightUnit } from "@/store";
 import { Banner, Card, ErrorState, formatShortDate, LoadingState, Text } from "@/ui";
 import { EarlierNotes } from "./earlier-notes";
-import { medicinesOf } from "./medicines";
+import { MedicinesCard } from "./medicines-card";
 import { RecentLogs } from "./recent-logs";
 
 function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
@@ -58,32 +57,9 @@ function Summary({ brief, reason }: { brief: PetBrief; reason: string | null }):
   );
 }
 
-function Medications({ medications, nowMs }: Pick<PetBrief, "medications"> & { nowMs: number }): ReactElement {
-  const zone = deviceTimeZone();
-  return (
-    <Card eyebrow="Current medications">
-      {medications.length === 0 && <Text tone="secondary">None recorded</Text>}
-      {medicinesOf(medications).map(({ title, schedules, lastGivenAt }) => (
-        <View key={title}>
-          <Text variant="label">{title}</Text>
-          {schedules.map((reminder) => (
-            <Text key={reminder.id} variant="caption">
-              {[reminder.dose, describeRule(reminder, nowMs, zone), !reminder.enabled && "Reminder off"]
-                .filter(Boolean)
-                .join(" · ")}
-            </Text>
-          ))}
-          <Text variant="caption" tone={lastGivenAt ? "success" : "warning"}>
-            {lastGivenAt ? `Last given ${describeInstant(Date.parse(lastGivenAt), nowMs, zone)}` : "No dose recorded"}
-          </Text>
-        </View>
-      ))}
-    </Card>
-  );
-}
-
 export function PetBriefPanel({ consultation }: { consultation: Consultation }): ReactElement {
   const query = useQuery(briefQuery(consultation.id, useSession()));
+  const now = useNow();
   const loaded = useDeferredValue(query.data);
   if (isRefusal(query.error, "not-found")) {
     return <Banner tone="warning" title="The record is gone" message="The owner may have deleted this pet." />;
@@ -97,12 +73,12 @@ export function PetBriefPanel({ consultation }: { consultation: Consultation }):
     <>
       {(query.isError || query.isPaused) && (
         <Text variant="caption" tone="warning">
-          This is the record as read {describeInstant(readAtMs, readAtMs, deviceTimeZone())}. It updates once the server
-          is back.
+          This is the record as read {describeInstant(readAtMs, { ...now, nowMs: readAtMs })}. It updates once the
+          server is back.
         </Text>
       )}
       <Summary brief={brief} reason={consultation.reason} />
-      <Medications medications={brief.medications} nowMs={readAtMs} />
+      <MedicinesCard brief={brief} nowMs={readAtMs} />
       <EarlierNotes notes={brief.earlierNotes} />
       <RecentLogs logs={brief.logs} today={brief.today} />
     </>

@@ -1,29 +1,37 @@
 import { describeInstant } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useNextReminder, useNow } from "@/reminders";
+import { useNextDose, useNow } from "@/reminders";
+import { useReminders } from "@/store";
 import { Card, ListRow } from "@/ui";
 
+function NextDose({ petId }: { petId: string }): ReactElement {
+  const now = useNow();
+  const nextDose = useNextDose();
+  const { data: reminders } = useReminders(petId);
+  if (!nextDose || !reminders) return <ListRow icon="alarm-outline" tone="muted" label="Loading…" />;
+  const [next] = reminders.flatMap((reminder) => nextDose(reminder) ?? []).sort((a, b) => a.atMs - b.atMs);
+  return next ? (
+    <ListRow
+      icon="alarm-outline"
+      label={[next.title, next.amount].filter(Boolean).join(" · ")}
+      hint={`Due ${describeInstant(next.atMs, now)}`}
+      onPress={() => router.push(`/reminders/${next.reminderId}`)}
+    />
+  ) : (
+    <ListRow
+      icon="add"
+      label="Nothing coming up"
+      hint="Add a reminder"
+      onPress={() => router.push(`/reminders/new?petId=${petId}`)}
+    />
+  );
+}
+
 export function NextReminderCard({ petId }: { petId: string }): ReactElement {
-  const next = useNextReminder(petId);
-  const { nowMs, deviceZone } = useNow();
   return (
     <Card eyebrow="Next reminder" flush>
-      {next ? (
-        <ListRow
-          icon="alarm-outline"
-          label={[next.reminder.title, next.reminder.dose].filter(Boolean).join(" · ")}
-          hint={`Due ${describeInstant(next.at.getTime(), nowMs, deviceZone)}`}
-          onPress={() => router.push(`/today?date=${next.date}&reminderId=${next.reminder.id}`)}
-        />
-      ) : (
-        <ListRow
-          icon="add"
-          label="Nothing coming up"
-          hint="Add a reminder"
-          onPress={() => router.push(`/reminders/new?petId=${petId}`)}
-        />
-      )}
+      <NextDose petId={petId} />
     </Card>
   );
 }

@@ -1,158 +1,180 @@
 import {
+  addCalendarDays,
+  calendarDaysBetween,
   dateField,
-  nextOccurrence,
-  nextStepDates,
-  reminderSchema,
-  ruleProblem,
-  twinsOf,
+  evenlySpacedTimes,
+  FIRST_SLOT,
+  nextStepStart,
+  parseDecimal,
+  REMINDER_TYPES,
+  REPEAT_KINDS,
+  stepSchema,
   wallTimeField,
-  withPlainDigits,
   type CalendarDate,
   type Reminder,
+  type Step,
 } from "@senior-pet-care/core";
 import { z } from "zod";
 
-/** Each time of day is a reminder of its own. Its id is made with the row, so saving twice saves it once. */
 export interface TimeRow {
-  reminderId: string;
+  /** Names the row within the form. It is not a number, which the form would take for an index. */
+  name: string;
   time: string;
 }
 
-export interface ReminderValues extends Pick<Reminder, "petId" | "type" | "title" | "repeat" | "startDate"> {
-  dose: string;
-  times: TimeRow[];
+export interface StepValues extends Pick<Step, "repeat" | "startDate"> {
+  /** True if it starts when the step before ends, whenever that is. `startDate` is then unused. */
+  follows: boolean;
+  endDate: string;
   weekdays: number[];
   intervalDays: string;
-  endDate: string;
+  intervalMonths: string;
+  minGapHours: string;
+  /** True if `amount` is given at every time. Otherwise `doses` says, by row name. */
+  isUniform: boolean;
+  amount: string;
+  doses: Record<string, { isOmitted?: boolean; amount?: string } | undefined>;
+}
+
+export interface ReminderValues extends Pick<
+  Reminder,
+  "id" | "petId" | "type" | "title" | "followUps" | "ringsWhenSilent"
+> {
+  instructions: string;
+  times: TimeRow[];
+  steps: StepValues[];
   timeZone: string;
   /** 0 for no alert ahead. */
   leadMinutes: number;
 }
 
-export const MAX_TIMES = 12;
+export const rowNameOf = (slot: string): string => `slot${slot}`;
+
+/** The slots that a reminder's steps use, in the order of the day. */
+export function usedSlots({ regimen, times }: Pick<Reminder, "regimen" | "times">): string[] {
+  const slots = new Set(regimen.flatMap(({ doses }) => doses.map(({ slot }) => slot)));
+  return [...slots].sort((a, b) => (times[a] ?? "").localeCompare(times[b] ?? ""));
+}
 
 export function valuesOf(reminder: Reminder, deviceZone: string): ReminderValues {
-  const { id, petId, type, title, time, repeat, startDate } = reminder;
+  const { id, petId, type, title, followUps, ringsWhenSilent, regimen } = reminder;
+  const slots = usedSlots(reminder);
+  const steps = regimen.map((step, index): StepValues => {
+    const previous = regimen[index - 1];
+    const doseAt = (slot: string): Step["doses"][number] | undefined => step.doses.find((dose) => dose.slot === slot);
+    const amount = step.doses[0]!.amount;
+    return {
+      repeat: step.repeat,
+      startDate: step.startDate,
+      follows: previous !== undefined && nextStepStart(previous, step) === step.startDate,
+      endDate: step.endDate ?? "",
+      weekdays: step.weekdays ?? [],
+      intervalDays: String(step.intervalDays ?? ""),
+      intervalMonths: String(step.intervalMonths ?? 1),
+      minGapHours: String(step.minGapHours ?? ""),
+      isUniform: step.repeat === "asNeeded" || slots.every((slot) => doseAt(slot)?.amount === amount),
+      amount: amount ?? "",
+      doses: Object.fromEntries(
+        slots.map((slot) => [rowNameOf(slot), { isOmitted: !doseAt(slot), amount: doseAt(slot)?.amount ?? "" }]),
+      ),
+    };
+  });
   return {
-    petId,
-    type,
-    title,
-    repeat,
-    startDate,
-    dose: reminder.dose ?? "",
-    times: [{ reminderId: id, time }],
-    weekdays: reminder.weekdays ?? [],
-    intervalDays: String(reminder.intervalDays ?? ""),
-    endDate: reminder.endDate ?? "",
+    ...{ id, petId, type, title, followUps, ringsWhenSilent, steps },
+    instructions: reminder.instructions ?? "",
+    times: slots.map((slot) => ({ name: rowNameOf(slot), time: reminder.times[slot] ?? "08:00" })),
     timeZone: reminder.timeZone ?? deviceZone,
     leadMinutes: reminder.leadMinutes ?? 0,
   };
 }
 
+export const usualRepeatOf = (type: Reminder["type"]): Step["repeat"] => (type === "appointment" ? "once" : "daily");
+
 export interface Start {
+  id: string;
   petId: string;
   today: CalendarDate;
   deviceZone: string;
-  newId(): string;
 }
 
 /** A link, such as a vet's follow-up, may fill the form in. What makes no sense in it is left out. */
-export function newValues(link: Record<string, unknown>, { petId, today, deviceZone, newId }: Start): ReminderValues {
+export function newValues(link: Record<string, unknown>, { id, petId, today, deviceZone }: Start): ReminderValues {
   const text = z.string().catch("");
-  const type = reminderSchema.shape.type.catch("medication").parse(link.type);
+  const type = z.enum(REMINDER_TYPES).catch("medication").parse(link.type);
+  const step = {
+    repeat: z.enum(REPEAT_KINDS).catch(usualRepeatOf(type)).parse(link.repeat),
+    startDate: dateField.catch(today).parse(link.startDate),
+    follows: false,
+    endDate: "",
+    weekdays: [],
+    intervalDays: "",
+    intervalMonths: "1",
+    minGapHours: "",
+    isUniform: true,
+    amount: text.parse(link.dose),
+    doses: {},
+  };
   return {
+    id,
     petId,
     type,
     title: text.parse(link.title),
-    dose: text.parse(link.dose),
-    times: [{ reminderId: newId(), time: wallTimeField.catch("08:00").parse(link.time) }],
-    repeat: reminderSchema.shape.repeat.catch(type === "appointment" ? "once" : "daily").parse(link.repeat),
-    weekdays: [],
-    intervalDays: "",
-    startDate: dateField.catch(today).parse(link.startDate),
-    endDate: "",
+    instructions: "",
+    times: [{ name: rowNameOf(FIRST_SLOT), time: wallTimeField.catch("08:00").parse(link.time) }],
+    steps: [step],
     timeZone: deviceZone,
     leadMinutes: 0,
+    followUps: 1,
+    ringsWhenSilent: false,
   };
 }
 
-/** The step of a taper that follows `step`, at all of its times. The dose is left for the owner to enter. */
-export function nextStepValues(step: Reminder, all: Reminder[], { deviceZone, newId }: Start): ReminderValues {
-  const times = [...new Set([step, ...twinsOf(step, all)].map(({ time }) => time))].sort();
+/** Text that is no number reads as 0, which every such field refuses with its own message. */
+function numberOf(text: string): number {
+  const parsed = parseDecimal(text);
+  return "value" in parsed ? parsed.value : 0;
+}
+
+/** Each step's rule and dates, unchecked. Fields that its repeat does not use are dropped. */
+export function rulesOf(steps: StepValues[]): Omit<Step, "doses">[] {
+  const rules: Omit<Step, "doses">[] = [];
+  for (const { repeat, follows, startDate, ...step } of steps) {
+    const rule = {
+      repeat,
+      weekdays: repeat === "weekly" ? step.weekdays : null,
+      intervalDays: repeat === "everyN" ? numberOf(step.intervalDays) : null,
+      intervalMonths: repeat === "everyNMonths" ? numberOf(step.intervalMonths) : null,
+      minGapHours: repeat === "asNeeded" && step.minGapHours.trim() ? numberOf(step.minGapHours) : null,
+      endDate: (repeat !== "once" && step.endDate) || null,
+    };
+    const previous = rules.at(-1);
+    const canFollow = previous && stepSchema.omit({ doses: true }).safeParse(previous).success;
+    rules.push({ ...rule, startDate: follows ? (canFollow && nextStepStart(previous, rule)) || "" : startDate });
+  }
+  return rules;
+}
+
+/** A taper's next step: like the last one and as long, with the amounts left for the owner to enter. */
+export function nextStepValues(steps: StepValues[]): StepValues {
+  const last = steps.at(-1)!;
+  const doses = Object.entries(last.doses).map(([name, dose]) => [name, { isOmitted: dose?.isOmitted }]);
+  const next = {
+    ...last,
+    follows: true,
+    endDate: "",
+    amount: "",
+    doses: Object.fromEntries(doses) as StepValues["doses"],
+  };
+  const [previous, own] = rulesOf([...steps, next]).slice(-2);
+  if (!previous?.endDate || !own?.startDate) return next;
   return {
-    ...valuesOf(step, deviceZone),
-    ...nextStepDates(step),
-    dose: "",
-    times: times.map((time) => ({ reminderId: newId(), time })),
+    ...next,
+    endDate: addCalendarDays(own.startDate, calendarDaysBetween(previous.startDate, previous.endDate)),
   };
 }
 
 /** Twelve hours after the first, as for twice-daily insulin. Further times are the owner's to choose. */
 export function suggestTime(times: TimeRow[]): string {
   const first = times.length === 1 ? times[0]?.time : undefined;
-  return first ? `${String((Number(first.slice(0, 2)) + 12) % 24).padStart(2, "0")}${first.slice(2)}` : "";
-}
-
-/** One reminder for each time, unchecked. Fields that the chosen type and repeat do not use are dropped. */
-function rowsOf({ times, ...values }: ReminderValues): unknown[] {
-  const { type, repeat } = values;
-  const interval = withPlainDigits(values.intervalDays);
-  return times.map(({ reminderId, time }) => ({
-    ...values,
-    id: reminderId,
-    time,
-    dose: values.dose.trim() || null,
-    weekdays: repeat === "weekly" ? values.weekdays : null,
-    intervalDays: repeat === "everyN" ? (/^\d+$/.test(interval) ? Number(interval) : 0) : null,
-    endDate: (repeat !== "once" && values.endDate) || null,
-    leadMinutes: (type === "appointment" && values.leadMinutes) || null,
-    // The store stamps the row when it saves it.
-    updatedAt: new Date(0).toISOString(),
-  }));
-}
-
-/** What the form would save so far, for the preview: a missing pet or title does not hide the dates. */
-export function previewOf(values: ReminderValues): Reminder[] {
-  const petId = values.petId || values.times[0]?.reminderId;
-  return rowsOf({ ...values, petId: petId ?? "", title: values.title.trim() || "?" }).flatMap((row) => {
-    const reminder = reminderSchema.safeParse(row).data;
-    return reminder && !ruleProblem(reminder) ? [reminder] : [];
-  });
-}
-
-const SCHEDULE_FIELDS = ["time", "repeat", "weekdays", "intervalDays", "startDate", "endDate"] as const;
-
-function problemsOf(row: unknown, existing: Reminder | undefined, nowMs: number): { field: string; message: string }[] {
-  const { data: reminder, error } = reminderSchema.safeParse(row);
-  if (!reminder) {
-    return error.issues.map(({ path: [field], message }) => ({
-      field: String(field),
-      message: field === "petId" ? "Choose a pet" : message,
-    }));
-  }
-  const problem = ruleProblem(reminder);
-  if (problem) return [problem];
-  // A finished reminder can still have its wording corrected.
-  const isUnchanged =
-    existing?.id === reminder.id && SCHEDULE_FIELDS.every((it) => `${existing[it]}` === `${reminder[it]}`);
-  if (isUnchanged || nextOccurrence(reminder, nowMs, "UTC")) return [];
-  return reminder.repeat === "once"
-    ? [{ field: "time", message: "That time has passed. Choose a later time or date" }]
-    : [{ field: "endDate", message: "Every dose would be in the past. Choose a later end date" }];
-}
-
-export function reminderFormSchema(now: () => number, existing?: Reminder): z.ZodType<Reminder[], ReminderValues> {
-  return z.custom<ReminderValues>().transform((values, context) => {
-    const rows = rowsOf(values);
-    rows.forEach((row, index) => {
-      const problems = problemsOf(row, existing, now());
-      if (values.times.findIndex(({ time }) => time === values.times[index]?.time) < index) {
-        problems.push({ field: "time", message: "This time is listed already" });
-      }
-      for (const { field, message } of problems) {
-        context.addIssue({ code: "custom", message, path: field === "time" ? ["times", index, "time"] : [field] });
-      }
-    });
-    return context.issues.length > 0 ? z.NEVER : rows.map((row) => reminderSchema.parse(row));
-  });
+  return first ? evenlySpacedTimes(first, 12)[1]! : "";
 }

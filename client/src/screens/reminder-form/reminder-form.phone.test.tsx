@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { system } from "@/reminders/testing/jest-expo";
 import { startWithInsulin } from "@/reminders/testing/jest-scene";
 import { renderScreen } from "@/testing/render-screen";
@@ -17,7 +18,13 @@ test("a filled-in form saves twice-daily doses, and asks for the permission then
   await press("Save");
   await waitFor(() => expect(screen).toHavePathname("/reminders"));
   const saved = (await store.reminders()).filter(({ title }) => title === "Gabapentin");
-  expect(saved).toMatchObject(["08:00", "20:00"].map((time) => ({ time, dose: "50 mg", timeZone: "UTC" })));
+  expect(saved).toMatchObject([
+    {
+      times: { 1: "08:00", 2: "20:00" },
+      regimen: [{ doses: [{ amount: "50 mg" }, { amount: "50 mg" }] }],
+      timeZone: "UTC",
+    },
+  ]);
   await waitFor(() => expect(system.permission).toBe("granted"));
 });
 
@@ -28,4 +35,13 @@ test("an edit without a title is refused beside the field", async () => {
   await press("Save");
   expect(await screen.findByText("Enter a title")).toBeOnTheScreen();
   expect(await store.reminders()).toEqual([insulin]);
+});
+
+test("Android can ring when silent, and iOS says that it cannot", async () => {
+  const { insulin } = await startWithInsulin();
+  renderScreen(EditReminderScreen, { url: `/reminders/${insulin.id}`, route: "reminders/[id]" });
+  if (Platform.OS === "ios") return expect(await screen.findByText(/^The mute switch/)).toBeOnTheScreen();
+  fireEvent.press(await screen.findByRole("switch", { name: "Ring even when the phone is silent" }));
+  await press("Save");
+  await waitFor(() => expect(system.effectsOf([...system.stored.values()][0]).ringsWhenSilent).toBe(true));
 });

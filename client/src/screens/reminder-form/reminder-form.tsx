@@ -1,26 +1,31 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { REMINDER_TYPES, type Pet, type Reminder } from "@senior-pet-care/core";
-import { router } from "expo-router";
+import { MAX_STEPS, REMINDER_TYPES, type Pet, type Reminder } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useFieldArray, useForm, useWatch } from "react-hook-form";
+import { currentNow } from "@/reminders/use-now";
 import {
   Banner,
   Button,
+  Card,
   ErrorState,
-  FormSegmentedControl,
   FormSelectField,
   FormTextField,
   goBack,
+  IconButton,
   Screen,
+  SegmentedControl,
   Text,
   useAttempt,
   useLeaveGuard,
 } from "@/ui";
 import { REMINDER_TYPE_LOOKS } from "../reminders/reminder-types";
-import { reminderFormSchema, type ReminderValues } from "./form-values";
-import { saveReminders } from "./save-reminders";
-import { ScheduleFields } from "./schedule-fields";
+import { AlertFields } from "./alert-fields";
+import { reminderFormSchema, type Checked } from "./form-schema";
+import { nextStepValues, usualRepeatOf, type ReminderValues } from "./form-values";
+import { saveReminder } from "./save-reminder";
 import { SchedulePreview } from "./schedule-preview";
+import { StepFields } from "./step-fields";
+import { TimeFields } from "./time-fields";
 
 interface ReminderFormProps {
   title: string;
@@ -28,38 +33,46 @@ interface ReminderFormProps {
   pets: Pet[];
   initialValues(): ReminderValues;
   existing?: Reminder;
-  note?: string;
 }
 
 const TYPES = REMINDER_TYPES.map((value) => ({ value, label: REMINDER_TYPE_LOOKS[value].label }));
-const EXAMPLES = {
-  medication: { title: "Insulin", dose: "2 units" },
-  treatment: { title: "Fluids", dose: "100 ml" },
-  appointment: { title: "Blood test", dose: "No breakfast" },
-};
+const EXAMPLES = { medication: "Insulin", treatment: "Fluids", appointment: "Blood test" };
 
-export function ReminderForm({ title, pets, initialValues, existing, note }: ReminderFormProps): ReactElement {
+function firstMessage(errors: unknown): string | undefined {
+  if (typeof errors !== "object" || errors === null) return undefined;
+  if ("message" in errors && typeof errors.message === "string") return errors.message;
+  return Object.values(errors).map(firstMessage).find(Boolean);
+}
+
+export function ReminderForm({ title, pets, initialValues, existing }: ReminderFormProps): ReactElement {
+  // Only what differs from this is saved, so an edit that arrives while the form is open is not undone.
+  const [opened] = useState(existing ?? null);
   const [defaultValues] = useState(initialValues);
-  const { control, handleSubmit, formState } = useForm<ReminderValues, unknown, Reminder[]>({
-    resolver: zodResolver(reminderFormSchema(Date.now, existing)),
+  const { control, handleSubmit, formState, setValue, getValues } = useForm<ReminderValues, unknown, Checked>({
+    resolver: zodResolver(reminderFormSchema(currentNow, opened)),
     defaultValues,
   });
-  const [type, repeat, endDate] = useWatch({ control, name: ["type", "repeat", "endDate"] });
+  const { fields: stepFields, append, remove } = useFieldArray({ control, name: "steps" });
+  const [type, steps] = useWatch({ control, name: ["type", "steps"] });
   const { failure, attempt } = useAttempt("The reminder could not be saved. Try again.");
   const leave = useLeaveGuard(formState.isDirty);
+  const hasAlerts = steps.some(({ repeat }) => repeat !== "asNeeded");
+  const canAddStep = type !== "appointment" && steps.at(-1)?.repeat !== "once" && steps.length < MAX_STEPS;
 
-  const saveThen = (navigate: (saved: Reminder[]) => void): (() => Promise<void>) =>
-    handleSubmit((rows) =>
-      attempt(async () => {
-        if (await saveReminders(rows)) leave(() => navigate(rows));
-      }),
-    );
-  const save = saveThen(() => goBack("/reminders"));
-  const addNextStep = saveThen(([step]) => router.replace({ pathname: "/reminders/new", params: { after: step?.id } }));
+  function changeType(next: Reminder["type"]): void {
+    const isRepeatUnchosen = !opened && steps.length === 1 && steps[0]?.repeat === usualRepeatOf(type);
+    if (isRepeatUnchosen) setValue("steps.0.repeat", usualRepeatOf(next));
+    setValue("type", next, { shouldDirty: true });
+  }
+
+  const save = handleSubmit((checked) =>
+    attempt(async () => {
+      if (await saveReminder(checked, opened)) leave(() => goBack("/reminders"));
+    }),
+  );
 
   // A phone's pickers take no focus, so the first problem is also named where the owner has just tapped.
-  const { times, ...fieldErrors } = formState.errors;
-  const firstProblem = [...Object.values(fieldErrors), times?.find?.(Boolean)?.time].find(Boolean)?.message;
+  const firstProblem = firstMessage(formState.errors);
   const footer = (
     <>
       {failure && <ErrorState message={failure} />}
@@ -75,10 +88,16 @@ export function ReminderForm({ title, pets, initialValues, existing, note }: Rem
       back="/reminders"
       footer={footer}
     >
-      {note && <Banner tone="secondary" message={note} />}
-      {existing?.enabled === false && (
-        <Banner tone="secondary" message="This reminder is off. Switch it on in Reminders." />
-      )}
+      {existing &&
+        existing.updatedAt !== opened?.updatedAt &&
+        !formState.isSubmitting &&
+        !formState.isSubmitSuccessful && (
+          <Banner
+            tone="warning"
+            message="This reminder has just been changed elsewhere. Only what you change here is saved."
+          />
+        )}
+      {opened && <Text variant="caption">A change acts from now on. Earlier doses stay as they were.</Text>}
       {pets.length > 1 && (
         <FormSelectField
           control={control}
@@ -87,29 +106,48 @@ export function ReminderForm({ title, pets, initialValues, existing, note }: Rem
           options={pets.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <FormSegmentedControl control={control} name="type" label="Type" options={TYPES} />
-      <FormTextField control={control} name="title" label="Title" placeholder={`Like “${EXAMPLES[type].title}”`} />
-      <FormTextField
-        control={control}
-        name="dose"
-        label={type === "appointment" ? "Details (optional)" : "Dose (optional)"}
-        placeholder={`Like “${EXAMPLES[type].dose}”`}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <SegmentedControl label="Type" options={TYPES} value={type} onChange={changeType} />
+      <FormTextField control={control} name="title" label="Title" placeholder={`Like “${EXAMPLES[type]}”`} />
+      {hasAlerts && <TimeFields control={control} />}
 
-      <ScheduleFields control={control} />
-
-      <SchedulePreview control={control} />
-      {type !== "appointment" && repeat !== "once" && endDate !== "" && (
+      {stepFields.map(({ id }, index) => (
+        <Card
+          key={id}
+          eyebrow={stepFields.length > 1 ? `Step ${index + 1}` : undefined}
+          aside={
+            index > 0 && (
+              <IconButton
+                icon="trash-outline"
+                tone="muted"
+                label={`Remove step ${index + 1}`}
+                onPress={() => remove(index)}
+                className="-m-3"
+              />
+            )
+          }
+        >
+          <StepFields control={control} index={index} />
+        </Card>
+      ))}
+      {canAddStep && (
         <Button
-          label="Save and add next step"
+          label="Add next step"
           icon="trending-down"
           variant="outline"
-          disabled={formState.isSubmitting}
-          onPress={addNextStep}
+          onPress={() => append(nextStepValues(getValues("steps")), { shouldFocus: false })}
         />
       )}
+
+      <FormTextField
+        control={control}
+        name="instructions"
+        label="Instructions (optional)"
+        placeholder="Like “With food”"
+        multiline
+        numberOfLines={2}
+      />
+      {hasAlerts && <AlertFields control={control} />}
+      {hasAlerts && <SchedulePreview control={control} opened={opened} />}
     </Screen>
   );
 }

@@ -1,56 +1,39 @@
-import { clocksAgree, doseKey, nextOccurrence, wallClockAt, type Reminder } from "@senior-pet-care/core";
+import { clocksAgree, nextDoses, wallClockAt, type Reminder } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { useNow, useSettledDoses } from "@/reminders";
-import { useReminders, useToday } from "@/store";
-import { Banner, Card, formatDay, Text } from "@/ui";
-import { previewOf, type ReminderValues } from "./form-values";
-import { describeOverlap, overlapsAfter } from "./save-reminders";
-import type { FieldsProps } from "./schedule-fields";
+import { useToday } from "@/store";
+import { Card, formatDay, Text } from "@/ui";
+import { timeHere } from "../today/dose-words";
+import { previewOf } from "./form-schema";
+import type { ReminderValues } from "./form-values";
+import type { FieldsProps } from "./time-fields";
 
 const PREVIEW_COUNT = 4;
 
-export function SchedulePreview({ control }: FieldsProps): ReactElement {
-  const { nowMs, deviceZone } = useNow();
+export function SchedulePreview({ control, opened }: FieldsProps & { opened: Reminder | null }): ReactElement {
+  const now = useNow();
   const today = useToday();
-  const settled = useSettledDoses();
-  const rows = useWatch({ control, compute: (values: ReminderValues) => previewOf(values) });
-  const overlaps = overlapsAfter(rows, useReminders().data ?? [], today);
-
-  function nextInstants(row: Reminder, afterMs: number, count: number): number[] {
-    const isSettled = (date: string): boolean => settled.has(doseKey({ reminderId: row.id, date }));
-    const atMs = count > 0 ? nextOccurrence(row, afterMs, deviceZone, isSettled)?.at.getTime() : undefined;
-    return atMs === undefined ? [] : [atMs, ...nextInstants(row, atMs, count - 1)];
-  }
-  const instants = [...new Set(rows.flatMap((row) => nextInstants(row, nowMs, PREVIEW_COUNT)))].sort((a, b) => a - b);
-  const here = clocksAgree(nowMs, rows[0]?.timeZone ?? deviceZone, deviceZone) ? "" : " here";
-
+  const settled = useSettledDoses() ?? new Set();
+  const reminder = previewOf(useWatch({ control }) as ReminderValues, opened, now);
+  const doses = reminder ? nextDoses(reminder, settled, now, PREVIEW_COUNT) : [];
+  const whyNone = reminder?.enabled ? "None: no dose is left." : "None while this reminder is paused.";
   return (
-    <>
-      {overlaps.length > 0 && (
-        <Banner
-          tone="warning"
-          title="This overlaps another reminder"
-          message={overlaps.map((overlap) => describeOverlap(overlap, today)).join(" ")}
-        />
-      )}
-      <Card eyebrow="Next alerts">
-        {instants.slice(0, PREVIEW_COUNT).map((atMs) => {
-          const { date, time } = wallClockAt(atMs, deviceZone);
-          return (
-            <View key={atMs} className="flex-row flex-wrap justify-between gap-x-3">
-              <Text>{formatDay(date, today)}</Text>
-              <Text variant="label" tone="teal">{`${time}${here}`}</Text>
-            </View>
-          );
-        })}
-        {instants.length === 0 && (
-          <Text tone="secondary">
-            {rows.length > 0 ? "None: these dates have passed." : "Complete the schedule to see its dates."}
+    <Card eyebrow="Next alerts">
+      {doses.map(({ atMs, amount, slot, timeZone }) => (
+        <View key={`${atMs} ${slot}`} className="flex-row flex-wrap justify-between gap-x-3">
+          <Text className="shrink">
+            {[formatDay(wallClockAt(atMs, now.deviceZone).date, today), amount].filter(Boolean).join(" · ")}
           </Text>
-        )}
-      </Card>
-    </>
+          <Text variant="label" tone="teal">
+            {timeHere(atMs, now) + (clocksAgree(atMs, timeZone, now.deviceZone) ? "" : " here")}
+          </Text>
+        </View>
+      ))}
+      {doses.length === 0 && (
+        <Text tone="secondary">{reminder ? whyNone : "Complete the schedule to see its dates."}</Text>
+      )}
+    </Card>
   );
 }

@@ -52,7 +52,7 @@ export function AlertProblemBanner(): ReactElement | null {
         tone="danger"
         icon="notifications-off-outline"
         title="Reminder alerts are off"
-        message="The Reminders category is turned off in this phone's notification settings."
+        message="A category for reminders is off or silent in this phone's notification settings."
         action={linkTo(openAlertChannelSettings, "Open notification settings")}
       />
     );

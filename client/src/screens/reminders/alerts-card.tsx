@@ -10,9 +10,9 @@ import { Button, Card, ErrorState, Icon, Text, useAttempt } from "@/ui";
 
 /** Says how far alerts can be relied on if the app is left closed. */
 export function ReachNote(): ReactElement | null {
-  const { nowMs, deviceZone } = useNow();
+  const now = useNow();
   const { reach, nextAtMs, access } = useStore(reminders.state);
-  const when = (atMs: number): string => describeInstant(atMs, nowMs, deviceZone);
+  const when = (atMs: number): string => describeInstant(atMs, now);
   const isAllowed = access?.permission === "granted";
   let note =
     reach &&

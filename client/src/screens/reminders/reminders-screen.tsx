@@ -1,32 +1,38 @@
-import type { Pet, Reminder } from "@senior-pet-care/core";
+import { isRunning, stepOn, timedDoses, todayOf, type Pet, type Reminder } from "@senior-pet-care/core";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { useNextAlert, useNow } from "@/reminders";
+import { useHousehold, useNextDose, useNow } from "@/reminders";
+import { SyncLine } from "@/screens/sync-status/sync-line";
 import { usePets, useReminders } from "@/store";
 import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen, Screenful } from "@/ui";
 import { AlertProblemBanner } from "./alert-banners";
 import { ReachNote, TestAlertCard } from "./alerts-card";
+import { ClashBanner } from "./clash-banner";
+import { JoinOffer } from "./join-offer";
 import { ReminderRow } from "./reminder-row";
 import { TravelPrompt } from "./travel-prompt";
 
 const addReminder = (petId?: string): void =>
   router.push({ pathname: "/reminders/new", params: petId ? { petId } : {} });
 
-function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): ReactElement {
+function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): ReactElement | null {
   const now = useNow();
-  const nextAlert = useNextAlert();
-  const rows = reminders.map((reminder) => ({ reminder, next: nextAlert(reminder) }));
+  const nextDose = useNextDose();
+  const { data: household } = useHousehold();
+  if (!nextDose || !household) return null;
   // Switching one off leaves it under the owner's thumb; only finished courses sink.
-  const rank = ({ reminder, next }: (typeof rows)[number]): number => Number(reminder.enabled && !next);
-  const place = ({ reminder }: (typeof rows)[number]): string => `${reminder.time} ${reminder.startDate}`;
+  const place = (reminder: Reminder): string => {
+    const [first] = timedDoses(stepOn(reminder.regimen, todayOf(reminder, now)), reminder.times);
+    return `${Number(!isRunning(reminder, now))} ${first?.time ?? "24:00"} ${reminder.title}`;
+  };
   return (
     <Card flush eyebrow={pet.name}>
-      {rows
-        .sort((a, b) => rank(a) - rank(b) || place(a).localeCompare(place(b)))
-        .map((row) => (
-          <ReminderRow key={row.reminder.id} {...row} {...now} />
+      {[...reminders]
+        .sort((a, b) => place(a).localeCompare(place(b)))
+        .map((reminder) => (
+          <ReminderRow key={reminder.id} reminder={reminder} next={nextDose(reminder)} history={household} />
         ))}
-      {rows.length === 0 && (
+      {reminders.length === 0 && (
         <ListRow icon="add" label={`Add one for ${pet.name}`} onPress={() => addReminder(pet.id)} />
       )}
     </Card>
@@ -56,14 +62,10 @@ function ReminderList({ pets, reminders, only }: { pets: Pet[]; reminders: Remin
   }
   return (
     <>
-      <Card flush>
-        <ListRow
-          icon="checkmark-done-outline"
-          label="Today"
-          hint="What is due, and what was given"
-          onPress={() => router.push("/today")}
-        />
-      </Card>
+      {reminders.map((reminder) => (
+        <ClashBanner key={reminder.id} reminder={reminder} />
+      ))}
+      <JoinOffer />
       <Screenful count={3}>
         {(only ? [only] : pets).map((pet) => (
           <PetReminders key={pet.id} pet={pet} reminders={reminders.filter(({ petId }) => petId === pet.id)} />
@@ -84,6 +86,7 @@ export function RemindersScreen(): ReactElement {
   const add = <Button label="Add" accessibilityLabel="Add reminder" icon="add" onPress={() => addReminder(only?.id)} />;
   return (
     <Screen title="Reminders" subtitle={only && `For ${only.name}`} action={pets.data?.length ? add : undefined}>
+      <SyncLine />
       <AlertProblemBanner />
       <TravelPrompt canReopen />
       <ReachNote />

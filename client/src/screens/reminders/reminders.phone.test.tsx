@@ -28,7 +28,7 @@ test("lists a reminder, says how far its alerts reach, and cancels them with its
   expect(await screen.findByText(/^Alerts are set until/)).toBeOnTheScreen();
   expect(system.stored.size).toBe(Platform.OS === "ios" ? 60 : 490);
 
-  await act(async () => fireEvent.press(screen.getByRole("switch", { name: "Insulin at 08:00" })));
+  await act(async () => fireEvent.press(screen.getByRole("switch", { name: "Insulin" })));
   await waitFor(() => expect(system.stored.size).toBe(0));
   await press("Send a test alert");
   await waitFor(() => expect([...system.stored.keys()]).toEqual(["reminder/test"]));

@@ -1,34 +1,71 @@
-import { describeInstant, remindersAway, travelChoices, zoneName, type TravelOutcome } from "@senior-pet-care/core";
+import {
+  describeInstant,
+  GAP_LOOKBACK_DAYS,
+  remindersAway,
+  travelChoices,
+  zoneName,
+  type Gap,
+} from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useNow, useSettledDoses } from "@/reminders";
+import { useDoseHistory, useNow } from "@/reminders";
+import { sinceDaysAgo } from "@/reminders/history";
 import { homeTimeKeptInPreference } from "@/reminders/preferences";
-import { currentStore, usePets, usePreference, useReminders } from "@/store";
+import { currentStore, usePets, usePreference, useReminders, useToday } from "@/store";
 import { Banner, Button, ErrorState, formatDuration, Text, useAttempt } from "@/ui";
 
-function Outcome({ label, nextAtMs, gapMs }: TravelOutcome & { label: string }): ReactElement {
-  const { nowMs, deviceZone } = useNow();
+function Outcome({ label, next, gapMs }: Gap & { label: string }): ReactElement {
+  const now = useNow();
   return (
     <View className="grow basis-28">
       <Text variant="caption">{label}</Text>
       {gapMs !== null && <Text variant="title">{`${formatDuration(gapMs)} gap`}</Text>}
       <Text variant="caption" tone="main">
-        {nextAtMs === null ? "No dose is left" : `Next: ${describeInstant(nextAtMs, nowMs, deviceZone)} here`}
+        {next ? `Next: ${describeInstant(next.atMs, now)} here` : "No dose is left"}
       </Text>
     </View>
   );
 }
 
+function Choices({ home, local }: { home: string; local: string }): ReactElement[] {
+  const now = useNow();
+  const pets = usePets().data ?? [];
+  const { data: history } = useDoseHistory(sinceDaysAgo(useToday(), GAP_LOOKBACK_DAYS));
+  return (history ? travelChoices(history, now) : []).map(({ reminder, before, after, unmoved }) => (
+    <View key={reminder.id} className="gap-1 rounded-lg bg-card p-3">
+      <Text variant="label">
+        {pets.find(({ id }) => id === reminder.petId)?.name}: {reminder.title}
+      </Text>
+      {unmoved.map(({ atMs }) => (
+        <Text
+          key={atMs}
+          variant="caption"
+        >{`Either way, a dose is first due ${describeInstant(atMs, now)} here.`}</Text>
+      ))}
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2">
+        <Outcome label={`On ${home}`} {...before} />
+        <Outcome label={`On ${local}`} {...after} />
+      </View>
+      {after.verdict && (
+        <Text tone="warning">
+          {after.verdict === "short"
+            ? `On ${local} two doses come much closer together than usual.`
+            : `On ${local} no dose is due, and nothing alerts, for much longer than usual.`}
+        </Text>
+      )}
+    </View>
+  ));
+}
+
 /** Asks once a trip which clocks the doses follow. With `canReopen`, an owner who kept home time can think again. */
 export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): ReactElement | null {
-  const { nowMs, deviceZone } = useNow();
+  const now = useNow();
+  const { deviceZone } = now;
   const all = useReminders().data ?? [];
-  const pets = usePets().data ?? [];
-  const settled = useSettledDoses();
   const [keptIn, setKeptIn] = usePreference(homeTimeKeptInPreference);
   const { failure, attempt } = useAttempt();
 
-  const away = remindersAway(all, nowMs, deviceZone);
+  const away = remindersAway(all, now);
   if (!away.some(({ enabled }) => enabled)) return null;
   const [homeName, ...otherHomes] = new Set(away.map(({ timeZone }) => zoneName(timeZone ?? deviceZone)));
   const home = `${otherHomes.length > 0 ? "home" : homeName} time`;
@@ -41,7 +78,7 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
     ) : null;
   }
 
-  const followDevice = (): Promise<unknown> =>
+  const followDevice = (): Promise<void> =>
     currentStore().saveAll(async ({ save }) => {
       for (const { id, petId } of away) await save("reminders", { id, petId, timeZone: deviceZone });
     });
@@ -51,22 +88,9 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
       tone="warning"
       icon="airplane-outline"
       title={`This device is on ${local}`}
-      message={`Doses stay on ${home} until you choose. Ask your vet before shortening the gap between doses.`}
+      message={`Doses stay on ${home} until you choose. Ask your vet before changing the gap between doses.`}
     >
-      {travelChoices(all, settled, nowMs, deviceZone).map((choice) => (
-        <View key={choice.reminder.id} className="gap-1 rounded-lg bg-card p-3">
-          <Text variant="label">
-            {pets.find(({ id }) => id === choice.reminder.petId)?.name}: {choice.reminder.title}
-          </Text>
-          <View className="flex-row flex-wrap gap-x-3 gap-y-2">
-            <Outcome label={`On ${home}`} {...choice.home} />
-            <Outcome label={`On ${local}`} {...choice.local} />
-          </View>
-          {choice.passesOverDose && (
-            <Text tone="warning">{`On ${local} one dose has passed already, and would not alert.`}</Text>
-          )}
-        </View>
-      ))}
+      <Choices home={home} local={local} />
       {failure && <ErrorState message={failure} />}
       <Button label={`Keep ${home}`} onPress={() => attempt(() => setKeptIn(deviceZone))} />
       <Button label={`Use ${local}`} variant="outline" onPress={() => attempt(followDevice)} />

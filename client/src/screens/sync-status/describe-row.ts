@@ -1,5 +1,5 @@
 import {
-  describeRule,
+  describeStep,
   doseLabel,
   formatWeight,
   METRIC_LABELS,
@@ -8,6 +8,7 @@ import {
   type WeightUnit,
 } from "@senior-pet-care/core";
 import { deviceTimeZone } from "@/platform/time-zone";
+import { currentNow } from "@/reminders/use-now";
 import type { RefusedChange } from "@/store";
 import { formatDate, formatDateTime } from "@/ui";
 
@@ -49,7 +50,11 @@ export function describeRow(
     case "reminders":
       return {
         title: `Reminder for ${petName}`,
-        lines: [doseLabel(row), describeRule(row, Date.now(), deviceTimeZone())],
+        lines: [
+          row.title,
+          ...row.regimen.map((step) => describeStep(step, row, currentNow())),
+          ...labelled("Instructions", row.instructions),
+        ],
       };
     case "logs":
       return {
@@ -65,7 +70,7 @@ export function describeRow(
       const when = row.at === null ? "" : `, ${formatDateTime(row.at, deviceTimeZone())}`;
       return {
         title: `${petName}'s dose of ${formatDate(row.date)}`,
-        lines: [row.label, `Marked ${row.status}${when}`],
+        lines: [doseLabel(row), `Marked ${row.status}${when}`, ...labelled("Reason", row.reason)],
       };
     }
   }

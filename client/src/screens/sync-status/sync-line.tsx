@@ -11,14 +11,14 @@ import { useRefusedChanges } from "./use-refused-changes";
 
 /** For every screen that shows doses. It is always present, so that a save never makes the screen jump. */
 export function SyncLine(): ReactElement {
-  const { nowMs, deviceZone } = useNow();
+  const now = useNow();
   const checkedMs = useLastCheckedMs();
   const { icon, text, isStale } = summarizeSync({
     isOnline: useOnline(),
     activity: useSyncActivity(),
     waiting: useStoreQuery(["sync"], ["waiting"], (store) => store.waitingCount()).data ?? 0,
     refused: useRefusedChanges().length,
-    lastChecked: checkedMs === null ? null : describeInstant(checkedMs, nowMs, deviceZone),
+    lastChecked: checkedMs === null ? null : describeInstant(checkedMs, now),
   });
   const tone = isStale ? "warning" : "muted";
   return (

@@ -1,76 +1,135 @@
 import type { Dose, DoseRecord } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { recordDose } from "@/reminders";
-import type { Now } from "@/reminders/use-now";
-import { Button, ErrorState, Icon, Text, useAttempt } from "@/ui";
-import { DoseTimeDialog } from "./dose-time-dialog";
-import { doseWords, isAboutNow } from "./dose-words";
+import { useNow } from "@/reminders";
+import { useNameOf } from "@/reminders/people";
+import { undoRecord } from "@/reminders/undone-doses";
+import { Button, Icon, Text } from "@/ui";
+import { DoseDetailsDialog } from "./dose-dialogs";
+import { describeRecord, doseWords, STATE_LOOKS, type StateLook } from "./dose-words";
+import { GivenTwiceBanner } from "./given-twice-banner";
+import { correctRecord, skipDose } from "./record-dose";
+import { useDoseActions, type DoseActions } from "./use-dose-actions";
+
+function Status({ label, tone, icon }: StateLook): ReactElement {
+  return (
+    <View className="flex-row items-center gap-1.5" role="status">
+      <Icon name={icon} tone={tone} />
+      <Text variant="label" tone={tone} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+interface RecordLineProps extends Pick<DoseActions, "run"> {
+  dose: Dose;
+  record: DoseRecord;
+  name: string;
+}
+
+function RecordLine({ dose, record, name, run }: RecordLineProps): ReactElement {
+  const [isEditing, setIsEditing] = useState(false);
+  const label = describeRecord(dose, record, useNow(), useNameOf());
+  const note = [dose.records.length > 1 && record.status === "given" && record.amount, record.reason].filter(Boolean);
+  const edit = record.status === "skipped" && !record.reason ? "Add reason" : record.at ? "Edit" : "Add time";
+  return (
+    <View className="flex-row flex-wrap items-center justify-between">
+      <View className="shrink gap-0.5">
+        <Status {...STATE_LOOKS[record.status]} label={label} />
+        {note.length > 0 && <Text variant="caption">{note.join(" · ")}</Text>}
+      </View>
+      <View className="-mr-4 ml-auto shrink flex-row flex-wrap">
+        <Button
+          label={edit}
+          accessibilityLabel={`${edit}: ${name}`}
+          variant="ghost"
+          onPress={() => setIsEditing(true)}
+        />
+        <Button
+          label="Undo"
+          accessibilityLabel={`Undo: ${name}`}
+          variant="ghost"
+          onPress={() => run(() => undoRecord(dose, record))}
+        />
+      </View>
+      {isEditing && (
+        <DoseDetailsDialog
+          title={record.status === "given" ? "Correct this dose" : "Why was it skipped?"}
+          dose={dose}
+          record={record}
+          onClose={() => setIsEditing(false)}
+          onSave={(correction) => {
+            setIsEditing(false);
+            run(() => correctRecord(dose, record, correction));
+          }}
+        />
+      )}
+    </View>
+  );
+}
 
 interface DoseRowProps {
   dose: Dose;
   petName: string;
-  now: Now;
-  hasAlerted: boolean;
-  /** False on a day that has not come. */
-  canRecord: boolean;
+  cameDue?: boolean;
 }
 
-export function DoseRow({ dose, petName, now, hasAlerted, canRecord }: DoseRowProps): ReactElement {
-  const { failure, attempt } = useAttempt();
-  const [isEditingTime, setIsEditingTime] = useState(false);
-  const { time, title, details, action, status } = doseWords(dose, now, hasAlerted);
-  const name = `${petName}, ${title}, ${time}`;
-  const record = (next: DoseRecord["status"]) => (): Promise<void> => attempt(() => recordDose(dose, next));
-  // Only a dose whose time is about now stands out: a missed one is never urged.
-  const isNow = isAboutNow(dose, now.nowMs) && !(hasAlerted && dose.at.getTime() > now.nowMs);
+// Only a dose whose time is about now stands out. An overdue one is marked, and never urged.
+const EDGES: Record<string, string> = { due: "border-l-teal bg-teal/[.06]", missed: "border-l-warning" };
+
+export function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): ReactElement {
+  const now = useNow();
+  const { give, run, feedback } = useDoseActions();
+  const { time, details, action, state, status } = doseWords(dose, now, cameDue);
+  const name = `${petName}, ${dose.title}, ${time}`;
+  const isOpen = dose.records.length === 0;
+  const isNow = state === "due" && !(cameDue && dose.atMs > now.nowMs);
+  const tone = state === "paused" || state === "later" ? "secondary" : "main";
 
   return (
-    <View role="group" aria-label={name} className="gap-3 border-b border-line p-4">
-      <View className="flex-row flex-wrap gap-x-4 gap-y-1">
-        <Text variant="title" className="tabular-nums">
-          {time}
-        </Text>
-        <View className="grow basis-40 gap-0.5">
-          <Text variant="title">{title}</Text>
-          <Text tone="secondary">{[petName, ...details].join(" · ")}</Text>
-          <View className="flex-row items-center gap-1.5" role="status">
-            <Icon name={status.icon} tone={status.tone} />
-            <Text variant="label" tone={status.tone} className="shrink">
-              {status.label}
+    <View role="group" aria-label={name} className="border-b border-line">
+      <View className={`gap-2 border-l-4 py-3 pl-3 pr-4 ${EDGES[state] ?? "border-l-transparent"}`}>
+        <View className="flex-row flex-wrap justify-between gap-x-4">
+          <View className="shrink grow basis-40 gap-0.5">
+            <Text variant="title" tone={tone}>
+              {dose.title}
             </Text>
+            <Text tone="secondary">{[petName, ...details].join(" · ")}</Text>
           </View>
+          <Text variant="title" tone={tone} className="tabular-nums">
+            {time}
+          </Text>
         </View>
-      </View>
-      {failure && <ErrorState message={failure} />}
-      {dose.record ? (
-        // Undo does not sit where Given was, so a double tap cannot undo the dose.
-        <View className="-mb-2 flex-row flex-wrap">
-          <Button label="Undo" accessibilityLabel={`Undo: ${name}`} variant="ghost" onPress={record("unrecorded")} />
-          {dose.record.status === "given" && (
-            <Button
-              label="Change time"
-              accessibilityLabel={`Change time: ${name}`}
-              variant="ghost"
-              onPress={() => setIsEditingTime(true)}
-            />
-          )}
-        </View>
-      ) : (
-        canRecord && (
+        {isOpen && Boolean(dose.reminder?.instructions) && state !== "paused" && (
+          <Text variant="caption">{dose.reminder?.instructions}</Text>
+        )}
+        {isOpen && <Status {...status} />}
+        {state === "twice" && <GivenTwiceBanner dose={dose} />}
+        {dose.records.map((record) => (
+          <RecordLine key={record.id} dose={dose} record={record} name={name} run={run} />
+        ))}
+        {feedback}
+        {isOpen && (
           <View className="flex-row flex-wrap gap-3">
-            <Button label="Skip" accessibilityLabel={`Skip: ${name}`} variant="ghost" onPress={record("skipped")} />
+            {state !== "paused" && (
+              <Button
+                label="Skip"
+                accessibilityLabel={`Skip: ${name}`}
+                variant="ghost"
+                onPress={() => run(() => skipDose(dose))}
+              />
+            )}
             <Button
               label={action}
               accessibilityLabel={`${action}: ${name}`}
-              variant={isNow ? "teal" : "outline"}
-              onPress={record("given")}
-              className="grow"
+              variant={isNow ? "teal" : state === "paused" ? "ghost" : "outline"}
+              onPress={() => give(dose)}
+              className={state === "paused" ? "-ml-4" : "grow"}
             />
           </View>
-        )
-      )}
-      {isEditingTime && <DoseTimeDialog dose={dose} onClose={() => setIsEditingTime(false)} />}
+        )}
+      </View>
     </View>
   );
 }

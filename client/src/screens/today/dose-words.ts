@@ -1,67 +1,93 @@
 import {
   describeInstant,
   describePlannedTime,
-  doseLabel,
+  describeTime,
   doseState,
-  HOUR_MS,
   wallClockAt,
   type Dose,
+  type DoseRecord,
   type DoseState,
+  type Now,
 } from "@senior-pet-care/core";
-import type { Now } from "@/reminders/use-now";
+import { byWhom, type NameOf } from "@/reminders/people";
 import type { IconName, Tone } from "@/ui";
+
+export interface StateLook {
+  label: string;
+  tone: Tone;
+  icon: IconName;
+}
+
+/** Each state has a shape of its own, so that colour never carries it alone. */
+export const STATE_LOOKS: Record<DoseState, StateLook> = {
+  later: { label: "Due later", tone: "secondary", icon: "time-outline" },
+  due: { label: "Due now", tone: "teal", icon: "alarm" },
+  missed: { label: "Not recorded", tone: "warning", icon: "help-circle-outline" },
+  given: { label: "Given", tone: "success", icon: "checkmark-circle" },
+  twice: { label: "Given twice", tone: "danger", icon: "warning" },
+  skipped: { label: "Skipped", tone: "secondary", icon: "remove-circle-outline" },
+  paused: { label: "Paused", tone: "muted", icon: "pause" },
+  untracked: { label: "Before this reminder was added", tone: "muted", icon: "ellipse-outline" },
+};
+
+const isAppointment = ({ reminder }: Dose): boolean => reminder?.type === "appointment";
+
+export function timeHere(atMs: number, { deviceZone, hour12 }: Now): string {
+  return describeTime(wallClockAt(atMs, deviceZone).time, hour12);
+}
 
 export interface DoseWords {
   /** On the device's clock. */
   time: string;
-  title: string;
-  /** The dose, and the planned time at home if that differs. */
+  /** The amount, and the planned time at home if that differs. */
   details: string[];
   /** The button that records it. It must not read as if the dose had been given. */
   action: string;
-  status: { label: string; tone: Tone; icon: IconName };
+  state: DoseState;
+  status: StateLook;
 }
 
-const LOOKS: Record<DoseState, Omit<DoseWords["status"], "label">> = {
-  due: { tone: "secondary", icon: "time-outline" },
-  unrecorded: { tone: "warning", icon: "help-circle-outline" },
-  given: { tone: "success", icon: "checkmark-circle" },
-  skipped: { tone: "secondary", icon: "remove-circle-outline" },
-};
-
-export function isAboutNow({ at }: Dose, nowMs: number): boolean {
-  return Math.abs(at.getTime() - nowMs) <= HOUR_MS;
+function statusLabel(dose: Dose, state: DoseState, nowMs: number, cameDue: boolean): string {
+  const isAhead = dose.atMs > nowMs;
+  if (state === "paused" && dose.reminder?.deleted !== false) return "Reminder deleted";
+  if (state !== "due" && state !== "later") return STATE_LOOKS[state].label;
+  if (isAhead && cameDue) return "Was due earlier, not recorded";
+  return isAhead && state === "due" ? "Due soon" : STATE_LOOKS[state].label;
 }
 
-/** `hasAlerted` marks a dose that came due, and was then moved to a time that is still ahead. */
-export function doseWords(dose: Dose, { nowMs, deviceZone }: Now, hasAlerted = false): DoseWords {
-  const { reminder, record } = dose;
-  const state = doseState(dose, nowMs);
-  const planned = wallClockAt(dose.at.getTime(), deviceZone);
-  const verb = reminder?.type === "appointment" ? "Done" : "Given";
-
-  let given = verb;
-  if (record?.at) {
-    const { date, time } = wallClockAt(Date.parse(record.at), deviceZone);
-    given += date === planned.date ? ` at ${time}` : ` ${describeInstant(Date.parse(record.at), nowMs, deviceZone)}`;
-  }
-  const due = hasAlerted ? "Alerted earlier, not recorded" : isAboutNow(dose, nowMs) ? "Due soon" : "Due later";
-  const label = { due, unrecorded: "Not recorded", skipped: "Skipped", given }[state];
-  const words = { time: planned.time, action: `Mark ${verb.toLowerCase()}`, status: { ...LOOKS[state], label } };
-
-  // A record tells what was given then, whatever the reminder says now.
-  if (!reminder || (record && record.label !== doseLabel(reminder))) {
-    return { ...words, title: record?.label ?? "", details: [] };
-  }
-  const atHome = describePlannedTime(reminder, dose.at.getTime(), deviceZone);
+/** `cameDue` marks a dose whose time came on this device, before it heard that the dose had been moved to later. */
+export function doseWords(dose: Dose, now: Now, cameDue = false): DoseWords {
+  const state = doseState(dose, now.nowMs);
+  const time = timeHere(dose.atMs, now);
+  const atHome = dose.planned ? describePlannedTime(dose.planned, now) : time;
   return {
-    ...words,
-    title: reminder.title,
-    details: [reminder.dose ?? "", atHome === reminder.time ? "" : atHome].filter(Boolean),
+    time,
+    details: [dose.amount ?? "", atHome === time ? "" : atHome].filter(Boolean),
+    action: isAppointment(dose) ? "Mark done" : "Mark given",
+    state,
+    status: { ...STATE_LOOKS[state], label: statusLabel(dose, state, now.nowMs, cameDue) },
   };
 }
 
+/** "Given at 08:02", "Given by Anna, yesterday at 22:10". The owner's own records name nobody unless a dose has two. */
+export function describeRecord(dose: Dose, record: DoseRecord, now: Now, nameOf: NameOf): string {
+  const name = nameOf(record.createdBy, record.petId);
+  const by = byWhom(name === "you" && dose.records.length === 1 ? null : name);
+  if (record.status === "skipped") return `Skipped${by}`;
+  const head = `${isAppointment(dose) ? "Done" : "Given"}${by}`;
+  if (!record.at) return `${head}, time not known`;
+  const atMs = Date.parse(record.at);
+  const isSameDay = wallClockAt(atMs, now.deviceZone).date === wallClockAt(dose.atMs, now.deviceZone).date;
+  if (by) return `${head}, ${isSameDay ? timeHere(atMs, now) : describeInstant(atMs, now)}`;
+  return `${head} ${isSameDay ? `at ${timeHere(atMs, now)}` : describeInstant(atMs, now)}`;
+}
+
+/** The planned doses that call for a record, or have one. */
+export function countedDoses(doses: Dose[]): Dose[] {
+  return doses.filter(({ planned }) => planned && !planned.isPaused);
+}
+
 /** "2 of 5 recorded" */
-export function describeProgress(doses: Dose[]): string {
-  return `${doses.filter(({ record }) => record).length} of ${doses.length} recorded`;
+export function describeProgress(counted: Dose[]): string {
+  return `${counted.filter(({ records }) => records.length > 0).length} of ${counted.length} recorded`;
 }

@@ -2,7 +2,10 @@ import {
   addCalendarDays,
   dateField,
   doseKey,
-  plannedInstant,
+  findPlanned,
+  FIRST_SLOT,
+  hasEnded,
+  stepOn,
   wallClockAt,
   type CalendarDate,
   type Dose,
@@ -11,6 +14,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
+import { SyncLine } from "@/screens/sync-status/sync-line";
 import { usePets, useReminders, useToday } from "@/store";
 import {
   Button,
@@ -19,102 +23,122 @@ import {
   ErrorState,
   formatDate,
   formatDay,
+  HeaderShortcut,
   IconButton,
   LoadingState,
   Screen,
   Screenful,
 } from "@/ui";
-import { TravelPrompt } from "../reminders/travel-prompt";
+import { ReminderNotices } from "../reminders/reminder-notices";
+import { AsNeededRow } from "./as-needed-row";
 import { DoseRow } from "./dose-row";
-import { describeProgress } from "./dose-words";
-import { useLastNight } from "./use-last-night";
+import { countedDoses, describeProgress } from "./dose-words";
+import { useEarlierDoses } from "./use-earlier-doses";
 
 const showDay = (date: CalendarDate | undefined): void => router.setParams({ date, reminderId: undefined });
 
-function DoseCard({
-  eyebrow,
-  doses,
-  canRecord,
-}: {
-  eyebrow?: string;
-  doses: Dose[];
-  canRecord: boolean;
-}): ReactElement | null {
-  const now = useNow();
+function DoseCard({ eyebrow, doses }: { eyebrow?: string; doses: Dose[] }): ReactElement | null {
   const pets = usePets().data;
   const settled = useSettledDoses();
   if (doses.length === 0 || !pets) return null;
   return (
     <Card flush eyebrow={eyebrow}>
       <Screenful count={6}>
-        {doses.map((dose) => {
-          const petName = pets.find(({ id }) => id === dose.petId)?.name ?? "";
-          return (
-            <DoseRow
-              key={doseKey(dose)}
-              dose={dose}
-              petName={petName}
-              now={now}
-              hasAlerted={settled.has(doseKey(dose))}
-              canRecord={canRecord}
-            />
-          );
+        {doses.flatMap((dose) => {
+          const pet = pets.find(({ id }) => id === dose.petId);
+          return pet ? <DoseRow key={dose.key} dose={dose} petName={pet.name} cameDue={settled?.has(dose.key)} /> : [];
         })}
       </Screenful>
     </Card>
   );
 }
 
-/**
- * With `reminderId`, `date` is that dose's planned date, and the dose comes first. Without it, `date` is the day
- * shown.
- */
-export function TodayScreen(): ReactElement {
-  const params = useLocalSearchParams<{ date?: string; reminderId?: string }>();
+function EarlierCards({ doses }: { doses: Dose[] }): ReactElement[] {
   const { deviceZone } = useNow();
   const today = useToday();
-  const date = dateField.safeParse(params.date).data ?? today;
-  const opened = useReminders().data?.find(({ id }) => id === params.reminderId);
-  const day = opened ? wallClockAt(plannedInstant(opened, date, deviceZone), deviceZone).date : date;
-  const { doses, error, retry } = useDosesOfDay(day);
-  const lastNight = useLastNight();
+  const dayOf = ({ atMs }: Dose): CalendarDate => wallClockAt(atMs, deviceZone).date;
+  return [...new Set(doses.map(dayOf))]
+    .sort()
+    .map((day) => (
+      <DoseCard key={day} eyebrow={formatDay(day, today)} doses={doses.filter((it) => dayOf(it) === day)} />
+    ));
+}
 
-  const isOpened = (dose: Dose): boolean => dose.reminderId === opened?.id && dose.date === date;
-  const fromAlert = doses?.filter(isOpened) ?? [];
-  const earlier = day === today ? lastNight : [];
+function AsNeededCard(): ReactElement | null {
+  const today = useToday();
+  const pets = usePets().data ?? [];
+  const rows = (useReminders().data ?? []).flatMap((reminder) => {
+    const step = stepOn(reminder.regimen, today);
+    const pet = pets.find(({ id }) => id === reminder.petId);
+    const isOn = reminder.enabled && step.repeat === "asNeeded" && step.startDate <= today && !hasEnded(step, today);
+    return isOn && pet ? <AsNeededRow key={reminder.id} reminder={reminder} step={step} petName={pet.name} /> : [];
+  });
+  return rows.length === 0 ? null : (
+    <Card flush eyebrow="As needed">
+      {rows}
+    </Card>
+  );
+}
+
+/**
+ * With `reminderId` and `slot`, `date` is that dose's planned date, and the dose comes first. Without them, `date` is
+ * the day shown.
+ */
+export function TodayScreen(): ReactElement {
+  const params = useLocalSearchParams<{ date?: string; reminderId?: string; slot?: string }>();
+  const now = useNow();
+  const today = useToday();
+  const date = dateField.safeParse(params.date).data ?? today;
+  const ref = { reminderId: params.reminderId ?? "", slot: params.slot ?? FIRST_SLOT, date };
+  const opened = findPlanned(useReminders().data ?? [], ref, now);
+  const day = opened ? wallClockAt(opened.atMs, now.deviceZone).date : date;
+  const { doses, error, retry } = useDosesOfDay(day);
+  const stillCurrent = useEarlierDoses();
+
+  const fromAlert = doses?.filter(({ key }) => key === doseKey(ref)) ?? [];
+  const earlier = day === today ? stillCurrent : [];
+  const counted = countedDoses(doses ?? []);
   const arrows = (
     <View className="-mr-3 flex-row">
-      <IconButton icon="arrow-back" label="Previous day" onPress={() => showDay(addCalendarDays(day, -1))} />
-      <IconButton icon="arrow-forward" label="Next day" onPress={() => showDay(addCalendarDays(day, 1))} />
+      <IconButton repeats icon="arrow-back" label="Previous day" onPress={() => showDay(addCalendarDays(day, -1))} />
+      <IconButton repeats icon="arrow-forward" label="Next day" onPress={() => showDay(addCalendarDays(day, 1))} />
     </View>
   );
 
   return (
-    <Screen
-      title={formatDay(day, today)}
-      subtitle={doses?.length && day <= today ? `${formatDate(day)} · ${describeProgress(doses)}` : formatDate(day)}
-      back="/pets"
-      action={arrows}
-    >
-      <DoseCard eyebrow="From your alert" doses={fromAlert} canRecord={day <= today} />
-      <TravelPrompt />
-      {error && <ErrorState message="The doses could not be read." onRetry={retry} />}
-      {!doses && !error && <LoadingState />}
-      <DoseCard eyebrow="Last night" doses={earlier} canRecord />
-      <DoseCard
-        eyebrow={fromAlert.length + earlier.length > 0 ? formatDay(day, today) : undefined}
-        doses={doses?.filter((dose) => !isOpened(dose)) ?? []}
-        canRecord={day <= today}
-      />
-      {doses?.length === 0 && (
-        <EmptyState
-          icon="checkmark-done-outline"
-          title={day === today ? "Nothing is due today" : "Nothing on this day"}
-          message="Doses from your reminders appear here."
-          action={{ label: "Add a reminder", variant: "outline", onPress: () => router.push("/reminders/new") }}
+    <HeaderShortcut value={null}>
+      <Screen
+        title={formatDay(day, today)}
+        subtitle={[formatDate(day), counted.length > 0 && day <= today && describeProgress(counted)]
+          .filter(Boolean)
+          .join(" · ")}
+        back="/pets"
+        action={arrows}
+      >
+        <SyncLine />
+        <DoseCard eyebrow="From your alert" doses={fromAlert} />
+        <ReminderNotices />
+        {error && <ErrorState message="The doses could not be read." onRetry={retry} />}
+        {!doses && !error && <LoadingState />}
+        <EarlierCards doses={earlier} />
+        <DoseCard
+          eyebrow={fromAlert.length + earlier.length > 0 ? formatDay(day, today) : undefined}
+          doses={doses?.filter((dose) => !fromAlert.includes(dose)) ?? []}
         />
-      )}
-      {day !== today && <Button label="Back to today" variant="ghost" onPress={() => showDay(undefined)} />}
-    </Screen>
+        {doses?.length === 0 && (
+          <EmptyState
+            icon="checkmark-done-outline"
+            title={day === today ? "Nothing is due today" : "Nothing on this day"}
+            message="Doses from your reminders appear here."
+            action={{ label: "Add a reminder", variant: "outline", onPress: () => router.push("/reminders/new") }}
+          />
+        )}
+        {day === today ? (
+          <AsNeededCard />
+        ) : (
+          <Button label="Back to today" variant="ghost" onPress={() => showDay(undefined)} />
+        )}
+      </Screen>
+    </HeaderShortcut>
   );
 }

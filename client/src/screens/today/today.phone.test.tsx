@@ -14,7 +14,7 @@ test("Given records the dose in one tap", async () => {
   await act(async () => fireEvent.press(given));
   expect(await screen.findByText(/^Given at/)).toBeOnTheScreen();
   expect(await store.doses({ from: "2027-01-11", to: "2027-01-11" })).toMatchObject([
-    { status: "given", label: "Insulin · 2 units · 08:00" },
+    { status: "given", title: "Insulin", amount: "2 units", time: "08:00" },
   ]);
 });
 

@@ -15,10 +15,8 @@ export const reminderDraft = (petId: string, fields: Draft<"reminders"> = {}): D
   petId,
   type: "medication",
   title: "Insulin",
-  dose: "2 units",
-  time: "08:00",
-  repeat: "daily",
-  startDate: "2026-01-01",
+  regimen: [{ repeat: "daily", startDate: "2026-01-01", doses: [{ slot: "1", amount: "2 units" }] }],
+  times: { 1: "08:00" },
   ...fields,
 });
 
@@ -28,7 +26,10 @@ export const doseDraft = (reminder: { id: string; petId: string }, fields: Draft
   date: "2026-03-10",
   status: "given",
   at: "2026-03-10T08:02:00.000Z",
-  label: "Insulin · 2 units · 08:00",
+  slot: "1",
+  title: "Insulin",
+  amount: "2 units",
+  time: "08:00",
   ...fields,
 });
 

@@ -12,7 +12,8 @@ const DATES = ["2025-06-01", "2026-03-01"];
 const MISTAKEN_DATE = "2026-02-01";
 
 const words = (text: string | null | undefined) => [...new Set(text?.split(/\s+/))];
-const regimenOf = ({ dose, repeat, intervalDays }) => JSON.stringify({ dose, repeat, intervalDays });
+const regimenOf = ({ regimen }) => JSON.stringify(regimen);
+const TIMES = { 1: "08:00", 2: "20:00" };
 
 /** What people did, as their devices told them that it was saved. Every value that they type is a word of its own. */
 export class CareStory {
@@ -47,7 +48,7 @@ export class CareStory {
       this.note(`${id} name`, word);
     };
     const addReminder = async (on: Store) => {
-      const made = await on.save("reminders", reminderDraft(pet.id, { title: word, dose: word }));
+      const made = await on.save("reminders", reminderDraft(pet.id, { title: word, times: TIMES }));
       this.made.push({ kind: "reminders", id: made.id, petId: pet.id });
       this.note(`${made.id} title`, word);
       this.note(`${made.id} regimen`, regimenOf(made));
@@ -61,9 +62,16 @@ export class CareStory {
       this.note(`${reminder.id} title`, word, reminder.title);
     };
     const changeRegimen = async (on: Store) => {
-      const after = { ...reminder, ...pick([{ dose: word }, { repeat: "everyN", intervalDays: 1 + (number % 365) }]) };
+      const doses = pick([["1"], ["1", "2"]]).map((slot) => ({ slot, amount: word }));
+      const rule = pick([{}, { repeat: "everyN", intervalDays: 1 + (number % 365) }]);
+      const after = { ...reminder, regimen: [{ ...reminder.regimen[0], ...rule, doses }] };
       await on.save("reminders", after, reminder);
       this.note(`${reminder.id} regimen`, regimenOf(after), regimenOf(reminder));
+    };
+    const moveTime = async (on: Store) => {
+      const [slot, time] = [pick(["1", "2"]), new Date((number % 1440) * 60_000).toISOString().slice(11, 16)];
+      await on.save("reminders", { ...reminder, times: { ...reminder.times, [slot]: time } }, reminder);
+      if (time !== reminder.times[slot]) this.note(`${reminder.id} time ${slot}`, time);
     };
     const toggle = (on: Store) => on.save("reminders", { ...reminder, enabled: !reminder.enabled }, reminder);
     const log = (date: string) => async (on: Store) => {
@@ -82,12 +90,12 @@ export class CareStory {
     };
     const give = async (on: Store) => {
       const id = randomUUID();
-      await on.save("doses", doseDraft({ id, petId: pet.id }, { date: pick(DATES) }));
+      await on.save("doses", doseDraft({ id: reminder.id, petId: pet.id }, { id, date: pick(DATES) }));
       this.made.push({ kind: "doses", id, petId: pet.id });
     };
     const remove = (kind: "pets" | "reminders" | "doses", row) => async (on: Store) => {
       await on.remove(kind, row);
-      this.deleted.add(row.id ?? row.reminderId);
+      this.deleted.add(row.id);
     };
 
     const often = [
@@ -95,6 +103,7 @@ export class CareStory {
       editPet("breed"),
       rename,
       changeRegimen,
+      moveTime,
       toggle,
       give,
       ...DATES.map(log),
@@ -125,7 +134,7 @@ export class CareStory {
   expectKept({ pets, reminders, logs, doses }: Contents) {
     const rows = { pets, reminders, doses };
     for (const { kind, id, petId } of this.made) {
-      const isThere = rows[kind].some((row) => (row.id ?? row.reminderId) === id);
+      const isThere = rows[kind].some((row) => row.id === id);
       expect(isThere, `${kind} ${id}`).toBe(!this.deleted.has(id) && !this.deleted.has(petId));
     }
 
@@ -133,6 +142,7 @@ export class CareStory {
       ...pets.flatMap((pet) => ["name", "breed"].map((field) => [`${pet.id} ${field}`, pet[field]])),
       ...reminders.map((reminder) => [`${reminder.id} title`, reminder.title]),
       ...reminders.map((reminder) => [`${reminder.id} regimen`, regimenOf(reminder)]),
+      ...reminders.flatMap(({ id, times }) => ["1", "2"].map((slot) => [`${id} time ${slot}`, times[slot]])),
       ...logs.map((log) => [`${log.petId} ${log.date} weightKg`, log.weightKg]),
     ];
     for (const [place, value] of fields.filter(([place]) => this.saved.has(place))) {

@@ -2,16 +2,17 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { instantOf, wallClockAt } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
+import { uses12HourClock } from "@/platform/clock-format";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { Button } from "../button";
 import { Dialog } from "../dialog";
-import { formatDate } from "../format";
+import { formatDate, formatTime } from "../format";
 import type { MomentFieldProps } from "./moment-field-props";
 import { PickerButton } from "./picker-button";
 
 const MODES = {
   date: { icon: "calendar-outline", inWords: formatDate },
-  time: { icon: "time-outline", inWords: String },
+  time: { icon: "time-outline", inWords: formatTime },
 } as const;
 
 // A day on which no zone changes its clocks, so that every wall time exists.
@@ -39,7 +40,7 @@ export function MomentField({ mode, value, onChange, min, max, clearable, ...fra
     DateTimePickerAndroid.open({
       mode,
       value: start,
-      is24Hour: true,
+      is24Hour: !uses12HourClock(),
       ...limits,
       onValueChange: (_event, moment) => choose(moment),
     });

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import {
   addressOf,
   editRecord,
+  flatReminderSchema,
+  fromFlatReminder,
   RECORD_KINDS,
   rowsOf,
   SYNC_FORMAT,
@@ -46,20 +48,26 @@ export const reminderRow = (petId: string, fields: object = {}) => ({
 });
 
 export const doseRow = (reminder: { id: string; petId: string }, fields: object = {}) => ({
+  id: randomUUID(),
   reminderId: reminder.id,
+  slot: "1",
   petId: reminder.petId,
   date: "2026-03-10",
   status: "given",
   at: updatedAt,
-  label: "Insulin · 2 units · 08:00",
+  title: "Insulin",
+  amount: "2 units",
+  time: "08:00",
   updatedAt,
   ...fields,
 });
 
-/** A record as a device sends it that has just made `row`. */
+/** A record as a device sends it that has just made `row`. A reminder may be given in its flat fields. */
 export function save(kind: RecordKind, row: { updatedAt: string }, userId: string = randomUUID()): StoredRecord {
   const author = { device: randomUUID().slice(-12), userId, nowMs: Date.parse(row.updatedAt) };
-  return editRecord({ ...addressOf(kind, row), edits: [] }, { after: row as never }, author);
+  const now = { nowMs: author.nowMs, deviceZone: "UTC" };
+  const after = "repeat" in row ? { ...fromFlatReminder(flatReminderSchema.parse(row), null, now), ...row } : row;
+  return editRecord({ ...addressOf(kind, row), edits: [] }, { after: after as never }, author);
 }
 
 export const deletion = (kind: RecordKind, id: string) => ({ kind, key: id, petId: null, edits: null });

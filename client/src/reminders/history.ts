@@ -1,0 +1,42 @@
+import {
+  addCalendarDays,
+  ALERT_MEMORY_DAYS,
+  LAST_DATE,
+  recordDatesFor,
+  stockRecordsFrom,
+  type CalendarDate,
+  type Days,
+  type DoseHistory,
+  type Household,
+} from "@senior-pet-care/core";
+import type { Store } from "@/store/create-store";
+
+/** All that decides the doses of these days. Without `petId`, all pets'. */
+export async function readHistory(store: Store, days: Days, petId?: string): Promise<DoseHistory> {
+  const [reminders, records] = await Promise.all([
+    store.all("reminders"),
+    store.doses({ petId, ...recordDatesFor(days) }),
+  ]);
+  return { reminders: reminders.filter((reminder) => petId === undefined || reminder.petId === petId), records };
+}
+
+/** From some days ago onwards, since a dose can be recorded ahead of its day. */
+export function sinceDaysAgo(today: CalendarDate, count: number): Days {
+  return { from: addCalendarDays(today, -count), to: addCalendarDays(LAST_DATE, -2) };
+}
+
+/** All that decides the alerts and the stocks. */
+export async function readHousehold(store: Store, today: CalendarDate): Promise<Household> {
+  const days = sinceDaysAgo(today, ALERT_MEMORY_DAYS);
+  const [pets, { reminders, records }] = await Promise.all([store.pets(), readHistory(store, days)]);
+  const to = addCalendarDays(recordDatesFor(days).from, -1);
+  const earlier = await Promise.all(
+    pets.map(({ id: petId }) => {
+      const [from] = reminders
+        .flatMap((it) => (it.petId === petId && it.stock && !it.deleted ? stockRecordsFrom(it.stock) : []))
+        .sort();
+      return from ? store.doses({ petId, from, to }) : [];
+    }),
+  );
+  return { pets, reminders, records: [...earlier.flat(), ...records] };
+}
