@@ -7,6 +7,8 @@ import { useStore } from "zustand";
 import { useUser } from "@/account";
 import type { CallState } from "@/calls/call-types";
 import { useCall, useIsPractice, useLobbyView, useSession } from "@/calls/hooks";
+import { useThread } from "@/calls/messages/hooks";
+import { unreadMessages } from "@/calls/messages/thread";
 import { markNotesRead } from "@/calls/notes/follow-notes";
 import { historyHref, unreadNotesPreference } from "@/calls/notes/history";
 import { STALL_TITLES, useStall } from "@/calls/queue-stall";
@@ -62,10 +64,12 @@ function useBar(): Bar | null {
   const isLost = useCall(({ link }) => "lostAtMs" in link.health);
   const waiting = useLobbyView(({ queue }) => describeWaiting(queue));
   const stall = useStall();
+  const thread = useThread(call.phase === "live" ? call.consultation.id : undefined);
   const [[note]] = usePreference(unreadNotesPreference);
   if (!session || !role || path === "/call") return null;
 
   const ofCall = callBar(call, role, isLost, stall, session.dismiss);
+  if (ofCall && unreadMessages(thread, role).length > 0) return { ...ofCall, icon: "chatbubble", text: "New message" };
   if (ofCall && call.phase !== "over") return ofCall;
   if (waiting && path !== "/queue") {
     return { fill: "teal", icon: "people", text: waiting, action: "View", href: "/queue" };

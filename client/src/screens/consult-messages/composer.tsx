@@ -39,7 +39,10 @@ export function Composer({ consultation: { id, status }, role }: SideProps): Rea
           <TextInput
             {...access}
             value={draft}
-            onChangeText={(text) => messenger?.setDraft(id, text)}
+            onChangeText={(text) => {
+              setProblem(undefined);
+              messenger?.setDraft(id, text);
+            }}
             onSubmitEditing={send}
             placeholder="Type a message"
             enterKeyHint="send"
