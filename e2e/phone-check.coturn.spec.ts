@@ -23,7 +23,9 @@ test("a new vet is offered the check, which tests the alert, the devices and the
   await screenshot(page, "first-shift");
   await button(page, "Check this phone").click();
   await expect(line(page, "Notifications")).toContainText("Passed");
-  await expect(line(page, "Time zone and clock format")).toContainText(/Passed\. Asia\/Kat\w+\. The app reads/);
+  await expect(line(page, "Time zone and clock format")).toContainText(
+    /Passed\. Asia\/Kat\w+, 24-hour clock\. The app reads/,
+  );
   await expect(line(page, "Clock")).toContainText("Passed");
   await screenshot(page, "phone-check-start");
 

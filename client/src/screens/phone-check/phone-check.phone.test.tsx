@@ -3,10 +3,12 @@ import { openSettings } from "expo-linking";
 import { Platform } from "react-native";
 import notifyKit from "react-native-notify-kit";
 import { phone, resetPhone } from "@/calls/testing/call-phone";
+import { stageCalls } from "@/calls/testing/staged-calls";
 import { alertDevice } from "@/platform/alerts";
 import { appProcess, system } from "@/reminders/testing/jest-expo";
 import { notificationOf, TAP } from "@/reminders/testing/simulated-expo";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
+import { VetQueueScreen } from "../vet-queue/vet-queue-screen";
 import { alertTrial } from "./alert-trial";
 import { PhoneCheckScreen } from "./phone-check-screen";
 
@@ -59,6 +61,19 @@ test("a refused microphone links to Settings, and without a network the relay's 
   await expectText(/Can't reach the server/);
   await press("Open settings: Microphone");
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("Queue offers the check once before a shift, and then says when owners can reach this phone", async () => {
+  await signInOnDevice("vet");
+  const presence = { available: false, verified: true, lapsed: false };
+  const { lobby } = stageCalls({}, { presence });
+  renderScreen(VetQueueScreen);
+  await expectText(/Before your first shift/);
+  await press("Not now");
+  expect(screen.queryByText(/Before your first shift/)).toBeNull();
+
+  act(() => lobby.store.setState({ presence: { ...presence, available: true } }));
+  await expectText(Platform.OS === "ios" ? /If you leave it or lock the phone/ : /also with the screen off/);
 });
 
 if (Platform.OS === "android") {

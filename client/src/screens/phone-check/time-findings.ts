@@ -1,6 +1,6 @@
-import { HOUR_MS, isTimeZone, MINUTE_MS, wallClockAt } from "@senior-pet-care/core";
+import { describeTime, HOUR_MS, isTimeZone, MINUTE_MS, wallClockAt } from "@senior-pet-care/core";
 import { format } from "date-fns";
-import { openDateSettings } from "@/platform/clock-settings";
+import { openDateSettings } from "@/platform/system-settings";
 import { settingsLink, type Finding } from "./finding";
 
 const TOLERANCE_MS = 2 * MINUTE_MS;
@@ -9,7 +9,7 @@ const SET_AUTOMATICALLY = "Turn on automatic date and time in the system's setti
 export interface TimeFacts {
   nowMs: number;
   timeZone: string;
-  uses24Hours: boolean | null;
+  uses12Hours: boolean;
   /** Null while the server cannot be reached. */
   serverNowMs: number | null;
 }
@@ -22,10 +22,10 @@ const wrong = (label: string, detail: string): Finding => ({
 });
 
 /** Reminders reckon with the zone's name, so their reading is held against the engine's own, morning and evening. */
-function zoneFinding({ nowMs, timeZone, uses24Hours }: TimeFacts): Finding {
+function zoneFinding({ nowMs, timeZone, uses12Hours }: TimeFacts): Finding {
   const label = "Time zone and clock format";
   if (!isTimeZone(timeZone)) return wrong(label, `The app does not know the zone “${timeZone}”. ${SET_AUTOMATICALLY}`);
-  const setting = uses24Hours === null ? timeZone : `${timeZone}, ${uses24Hours ? 24 : 12}-hour clock`;
+  const setting = `${timeZone}, ${uses12Hours ? 12 : 24}-hour clock`;
   for (const atMs of [nowMs, nowMs + 12 * HOUR_MS]) {
     const { date, time } = wallClockAt(atMs, timeZone);
     const expected = format(atMs, "yyyy-MM-dd HH:mm");
@@ -37,7 +37,7 @@ function zoneFinding({ nowMs, timeZone, uses24Hours }: TimeFacts): Finding {
   return {
     label,
     status: "pass",
-    detail: `${setting}. The app reads the time as ${wallClockAt(nowMs, timeZone).time}.`,
+    detail: `${setting}. The app reads the time as ${describeTime(wallClockAt(nowMs, timeZone).time, uses12Hours)}.`,
   };
 }
 

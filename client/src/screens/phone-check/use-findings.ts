@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { useLobbyView } from "@/calls/hooks";
 import { callServices } from "@/calls/services";
-import { uses24HourClock } from "@/platform/clock-settings";
+import { uses12HourClock } from "@/platform/clock-format";
 import { isInFront } from "@/platform/foreground";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { alertFinding, alertTrial, lookForArrival } from "./alert-trial";
@@ -31,7 +31,7 @@ export function useDeviceFindings(role: Role): { alerts: Finding[]; time: Findin
         const [settings] = await Promise.all([readSettingsFindings(role), lookForArrival()]);
         const nowMs = Date.now();
         const serverNowMs = (isConnected && callServices.getState()?.session.now()) || null;
-        const time = timeFindings({ nowMs, serverNowMs, timeZone: deviceTimeZone(), uses24Hours: uses24HourClock() });
+        const time = timeFindings({ nowMs, serverNowMs, timeZone: deviceTimeZone(), uses12Hours: uses12HourClock() });
         setReading({ nowMs, settings, time });
       }
       void read();
