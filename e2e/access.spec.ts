@@ -88,7 +88,7 @@ test("every other screen and state is accessible, and fits a small phone with la
   const { page, context } = await open.as(user, { viewport: SMALL_PHONE });
   await expectUsable(page, "2 of 5 recorded");
   await button(page, /See today's doses/).click();
-  await button(page, "Change time: Miso, Insulin, 08:00").click();
+  await button(page, "Edit: Miso, Insulin, 08:00").click();
   await expect(page.getByRole("dialog")).toBeVisible();
   await expectUsable(page, "Save");
   await page.keyboard.press("Escape");
@@ -100,6 +100,9 @@ test("every other screen and state is accessible, and fits a small phone with la
   await button(page, "Back").click();
   await button(page, "Reminders").click();
   await expectUsable(page, "Every 3 days at 21:00");
+  await page.getByText("step 2 of 3").click();
+  await expectUsable(page, "From 5 mg every day to 2.5 mg every day");
+  await button(page, "Back").click();
   await button(page, "Consult").click();
   await expectUsable(page, "No vets available right now");
   await button(page, "History").click();
@@ -124,6 +127,7 @@ test("every other screen and state is accessible, and fits a small phone with la
   await acceptCall(vet, "Miso");
   await expectUsable(vet, "Last given today at 08:04");
   await expect(vet.getByText("No dose recorded")).toHaveCount(0);
+  await expect(vet.getByRole("group", { name: "Insulin" }).getByRole("img", { name: "Given, Given" })).toHaveCount(13);
   await vet.getByRole("radio", { name: "Note" }).click();
   await expectUsable(vet, "Save note");
   await expectUsable(page, "Hang up");

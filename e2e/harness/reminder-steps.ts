@@ -3,6 +3,12 @@ import type { Device } from "./device";
 
 export const doseRow = (page: Page, name: string) => page.getByRole("group", { name });
 
+/** Presses one of a dose's buttons, and waits for what its row then says. */
+export async function pressOnDose(page: Page, name: string, label: string, shows: string | RegExp) {
+  await doseRow(page, name).getByRole("button", { name: label }).click();
+  await expect(doseRow(page, name)).toContainText(shows);
+}
+
 /** The real notifications that the browser is showing for the app. */
 export function shownAlerts(page: Page) {
   return page.evaluate(async () => {

@@ -70,7 +70,7 @@ async function takeCall(owner: Page, vet: Page): Promise<void> {
   // A call starts with a coarse picture, and sharpens it as the link proves itself.
   await expect(owner.getByRole("timer")).toHaveText(/0:[2-5]\d/, { timeout: 60_000 });
   await take(owner, "call", "Hang up");
-  await take(vet, "vet-call", "Current medications");
+  await take(vet, "vet-call", "Medications");
 }
 
 try {

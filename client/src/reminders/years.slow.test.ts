@@ -128,10 +128,12 @@ test.for(SEEDS)(
       return keepingThePast(device, clock.nowMs, change);
     }
 
-    const edit = (change: (reminder: Reminder, device: Device) => Draft<"reminders">) => (device: Device) =>
-      withReminder(device, (reminder) =>
-        edited(device, () => device.phone.store.save("reminders", { ...reminder, ...change(reminder, device) })),
-      );
+    type Change = (reminder: Reminder, device: Device) => Draft<"reminders">;
+    const edit = (change: Change, id?: string) => async (device: Device) => {
+      const { store } = device.phone;
+      const reminder = id ? await store.reminder(id) : pick(await store.reminders());
+      if (reminder) await edited(device, () => store.save("reminders", { ...reminder, ...change(reminder, device) }));
+    };
 
     async function add(device: Device) {
       const { store, timeZone } = device.phone;
@@ -176,12 +178,15 @@ test.for(SEEDS)(
         });
     }
 
+    const changes: Change[] = [
+      ({ times }) => ({ times: { ...times, [pick(["1", "2"])!]: pick(TIMES)! } }),
+      (_, device) => ({ regimen: randomRegimen(device) }),
+      () => ({ enabled: random() < 0.6 }),
+      (reminder) => withAmount(reminder, `${below(9)} units`),
+    ];
     const inApp: ((device: Device) => Promise<unknown>)[] = [
       ...[add, add, add, record, record, record, sync, sync],
-      edit(({ times }) => ({ times: { ...times, [pick(["1", "2"])!]: pick(TIMES)! } })),
-      edit((_, device) => ({ regimen: randomRegimen(device) })),
-      edit(() => ({ enabled: random() < 0.6 })),
-      edit((reminder) => withAmount(reminder, `${below(9)} units`)),
+      ...changes.map((change) => edit(change)),
       (device) =>
         random() < 0.1
           ? withReminder(device, ({ petId }) => device.phone.store.remove("pets", { id: petId }))
@@ -247,6 +252,13 @@ test.for(SEEDS)(
       }
     }
 
+    /** Both devices change one reminder, each without sight of the other, and then hear of it. */
+    async function cross() {
+      const id = pick(await devices[0]!.phone.store.reminders())?.id;
+      for (const device of devices) await useApp(device, edit(pick(changes)!, id));
+      for (const device of [...devices, devices[0]!]) await useApp(device, sync);
+    }
+
     function nextMoment() {
       const chance = random();
       if (chance < 0.03) return clock.nowMs + below(120 * DAY_MS);
@@ -264,7 +276,8 @@ test.for(SEEDS)(
       for (const { phone, audit } of devices) audit.check(beforeMs, phone.waitUntil(momentMs));
       const device = pick(devices)!;
       const chance = random();
-      await (chance < 0.6 ? useApp(device, pick(inApp)!) : chance < 0.8 ? answer(device) : mishap(device));
+      if (chance < 0.05) await cross();
+      else await (chance < 0.6 ? useApp(device, pick(inApp)!) : chance < 0.8 ? answer(device) : mishap(device));
       for (const { phone, audit } of devices)
         expect([...audit.faults, ...phone.system.violations], phone.system.os).toEqual([]);
     }
