@@ -56,7 +56,7 @@ test("of a cancel and an accept that race, exactly one succeeds", async () => {
 
 test("an offer larger than one notification crosses between processes", async () => {
   const { owner, vet } = await activeCall(servers[0], servers[1]);
-  const signal = { kind: "offer", link: 1, round: 1, sdp: "é".repeat(20_000) };
+  const signal = { kind: "offer", connection: 1, round: 1, sdp: "é".repeat(20_000) };
   owner.socket.send({ type: "room:signal", signal });
   expect((await vet.socket.next("room:signal")).signal).toEqual(signal);
 });
