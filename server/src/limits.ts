@@ -16,7 +16,9 @@ export const RECORD_OVERHEAD_BYTES = 200;
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
 /** For a list that comes in one reply. */
 export const MAX_LIST_BYTES = 8 * 1024 * 1024;
-export const MAX_WAITING_PER_HOUSEHOLD = 100;
+/** One user's requests to one route that a process works on at once. The others wait in line. */
+export const MAX_IN_HAND_PER_ROUTE = 3;
+export const MAX_IN_LINE = 100;
 export const MAX_SERIES_PER_HOUSEHOLD = 200;
 
 export interface Quota {

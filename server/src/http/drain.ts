@@ -1,4 +1,5 @@
 import type { App } from "./app-type";
+import { whenResponseEnds } from "./response-end";
 
 /**
  * Makes closing wait for the requests in hand, while new ones get 503. Fastify's `forceCloseConnections` then cuts the
@@ -7,9 +8,9 @@ import type { App } from "./app-type";
 export function finishRequestsBeforeClose(app: App): void {
   let inHand = 0;
   let onIdle: (() => void) | undefined;
-  app.server.on("request", (_request, response) => {
+  app.server.on("request", (request, response) => {
     inHand++;
-    response.once("close", () => --inHand === 0 && onIdle?.());
+    void whenResponseEnds(request, response).then(() => --inHand === 0 && onIdle?.());
   });
   app.addHook("preClose", async () => {
     if (inHand > 0) await new Promise<void>((resolve) => (onIdle = resolve));

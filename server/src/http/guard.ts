@@ -3,6 +3,7 @@ import type { FastifyRequest } from "fastify";
 import type { SignedInUser } from "../account/authenticate";
 import type { Context } from "../context";
 import type { App } from "./app-type";
+import { createRequestTurns } from "./request-turns";
 
 /** A `side` is someone who may take part in a consultation: an owner or a verified vet. */
 export type Access = "public" | "user" | "side" | "owner" | "vet" | "verified-vet";
@@ -37,12 +38,14 @@ export function requireAccess(user: SignedInUser, access: Exclude<Access, "publi
 /** Runs before the body is read, so a stranger's upload costs nothing. */
 export function registerGuard(app: App, context: Context): void {
   app.decorateRequest("user");
-  app.addHook("preParsing", async (request) => {
+  const takeTurn = createRequestTurns(app);
+  app.addHook("preParsing", async (request, reply) => {
     const { access = "user" } = request.routeOptions.config;
     if (access === "public" || request.is404) return;
     const token = bearerToken(request);
     if (!token) throw new Refusal("unauthenticated", "Please sign in.");
     request.user = (await context.authenticate(token)).user;
     requireAccess(request.user, access);
+    await takeTurn(request, reply);
   });
 }
