@@ -19,13 +19,15 @@ interface ScreenProps {
   onRefresh?: () => Promise<unknown>;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** Lets the content use a desk's width, for two columns. */
+  wide?: boolean;
   children?: ReactNode;
 }
 
 /** A control that ends the header of every screen below its provider. */
 export const HeaderShortcut = createContext<ReactNode>(null);
 
-const COLUMN = "w-full max-w-column self-center px-5";
+const COLUMN = "w-full self-center px-5";
 
 function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
   return (
@@ -52,7 +54,8 @@ function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
   );
 }
 
-export function Screen({ onRefresh, footer, children, ...header }: ScreenProps): ReactElement {
+export function Screen({ onRefresh, footer, wide = false, children, ...header }: ScreenProps): ReactElement {
+  const column = `${COLUMN} ${wide ? "max-w-[1200px]" : "max-w-column"}`;
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -84,14 +87,14 @@ export function Screen({ onRefresh, footer, children, ...header }: ScreenProps):
           refreshControl={refreshControl}
           contentContainerClassName="grow"
         >
-          <View className={`${COLUMN} grow gap-4 pt-3`} style={{ paddingBottom: 24 + (footer ? 0 : insets.bottom) }}>
+          <View className={`${column} grow gap-4 pt-3`} style={{ paddingBottom: 24 + (footer ? 0 : insets.bottom) }}>
             <Header {...header} />
             {children}
           </View>
         </ScrollView>
         {Boolean(footer) && (
           <View className="border-t border-line" style={{ paddingBottom: insets.bottom }}>
-            <View className={`${COLUMN} gap-3 py-3`}>{footer}</View>
+            <View className={`${column} gap-3 py-3`}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>

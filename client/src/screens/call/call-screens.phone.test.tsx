@@ -1,7 +1,7 @@
 import { Refusal } from "@senior-pet-care/core";
 import { summariseMedicines } from "@senior-pet-care/core";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 import { MediaStream } from "react-native-webrtc";
 import { account } from "@/account";
 import { queryClient } from "@/api";
@@ -51,7 +51,9 @@ test("Consult Request explains a refused camera, links to settings, and calls by
   expect(session.request).not.toHaveBeenCalled();
   await press("Call by voice instead");
   await waitFor(() => expect(screen).toHavePathname("/call"));
-  expect(session.request.mock.calls).toEqual([[{ petId: pet.id, mode: "voice", reason: "Limping" }]]);
+  expect(session.request.mock.calls).toEqual([
+    [{ petId: pet.id, mode: "voice", reason: "Limping", urgentSigns: [], needsText: false }],
+  ]);
 });
 
 test("with no vets, Call is disabled and the owner's clinic is one tap away", async () => {
@@ -64,6 +66,20 @@ test("with no vets, Call is disabled and the owner's clinic is one tap away", as
   expect(screen.getByRole("button", { name: "Call" })).toBeDisabled();
   await press(/Call my clinic/);
   expect(Linking.openURL).toHaveBeenCalledWith("tel:02079460123");
+});
+
+test("an urgent sign leads to the phone's own maps app, and marks the request", async () => {
+  const { store } = await signInOnDevice();
+  await store.save("pets", { name: "Biscuit", species: "dog" });
+  const { session } = stageCalls({}, { vets: { online: 1, busy: 0 } });
+  renderScreen(ConsultRequestScreen);
+  fireEvent.press(await screen.findByRole("checkbox", { name: "Collapsed" }));
+  await press("Back to the request");
+  await press("Find an emergency vet");
+  const maps = Platform.OS === "ios" ? "maps://" : "geo:0,0";
+  expect(Linking.openURL).toHaveBeenCalledWith(`${maps}?q=emergency%20vet`);
+  await press("Call");
+  await waitFor(() => expect(session.request.mock.calls).toMatchObject([[{ urgentSigns: ["collapse"] }]]));
 });
 
 test("waiting shows the place and the time left, and counts as watching only in front", async () => {
@@ -107,7 +123,13 @@ test("a failed call asks again with the same reason, and stays on screen if that
   renderScreen(CallScreen);
   await press("Ask again");
   await screen.findByText("No vets available right now");
-  expect(session.request).toHaveBeenCalledWith({ petId: failed.petId, mode: "video", reason: "Off his food" });
+  expect(session.request).toHaveBeenCalledWith({
+    petId: failed.petId,
+    mode: "video",
+    reason: "Off his food",
+    urgentSigns: [],
+    needsText: false,
+  });
   expect(screen.getByText("In an emergency, go to a clinic now")).toBeOnTheScreen();
 });
 
@@ -122,7 +144,9 @@ test("the vet's panel shows each medication's last dose, and is forgotten with t
     { from: "2026-05-28", to: "2026-06-10" },
     now,
   );
-  jest.spyOn(consultationsApi, "brief").mockResolvedValue({ pet, today: "2026-06-10", logs: [], medications });
+  jest
+    .spyOn(consultationsApi, "brief")
+    .mockResolvedValue({ pet, today: "2026-06-10", logs: [], medications, earlierNotes: [] });
   const { session } = stageCalls(live());
   renderScreen(CallScreen);
   await screen.findByText("Last given today at 08:10");
@@ -175,7 +199,9 @@ test("a note's draft is kept until the server has the note", async () => {
   fireEvent.changeText(await screen.findByLabelText("Summary"), "Rest for a week");
   await press("Save note");
   await screen.findByText("The note was not saved");
-  expect(store.preference(noteDraftsPreference)).toEqual({ [ended.id]: { vetNote: "Rest for a week", followUp: "" } });
+  expect(store.preference(noteDraftsPreference)).toEqual({
+    [ended.id]: { vetNote: "Rest for a week", followUp: "", followUpOn: "" },
+  });
   jest.spyOn(consultationsApi, "writeNote").mockResolvedValueOnce(ended);
   await press("Save note");
   await waitFor(() => expect(screen).toHavePathname("/queue"));
@@ -184,12 +210,12 @@ test("a note's draft is kept until the server has the note", async () => {
 
 test("a draft is removed once its owner has deleted their account, and no other is", async () => {
   const { store } = await signInOnDevice("vet");
-  const draft = { vetNote: "Names the owner", followUp: "" };
+  const draft = { vetNote: "Names the owner", followUp: "", followUpOn: "" };
   await store.setPreference(noteDraftsPreference, { orphaned: draft, edited: draft });
   jest.spyOn(consultationsApi, "list").mockResolvedValue([]);
   jest
     .spyOn(consultationsApi, "get")
-    .mockImplementation(async (id) => consultation({ ownerId: id === "orphaned" ? null : "still-there" }));
+    .mockImplementation(async (id) => consultation({ id, ownerId: id === "orphaned" ? null : "still-there" }));
   stageCalls({}, { presence: AVAILABLE });
   renderScreen(VetQueueScreen, { url: "/queue" });
   await waitFor(() => expect(store.preference(noteDraftsPreference)).toEqual({ edited: draft }));

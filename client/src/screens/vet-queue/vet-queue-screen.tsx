@@ -102,7 +102,7 @@ export function VetQueueScreen(): ReactElement {
   const isWide = useWindowDimensions().width >= WIDE_PX;
   const column = isWide ? "flex-1 gap-4" : "gap-4";
   return (
-    <Screen title="Queue" subtitle={user?.displayName}>
+    <Screen title="Queue" subtitle={user?.displayName} wide={isWide}>
       {!isReachable && (presence || !isOnline) && (
         <Banner
           tone="warning"
