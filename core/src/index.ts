@@ -3,6 +3,7 @@ export * from "./records";
 export * from "./reminders";
 export * from "./schemas/account";
 export * from "./schemas/edits";
+export * from "./schemas/entries";
 export * from "./schemas/errors";
 export * from "./schemas/fields";
 export * from "./schemas/numbers";

@@ -14,7 +14,7 @@ const MAY_IMPORT = {
     reminders: ["schemas", "time"],
     records: ["reminders", "schemas", "time"],
     sync: ["records", "reminders", "schemas", "time"],
-    trends: ["records", "schemas", "time"],
+    trends: ["records", "reminders", "schemas", "time"],
   },
   client: {
     lib: [],

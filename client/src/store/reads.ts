@@ -1,4 +1,5 @@
 import {
+  isLiving,
   keyRange,
   rowOf,
   rowsOf,
@@ -17,6 +18,14 @@ export interface DayRange {
   to: CalendarDate;
 }
 
+export interface NewestQuery {
+  petId: string;
+  to: CalendarDate;
+  count: number;
+  /** Runs of lower-case letters. A record whose stored text lacks one of them, in any case, is not even read. */
+  holding: string[];
+}
+
 /** `sharedBy` is the id of the owner, if that is someone else. */
 export type HeldPet = RowOf<"pets"> & { sharedBy: string | null };
 
@@ -24,7 +33,7 @@ export interface Reads {
   /** In the order they were added. */
   pets(): Promise<HeldPet[]>;
   pet(id: string): Promise<HeldPet | null>;
-  /** By title, without those that are deleted. */
+  /** By title, without those that are deleted or whose pet has died. */
   reminders(): Promise<RowOf<"reminders">[]>;
   reminder(id: string): Promise<RowOf<"reminders"> | null>;
   logs(range: DayRange): Promise<RowOf<"logs">[]>;
@@ -35,6 +44,12 @@ export interface Reads {
   all<Kind extends Exclude<RecordKind, DatedKind>>(kind: Kind): Promise<RowOf<Kind>[]>;
   /** The records of a range of days, oldest day first. */
   days<Kind extends DatedKind>(kind: Kind, range: DayRange): Promise<RowOf<Kind>[]>;
+  /** Up to `count` of one pet's records that `isWanted`, latest day first. */
+  newest<Kind extends DatedKind>(
+    kind: Kind,
+    query: NewestQuery,
+    isWanted?: (row: RowOf<Kind>) => boolean,
+  ): Promise<RowOf<Kind>[]>;
   /** One pet's latest record that `isWanted`, however long ago. */
   latest<Kind extends DatedKind>(
     kind: Kind,
@@ -44,7 +59,13 @@ export interface Reads {
 }
 
 const LIVE_PETS = "SELECT key FROM records WHERE kind = 'pets' AND edits IS NOT NULL";
-const FIRST_STEP = 4;
+/** Some records are deleted, or not wanted. */
+const SPARE_ROWS = 3;
+
+/** A pattern for text that holds these letters. SQLite's own LIKE knows the case of English ones only. */
+function inAnyCase(letters: string): string {
+  return `*${[...letters].map((letter) => `[${letter}${letter.toUpperCase()}]`).join("")}*`;
+}
 
 function petOf(record: HeldRecord<"pets"> | null): HeldPet | null {
   const pet = record && rowOf(record);
@@ -76,32 +97,47 @@ export function createReads({ read }: Database): Reads {
         : select("records WHERE kind = ? AND key BETWEEN ? AND ? ORDER BY key", [kind, ...keyRange(petId, range)])),
     );
 
-  async function latest<Kind extends DatedKind>(
+  async function newest<Kind extends DatedKind>(
     kind: Kind,
-    petId: string,
+    { petId, to, count, holding }: NewestQuery,
     isWanted: (row: RowOf<Kind>) => boolean = () => true,
-  ): Promise<RowOf<Kind> | null> {
-    const [firstKey, lastKey] = keyRange(petId, ALL_DAYS);
-    for (let before = lastKey, step = FIRST_STEP; ; step *= 4) {
-      const newest = "records WHERE kind = ? AND key >= ? AND key < ? ORDER BY key DESC LIMIT ?";
-      const records = await select<Kind>(newest, [kind, firstKey, before, step]);
-      const found = rowsOf(records).find(isWanted);
-      if (found || records.length < step) return found ?? null;
+  ): Promise<RowOf<Kind>[]> {
+    const [firstKey, lastKey] = keyRange(petId, { ...ALL_DAYS, to });
+    const query = `records WHERE kind = ? AND key >= ? AND key < ? ${"AND edits GLOB ? ".repeat(holding.length)}
+      ORDER BY key DESC LIMIT ?`;
+    const found: RowOf<Kind>[] = [];
+    for (let before = lastKey, step = count + SPARE_ROWS; ; step *= 4) {
+      const records = await select<Kind>(query, [kind, firstKey, before, ...holding.map(inAnyCase), step]);
+      found.push(...rowsOf(records).filter(isWanted));
+      if (found.length >= count || records.length < step) return found.slice(0, count);
       before = records.at(-1)!.key;
     }
+  }
+
+  const latest: Reads["latest"] = async (kind, petId, isWanted) =>
+    (await newest(kind, { petId, to: ALL_DAYS.to, count: 1, holding: [] }, isWanted))[0] ?? null;
+
+  const pets: Reads["pets"] = async () =>
+    (await select<"pets">("records WHERE kind = 'pets'", []))
+      .flatMap((record) => petOf(record) ?? [])
+      .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt));
+
+  async function reminders(): ReturnType<Reads["reminders"]> {
+    const [everyPet, every] = await Promise.all([pets(), all("reminders")]);
+    const living = new Set(everyPet.filter(isLiving).map(({ id }) => id));
+    return every
+      .filter(({ deleted, petId }) => !deleted && living.has(petId))
+      .sort((a, b) => a.title.localeCompare(b.title));
   }
 
   return {
     all,
     days,
+    newest,
     latest,
-    pets: async () =>
-      (await select<"pets">("records WHERE kind = 'pets'", []))
-        .flatMap((record) => petOf(record) ?? [])
-        .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt)),
+    pets,
     pet: async (id) => petOf(await read((sql) => findRecord(sql, { kind: "pets", key: id }))),
-    reminders: async () =>
-      (await all("reminders")).filter(({ deleted }) => !deleted).sort((a, b) => a.title.localeCompare(b.title)),
+    reminders,
     async reminder(id) {
       const reminder = await one("reminders", id);
       return reminder?.deleted ? null : reminder;

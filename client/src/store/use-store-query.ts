@@ -1,4 +1,11 @@
-import { QueryClient, skipToken, useQuery, type Query, type UseQueryResult } from "@tanstack/react-query";
+import {
+  QueryClient,
+  skipToken,
+  useQuery,
+  type Query,
+  type QueryFunctionContext,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 import { useStore } from "zustand";
 import type { Store } from "./create-store";
 import { storeState } from "./current-store";
@@ -26,13 +33,17 @@ storeState.subscribe((state) => {
 export function useStoreQuery<Data, Part = Data>(
   topics: Topic[],
   key: unknown[],
-  read: (store: Store) => Promise<Data>,
+  read: (store: Store, context: Pick<QueryFunctionContext, "signal">) => Promise<Data>,
   select?: (data: Data) => Part,
 ): UseQueryResult<Part> {
   const state = useStore(storeState);
   const open = state.status === "open" ? state : null;
   return useQuery(
-    { queryKey: [topics, open?.userId, ...key], queryFn: open ? () => read(open.store) : skipToken, select },
+    {
+      queryKey: [topics, open?.userId, ...key],
+      queryFn: open ? (context) => read(open.store, context) : skipToken,
+      select,
+    },
     queries,
   );
 }

@@ -21,6 +21,11 @@ export function formatShortDate(date: CalendarDate): string {
   return format(parseISO(date), "d MMM");
 }
 
+/** "Jan 2027" */
+export function formatMonth(date: CalendarDate): string {
+  return format(parseISO(date), "MMM yyyy");
+}
+
 /** "Today", "Yesterday", "Tomorrow", "Wed 6 Jan", or the full date in another year. */
 export function formatDay(date: CalendarDate, today: CalendarDate): string {
   const isNear = Math.abs(calendarDaysBetween(today, date)) <= 1;

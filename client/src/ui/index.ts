@@ -8,6 +8,7 @@ export { DateField } from "./fields/date-time-fields";
 export { FieldFrame } from "./fields/field-frame";
 export { SegmentedControl } from "./fields/segmented-control";
 export { SelectField } from "./fields/select-field";
+export { TextField } from "./fields/text-field";
 export * from "./format";
 export * from "./forms/form-fields";
 export { confirmDiscard, useLeaveGuard } from "./forms/use-leave-guard";

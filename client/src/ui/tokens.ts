@@ -37,4 +37,11 @@ export const fontSizes = {
   caption: size(14, 20),
 };
 
-export const metricTones = { appetite: "warm", mobility: "teal", mood: "indigo", weight: "lime" } as const;
+export const metricTones = {
+  appetite: "warm",
+  mobility: "teal",
+  mood: "indigo",
+  weight: "lime",
+  breaths: "teal",
+  glucose: "indigo",
+} as const;

@@ -3,7 +3,8 @@ import type { CalendarDate } from "../time/calendar";
 
 export const FUTURE_BIRTH_DATE = "Choose a birth date that is not in the future";
 
-export type AgeFacts = Pick<Pet, "birthDate" | "estimatedAgeYears" | "ageEstimatedOn" | "createdAt">;
+export type AgeFacts = Pick<Pet, "birthDate" | "estimatedAgeYears" | "ageEstimatedOn" | "createdAt"> &
+  Partial<Pick<Pet, "diedOn">>;
 
 export interface PetAge {
   years: number;
@@ -25,10 +26,11 @@ function fromMonths(months: number, estimated: boolean): PetAge {
 
 /** A birth date wins over an estimate, which grows from the day it was made. Null if the pet has neither. */
 export function petAge(pet: AgeFacts, today: CalendarDate): PetAge | null {
-  if (pet.birthDate !== null) return fromMonths(wholeMonthsBetween(pet.birthDate, today), false);
+  const lastDay = pet.diedOn ?? today;
+  if (pet.birthDate !== null) return fromMonths(wholeMonthsBetween(pet.birthDate, lastDay), false);
   if (pet.estimatedAgeYears === null) return null;
   const estimatedOn = pet.ageEstimatedOn ?? pet.createdAt.slice(0, 10);
-  return fromMonths(Math.round(pet.estimatedAgeYears * 12) + wholeMonthsBetween(estimatedOn, today), true);
+  return fromMonths(Math.round(pet.estimatedAgeYears * 12) + wholeMonthsBetween(estimatedOn, lastDay), true);
 }
 
 /** "13 years", "about 9 years", "7 months" or "age unknown". */
@@ -42,4 +44,8 @@ export function formatAge(age: PetAge | null): string {
 /** "Dog · 13 years" */
 export function describePet(pet: AgeFacts & Pick<Pet, "species">, today: CalendarDate): string {
   return `${SPECIES_LABELS[pet.species]} · ${formatAge(petAge(pet, today))}`;
+}
+
+export function isLiving({ diedOn }: Pick<Pet, "diedOn">): boolean {
+  return diedOn === null;
 }

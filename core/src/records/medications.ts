@@ -8,7 +8,7 @@ import type { DoseRecord } from "../schemas/reminders";
  * days.
  */
 export function medsGivenOn(log: Pick<HealthLog, "petId" | "date" | "medsGiven">, doses: DoseRecord[]): string[] {
-  const ofDay = doses.filter((dose) => dose.petId === log.petId && dose.date === log.date);
+  const ofDay = doses.filter((dose) => dose.petId === log.petId && dose.date === log.date && !dose.entryId);
   const recorded = new Set(ofDay.filter(({ slot }) => slot !== null).map(doseLabel));
   return [
     ...ofDay

@@ -1,4 +1,4 @@
-import type { Reminder } from "../schemas/reminders";
+import { isMedicine, type Reminder } from "../schemas/reminders";
 import { wallClockAt } from "../time/zones";
 import type { Alert, AlertTrigger } from "./alert";
 import type { PlannedDose } from "./planned-doses";
@@ -15,6 +15,7 @@ export interface AlertItem extends PetReminder {
   purpose: "dose" | "follow-up" | "lead";
 }
 
+const ALERT_KINDS = { medication: "dose", treatment: "dose", appointment: "appointment", reading: "reading" } as const;
 const MAX_LISTED = 8;
 const FOLLOW_UP_NOTE = "Not recorded on this phone: check before giving";
 
@@ -30,7 +31,8 @@ const heading = ({ petName, reminder }: PetReminder): string => `${petName}: ${r
 /** One item has an alert with buttons. Several are listed in one that has none. */
 export function alertFor(id: string, items: AlertItem[], trigger: AlertTrigger, now: Now): Alert {
   const first = items[0]!;
-  const note = first.purpose === "follow-up" ? [FOLLOW_UP_NOTE] : [];
+  const note =
+    first.purpose === "follow-up" && items.some(({ reminder }) => isMedicine(reminder)) ? [FOLLOW_UP_NOTE] : [];
   const common = {
     id,
     trigger,
@@ -40,7 +42,7 @@ export function alertFor(id: string, items: AlertItem[], trigger: AlertTrigger, 
     ringsWhenSilent: items.some(({ reminder, purpose }) => reminder.ringsWhenSilent && purpose !== "lead"),
   };
   if (items.length === 1) {
-    const kind = first.purpose === "lead" ? "lead" : first.reminder.type === "appointment" ? "appointment" : "dose";
+    const kind = first.purpose === "lead" ? "lead" : ALERT_KINDS[first.reminder.type];
     return { ...common, kind, title: heading(first), body: [...note, details(first, now)].join("\n") };
   }
   const pets = [...new Set(items.map(({ petName }) => petName))];

@@ -21,7 +21,7 @@ export const alertSchema = z.object({
   /** Derived from what the alert is about, so that scheduling it again replaces it. */
   id: z.string(),
   /** `dose` and `appointment` have buttons. `last` asks the owner to open the app. */
-  kind: z.enum(["dose", "appointment", "lead", "shared", "refill", "last", "test"]),
+  kind: z.enum(["dose", "appointment", "reading", "lead", "shared", "refill", "last", "test"]),
   title: z.string(),
   body: z.string(),
   trigger: triggerSchema,

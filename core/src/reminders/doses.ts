@@ -1,4 +1,4 @@
-import type { DoseRecord, DoseState, Reminder } from "../schemas/reminders";
+import { isMedicine, type DoseRecord, type DoseState, type Reminder } from "../schemas/reminders";
 import { addCalendarDays, HOUR_MS, type CalendarDate } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { doseKey, plannedBetween, plannedOn, type DoseRef, type PlannedDose } from "./planned-doses";
@@ -109,7 +109,8 @@ export function dosesOfDays(history: DoseHistory, days: Days, now: Now): Dose[] 
   for (const reminder of history.reminders) {
     const owner = history.reminders.find(({ id }) => id === reminder.joinedTo?.reminderId) ?? reminder;
     for (const planned of plannedBetween(reminder, fromMs, toMs, now)) {
-      doses.set(doseKey(planned), unrecordedDose(planned, owner));
+      if (!reminder.petDiedOn || planned.date < reminder.petDiedOn)
+        doses.set(doseKey(planned), unrecordedDose(planned, owner));
     }
   }
   for (const dose of recordedDoses(history, now.deviceZone)) doses.set(dose.key, dose);
@@ -123,7 +124,7 @@ export function isGiven({ status }: Pick<DoseRecord, "status">): boolean {
 /** A skip never hides a giving. `missed` says only that nobody recorded it. */
 export function doseState({ records, planned, reminder, atMs, date }: Dose, nowMs: number): DoseState {
   const givenCount = records.filter(isGiven).length;
-  if (givenCount > 0) return givenCount > 1 && reminder?.type !== "appointment" ? "twice" : "given";
+  if (givenCount > 0) return givenCount > 1 && (!reminder || isMedicine(reminder)) ? "twice" : "given";
   if (records.length > 0) return "skipped";
   if (planned?.isPaused) return "paused";
   if (atMs > nowMs + DUE_WINDOW_MS) return "later";

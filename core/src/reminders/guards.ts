@@ -1,4 +1,4 @@
-import type { DoseRecord, Reminder } from "../schemas/reminders";
+import { isMedicine, type DoseRecord, type Reminder } from "../schemas/reminders";
 import { addCalendarDays, DAY_MS, HOUR_MS } from "../time/calendar";
 import { wallClockAt } from "../time/zones";
 import {
@@ -44,7 +44,7 @@ export function givingsOf(history: DoseHistory, reminderId: string, deviceZone: 
 
 /** Two givings are too close within this time. */
 export function leastGapMs({ reminder, date }: Pick<Dose, "reminder" | "date">): number {
-  if (!reminder || reminder.type === "appointment") return 0;
+  if (!reminder || !isMedicine(reminder)) return 0;
   const step = stepOn(reminder.regimen, date);
   return (shortestGapMs(step, reminder.times) ?? 0) * (step.repeat === "asNeeded" ? 1 : SHORT_SHARE);
 }

@@ -1,4 +1,4 @@
-import type { MedicineSummary } from "../schemas/reminders";
+import { isMedicine, type MedicineSummary } from "../schemas/reminders";
 import { wallClockAt } from "../time/zones";
 import { changesMedicine, changesOf } from "./changes";
 import { doseState, dosesOfDays, findPlanned, isGiven, type Days, type DoseHistory } from "./doses";
@@ -14,7 +14,7 @@ import type { Now } from "./wording";
 export function summariseMedicines(history: DoseHistory, days: Days, now: Now): MedicineSummary[] {
   const all = dosesOfDays(history, days, now);
   return history.reminders.flatMap((reminder) => {
-    const { id, type, title, instructions, regimen, times, timeZone, enabled, deleted } = reminder;
+    const { id, title, instructions, regimen, times, timeZone, enabled, deleted } = reminder;
     const doses = all
       .filter(({ reminderId }) => reminderId === id)
       .map((dose) => ({
@@ -28,7 +28,7 @@ export function summariseMedicines(history: DoseHistory, days: Days, now: Now): 
     // One that was deleted with nothing recorded was most likely a mistake.
     const counts = deleted ? ["given", "twice", "skipped"] : ["given", "twice", "skipped", "missed"];
     const matters = (enabled && isRunning(reminder, now)) || doses.some(({ state }) => counts.includes(state));
-    if (type === "appointment" || !matters) return [];
+    if (!isMedicine(reminder) || !matters) return [];
 
     const last = givingsOf(history, id, now.deviceZone).at(-1);
     const current = stepOn(regimen, days.to);

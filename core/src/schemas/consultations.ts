@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { entrySchema, petPictureField } from "./entries";
 import { dateField, idField, instantField, optional, requiredText, textField, timeZoneField } from "./fields";
 import { healthLogSchema, petSchema, SPECIES } from "./records";
 import { medicineSummarySchema } from "./reminders";
@@ -164,6 +165,9 @@ export const petBriefSchema = z.object({
   /** The owner's calendar day. */
   today: dateField,
   logs: z.array(healthLogSchema.extend({ note: joinedText, medsGiven: z.array(z.string()) })),
+  entries: z.array(entrySchema.extend({ note: joinedText })),
+  /** A JPEG in base64. */
+  photo: petPictureField.nullable(),
   medications: z.array(medicineSummarySchema),
   earlierNotes: z.array(earlierNoteSchema),
 });

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { glucoseLimitsSchema } from "./entries";
 import { dateField, idField, instantField, optional, requiredText, textField } from "./fields";
 
 export const SPECIES = ["dog", "cat", "other"] as const;
@@ -24,8 +25,14 @@ export const petSchema = z.object({
   /** The day on which the estimate was true, so that the age grows. If null, the day of `createdAt`. */
   ageEstimatedOn: optional(dateField),
   weightKg: optional(weightKgField),
+  /** The day on which that weight was entered. If null, the day of `createdAt`. */
+  weighedOn: optional(dateField),
   conditions: optional(textField(500)),
   carePlan: optional(textField(2000)),
+  /** From the pet's own vet. No limit suits every pet, so the app has none. */
+  glucoseLimits: optional(glucoseLimitsSchema),
+  /** From this day on, nothing is due. */
+  diedOn: optional(dateField),
   createdAt: instantField,
   updatedAt: instantField,
 });
@@ -49,6 +56,11 @@ export type Species = Pet["species"];
 export type HealthLog = z.output<typeof healthLogSchema>;
 
 /** The bodies and replies of the one-row routes. */
-export const petBody = petSchema.extend({ createdAt: optional(instantField) });
+export const petBody = petSchema.extend({
+  createdAt: optional(instantField),
+  // A client that does not know of these must not clear them by leaving them out.
+  glucoseLimits: glucoseLimitsSchema.nullish(),
+  diedOn: dateField.nullish(),
+});
 export const ownedPetSchema = petSchema.extend({ ownerId: idField });
 export const logBody = healthLogSchema.omit({ petId: true, date: true }).extend({ id: optional(idField) });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import type { Authorship, Revision } from "./edits";
+import { READING_TYPES } from "./entries";
 import {
   dateField,
   idField,
@@ -11,7 +12,7 @@ import {
   wallTimeField,
 } from "./fields";
 
-export const REMINDER_TYPES = ["medication", "treatment", "appointment"] as const;
+export const REMINDER_TYPES = ["medication", "treatment", "appointment", "reading"] as const;
 export const REPEAT_KINDS = ["once", "daily", "weekly", "everyN", "everyNMonths", "asNeeded"] as const;
 
 export const MAX_TIMES = 24;
@@ -59,7 +60,9 @@ export const timesSchema = z.record(slotField, wallTimeField);
 export const reminderSchema = z.object({
   id: idField,
   petId: idField,
-  type: z.enum(REMINDER_TYPES, "Choose medication, treatment or appointment"),
+  type: z.enum(REMINDER_TYPES, "Choose medication, treatment, appointment or reading"),
+  /** What a reminder of the type "reading" asks for. */
+  asksFor: optional(z.enum(READING_TYPES, "Choose a reading")),
   title: requiredText(100, "Enter a title"),
   instructions: optional(textField(500)),
   /** Its steps, in order. They are one value, so that two people's edits never mix. */
@@ -111,6 +114,8 @@ export const doseRecordSchema = z.object({
   time: optional(wallTimeField),
   timeZone: optional(timeZoneField),
   reason: optional(textField(500)),
+  /** For a reminder that asks for a reading, the entry that answered it. Nothing was given. */
+  entryId: optional(idField),
   updatedAt: instantField,
 });
 
@@ -167,8 +172,17 @@ export const COURSE_FIELDS = ["title", "regimen", "times", "timeZone", "enabled"
 export type Course = Pick<ReminderFields, (typeof COURSE_FIELDS)[number]>;
 
 export type Reminder = ReminderFields &
-  Authorship & { history: { [Field in keyof Course]: Revision<Course[Field]>[] } };
+  Authorship & {
+    /** Not stored with it. Nothing is due from this day on. */
+    petDiedOn?: string | null;
+    history: { [Field in keyof Course]: Revision<Course[Field]>[] };
+  };
 export type DoseRecord = z.output<typeof doseRecordSchema> & Authorship;
 export type FlatReminder = z.output<typeof flatReminderSchema>;
 export type MedicineSummary = z.output<typeof medicineSummarySchema>;
 export type DoseState = (typeof DOSE_STATES)[number];
+
+/** Whether the pet is given something. An appointment and a reading are only done. */
+export function isMedicine({ type }: Pick<Reminder, "type">): boolean {
+  return type === "medication" || type === "treatment";
+}

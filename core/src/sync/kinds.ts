@@ -1,9 +1,11 @@
 import type { z } from "zod";
 import { FUTURE_BIRTH_DATE } from "../records/age";
+import { entryProblem } from "../records/entries";
 import { regimenProblem } from "../reminders/regimen";
 import type { Authorship, Revision } from "../schemas/edits";
+import { entrySchema, petPhotoSchema, type Entry } from "../schemas/entries";
 import { profileSchema } from "../schemas/profile";
-import { healthLogSchema, petSchema } from "../schemas/records";
+import { healthLogSchema, petSchema, type Pet } from "../schemas/records";
 import { doseRecordSchema, reminderSchema } from "../schemas/reminders";
 import type { CalendarDate } from "../time/calendar";
 import { everyItem, everyText, first, history, historyByKey, type MergeRule } from "./merge-rules";
@@ -45,6 +47,11 @@ export function futureDayProblem({ date }: { date: CalendarDate }, latestDate: C
   return date > latestDate ? { field: "date", message: "That day is in the future" } : null;
 }
 
+function petProblem({ birthDate, diedOn }: Pet, latestDate: CalendarDate): RowProblem | null {
+  if ((birthDate ?? "") > latestDate) return { field: "birthDate", message: FUTURE_BIRTH_DATE };
+  return (diedOn ?? "") > latestDate ? { field: "diedOn", message: "That day is in the future" } : null;
+}
+
 /** Every kind of record, with a parent before what belongs to it. */
 export const KINDS = {
   profiles: kind({ schema: profileSchema, key: ["id"], parent: "account", deletion: "never" }),
@@ -54,9 +61,11 @@ export const KINDS = {
     parent: "account",
     deletion: "final",
     merge: { createdAt: first, conditions: everyText, carePlan: everyText },
-    together: [["birthDate", "estimatedAgeYears", "ageEstimatedOn"]],
-    problem: ({ birthDate }: { birthDate: CalendarDate | null }, latestDate: CalendarDate) =>
-      birthDate !== null && birthDate > latestDate ? { field: "birthDate", message: FUTURE_BIRTH_DATE } : null,
+    together: [
+      ["birthDate", "estimatedAgeYears", "ageEstimatedOn"],
+      ["weightKg", "weighedOn"],
+    ],
+    problem: petProblem,
     maxPerAccount: 200,
   }),
   reminders: kind({
@@ -93,6 +102,17 @@ export const KINDS = {
     together: [["reminderId", "slot", "status", "title", "time"]],
     recentDays: 16,
   }),
+  entries: kind({
+    schema: entrySchema,
+    key: ["petId", "date", "id"],
+    parent: "pets",
+    deletion: "reversible",
+    merge: { type: first, note: everyText },
+    together: [["value", "unit"]],
+    problem: (entry: Entry, latestDate: CalendarDate) => futureDayProblem(entry, latestDate) ?? entryProblem(entry),
+    recentDays: 92,
+  }),
+  petPhotos: kind({ schema: petPhotoSchema, key: ["petId"], parent: "pets", deletion: "reversible" }),
 };
 
 type Kinds = typeof KINDS;

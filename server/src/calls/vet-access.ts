@@ -57,11 +57,14 @@ export async function readBrief(context: Context, vetId: string, consultationId:
   const { petId, timeZone, days } = await grantFor(context, vetId, eq(consultations.id, consultationId));
   const pet = await readPet(db, petId);
   if (!pet) throw notFound();
-  const [logs, reminders, records] = await Promise.all([
+  const [logs, entries, [photo], reminders, records] = await Promise.all([
     readLogs(db, petId, days),
+    readDays(db, "entries", petId, days),
+    readAll(db, "petPhotos", { ownerId: pet.ownerId, petId }),
     readAll(db, "reminders", { ownerId: pet.ownerId, petId }),
     readDays(db, "doses", petId, recordDatesFor({ ...days, from: addCalendarDays(days.to, -LAST_DOSE_DAYS) })),
   ]);
   const medications = summariseMedicines({ reminders, records }, days, { nowMs: context.now(), deviceZone: timeZone });
-  return { pet, today: days.to, logs, medications, earlierNotes: await readEarlierNotes(db, pet, consultationId) };
+  const earlierNotes = await readEarlierNotes(db, pet, consultationId);
+  return { pet, photo: photo?.jpeg ?? null, today: days.to, logs, entries, medications, earlierNotes };
 }

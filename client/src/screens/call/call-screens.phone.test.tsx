@@ -144,15 +144,19 @@ test("the vet's panel shows each medication's last dose, and is forgotten with t
     { from: "2026-05-28", to: "2026-06-10" },
     now,
   );
+  const entries = [
+    await store.save("entries", { petId: pet.id, date: "2026-06-09", time: "22:15", type: "breaths", value: 44 }),
+  ];
   jest
     .spyOn(consultationsApi, "brief")
-    .mockResolvedValue({ pet, today: "2026-06-10", logs: [], medications, earlierNotes: [] });
+    .mockResolvedValue({ pet, today: "2026-06-10", logs: [], entries, photo: null, medications, earlierNotes: [] });
   const { session } = stageCalls(live());
   renderScreen(CallScreen);
   await screen.findByText("Last given today at 08:10");
   for (const name of ["9 Jun: Not recorded", "10 Jun: Given"])
     expect(screen.getByRole("img", { name })).toBeOnTheScreen();
   expect(screen.getAllByText("No log")).toHaveLength(14);
+  expect(screen.getByText("22:15 · 44 a minute · Over 30")).toBeOnTheScreen();
   act(() => session.store.setState({ call: { phase: "over", consultation: consultation({ status: "ended" }) } }));
   await waitFor(() => expect(JSON.stringify(queryClient.getQueriesData({}))).not.toContain("Arthritis"));
 });

@@ -1,14 +1,14 @@
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { usePets } from "@/store";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
 import { ClinicAdvice } from "../call-shared/clinic-advice";
+import { useLivingPets } from "../pet-shared/living-pets";
 import { HistoryButton } from "./history-button";
 import { RequestForm } from "./request-form";
 
 export function ConsultRequestScreen(): ReactElement {
   const { petId } = useLocalSearchParams<{ petId?: string }>();
-  const pets = usePets();
+  const pets = useLivingPets();
   const suggested = pets.data?.find(({ id }) => id === petId) ?? pets.data?.[0];
   if (pets.data && suggested) return <RequestForm pets={pets.data} suggested={suggested} />;
   return (

@@ -15,11 +15,12 @@ export function DailyLogScreen(): ReactElement {
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
 
   // The centre button names no pet, so it opens on the first whose log is still missing.
+  const offered = pets.data?.filter(({ id, diedOn }) => diedOn === null || id === petId) ?? [];
   const pet = petId
-    ? pets.data?.find(({ id }) => id === petId)
-    : (pets.data?.find(({ id }) => !logs.data?.some((log) => log.petId === id)) ?? pets.data?.[0]);
-  if (pet && pets.data && logs.data) {
-    return <LogEditor key={`${petId} ${date}`} pets={pets.data} start={{ petId: pet.id, date: date || openedOn }} />;
+    ? offered.find(({ id }) => id === petId)
+    : (offered.find(({ id }) => !logs.data?.some((log) => log.petId === id)) ?? offered[0]);
+  if (pet && logs.data) {
+    return <LogEditor key={`${petId} ${date}`} pets={offered} start={{ petId: pet.id, date: date || openedOn }} />;
   }
 
   const retry = (): void => void Promise.all([pets.refetch(), logs.refetch()]);

@@ -7,7 +7,7 @@ import { DailyLogScreen } from "./daily-log-screen";
 
 const press = (element) => act(async () => void fireEvent.press(element));
 const score = async (metric: string, name: string) =>
-  within(await screen.findByLabelText(metric)).getByRole("radio", { name });
+  within(await screen.findByLabelText(metric)).getByRole("radio", { name: new RegExp(`^${name},`) });
 
 async function scoreAll() {
   for (const metric of ["Appetite", "Mobility", "Mood"]) await press(await score(metric, "3"));

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { CalendarDate, Draft, HealthLog, Pet } from "@senior-pet-care/core";
+import { dayDoubt, type CalendarDate, type Draft, type HealthLog, type Pet } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
@@ -16,7 +16,9 @@ import {
   Screen,
   useLeaveGuard,
 } from "@/ui";
+import { confirmDoubts, weighInDoubt } from "../pet-shared/doubts";
 import { PetField } from "../pet-shared/pet-field";
+import { LogActions } from "./log-actions";
 import { DayField } from "./log-choosers";
 import { dateProblem, logAsSeen, logDraft, logFormSchema, logValues, type CheckedLog } from "./log-form";
 import { MedicationChecklist } from "./medication-checklist";
@@ -55,9 +57,14 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
   if (seen.stored !== stored) setSeen({ stored, log: logAsSeen(seen.log, stored, dirtyFields) });
   const leave = useLeaveGuard(isDirty);
 
+  const pet = pets.find(({ id }) => id === day.petId);
   const save = useMutation({
-    mutationFn: (checked: CheckedLog) => currentStore().save("logs", logDraft(day, checked), seen.log),
-    onSuccess: () => leave(() => goBack()),
+    async mutationFn(checked: CheckedLog) {
+      const weighIn = { kg: checked.weight, date: day.date, savedKg: seen.log?.weightKg ?? null };
+      const doubts = pet ? [stored ? null : dayDoubt(day.date, pet), await weighInDoubt(pet, weighIn, unit)] : [];
+      return (await confirmDoubts(doubts)) && currentStore().save("logs", logDraft(day, checked), seen.log);
+    },
+    onSuccess: (kept) => kept && leave(() => goBack()),
   });
 
   const open = async (next: PetDay): Promise<void> => {
@@ -69,11 +76,10 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
     setDay(next);
   };
 
-  const name = pets.find(({ id }) => id === day.petId)?.name;
   return (
     <Screen
       title="Daily Log"
-      subtitle={[name, !problem && formatDay(day.date, today), !problem && log.data && "Editing the saved log"]
+      subtitle={[pet?.name, !problem && formatDay(day.date, today), !problem && log.data && "Editing the saved log"]
         .filter(Boolean)
         .join(" · ")}
       back
@@ -82,7 +88,7 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
           {save.error && <ErrorState title="Not saved" message={describeError(save.error)} />}
           <Button
             label="Save"
-            busy={save.isPending}
+            busy={form.formState.isSubmitting || save.isPending || Boolean(save.data)}
             disabled={Boolean(problem) || !saved}
             onPress={form.handleSubmit((checked) => save.mutate(checked))}
           />
@@ -120,6 +126,9 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
             placeholder="Anything different today?"
             multiline
           />
+          {stored && !problem && (
+            <LogActions log={stored} pets={pets} isEdited={isDirty} onDone={() => leave(() => goBack())} />
+          )}
         </>
       )}
     </Screen>

@@ -55,8 +55,7 @@ export function dateProblem(date: string, today: CalendarDate): string | undefin
 }
 
 export function logValues(log: HealthLog | null, doses: DoseRecord[], unit: WeightUnit): LogValues {
-  const fromDoses = log ? medsGivenOn({ ...log, medsGiven: [] }, doses) : [];
-  const ownEntries = log ? medsGivenOn(log, doses).filter((label) => !fromDoses.includes(label)) : [];
+  const ownEntries = log ? medsGivenOn(log, doses).slice(medsGivenOn({ ...log, medsGiven: [] }, doses).length) : [];
   return {
     appetite: log?.appetite ?? null,
     mobility: log?.mobility ?? null,
@@ -68,14 +67,10 @@ export function logValues(log: HealthLog | null, doses: DoseRecord[], unit: Weig
   };
 }
 
-/** The additions with the typed one among them, ticked. One that is listed already, in any case, is not repeated. */
+/** The additions, and then the typed one. The same medication twice is two doses. */
 export function withTypedMedication({ additions, newMedication }: Medications): Addition[] {
   const label = newMedication.trim();
-  if (label === "") return additions;
-  const listed = additions.find((addition) => addition.label.toLowerCase() === label.toLowerCase());
-  return listed
-    ? additions.map((addition) => (addition === listed ? { ...addition, isGiven: true } : addition))
-    : [...additions, { label, isGiven: true }];
+  return label === "" ? additions : [...additions, { label, isGiven: true }];
 }
 
 /** Planned doses stay in their dose records alone. A copy here would be listed as a second dose once one is corrected. */

@@ -1,4 +1,4 @@
-import type { CalendarDate } from "@senior-pet-care/core";
+import { isMedicine, type CalendarDate } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useController, type UseFormReturn } from "react-hook-form";
 import { View } from "react-native";
@@ -19,7 +19,7 @@ export function MedicationChecklist({ form, petId, date }: MedicationChecklistPr
   const { doses = [], error, retry } = useDosesOfDay(date, petId);
   const undone = useStore(undoneDoses);
   const planned = doses.filter(
-    (dose) => dose.reminder?.type !== "appointment" && (!dose.planned?.isPaused || dose.key in undone),
+    (dose) => (!dose.reminder || isMedicine(dose.reminder)) && (!dose.planned?.isPaused || dose.key in undone),
   );
   const { value: additions, onChange: setAdditions } = useController({
     control: form.control,

@@ -1,4 +1,4 @@
-import { stepOn, todayOf, type Pet, type Reminder } from "@senior-pet-care/core";
+import { isMedicine, stepOn, todayOf, type Pet, type Reminder } from "@senior-pet-care/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useNow } from "@/reminders";
@@ -80,7 +80,7 @@ function Medicine({ reminder, pet }: { reminder: Reminder; pet: Pet }): ReactEle
       )}
       <StepsCard reminder={reminder} />
       <DoseCalendar reminder={reminder} petName={pet.name} />
-      {reminder.type !== "appointment" && (
+      {isMedicine(reminder) && (
         <>
           <UnplannedDoseButton
             reminder={reminder}

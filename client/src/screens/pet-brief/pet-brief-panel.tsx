@@ -4,6 +4,7 @@ import {
   formatWeight,
   isRefusal,
   petAge,
+  readingsOf,
   SPECIES_LABELS,
   type Consultation,
   type PetBrief,
@@ -18,8 +19,10 @@ import { useSession } from "@/calls/hooks";
 import { useNow } from "@/reminders";
 import { useWeightUnit } from "@/store";
 import { Banner, Card, ErrorState, formatShortDate, LoadingState, Text } from "@/ui";
+import { Portrait } from "../pet-shared/pet-picture";
 import { EarlierNotes } from "./earlier-notes";
 import { MedicinesCard } from "./medicines-card";
+import { RecentEntries } from "./recent-entries";
 import { RecentLogs } from "./recent-logs";
 
 function Fact({ label, value }: { label: string; value: string | null }): ReactElement {
@@ -32,22 +35,25 @@ function Fact({ label, value }: { label: string; value: string | null }): ReactE
 }
 
 function Summary({ brief, reason }: { brief: PetBrief; reason: string | null }): ReactElement {
-  const { pet, today, logs } = brief;
+  const { pet, today, photo } = brief;
   const unit = useWeightUnit();
-  const [weighed] = logs.filter(({ weightKg }) => weightKg !== null).sort((a, b) => b.date.localeCompare(a.date));
+  const weighed = readingsOf({ ...brief, pet: { ...pet, weightKg: null } }, "weight").at(-1);
   const weights = [
-    weighed?.weightKg && `${formatWeight(weighed.weightKg, unit)} on ${formatShortDate(weighed.date)}`,
+    weighed && `${formatWeight(weighed.value, unit)} on ${formatShortDate(weighed.date)}`,
     pet.weightKg && `${formatWeight(pet.weightKg, unit)} in the profile`,
   ];
   return (
     <Card>
-      <View>
-        <Text variant="title" heading={2}>
-          {pet.name}
-        </Text>
-        <Text variant="caption">
-          {[SPECIES_LABELS[pet.species], pet.breed, formatAge(petAge(pet, today))].filter(Boolean).join(" · ")}
-        </Text>
+      <View className="flex-row items-center gap-3">
+        {photo && <Portrait jpeg={photo} species={pet.species} size={72} />}
+        <View className="flex-1">
+          <Text variant="title" heading={2}>
+            {pet.name}
+          </Text>
+          <Text variant="caption">
+            {[SPECIES_LABELS[pet.species], pet.breed, formatAge(petAge(pet, today))].filter(Boolean).join(" · ")}
+          </Text>
+        </View>
       </View>
       {Boolean(reason) && <Fact label="Reason for the call" value={reason} />}
       <Fact label="Conditions" value={pet.conditions} />
@@ -79,6 +85,7 @@ export function PetBriefPanel({ consultation }: { consultation: Consultation }):
       )}
       <Summary brief={brief} reason={consultation.reason} />
       <MedicinesCard brief={brief} nowMs={readAtMs} />
+      <RecentEntries brief={brief} />
       <EarlierNotes notes={brief.earlierNotes} />
       <RecentLogs logs={brief.logs} today={brief.today} />
     </>

@@ -1,5 +1,5 @@
 import { SPECIES, SPECIES_LABELS } from "@senior-pet-care/core";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useWatch, type Control } from "react-hook-form";
 import { Card, FormDateField, FormSegmentedControl, FormSelectField, FormTextField } from "@/ui";
 import type { PetDetails, PetFormBasis, PetFormValues } from "./pet-form-schema";
@@ -13,9 +13,10 @@ const AGE_OPTIONS = [
 interface PetFieldsProps {
   control: Control<PetFormValues, unknown, PetDetails>;
   basis: PetFormBasis;
+  photo: ReactNode;
 }
 
-export function PetFields({ control, basis }: PetFieldsProps): ReactElement {
+export function PetFields({ control, basis, photo }: PetFieldsProps): ReactElement {
   const given = useWatch({ control, name: "age.given" });
   return (
     <>
@@ -42,6 +43,7 @@ export function PetFields({ control, basis }: PetFieldsProps): ReactElement {
             inputMode="decimal"
           />
         )}
+        {photo}
       </Card>
       <Card eyebrow="Health">
         <FormTextField

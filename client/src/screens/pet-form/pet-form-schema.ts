@@ -1,13 +1,16 @@
 import {
+  ageDoubt,
   dateField,
   FUTURE_BIRTH_DATE,
   optionalText,
   parseDecimal,
   petAge,
   petSchema,
+  weightDoubt,
   weightInput,
   weightText,
   type CalendarDate,
+  type Draft,
   type Pet,
   type WeightUnit,
 } from "@senior-pet-care/core";
@@ -15,7 +18,7 @@ import { z } from "zod";
 
 type AgeFields = Pick<Pet, "birthDate" | "estimatedAgeYears" | "ageEstimatedOn">;
 
-export type PetDetails = Omit<Pet, "id" | "createdAt" | "updatedAt">;
+export type PetDetails = Omit<Pet, "id" | "createdAt" | "updatedAt" | "weighedOn" | "glucoseLimits" | "diedOn">;
 
 export interface PetFormValues {
   name: string;
@@ -99,4 +102,21 @@ export function petFormSchema(basis: PetFormBasis): z.ZodType<PetDetails, PetFor
       carePlan: optionalText(shape.carePlan, basis.pet?.carePlan),
     })
     .transform(({ age, ...details }) => ({ ...details, ...(age.given === "years" ? age.years : age.birthDate) }));
+}
+
+/** What looks like a slip, among the things that were changed. */
+export function petDoubts({ pet, today, unit }: PetFormBasis, details: PetDetails): (string | null)[] {
+  const { species, weightKg, birthDate, estimatedAgeYears } = details;
+  const isNewAge = birthDate !== pet?.birthDate || estimatedAgeYears !== pet.estimatedAgeYears;
+  const age = isNewAge && petAge({ ...details, createdAt: today, diedOn: pet?.diedOn ?? null }, today);
+  const savedKg = pet?.weightKg ?? null;
+  return [
+    age ? ageDoubt(age.years, species) : null,
+    weightKg === null || weightKg === savedKg ? null : weightDoubt(weightKg, species, savedKg, unit),
+  ];
+}
+
+export function petDraftOf({ pet, today }: PetFormBasis, details: PetDetails): Draft<"pets"> {
+  const isWeighed = details.weightKg !== (pet?.weightKg ?? null);
+  return { ...details, id: pet?.id, ...(isWeighed && { weighedOn: today }) };
 }

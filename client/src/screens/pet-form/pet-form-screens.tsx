@@ -1,16 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { Pet } from "@senior-pet-care/core";
+import { SPECIES, type Pet } from "@senior-pet-care/core";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { describeError } from "@/api";
 import { shownCall } from "@/calls/shown-call";
 import { PetGate } from "@/screens/pet-profile/pet-gate";
-import { currentStore, useToday, useWeightUnit } from "@/store";
+import { currentStore, useToday, useWeightUnit, type HeldPet } from "@/store";
 import { Button, confirm, ErrorState, goBack, Screen, useLeaveGuard } from "@/ui";
+import { confirmDoubts } from "../pet-shared/doubts";
+import { usePetPhoto } from "../pet-shared/pet-picture";
+import { DeathRow } from "./death-row";
 import { PetFields } from "./pet-fields";
-import { petFormSchema, petFormValues, type PetDetails } from "./pet-form-schema";
+import { petDoubts, petDraftOf, petFormSchema, petFormValues, type PetDetails } from "./pet-form-schema";
+import { PhotoField } from "./photo-field";
 
 function warningAboutCall({ id, name }: Pet): string {
   const call = shownCall.getState().session?.store.getState().call;
@@ -29,7 +33,7 @@ async function confirmDelete(pet: Pet): Promise<boolean> {
   });
 }
 
-function PetForm({ pet }: { pet: Pet | null }): ReactElement {
+function PetForm({ pet }: { pet: HeldPet | null }): ReactElement {
   const today = useToday();
   const unit = useWeightUnit();
   const [basis] = useState({ pet, today, unit });
@@ -37,11 +41,23 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
     defaultValues: petFormValues(basis),
     resolver: zodResolver(petFormSchema(basis)),
   });
-  const leave = useLeaveGuard(formState.isDirty);
+  const savedPhoto = usePetPhoto(pet?.id);
+  // Undefined while it is untouched, and null once it is removed.
+  const [photo, setPhoto] = useState<string | null>();
+  const typedSpecies = useWatch({ control, name: "species" });
+  const species = SPECIES.find((each) => each === typedSpecies) ?? "other";
+  const leave = useLeaveGuard(formState.isDirty || photo !== undefined);
 
   const save = useMutation({
-    mutationFn: (details: PetDetails) => currentStore().save("pets", { ...details, id: basis.pet?.id }, basis.pet),
-    onSuccess: ({ id }) => leave(() => (pet ? goBack(`/pets/${id}`) : router.replace(`/pets/${id}`))),
+    mutationFn: async (details: PetDetails) =>
+      (await confirmDoubts(petDoubts(basis, details))) &&
+      currentStore().saveAll(async (editor) => {
+        const { id: petId } = await editor.save("pets", petDraftOf(basis, details), basis.pet);
+        if (photo) await editor.save("petPhotos", { petId, jpeg: photo });
+        if (photo === null) await editor.remove("petPhotos", { petId });
+        return petId;
+      }),
+    onSuccess: (id) => id && leave(() => (pet ? goBack(`/pets/${id}`) : router.replace(`/pets/${id}`))),
   });
   const remove = useMutation({
     mutationFn: (id: string) => currentStore().remove("pets", { id }),
@@ -58,13 +74,18 @@ function PetForm({ pet }: { pet: Pet | null }): ReactElement {
           {failure && <ErrorState title="Not saved" message={describeError(failure)} />}
           <Button
             label="Save"
-            busy={formState.isSubmitting || save.isPending || save.isSuccess}
+            busy={formState.isSubmitting || save.isPending || Boolean(save.data)}
             onPress={handleSubmit((details) => save.mutate(details))}
           />
         </>
       }
     >
-      <PetFields control={control} basis={basis} />
+      <PetFields
+        control={control}
+        basis={basis}
+        photo={<PhotoField jpeg={photo === undefined ? savedPhoto : photo} species={species} onChange={setPhoto} />}
+      />
+      {pet?.sharedBy === null && <DeathRow pet={pet} onDone={() => goBack(`/pets/${pet.id}`)} />}
       {pet && (
         <Button
           label="Delete this pet"

@@ -7,6 +7,7 @@ import { TodayCard } from "@/screens/today/today-card";
 import { useLogs, usePets, useToday } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
+import { useWarnings } from "../pet-shared/health-hooks";
 import { PetCard } from "./pet-card";
 
 function addPet(): void {
@@ -17,6 +18,7 @@ function PetCards(): ReactElement {
   const today = useToday();
   const pets = usePets();
   const logs = useLogs({ from: today, to: today });
+  const warnings = useWarnings().data;
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
 
   if (pets.isError || logs.isError) {
@@ -36,11 +38,18 @@ function PetCards(): ReactElement {
     );
   }
   const loggedPetIds = new Set(logs.data.map((log) => log.petId));
+  const livingFirst = [...pets.data].sort((a, b) => Number(a.diedOn !== null) - Number(b.diedOn !== null));
   return (
     <>
       <TodayCard />
-      {pets.data.map((pet) => (
-        <PetCard key={pet.id} pet={pet} today={today} isLogged={loggedPetIds.has(pet.id)} />
+      {livingFirst.map((pet) => (
+        <PetCard
+          key={pet.id}
+          pet={pet}
+          today={today}
+          isLogged={loggedPetIds.has(pet.id)}
+          warnings={warnings?.[pet.id]}
+        />
       ))}
     </>
   );

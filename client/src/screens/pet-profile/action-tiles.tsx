@@ -1,8 +1,9 @@
 import { router, type Href } from "expo-router";
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { Card, IconDisc, Text, TILE_CLASS, TileGrid, type IconName } from "@/ui";
+import { Pressable, View } from "react-native";
+import { Card, IconDisc, oncePerTap, Text, type IconName } from "@/ui";
 
+/** One row, so that the care plan is in view below it. */
 export function ActionTiles({ petId }: { petId: string }): ReactElement {
   const tiles: { label: string; icon: IconName; href: Href }[] = [
     { label: "Log today", icon: "create-outline", href: `/log?petId=${petId}` },
@@ -11,17 +12,22 @@ export function ActionTiles({ petId }: { petId: string }): ReactElement {
     { label: "Consult", icon: "videocam-outline", href: `/consult?petId=${petId}` },
   ];
   return (
-    <TileGrid>
-      {tiles.map(({ label, icon, href }) => (
-        <Card key={label} className={TILE_CLASS} onPress={() => router.push(href)}>
-          <View className="-mx-1 flex-row items-center gap-2">
-            <IconDisc name={icon} size={32} />
-            <Text variant="label" className="shrink">
+    <Card flush>
+      <View className="flex-row flex-wrap">
+        {tiles.map(({ label, icon, href }) => (
+          <Pressable
+            key={label}
+            role="button"
+            onPress={oncePerTap(() => router.push(href))}
+            className="grow items-center gap-1 px-0.5 py-3 web:focus-visible:-outline-offset-2 active:bg-pressed"
+          >
+            <IconDisc name={icon} />
+            <Text variant="caption" tone="main">
               {label}
             </Text>
-          </View>
-        </Card>
-      ))}
-    </TileGrid>
+          </Pressable>
+        ))}
+      </View>
+    </Card>
   );
 }

@@ -1,13 +1,12 @@
-import type { Pet } from "@senior-pet-care/core";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { NotFetchedYet } from "@/screens/sync-status/not-fetched-yet";
-import { usePet } from "@/store";
+import { usePet, type HeldPet } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
 
 /** Shows the screen of the pet in the route, or why there is none. */
-export function PetGate({ children }: { children: (pet: Pet) => ReactElement }): ReactElement {
+export function PetGate({ children }: { children: (pet: HeldPet) => ReactElement }): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const pet = usePet(id);
   const isAwaitingFirstPull = useIsAwaitingFirstPull();

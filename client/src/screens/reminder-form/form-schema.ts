@@ -71,12 +71,13 @@ function rawFieldsOf(
   values: ReminderValues,
   opened: Reminder | null,
 ): Partial<ReminderFields> & Pick<Reminder, "regimen" | "times"> {
-  const { times: rows, steps, instructions, leadMinutes, ...rest } = values;
+  const { times: rows, steps, instructions, leadMinutes, asksFor, ...rest } = values;
   const slots = slotsOf(rows, opened);
   const isTimed = steps.some(({ repeat }) => repeat !== "asNeeded");
   return {
     ...rest,
     instructions: instructions.trim() || null,
+    asksFor: rest.type === "reading" ? asksFor : null,
     leadMinutes: (rest.type === "appointment" && (leadMinutes as 60 | 1440)) || null,
     times: isTimed ? Object.fromEntries(rows.map(({ time }, index) => [slots[index], time])) : {},
     regimen: rulesOf(steps).map((rule, index): Step => {

@@ -6,11 +6,13 @@ import {
   FIRST_SLOT,
   nextStepStart,
   parseDecimal,
+  READING_TYPES,
   REMINDER_TYPES,
   REPEAT_KINDS,
   stepSchema,
   wallTimeField,
   type CalendarDate,
+  type ReadingType,
   type Reminder,
   type Step,
 } from "@senior-pet-care/core";
@@ -40,6 +42,7 @@ export interface ReminderValues extends Pick<
   Reminder,
   "id" | "petId" | "type" | "title" | "followUps" | "ringsWhenSilent"
 > {
+  asksFor: ReadingType;
   instructions: string;
   times: TimeRow[];
   steps: StepValues[];
@@ -81,6 +84,7 @@ export function valuesOf(reminder: Reminder, deviceZone: string): ReminderValues
   });
   return {
     ...{ id, petId, type, title, followUps, ringsWhenSilent, steps },
+    asksFor: reminder.asksFor ?? READING_TYPES[0],
     instructions: reminder.instructions ?? "",
     times: slots.map((slot) => ({ name: rowNameOf(slot), time: reminder.times[slot] ?? "08:00" })),
     timeZone: reminder.timeZone ?? deviceZone,
@@ -119,6 +123,7 @@ export function newValues(link: Record<string, unknown>, { id, petId, today, dev
     petId,
     type,
     title: text.parse(link.title),
+    asksFor: READING_TYPES[0],
     instructions: "",
     times: [{ name: rowNameOf(FIRST_SLOT), time: wallTimeField.catch("08:00").parse(link.time) }],
     steps: [step],

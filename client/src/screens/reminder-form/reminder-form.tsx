@@ -1,5 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { MAX_STEPS, REMINDER_TYPES, type Pet, type Reminder } from "@senior-pet-care/core";
+import {
+  ENTRY_LABELS,
+  isMedicine,
+  MAX_STEPS,
+  READING_TYPES,
+  REMINDER_TYPES,
+  type Pet,
+  type Reminder,
+} from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { useFieldArray, useForm, useWatch } from "react-hook-form";
 import { currentNow } from "@/reminders/use-now";
@@ -36,7 +44,8 @@ interface ReminderFormProps {
 }
 
 const TYPES = REMINDER_TYPES.map((value) => ({ value, label: REMINDER_TYPE_LOOKS[value].label }));
-const EXAMPLES = { medication: "Insulin", treatment: "Fluids", appointment: "Blood test" };
+const EXAMPLES = { medication: "Insulin", treatment: "Fluids", appointment: "Blood test", reading: "Evening check" };
+const READINGS = READING_TYPES.map((value) => ({ value, label: ENTRY_LABELS[value] }));
 
 function firstMessage(errors: unknown): string | undefined {
   if (typeof errors !== "object" || errors === null) return undefined;
@@ -57,7 +66,7 @@ export function ReminderForm({ title, pets, initialValues, existing }: ReminderF
   const { failure, attempt } = useAttempt("The reminder could not be saved. Try again.");
   const leave = useLeaveGuard(formState.isDirty);
   const hasAlerts = steps.some(({ repeat }) => repeat !== "asNeeded");
-  const canAddStep = type !== "appointment" && steps.at(-1)?.repeat !== "once" && steps.length < MAX_STEPS;
+  const canAddStep = isMedicine({ type }) && steps.at(-1)?.repeat !== "once" && steps.length < MAX_STEPS;
 
   function changeType(next: Reminder["type"]): void {
     const isRepeatUnchosen = !opened && steps.length === 1 && steps[0]?.repeat === usualRepeatOf(type);
@@ -107,6 +116,7 @@ export function ReminderForm({ title, pets, initialValues, existing }: ReminderF
         />
       )}
       <SegmentedControl label="Type" options={TYPES} value={type} onChange={changeType} />
+      {type === "reading" && <FormSelectField control={control} name="asksFor" label="Ask for" options={READINGS} />}
       <FormTextField control={control} name="title" label="Title" placeholder={`Like “${EXAMPLES[type]}”`} />
       {hasAlerts && <TimeFields control={control} />}
 

@@ -2,8 +2,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { newUuid } from "@/platform/ids";
 import { useNow } from "@/reminders";
-import { usePets, useToday } from "@/store";
+import { useToday } from "@/store";
 import { EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
+import { useLivingPets } from "../pet-shared/living-pets";
 import { ReminderGate } from "../reminders/reminder-gate";
 import { newValues, valuesOf } from "./form-values";
 import { ReminderForm } from "./reminder-form";
@@ -16,7 +17,7 @@ export function NewReminderScreen(): ReactElement {
   const link = useLocalSearchParams();
   const { deviceZone } = useNow();
   const today = useToday();
-  const { data: pets, error, refetch } = usePets();
+  const { data: pets, error, refetch } = useLivingPets();
   if (pets?.length) {
     const petId = (pets.length === 1 ? pets[0] : pets.find(({ id }) => id === link.petId))?.id ?? "";
     return (

@@ -3,6 +3,7 @@ import {
   describeInstant,
   describeStep,
   dosesOfDays,
+  isMedicine,
   GAP_LOOKBACK_DAYS,
   gapChange,
   instantOf,
@@ -48,7 +49,7 @@ async function dosesToSkip(
   history: DoseHistory,
   now: Now,
 ): Promise<Dose[] | undefined> {
-  const gap = after.type === "appointment" ? undefined : gapChange(opened, after, history, now)?.after;
+  const gap = !isMedicine(after) ? undefined : gapChange(opened, after, history, now)?.after;
   if (gap?.verdict !== "short" || !gap.next || gap.gapMs === null) return [];
   const when = describeInstant(gap.next.atMs, now);
   return choose(
@@ -84,7 +85,7 @@ async function movedDoses(
     const [oldMs, newMs] = [opened, after].map(({ times, timeZone }) =>
       instantOf(dose.date, times[dose.slot] ?? dose.time, timeZone ?? now.deviceZone),
     ) as [number, number];
-    if (newMs === oldMs || newMs <= now.nowMs || after.type === "appointment") continue;
+    if (newMs === oldMs || newMs <= now.nowMs || !isMedicine(after)) continue;
     const untilMs = await choose(
       {
         title: "Alert again for this dose?",

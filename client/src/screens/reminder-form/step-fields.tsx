@@ -1,4 +1,4 @@
-import { describeTime, WEEK_FROM_MONDAY, WEEKDAY_NAMES } from "@senior-pet-care/core";
+import { describeTime, isMedicine, WEEK_FROM_MONDAY, WEEKDAY_NAMES } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
@@ -30,7 +30,12 @@ const REPEATS = [
   { value: "asNeeded", label: "As needed" },
 ];
 
-const EXAMPLES = { medication: "2 units", treatment: "100 ml", appointment: "No breakfast" };
+const EXAMPLES = {
+  medication: "2 units",
+  treatment: "100 ml",
+  appointment: "No breakfast",
+  reading: "Before the meal",
+};
 const AMOUNT_INPUT = { autoCapitalize: "none", autoCorrect: false } as const;
 
 function Weekdays({ control, index }: StepProps): ReactElement {
@@ -96,7 +101,7 @@ function Amounts({ control, index }: StepProps): ReactElement {
         <FormTextField
           control={control}
           name={`steps.${index}.amount`}
-          label={type === "appointment" ? "Details (optional)" : steps.length > 1 ? "Dose" : "Dose (optional)"}
+          label={!isMedicine({ type }) ? "Details (optional)" : steps.length > 1 ? "Dose" : "Dose (optional)"}
           // In a taper, an example could be taken for the next amount.
           placeholder={steps.length > 1 ? undefined : `Like “${EXAMPLES[type]}”`}
           {...AMOUNT_INPUT}
@@ -128,7 +133,7 @@ export function StepFields({ control, index }: StepProps): ReactElement | null {
         control={control}
         name={`${name}.repeat`}
         label="Repeat"
-        options={REPEATS.filter(({ value }) => value === repeat || value !== "asNeeded" || type !== "appointment")}
+        options={REPEATS.filter(({ value }) => value === repeat || value !== "asNeeded" || isMedicine({ type }))}
       />
       {repeat === "weekly" && <Weekdays control={control} index={index} />}
       {repeat === "everyN" && (

@@ -5,4 +5,5 @@ export const REMINDER_TYPE_LOOKS: Record<Reminder["type"], { label: string; icon
   medication: { label: "Medication", icon: "medkit-outline" },
   treatment: { label: "Treatment", icon: "water-outline" },
   appointment: { label: "Appointment", icon: "calendar-outline" },
+  reading: { label: "Reading", icon: "pulse-outline" },
 };

@@ -3,8 +3,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useHousehold, useNextDose, useNow } from "@/reminders";
 import { SyncLine } from "@/screens/sync-status/sync-line";
-import { usePets, useReminders } from "@/store";
+import { useReminders } from "@/store";
 import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen, Screenful } from "@/ui";
+import { useLivingPets } from "../pet-shared/living-pets";
 import { AlertProblemBanner } from "./alert-banners";
 import { ReachNote, TestAlertCard } from "./alerts-card";
 import { ClashBanner } from "./clash-banner";
@@ -80,7 +81,7 @@ function ReminderList({ pets, reminders, only }: { pets: Pet[]; reminders: Remin
 
 export function RemindersScreen(): ReactElement {
   const { petId } = useLocalSearchParams<{ petId?: string }>();
-  const pets = usePets();
+  const pets = useLivingPets();
   const reminders = useReminders();
   const only = pets.data?.find(({ id }) => id === petId);
   const add = <Button label="Add" accessibilityLabel="Add reminder" icon="add" onPress={() => addReminder(only?.id)} />;

@@ -1,4 +1,6 @@
 import {
+  describeEntry,
+  describeLimits,
   describeStep,
   doseLabel,
   formatWeight,
@@ -10,7 +12,7 @@ import {
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentNow } from "@/reminders/use-now";
 import type { RefusedChange } from "@/store";
-import { formatDate, formatDateTime } from "@/ui";
+import { formatDate, formatDateTime, formatTime } from "@/ui";
 
 function labelled(label: string, value: string | number | null): string[] {
   return value === null || value === "" ? [] : [`${label}: ${value}`];
@@ -45,6 +47,8 @@ export function describeRow(
           ...weight(row.weightKg),
           ...labelled("Conditions", row.conditions),
           ...labelled("Care plan", row.carePlan),
+          ...labelled("Glucose limits", row.glucoseLimits && describeLimits(row.glucoseLimits)),
+          ...labelled("Died", row.diedOn && formatDate(row.diedOn)),
         ],
       };
     case "reminders":
@@ -66,6 +70,13 @@ export function describeRow(
           ...labelled("Note", row.note),
         ],
       };
+    case "entries":
+      return {
+        title: `${petName}'s entry of ${formatDate(row.date)}, ${formatTime(row.time)}`,
+        lines: [describeEntry(row, unit), ...labelled("Note", row.note)],
+      };
+    case "petPhotos":
+      return { title: `${petName}'s photo`, lines: [] };
     case "doses": {
       const when = row.at === null ? "" : `, ${formatDateTime(row.at, deviceTimeZone())}`;
       return {

@@ -3,6 +3,7 @@ import {
   describePlannedTime,
   describeTime,
   doseState,
+  isMedicine,
   wallClockAt,
   type Dose,
   type DoseRecord,
@@ -30,7 +31,7 @@ export const STATE_LOOKS: Record<DoseState, StateLook> = {
   untracked: { label: "Before this reminder was added", tone: "muted", icon: "ellipse-outline" },
 };
 
-const isAppointment = ({ reminder }: Dose): boolean => reminder?.type === "appointment";
+const isOnlyDone = ({ reminder }: Dose): boolean => reminder !== null && !isMedicine(reminder);
 
 export function timeHere(atMs: number, { deviceZone, hour12 }: Now): string {
   return describeTime(wallClockAt(atMs, deviceZone).time, hour12);
@@ -63,7 +64,7 @@ export function doseWords(dose: Dose, now: Now, cameDue = false): DoseWords {
   return {
     time,
     details: [dose.amount ?? "", atHome === time ? "" : atHome].filter(Boolean),
-    action: isAppointment(dose) ? "Mark done" : "Mark given",
+    action: dose.reminder?.type === "reading" ? "Enter reading" : isOnlyDone(dose) ? "Mark done" : "Mark given",
     state,
     status: { ...STATE_LOOKS[state], label: statusLabel(dose, state, now.nowMs, cameDue) },
   };
@@ -74,7 +75,7 @@ export function describeRecord(dose: Dose, record: DoseRecord, now: Now, nameOf:
   const name = nameOf(record.createdBy, record.petId);
   const by = byWhom(name === "you" && dose.records.length === 1 ? null : name);
   if (record.status === "skipped") return `Skipped${by}`;
-  const head = `${isAppointment(dose) ? "Done" : "Given"}${by}`;
+  const head = `${isOnlyDone(dose) ? "Done" : "Given"}${by}`;
   if (!record.at) return `${head}, time not known`;
   const atMs = Date.parse(record.at);
   const isSameDay = wallClockAt(atMs, now.deviceZone).date === wallClockAt(dose.atMs, now.deviceZone).date;

@@ -1,12 +1,14 @@
 import { isLateRecord, type Dose } from "@senior-pet-care/core";
+import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useNameOf } from "@/reminders/people";
 import { ErrorState, useAttempt } from "@/ui";
+import { askedEntryHref } from "../entries/entry-links";
 import { WhenGivenDialog } from "./dose-dialogs";
 import { giveDose } from "./record-dose";
 
 export interface DoseActions {
-  /** Records a dose as given: at once if its time is about now, and otherwise after a question. */
+  /** Records a dose as given: at once if its time is about now, and otherwise after a question. A reading opens its form. */
   give(dose: Dose): void;
   /** Runs any other change to a dose. A second one is ignored while the first is under way. */
   run(work: () => Promise<unknown>): void;
@@ -30,9 +32,15 @@ export function useDoseActions(): DoseActions {
     run(() => giveDose(dose, atMs, nameOf));
   }
 
+  function give(dose: Dose): void {
+    if (dose.reminder?.type === "reading") router.push(askedEntryHref(dose));
+    else if (isLateRecord(dose, Date.now())) setLateDose(dose);
+    else giveAt(dose, Date.now());
+  }
+
   return {
     run,
-    give: (dose) => (isLateRecord(dose, Date.now()) ? setLateDose(dose) : giveAt(dose, Date.now())),
+    give,
     feedback: (
       <>
         {failure && <ErrorState message={failure} />}

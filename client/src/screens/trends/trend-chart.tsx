@@ -1,45 +1,73 @@
-import { useId, useState, type ReactElement, type ReactNode } from "react";
+import { addCalendarDays, type CalendarDate } from "@senior-pet-care/core";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
-import Svg, { LinearGradient, Polygon, Stop } from "react-native-svg";
-import { colors, Text } from "@/ui";
-import { axisLabels, fillOutline, type Axis } from "./chart-shape";
+import Svg, { Path } from "react-native-svg";
+import { colors, formatMonth, formatShortDate, Text } from "@/ui";
+import { axisLabels } from "./axis";
+import { axisDays, plotOf, type Chart } from "./chart";
 
 interface TrendChartProps {
-  /** One a day, oldest first; null is a gap. */
-  values: readonly (number | null)[];
-  mean: number;
-  axis: Axis;
+  chart: Chart;
   color: string;
-  /** Labels for the days, spread under the plot. */
-  children: ReactNode;
+  chosenDay: CalendarDate | null;
+  onTap: (date: CalendarDate) => void;
 }
 
 const PLOT_HEIGHT = 120;
 const TOP_GAP = 10;
 /** Room for a dot on the first or last day. */
 const INSET = 6;
+const HEIGHT = TOP_GAP + PLOT_HEIGHT + 2 * INSET;
 
-export function TrendChart({ values, mean, axis, color, children }: TrendChartProps): ReactElement {
+function Line({
+  chart: { line, axis },
+  color,
+  width,
+}: Pick<TrendChartProps, "chart" | "color"> & { width: number }): ReactElement {
+  return (
+    <LineChart
+      // The library makes three views for each point of its first series, so that is left all but empty.
+      data={[{ value: 0 }]}
+      data2={line.map((value) => ({ value: value === null ? undefined : value - axis.low }))}
+      interpolateMissingValues={false}
+      width={width}
+      height={PLOT_HEIGHT}
+      spacing={(width - 2 * INSET) / (line.length - 1)}
+      initialSpacing={INSET}
+      endSpacing={INSET}
+      disableScroll
+      // The library runs its animations for seconds even when none is shown.
+      animationDuration={0}
+      maxValue={axis.step * axis.sections}
+      noOfSections={axis.sections}
+      hideYAxisText
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+      yAxisExtraHeight={TOP_GAP}
+      xAxisColor={colors["line-strong"]}
+      rulesType="solid"
+      rulesColor={colors.line}
+      hideDataPoints
+      color2={color}
+      thickness2={2}
+    />
+  );
+}
+
+export function TrendChart({ chart, color, chosenDay, onTap }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const fillId = useId();
-  const dayWidth = (width - 2 * INSET) / (values.length - 1);
-  const sectionHeight = PLOT_HEIGHT / axis.sections;
-  const isCrowded = values.filter((value) => value !== null).length > width / 8;
-  // Columns under lone readings need more colour than a wide fill does.
-  const hasLine = values.some((value, day) => value !== null && typeof values[day + 1] === "number");
-  // On a crowded chart the dots would merge, so only a day that no line reaches keeps its own.
-  const hasDot = (day: number): boolean =>
-    typeof values[day] === "number" &&
-    !(isCrowded && (typeof values[day - 1] === "number" || typeof values[day + 1] === "number"));
-  const aboveAxis = values.map((value) => (value === null ? null : value - axis.low));
-  const heightOf = (value: number): number => TOP_GAP + PLOT_HEIGHT - (value / axis.step) * sectionHeight;
-  const fill = fillOutline(aboveAxis, dayWidth).map(({ x, value }) => `${INSET + x},${heightOf(value)}`);
+  const plotWidth = width - 2 * INSET;
+  const plot = plotOf(chart, { left: INSET, top: TOP_GAP, width: plotWidth, height: PLOT_HEIGHT });
+  const sectionHeight = PLOT_HEIGHT / chart.axis.sections;
+  const dayAt = (x: number): CalendarDate =>
+    addCalendarDays(chart.from, Math.round(((x - INSET) / plotWidth) * (chart.line.length - 1)));
+  const isYear = chart.line.length > 300;
   return (
     <View aria-hidden className="flex-row gap-2">
       {/* The library's own labels have a fixed width, which large text would overflow. */}
       <View style={{ marginTop: TOP_GAP - sectionHeight / 2 }}>
-        {axisLabels(axis)
+        {axisLabels(chart.axis)
           .reverse()
           .map((label) => (
             <View key={label} style={{ height: sectionHeight }} className="items-end justify-center">
@@ -49,60 +77,43 @@ export function TrendChart({ values, mean, axis, color, children }: TrendChartPr
             </View>
           ))}
       </View>
-      <View className="flex-1" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <View className="flex-1">
         <View
-          pointerEvents="none"
-          className="overflow-hidden web:[&_svg]:overflow-visible"
-          style={{ height: TOP_GAP + PLOT_HEIGHT + 2 * INSET }}
+          testID={`plot-${chart.metric}`}
+          pointerEvents="box-only"
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+          // A scroll that starts here takes the touch away, so only a tap is released.
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={(event) => onTap(dayAt(event.nativeEvent.locationX))}
+          className="overflow-hidden web:cursor-pointer web:[&_svg]:overflow-visible"
+          style={{ height: HEIGHT }}
         >
-          {/* The chart library cannot fill under a broken line. */}
           {width > 0 && (
-            <Svg width={width} height={TOP_GAP + PLOT_HEIGHT} style={{ position: "absolute" }}>
-              <LinearGradient id={fillId} x1="0" y1="0" x2="0" y2="1">
-                <Stop offset="0" stopColor={color} stopOpacity={hasLine ? 0.25 : 0.55} />
-                <Stop offset="1" stopColor={color} stopOpacity={hasLine ? 0.03 : 0.12} />
-              </LinearGradient>
-              <Polygon points={fill.join(" ")} fill={`url(#${fillId})`} />
-            </Svg>
-          )}
-          {width > 0 && (
-            <LineChart
-              // The library makes three views for each point of its first series, so that is the mean, which has two.
-              data={[
-                { value: mean - axis.low, spacing: width - 2 * INSET },
-                { value: mean - axis.low, spacing: 0 },
-              ]}
-              data2={aboveAxis.map((value, day) => ({ value: value ?? undefined, hideDataPoint: !hasDot(day) }))}
-              interpolateMissingValues={false}
-              width={width}
-              height={PLOT_HEIGHT}
-              spacing={dayWidth}
-              initialSpacing={INSET}
-              endSpacing={INSET}
-              disableScroll
-              // The library runs its animations for seconds even when none is shown.
-              animationDuration={0}
-              maxValue={axis.step * axis.sections}
-              noOfSections={axis.sections}
-              hideYAxisText
-              yAxisLabelWidth={0}
-              yAxisThickness={0}
-              yAxisExtraHeight={TOP_GAP}
-              xAxisColor={colors["line-strong"]}
-              rulesType="solid"
-              rulesColor={colors.line}
-              color1={colors.muted}
-              thickness1={1}
-              strokeDashArray1={[4, 4]}
-              hideDataPoints1
-              color2={color}
-              thickness2={2}
-              dataPointsColor={color}
-              dataPointsRadius={isCrowded ? 2 : hasLine ? 3.5 : 4.5}
-            />
+            <>
+              <Line chart={chart} color={color} width={width} />
+              {/* The library would make a view of each dot. */}
+              <Svg width={width} height={HEIGHT} style={{ position: "absolute" }}>
+                <Path d={plot.limits} stroke={colors.warning} strokeDasharray="4 4" />
+                <Path d={plot.changes} stroke={colors.muted} strokeWidth={1.5} strokeDasharray="2 3" />
+                {chosenDay && <Path d={`M${plot.x(chosenDay)} 0v${TOP_GAP + PLOT_HEIGHT}`} stroke={colors.main} />}
+                <Path
+                  d={plot.dots}
+                  stroke={color}
+                  strokeWidth={plot.dotWidth}
+                  strokeOpacity={plot.dotOpacity}
+                  strokeLinecap="round"
+                />
+              </Svg>
+            </>
           )}
         </View>
-        <View className="flex-row justify-between gap-2">{children}</View>
+        <View className="flex-row justify-between gap-2">
+          {axisDays(chart).map((date) => (
+            <Text key={date} variant="caption" tone="muted" className="shrink">
+              {isYear ? formatMonth(date) : formatShortDate(date)}
+            </Text>
+          ))}
+        </View>
       </View>
     </View>
   );

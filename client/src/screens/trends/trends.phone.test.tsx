@@ -1,5 +1,5 @@
 import { addCalendarDays } from "@senior-pet-care/core";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { today } from "@/store";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
@@ -28,10 +28,12 @@ test("draws four charts, and words a weight warning in the owner's unit", async 
   expect(await screen.findByText(/from 22.05 lb to 19.84 lb .* worth discussing with a vet/)).toBeOnTheScreen();
   expect(screen.getByRole("img", { name: /^Weight over 30 days: from 22.05 lb/ })).toBeOnTheScreen();
 
-  for (const lastDay of screen.getAllByText("Today", { includeHiddenElements: true })) {
-    fireEvent(lastDay, "layout", { nativeEvent: { layout: { width: 302 } } });
-  }
+  const plots = screen.getAllByTestId(/^plot-/, { includeHiddenElements: true });
+  for (const plot of plots) act(() => plot.props.onLayout({ nativeEvent: { layout: { width: 302 } } }));
   expect(screen.UNSAFE_getAllByType(LineChart)).toHaveLength(4);
+
+  act(() => plots[1].props.onResponderRelease({ nativeEvent: { locationX: 80 } }));
+  expect(screen.getByText("3, Stiff or slow")).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole("button", { name: "Talk to a vet about weight" }));
   expect(screen).toHavePathname("/consult");

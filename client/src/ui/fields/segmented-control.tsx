@@ -14,15 +14,12 @@ export interface SegmentedControlProps<Value> extends Omit<FieldProps<Value>, "v
   options: readonly Segment<Value>[];
   /** Only screen readers get the label. */
   hideLabel?: boolean;
-  /** What the first and last segments of a scale mean. */
-  ends?: readonly [string, string];
 }
 
 export function SegmentedControl<Value extends string | number>({
   value,
   options,
   onChange,
-  ends,
   ref,
   ...frame
 }: SegmentedControlProps<Value>): ReactElement {
@@ -32,46 +29,34 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <FieldFrame {...frame}>
       {(access) => (
-        <>
-          <View
-            role="radiogroup"
-            {...access}
-            className={`flex-row flex-wrap gap-0.5 rounded-lg border bg-raised p-1 ${frame.error ? "border-danger" : "border-line-field"}`}
-          >
-            {options.map((option) => {
-              const isChosen = option.value === value;
-              const tone = isChosen ? "teal" : "secondary";
-              return (
-                <Pressable
-                  key={option.value}
-                  ref={option === entry ? entryRef : undefined}
-                  role="radio"
-                  aria-label={option.accessibilityLabel ?? option.label}
-                  aria-checked={isChosen}
-                  // In a browser the group is one tab stop, and arrow keys move within it.
-                  tabIndex={Platform.OS === "web" && option !== entry ? -1 : 0}
-                  onPress={() => onChange(option.value)}
-                  className={`min-h-12 min-w-[48px] max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
-                >
-                  {option.icon && <Icon name={option.icon} tone={tone} />}
-                  <Text variant="label" tone={tone} className="shrink text-center">
-                    {option.label}
-                  </Text>
-                </Pressable>
-              );
-            })}
-          </View>
-          {ends && (
-            <View aria-hidden className="flex-row justify-between gap-4">
-              <Text variant="caption" className="shrink">
-                {ends[0]}
-              </Text>
-              <Text variant="caption" className="shrink text-right">
-                {ends[1]}
-              </Text>
-            </View>
-          )}
-        </>
+        <View
+          role="radiogroup"
+          {...access}
+          className={`flex-row flex-wrap gap-0.5 rounded-lg border bg-raised p-1 ${frame.error ? "border-danger" : "border-line-field"}`}
+        >
+          {options.map((option) => {
+            const isChosen = option.value === value;
+            const tone = isChosen ? "teal" : "secondary";
+            return (
+              <Pressable
+                key={option.value}
+                ref={option === entry ? entryRef : undefined}
+                role="radio"
+                aria-label={option.accessibilityLabel ?? option.label}
+                aria-checked={isChosen}
+                // In a browser the group is one tab stop, and arrow keys move within it.
+                tabIndex={Platform.OS === "web" && option !== entry ? -1 : 0}
+                onPress={() => onChange(option.value)}
+                className={`min-h-12 min-w-[48px] max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
+              >
+                {option.icon && <Icon name={option.icon} tone={tone} />}
+                <Text variant="label" tone={tone} className="shrink text-center">
+                  {option.label}
+                </Text>
+              </Pressable>
+            );
+          })}
+        </View>
       )}
     </FieldFrame>
   );

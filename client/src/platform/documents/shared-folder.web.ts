@@ -1,0 +1,2 @@
+/** A download belongs to the browser. */
+export function eraseSharedFiles(): void {}
