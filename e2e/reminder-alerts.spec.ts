@@ -82,7 +82,7 @@ test("an alert snoozes for ten minutes, opens its dose, and records it", async (
     await screenshot(page, "today-from-alert");
     await device.goto("/reminders");
     await waitUntilSetFor(page, "today at 20:00");
-    await button(page, "Today's doses").click();
+    await button(page, "Open Today").click();
   });
 
   await runUntil(page, "2027-01-11T20:00:00Z");
@@ -118,7 +118,7 @@ test("Reminders and Today say so when notifications are denied", async ({ open, 
   await screenshot(page, "reminders-denied");
   await expectAccessible(page);
 
-  await button(page, "Today's doses").click();
+  await button(page, "Open Today").click();
   await expect(page.getByRole("alert")).toContainText("Notifications are off");
 
   await context.grantPermissions(["notifications"]);

@@ -38,7 +38,7 @@ test("twice-daily insulin is one form, and one card, whose times follow a new na
   await button(page, "Save").click();
   await expect(page.getByText("3 units and 2 units")).toBeVisible();
   await expectAccessible(page);
-  await button(page, "Today's doses").click();
+  await button(page, "Open Today").click();
   await expect(page.getByRole("group")).toContainText([/ProZinc.*3 units/, /ProZinc.*2 units/]);
 });
 

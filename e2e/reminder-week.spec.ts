@@ -79,7 +79,7 @@ test("a diabetic cat's week, set up in the app and lived on two devices", async 
     await a.getByLabel("Amount left").fill("40");
     await a.getByRole("radio", { name: "units" }).click();
     await button(a, "Save").click();
-    await expect(a.getByText("40 units left: runs out in 10 days")).toBeVisible();
+    await expect(a.getByText("40 units left: runs out in 10 days").last()).toBeVisible();
     await button(a, "Back").click();
     await screenshot(a, "reminders");
     await expect(doseRow(b, "Miso, Gabapentin")).toBeVisible();

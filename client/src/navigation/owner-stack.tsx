@@ -7,7 +7,7 @@ import { RoleStack } from "./role-stack";
 const TODAY_BUTTON = (
   <Pressable
     role="button"
-    aria-label="Today's doses"
+    aria-label="Open Today"
     onPress={oncePerTap(() => router.push("/today"))}
     className="-mr-2 ml-1 min-h-12 min-w-[56px] items-center justify-center rounded-lg active:bg-pressed"
   >
