@@ -45,8 +45,10 @@ test("a vet who accepts ten requests at once gets one, and an owner who asks ten
 });
 
 test("of a cancel and an accept that race, exactly one succeeds", async () => {
-  const [vet, owner] = [await onlineVet(servers[0]), await ownerWithPet(servers[1])];
+  const vet = await onlineVet(servers[0]);
   for (let round = 0; round < 20; round++) {
+    // One owner would meet the limit on cancelling.
+    const owner = await ownerWithPet(servers[1]);
     const path = `/consultations/${(await owner.ask()).body.id}`;
     const replies = await Promise.all([vet.call("POST", `${path}/accept`), owner.call("POST", `${path}/cancel`)]);
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 409]);
