@@ -9,6 +9,7 @@ import {
   wallClockAt,
 } from "@senior-pet-care/core";
 import { and, eq, type SQL } from "drizzle-orm";
+import { audit } from "../audit/trail";
 import type { Context } from "../context";
 import { consultations } from "../db/schema/consultations";
 import { pets } from "../db/schema/records";
@@ -28,13 +29,15 @@ interface Grant {
 }
 
 /** The one way in which a vet reaches a pet: being its assigned vet, in a consultation that is accepted or active. */
-async function grantFor({ db, now }: Context, vetId: string, which: SQL): Promise<Grant> {
+async function grantFor(context: Context, vetId: string, which: SQL): Promise<Grant> {
+  const { db, now } = context;
   const [call] = await db
-    .select({ petId: pets.id, timeZone: consultations.timeZone })
+    .select({ id: consultations.id, petId: pets.id, timeZone: consultations.timeZone })
     .from(consultations)
     .innerJoin(pets, and(eq(pets.id, consultations.petId), eq(pets.ownerId, consultations.ownerId)))
     .where(and(which, eq(consultations.vetId, vetId), hasStatus(LIVE_STATUSES)));
   if (!call) throw notFound();
+  await audit(context, "pet-read", vetId, call.id);
   const timeZone = call.timeZone ?? "UTC";
   const today = wallClockAt(now(), timeZone).date;
   return { petId: call.petId, timeZone, days: { from: addCalendarDays(today, 1 - VET_LOG_DAYS), to: today } };

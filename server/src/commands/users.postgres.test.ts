@@ -108,6 +108,17 @@ describe("the audit trail", () => {
       ["vet-deleted", "NZ 2", null],
     ]);
   });
+
+  it("has which vet read which pet, once for each consultation", async () => {
+    const { owner, pastVet: vet, pet, consult } = await createHousehold(server);
+    const stranger = await server.signInVet();
+    const id = await consult(vet);
+    for (const reader of [stranger, vet, vet]) await reader.call("GET", `/pets/${pet.id}/logs`);
+
+    expect(await trail(owner.email)).toMatchObject([
+      { action: "pet-read", email: vet.email, licence: "Test T-1", consultationId: id, petId: pet.id },
+    ]);
+  });
 });
 
 describe("a mistake", () => {
