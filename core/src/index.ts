@@ -2,6 +2,7 @@ export * from "./calls";
 export * from "./records";
 export * from "./reminders";
 export * from "./schemas/account";
+export * from "./schemas/carers";
 export * from "./schemas/edits";
 export * from "./schemas/entries";
 export * from "./schemas/errors";

@@ -1,7 +1,8 @@
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
-import { clientFrameSchema } from "@senior-pet-care/core";
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { clientFrameSchema, DAY_MS } from "@senior-pet-care/core";
+import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
+import { endLapsedCare } from "./carers/ending";
 import { openSocket } from "./socket/testing/test-socket";
 import { caller, readAllTables, startTestServer } from "./testing";
 import { createHousehold } from "./testing/household";
@@ -41,6 +42,13 @@ const ROUTES = {
   "DELETE /reminders/:id":          [401,  401,    404,  403,     403,   403, 403, 204],
   "GET /sync":                      [401,  401,    200,  200,     200,   200, 200, 200],
   "POST /sync":                     [401,  401,    200,  200,     200,   200, 200, 200],
+  "POST /carers":                   [401,  401,    200,  403,     403,   403, 403, 200],
+  "GET /carers":                    [401,  401,    200,  403,     403,   403, 403, 200],
+  "DELETE /carers/:id":             [401,  401,    404,  403,     403,   403, 403, 204],
+  "GET /invitations":               [401,  401,    200,  403,     403,   403, 403, 200],
+  "POST /invitations/:id/accept":   [401,  401,    404,  403,     403,   403, 403, 404],
+  "GET /households":                [401,  401,    200,  200,     200,   200, 200, 200],
+  "PUT /households/:id/alerts":     [401,  401,    404,  404,     404,   404, 404, 204],
   "POST /consultations":            [401,  401,    404,  403,     403,   403, 403, 200],
   "GET /consultations":             [401,  401,    404,  403,     404,   200, 200, 200],
   "GET /consultations/:id":         [401,  401,    404,  404,     404,   200, 200, 200],
@@ -71,6 +79,37 @@ const ROUTES_WHILE_WAITING = {
   "POST /consultations/:id/cancel": [401,  401,    404,  403,     403,   403, 403, 200],
 };
 
+// A carer aims at the owner's rows, and at a call of their own about the owner's pet; one who is only invited, at the
+// owner's call. On every route that is not listed, each gets what another owner does.
+const CARERS = ["invited", "accepted", "expired", "removed"];
+
+// prettier-ignore
+const CARER_ROUTES = {
+  "PUT /pets":                                 [404, 200, 404, 404],
+  "DELETE /pets/:id":                          [404, 403, 404, 404],
+  "GET /pets/:id/logs":                        [404, 200, 404, 404],
+  "PUT /pets/:id/logs/:date":                  [404, 200, 404, 404],
+  "PUT /reminders":                            [404, 200, 404, 404],
+  "DELETE /reminders/:id":                     [404, 204, 404, 404],
+  "GET /sync":                                 [404, 200, 404, 404],
+  "POST /sync":                                [404, 200, 404, 404],
+  "DELETE /carers/:id":                        [204, 204, 204, 204],
+  "POST /invitations/:id/accept":              [200, 200, 404, 404],
+  "PUT /households/:id/alerts":                [404, 204, 404, 404],
+  "POST /consultations":                       [404, 200, 404, 404],
+  "GET /consultations":                        [404, 200, 404, 404],
+  "GET /consultations/:id":                    [404, 200, 404, 404],
+  "POST /consultations/:id/cancel":            [404, 409, 404, 404],
+  "POST /consultations/:id/end":               [404, 200, 404, 404],
+  "POST /consultations/:id/drop":              [404, 200, 404, 404],
+  "POST /consultations/:id/fail":              [404, 200, 404, 404],
+  "GET /consultations/:id/messages":           [404, 200, 404, 404],
+  "POST /consultations/:id/messages":          [404, 200, 404, 404],
+  "GET /consultations/:id/photos/:photoId":    [404, 200, 404, 404],
+  "PUT /consultations/:id/photos/:photoId":    [404, 200, 404, 404],
+  "DELETE /consultations/:id/photos/:photoId": [404, 204, 404, 404],
+};
+
 const [OK, NO, OUT, GONE] = ["ok", "forbidden", "unauthenticated", "account-deleted"];
 
 // Each frame follows `auth`. A room frame also follows `room:join`, with the last room token that the sender could have seen.
@@ -88,12 +127,23 @@ const FRAMES = {
   "call:choices":   [OUT, GONE, OK, OK,        OK, OK,         OK, OK],
 };
 
+// prettier-ignore
+const CARER_FRAMES = {
+  "room:join":   [NO, OK, "not-found", "not-found"],
+  "room:signal": [NO, OK, NO, NO],
+  "room:report": [NO, OK, NO, NO],
+  "room:leave":  [NO, OK, NO, NO],
+};
+
+const asAnotherOwner = (answers) => CARERS.map(() => answers[WHO.indexOf("otherOwner")]);
+const isAboutInvitation = (route) => /carers|invitations/.test(route);
 const STRANGERS = WHO.slice(0, WHO.indexOf("pastVet"));
 const registeredRoutes = watchRoutes();
 let server;
 
 beforeAll(async () => {
   server = await startTestServer({ env: { WEB_DIR: fileURLToPath(new URL("../../client/public", import.meta.url)) } });
+  vi.spyOn(server.context.mailer, "send").mockResolvedValue();
 });
 afterAll(() => server.close());
 
@@ -110,7 +160,45 @@ async function createScene({ waiting = false } = {}) {
   };
   await people.deleted.call("DELETE", "/account");
   const openId = await household.consult(people.vet, { waiting });
-  return { household, people, idFor: (who) => (who === "pastVet" ? household.pastId : openId) };
+  const invitation = await household.owner.call("POST", "/carers", { email: `sitter-${household.mark}@example.com` });
+  const idFor = (who, route = "") =>
+    isAboutInvitation(route) ? invitation.body.id : who === "pastVet" ? household.pastId : openId;
+  return { household, people, idFor };
+}
+
+async function roomTokenOf(person) {
+  const socket = await openSocket(server.socketUrl, await person.freshToken());
+  return (await socket.next("room:token").finally(socket.close)).token;
+}
+
+async function createCarerScene(who) {
+  const household = await createHousehold(server);
+  const { owner } = household;
+  const [carer, vet] = [await server.signIn(), await server.signInVet()];
+  const until = who === "expired" ? household.date : null;
+  const { id: invitationId } = (await owner.call("POST", "/carers", { email: carer.email, until })).body;
+  if (who !== "invited") await carer.call("POST", `/invitations/${invitationId}/accept`);
+  const inCall = who === "invited" ? owner : carer;
+  const callId = await household.consult(vet, { caller: inCall });
+  const roomToken = await roomTokenOf(inCall);
+  if (who === "removed") await owner.call("DELETE", `/carers/${invitationId}`);
+  if (who === "expired") server.clock.advance(DAY_MS);
+  return { household, carer, invitationId, callId, roomToken };
+}
+
+/** Sends one frame as described above FRAMES, and gives the answer with all that the socket was sent. */
+async function tryFrame(type, accessToken, roomToken) {
+  const frames = sampleFrames(accessToken ?? "", roomToken);
+  const socket = await openSocket(server.socketUrl);
+  if (accessToken && type !== "auth") socket.send(frames.auth);
+  if (type.startsWith("room:") && type !== "room:join") socket.send(frames["room:join"]);
+  socket.send(frames[type]);
+  socket.send({ type: "end of test" });
+  const isLast = (frame) => frame.error === "invalid" || [OUT, GONE].includes(frame.error);
+  while (!socket.frames.some(isLast)) await once(socket.ws, "message");
+  socket.close();
+  const answer = socket.frames.findLast(({ error }) => error && error !== "invalid")?.error ?? OK;
+  return { answer, received: JSON.stringify(socket.frames) };
 }
 
 // A vet's pass is no change to anything of the owner's.
@@ -138,7 +226,7 @@ describe.each([
       const statuses = {};
       for (const who of WHO) {
         if (who === "pastVet") expect(await rowsOf(scene.household)).toEqual(before);
-        const request = sampleRequest(route, scene.household, scene.idFor(who));
+        const request = sampleRequest(route, scene.household, scene.idFor(who, route));
         const call = caller(server.url, scene.people[who]?.accessToken);
         const { status, body } = await call(request.method, pathOf(request), request.body);
         statuses[who] = status;
@@ -156,11 +244,6 @@ describe("on a socket", () => {
   let scene;
   const roomTokens = {};
 
-  async function roomTokenOf(person) {
-    const socket = await openSocket(server.socketUrl, person.accessToken);
-    return (await socket.next("room:token").finally(socket.close)).token;
-  }
-
   beforeAll(async () => {
     scene = await createScene();
     const { pastVet, vet, owner } = scene.people;
@@ -175,20 +258,48 @@ describe("on a socket", () => {
   it.each(Object.entries(FRAMES))("%s is taken only from those it is for", async (type, expected) => {
     const answers = {};
     for (const who of WHO) {
-      const frames = sampleFrames(scene.people[who]?.accessToken ?? "", roomTokens[who] ?? roomTokens.vet);
-      const socket = await openSocket(server.socketUrl);
-      const isRoomFrame = type.startsWith("room:") && type !== "room:join";
-      if (who !== "nobody" && type !== "auth") socket.send(frames.auth);
-      if (isRoomFrame) socket.send(frames["room:join"]);
-      socket.send(frames[type]);
-      socket.send({ type: "end of test" });
-      const isLast = (frame) => frame.error === "invalid" || [OUT, GONE].includes(frame.error);
-      while (!socket.frames.some(isLast)) await once(socket.ws, "message");
-      socket.close();
-
-      answers[who] = socket.frames.findLast(({ error }) => error && error !== "invalid")?.error ?? OK;
-      if (STRANGERS.includes(who)) expect(JSON.stringify(socket.frames), who).not.toContain(scene.household.mark);
+      const roomToken = roomTokens[who] ?? roomTokens.vet;
+      const { answer, received } = await tryFrame(type, scene.people[who]?.accessToken, roomToken);
+      answers[who] = answer;
+      if (STRANGERS.includes(who)) expect(received, who).not.toContain(scene.household.mark);
     }
     expect(answers).toEqual(Object.fromEntries(WHO.map((who, column) => [who, expected[column]])));
+  });
+});
+
+describe.each(CARERS.map((who, column) => ({ who, column })))("a carer who is $who", ({ who, column }) => {
+  const answersByRoute = { ...ROUTES_WHILE_WAITING, ...ROUTES };
+  // An invitation names its sender, whose name and address hold the mark.
+  const withoutSender = (text, { mark }) => text.replaceAll(`Name ${mark}`, "").replaceAll(`owner-${mark}`, "");
+
+  it("gets no more from any route than is theirs", { timeout: 180_000 }, async () => {
+    const [statuses, expected] = [{}, {}];
+    let scene;
+    for (const [route, answers] of Object.entries(answersByRoute)) {
+      scene ??= await createCarerScene(who);
+      const { household, carer, invitationId, callId } = scene;
+      const request = sampleRequest(route, household, isAboutInvitation(route) ? invitationId : callId);
+      if (route.endsWith("/sync")) (request.body ?? request.query).household = household.owner.id;
+      const { status, body } = await carer.call(request.method, pathOf(request), request.body);
+      statuses[route] = status;
+      expected[route] = (CARER_ROUTES[route] ?? asAnotherOwner(answers))[column];
+
+      const shown = JSON.stringify(body) ?? "";
+      if (who === "invited") expect(withoutSender(shown, household), route).not.toContain(household.mark);
+      else if (who !== "accepted") expect(shown, route).not.toContain(household.mark);
+      if (request.method !== "GET" && status < 300 && !route.includes("/auth/")) scene = null;
+    }
+    expect(statuses).toEqual(expected);
+  });
+
+  it("gets no more from any frame than is theirs", async () => {
+    const { household, carer, roomToken } = await createCarerScene(who);
+    // Sockets follow the sweep, which runs each second.
+    if (who === "expired") await endLapsedCare(server.context);
+    for (const [type, answers] of Object.entries(FRAMES)) {
+      const { answer, received } = await tryFrame(type, await carer.freshToken(), roomToken);
+      expect(answer, type).toBe((CARER_FRAMES[type] ?? asAnotherOwner(answers))[column]);
+      if (who !== "accepted") expect(received, type).not.toContain(household.mark);
+    }
   });
 });

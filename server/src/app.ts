@@ -11,6 +11,7 @@ import { eraseSampleVets } from "./erasure/erase-sample-vets";
 import { registerAccountRoutes } from "./http/account-routes";
 import type { App } from "./http/app-type";
 import { registerAuthRoutes } from "./http/auth-routes";
+import { registerCarerRoutes } from "./http/carer-routes";
 import { finishRequestsBeforeClose } from "./http/drain";
 import { registerConsultationRoutes } from "./http/consultation-routes";
 import { noSuchRoute, sendError } from "./http/errors";
@@ -77,6 +78,7 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   registerAccountRoutes(app, context, records);
   registerRecordRoutes(app, context, records);
   registerSyncRoutes(app, context, records);
+  registerCarerRoutes(app, context);
   registerConsultationRoutes(app, context);
   await registerMessageRoutes(app, context);
   registerRelayRoutes(app, context);

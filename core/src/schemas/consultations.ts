@@ -57,6 +57,8 @@ export const consultationSchema = z.object({
   id: idField,
   petId: idField.nullable(),
   ownerId: idField.nullable(),
+  /** Who asked: the owner, or a carer. Null once they have deleted their account. */
+  callerId: optional(idField),
   vetId: idField.nullable(),
   mode: z.enum(CALL_MODES),
   reason: z.string().nullable(),
@@ -87,6 +89,7 @@ export const consultationSchema = z.object({
   /** As it was at the request. Once the pet is deleted it is null, except in the vet's own reads. */
   petName: z.string().nullable(),
   ownerName: z.string(),
+  callerName: z.string().default("Pet owner"),
   /** Null until a vet accepts. */
   vetName: z.string().nullable(),
   vetLicenceNumber: optional(z.string()),

@@ -61,6 +61,8 @@ export const serverFrameSchema = z.discriminatedUnion("type", [
   z.object({ type: z.literal("presence"), available: z.boolean(), verified: z.boolean(), lapsed: z.boolean() }),
   /** Records that this user can read have changed: pull. */
   z.object({ type: z.literal("records:changed") }),
+  /** An invitation, or who is in one of this user's households, has changed: list them again. */
+  z.object({ type: z.literal("households:changed") }),
   z.object({ type: z.literal("vets:update"), online: z.number(), busy: z.number() }),
   z.object({ type: z.literal("queue:update"), requests: z.array(queueEntrySchema) }),
   z.object({

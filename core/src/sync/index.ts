@@ -1,7 +1,7 @@
 export * from "./check";
 export * from "./edit";
 export * from "./kinds";
-export { hasNews, mergeRecords } from "./merge";
+export { editName, hasNews, mergeRecords } from "./merge";
 export { isSameValue } from "./merge-rules";
 export * from "./protocol";
 export * from "./record";

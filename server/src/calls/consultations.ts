@@ -2,6 +2,7 @@ import {
   type Consultation,
   type ConsultationsFilter,
   type ConsultationStatus,
+  FORMER_CARER,
   OPEN_STATUSES,
   Refusal,
   type User,
@@ -34,15 +35,20 @@ const {
 // As it was at the request, so a vet never learns a later name. It goes when the pet is deleted.
 const petName = `(select consultations.pet_name from pets
   where pets.id = consultations.pet_id and pets.owner_id = consultations.owner_id)`;
+const nameOf = (column: string): string =>
+  `(select nullif(display_name, '') from users where users.id = consultations.${column})`;
+const ownerName = `coalesce(${nameOf("owner_id")}, ${petName} || '''s owner', 'Pet owner')`;
+const callerName = `case
+  when consultations.caller_id is not distinct from consultations.owner_id then ${ownerName}
+  when consultations.caller_id is null then '${FORMER_CARER}'
+  else coalesce(${nameOf("caller_id")} || ' (carer)', ${petName} || '''s carer', 'Carer') end`;
 
-/** Selects, or returns from a write, a consultation as its two sides see it. An owner's address is never part of it. */
+/** Selects, or returns from a write, a consultation as its two sides see it. No e-mail address is part of it. */
 export const consultationView = {
   ...shown,
   petName: sql<string | null>`${sql.raw(petName)}`,
-  ownerName: sql<string>`coalesce(
-    (select nullif(display_name, '') from users where users.id = consultations.owner_id),
-    ${sql.raw(petName)} || '''s owner',
-    'Pet owner')`,
+  ownerName: sql<string>`${sql.raw(ownerName)}`,
+  callerName: sql<string>`${sql.raw(callerName)}`,
   vetName: sql<string | null>`case when consultations.accepted_at is not null then
     coalesce((select display_name from users where users.id = consultations.vet_id), 'Former vet') end`,
 };
@@ -52,9 +58,18 @@ export function hasStatus(statuses: readonly ConsultationStatus[]): SQL {
   return sql`${consultations.status} in (${sql.raw(statuses.map((status) => `'${status}'`).join(", "))})`;
 }
 
-/** The one rule for who is a side of a consultation, and so may read it and act in it. */
+export const callerHasAccess = sql`(consultations.caller_id = consultations.owner_id or exists (
+  select from carers
+  where carers.owner_id = consultations.owner_id and carer_id = consultations.caller_id and carers.ended_at is null))`;
+
+/** The one rule for who is a side of a consultation, and so may act in it: its vet, and whoever asked. */
 export function involves({ id, role }: Party): SQL {
-  return eq(role === "owner" ? consultations.ownerId : consultations.vetId, id);
+  return role === "vet" ? eq(consultations.vetId, id) : sql`${eq(consultations.callerId, id)} and ${callerHasAccess}`;
+}
+
+/** Its sides may read it, and so may the pet's owner. */
+export function isReadableBy(party: Party): SQL {
+  return party.role === "vet" ? involves(party) : sql`(${eq(consultations.ownerId, party.id)} or ${involves(party)})`;
 }
 
 export const notFound = (): Refusal => new Refusal("not-found", "There is no such consultation.");
@@ -75,7 +90,7 @@ function findOwn(db: Db, party: Party, which: SQL | undefined, limit: number): P
   return db
     .select(party.role === "vet" ? vetView : consultationView)
     .from(consultations)
-    .where(and(involves(party), which))
+    .where(and(isReadableBy(party), which))
     .orderBy(desc(consultations.requestedAt))
     .limit(limit);
 }
@@ -91,7 +106,7 @@ const openQuery = builtOnce((db) => {
   return db
     .select(consultationView)
     .from(consultations)
-    .where(or(isOf(consultations.ownerId), isOf(consultations.vetId)))
+    .where(or(isOf(consultations.callerId), isOf(consultations.vetId)))
     .prepare("open_consultation");
 });
 

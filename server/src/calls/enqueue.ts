@@ -6,27 +6,28 @@ import type { Context } from "../context";
 import type { Db } from "../db/driver";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
+import { holdAccess, type Access } from "../records/access";
 import { consultationView, findConsultations, involves, type Party } from "./consultations";
 import { CANCELLED_WINDOW_MS, HAND_BACK_PRIORITY_MS, MAX_CANCELLED_REQUESTS } from "./limits";
 import { carriedCount, carryMessages } from "./messages";
 import { nextTurn } from "./queue";
 
-async function requireFewCancelled(db: Db, owner: Party, nowMs: number): Promise<void> {
+async function requireFewCancelled(db: Db, caller: Party, nowMs: number): Promise<void> {
   const { status, requestedAt } = consultations;
   const [oldestCounted] = await db
     .select({ requestedAt })
     .from(consultations)
-    .where(and(involves(owner), eq(status, "cancelled"), gt(requestedAt, toInstant(nowMs - CANCELLED_WINDOW_MS))))
+    .where(and(involves(caller), eq(status, "cancelled"), gt(requestedAt, toInstant(nowMs - CANCELLED_WINDOW_MS))))
     .orderBy(desc(requestedAt))
     .offset(MAX_CANCELLED_REQUESTS - 1)
     .limit(1);
   if (oldestCounted) throw new TooFast(Date.parse(oldestCounted.requestedAt) + CANCELLED_WINDOW_MS - nowMs);
 }
 
-async function carriedConsultation(db: Db, owner: Party, petId: string, id: string): Promise<Consultation> {
+async function carriedConsultation(db: Db, caller: Party, petId: string, id: string): Promise<Consultation> {
   const [found] = await findConsultations(
     db,
-    involves(owner),
+    involves(caller),
     eq(consultations.id, id),
     eq(consultations.petId, petId),
   );
@@ -34,18 +35,19 @@ async function carriedConsultation(db: Db, owner: Party, petId: string, id: stri
   throw new Refusal("not-found", "This pet has no such consultation to carry messages from.", "carryOverFrom");
 }
 
-/** Adds a request in its turn. Gives nothing if the id is taken, or the owner has a consultation open. */
+/** Adds a request in its turn. Gives nothing if the id is taken, or the caller or the pet has one open. */
 export async function enqueue(
   { db, now, secret }: Context,
-  owner: Party,
+  access: Access,
   { carryOverFrom, ...request }: ConsultRequest & { id: string; petName: string },
   source: string,
 ): Promise<Consultation | undefined> {
+  const { ownerId, user: caller } = access;
   const nowMs = now();
-  await requireFewCancelled(db, owner, nowMs);
-  const carried = carryOverFrom ? await carriedConsultation(db, owner, request.petId, carryOverFrom) : null;
+  await requireFewCancelled(db, caller, nowMs);
+  const carried = carryOverFrom ? await carriedConsultation(db, caller, request.petId, carryOverFrom) : null;
   const handedBack = and(
-    involves(owner),
+    involves(caller),
     eq(consultations.petId, request.petId),
     isNotNull(consultations.handBackReason),
     gt(consultations.endedAt, toInstant(nowMs - HAND_BACK_PRIORITY_MS)),
@@ -53,11 +55,13 @@ export async function enqueue(
   const sourceHash = keyedHash(secret, "request-source", source);
 
   return db.transaction(async (transaction) => {
+    await holdAccess({ db: transaction, now }, access);
     const [created] = await transaction
       .insert(consultations)
       .values({
         ...request,
-        ownerId: owner.id,
+        ownerId,
+        callerId: caller.id,
         status: "requested",
         roomName: `room-${request.id}`,
         requestedAt: toInstant(nowMs),

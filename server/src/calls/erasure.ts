@@ -1,48 +1,55 @@
-import { sql } from "drizzle-orm";
+import type { Consultation } from "@senior-pet-care/core";
+import { eq, sql } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
 import type { Db } from "../db/driver";
 import { consultations } from "../db/schema/consultations";
 import { messages } from "../db/schema/messages";
-import { consultationView, involves, type Party } from "./consultations";
+import { consultationView, isReadableBy, type Party } from "./consultations";
 import { announce, announceMoves } from "./events";
-import { move } from "./moves";
+import { closeOpen } from "./moves";
 
-const ANONYMOUS: Partial<typeof consultations.$inferInsert> = {
+type Changes = Partial<typeof consultations.$inferInsert>;
+
+const WITHOUT_CALLER: Changes = { callerId: null, reason: null, needsText: false, messageCount: 0 };
+
+const WITHOUT_OWNER: Changes = {
+  ...WITHOUT_CALLER,
   ownerId: null,
   petId: null,
   petName: null,
-  reason: null,
   urgentSigns: [],
-  needsText: false,
   vetNote: null,
   followUp: null,
   followUpOn: null,
   notedAt: null,
   noteVersions: [],
   handBackReason: null,
-  messageCount: 0,
 };
 
 /**
- * Closes a leaving user's open consultation. An owner's consultations also lose all that could name them; a vet's keep
- * their notes. It runs inside the caller's transaction, and returns what to call once that has committed.
+ * Closes a leaving user's open consultation. Those about their pets lose all that could name them, and those that they
+ * asked for as a carer lose what they wrote. A vet's keep their notes. It runs inside the caller's transaction, and
+ * returns what to call once that has committed.
  */
 export async function eraseConsultations(context: Context, db: Db, party: Party): Promise<() => void> {
-  const inTransaction = { ...context, db };
-  const closed = [
-    ...(await move(inTransaction, "cancel", involves(party))),
-    ...(await move(inTransaction, "end", involves(party))),
-  ];
+  const closed = await closeOpen({ ...context, db }, isReadableBy(party));
   if (party.role === "vet") return () => announceMoves(context, closed);
 
-  const anonymous = await db.update(consultations).set(ANONYMOUS).where(involves(party)).returning(consultationView);
-  const ids = sql.param(anonymous.map(({ id }) => id));
+  const clear = (changes: Changes, column: PgColumn): Promise<Consultation[]> =>
+    db.update(consultations).set(changes).where(eq(column, party.id)).returning(consultationView);
+  const cleared = [
+    ...(await clear(WITHOUT_OWNER, consultations.ownerId)),
+    ...(await clear(WITHOUT_CALLER, consultations.callerId)),
+  ];
+  const ids = sql.param(cleared.map(({ id }) => id));
   await db.delete(messages).where(sql`${messages.consultationId} = any(${ids}::uuid[])`);
   return () => {
-    for (const consultation of anonymous) {
-      if (closed.some(({ id }) => id === consultation.id)) announce(context, { kind: "moved", consultation });
-      // The vet's device may hold the pet's name, or a draft.
-      else if (consultation.vetId) announce(context, { kind: "noted", consultation });
+    for (const consultation of cleared) {
+      const { id, ownerId, vetId } = consultation;
+      if (closed.some((each) => each.id === id)) announce(context, { kind: "moved", consultation });
+      // Their devices may hold the reason, the pet's name, or a draft.
+      else announce(context, { kind: "noted", consultation, toUserIds: [ownerId, vetId] });
     }
   };
 }

@@ -6,8 +6,8 @@ export type CallEvent =
   /** An accept carries the `standbyId` that the vet named. */
   | { kind: "moved"; consultation: Consultation; standbyId?: string }
   /** What the vet advised has changed, or has gone with its owner's account. */
-  | { kind: "noted"; consultation: Consultation }
-  | { kind: "message"; message: Message; sides: Pick<Consultation, "ownerId" | "vetId"> }
+  | { kind: "noted"; consultation: Consultation; toUserIds: (string | null)[] }
+  | { kind: "message"; message: Message; sides: Pick<Consultation, "callerId" | "vetId"> }
   | { kind: "passed" }
   /** For every socket of one user. */
   | { kind: "frame"; toUserId: string; frame: ServerFrame }

@@ -76,7 +76,11 @@ export async function appendMessage(
     return { message: added!, consultation };
   });
   // A repeat is announced too: the process that stored it may have died before it could.
-  announce(context, { kind: "message", message, sides: { ownerId: consultation.ownerId, vetId: consultation.vetId } });
+  announce(context, {
+    kind: "message",
+    message,
+    sides: { callerId: consultation.callerId, vetId: consultation.vetId },
+  });
   return message;
 }
 

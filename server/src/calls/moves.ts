@@ -58,6 +58,14 @@ export function move(
   return db.update(consultations).set(changes).where(and(allowed, condition)).returning(consultationView);
 }
 
+/** Cancels the consultations that wait, and ends those that are live. The caller announces the result. */
+export async function closeOpen(
+  context: Pick<Context, "db" | "now">,
+  condition: SQL | undefined,
+): Promise<Consultation[]> {
+  return [...(await move(context, "cancel", condition)), ...(await move(context, "end", condition))];
+}
+
 export async function moveAndAnnounce(
   context: Context,
   transition: Transition,

@@ -6,14 +6,14 @@ import type { Db } from "../db/driver";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
 import { MAX_CORRECTIONS } from "./limits";
-import { consultationView, findConsultations, involves, notFound, type Party } from "./consultations";
+import { callerHasAccess, consultationView, findConsultations, involves, notFound, type Party } from "./consultations";
 import { announce } from "./events";
 
 const MOST_EARLIER_NOTES = 20;
 
 type Row = typeof consultations.$inferSelect;
 
-/** Changes what the assigned vet has advised, during the call or after it, and tells both sides. */
+/** Changes what the assigned vet has advised, during the call or after it, and tells all who may read it. */
 async function advise(
   context: Context,
   vet: Party,
@@ -21,7 +21,7 @@ async function advise(
   change: (row: Row) => Partial<Row> | null,
 ): Promise<Consultation> {
   const isThis = eq(consultations.id, id);
-  const consultation = await context.db.transaction(async (db) => {
+  const { consultation, hasCaller } = await context.db.transaction(async (db) => {
     const [row] = await db
       .select()
       .from(consultations)
@@ -31,9 +31,13 @@ async function advise(
     if (!row.ownerId) throw new Refusal("too-late", "The owner has deleted their account, so no note can be kept.");
     const changes = change(row);
     if (changes) await db.update(consultations).set(changes).where(isThis);
-    return (await findConsultations(db, isThis))[0]!;
+    return {
+      consultation: (await findConsultations(db, isThis))[0]!,
+      hasCaller: (await db.$count(consultations, and(isThis, callerHasAccess))) > 0,
+    };
   });
-  announce(context, { kind: "noted", consultation });
+  const { ownerId, callerId, vetId } = consultation;
+  announce(context, { kind: "noted", consultation, toUserIds: [ownerId, vetId, hasCaller ? callerId : null] });
   return consultation;
 }
 

@@ -7,7 +7,7 @@ import { consultations } from "../db/schema/consultations";
 import { messages } from "../db/schema/messages";
 import { MAX_PHOTO_BYTES_PER_ACCOUNT, MAX_PHOTOS_PER_CONSULTATION } from "./limits";
 import { cleanPhoto } from "./clean-photo";
-import { getConsultation, involves, type Party } from "./consultations";
+import { getConsultation, isReadableBy, type Party } from "./consultations";
 import { appendMessage, type Thread } from "./messages";
 
 type PhotoKey = Pick<Message, "consultationId" | "id">;
@@ -59,7 +59,7 @@ export async function readPhoto(db: Db, party: Party, key: PhotoKey): Promise<Bu
 /** It also goes from each consultation that it was carried into. The message stays, to show that there was one. */
 export async function deletePhoto(db: Db, owner: Party, key: PhotoKey): Promise<void> {
   await getConsultation(db, owner, key.consultationId);
-  const theirs = db.select({ id: consultations.id }).from(consultations).where(involves(owner));
+  const theirs = db.select({ id: consultations.id }).from(consultations).where(isReadableBy(owner));
   const emptied = await db
     .update(messages)
     .set({ photo: null, jpeg: null })

@@ -15,7 +15,7 @@ const isWaiting = hasStatus(["requested"]);
 const isUrgent = sql<boolean>`(cardinality(${consultations.urgentSigns}) > 0)`;
 
 export interface WaitingRequest {
-  ownerId: string;
+  callerId: string | null;
   /** The vets who have passed on it. */
   passedBy: string[];
   entry: QueueEntry;
@@ -23,10 +23,10 @@ export interface WaitingRequest {
 
 const waitingQuery = builtOnce((db) => {
   const { id, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack } = consultations;
-  const { ownerId, name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
+  const { name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
   return db
     .select({
-      ownerId,
+      callerId: consultations.callerId,
       passedBy: consultations.passedBy,
       entry: { id, petName, species, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack },
       ageFacts: { birthDate, estimatedAgeYears, ageEstimatedOn, createdAt },

@@ -5,6 +5,7 @@ import {
   type Exit,
   isLive,
   JOIN_DEADLINE_MS,
+  OPEN_STATUSES,
   Refusal,
 } from "@senior-pet-care/core";
 import { and, eq, gt, sql } from "drizzle-orm";
@@ -14,10 +15,12 @@ import { vetProfiles } from "../db/schema/accounts";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
 import { pets } from "../db/schema/records";
+import { findAccess } from "../records/access";
 import {
   consultationView,
   findConsultations,
   getConsultation,
+  hasStatus,
   involves,
   notFound,
   openConsultationOf,
@@ -33,30 +36,37 @@ const UNIQUE_VIOLATION = "23505";
 /** Repeating it with the same id gives the same consultation. `source` is the network address that it came from. */
 export async function requestConsultation(
   context: Context,
-  owner: Party,
+  caller: Party,
   request: ConsultRequest,
-  source: string = owner.id,
+  source: string = caller.id,
 ): Promise<Consultation> {
   const { db } = context;
   const id = request.id ?? randomUUID();
-  const [pet] = await db
+  const [found] = await db
     .select({
+      ownerId: pets.ownerId,
       name: pets.name,
       hasVet: sql<boolean>`exists (select from ${vetProfiles} where ${isOnline(context.now())})`,
     })
     .from(pets)
-    .where(and(eq(pets.id, request.petId), eq(pets.ownerId, owner.id)));
+    .where(eq(pets.id, request.petId));
+  const access = found && (await findAccess(context, caller, found.ownerId));
+  const pet = access && { ...found, access };
 
-  const created = pet?.hasVet && (await enqueue(context, owner, { ...request, id, petName: pet.name }, source));
+  const created = pet?.hasVet && (await enqueue(context, pet.access, { ...request, id, petName: pet.name }, source));
   if (created) {
     announce(context, { kind: "moved", consultation: created });
     return created;
   }
 
   const [earlier] = await findConsultations(db, eq(consultations.id, id));
-  if (earlier) return getConsultation(db, owner, id);
+  if (earlier) return getConsultation(db, caller, id);
   if (!pet) throw new Refusal("not-found", "That pet is not on the server yet, or was deleted.", "petId");
-  if (pet.hasVet || (await openConsultationOf(db, owner))) {
+  const [ofPet] = await findConsultations(db, eq(consultations.petId, request.petId), hasStatus(OPEN_STATUSES));
+  if (ofPet && ofPet.callerId !== caller.id) {
+    throw new Refusal("already-open", `${ofPet.callerName} is already calling a vet about ${pet.name}.`, "petId");
+  }
+  if (pet.hasVet || (await openConsultationOf(db, caller))) {
     throw new Refusal("already-open", "You already have a consultation open.");
   }
   throw new Refusal("no-vets", "No vets available right now");
@@ -114,7 +124,8 @@ export async function exitConsultation(
 ): Promise<Consultation> {
   const [moved] = await moveAndAnnounce(context, exit, and(eq(consultations.id, id), involves(party)), at);
   if (moved) return moved;
-  const { status } = await getConsultation(context.db, party, id);
+  const { status, callerId } = await getConsultation(context.db, party, id);
+  if (party.role === "owner" && callerId !== party.id) throw new Refusal("forbidden", "This is someone else's call.");
   throw new Refusal("too-late", `This consultation is ${status}, so you cannot ${exit} it.`);
 }
 

@@ -19,7 +19,7 @@ import { moveAndAnnounce } from "./moves";
 
 const SIDES = {
   owner: { seat: "ownerSeat", seenAt: "ownerSeenAt", other: "vetId" },
-  vet: { seat: "vetSeat", seenAt: "vetSeenAt", other: "ownerId" },
+  vet: { seat: "vetSeat", seenAt: "vetSeenAt", other: "callerId" },
 } as const;
 
 function roomToken({ secret }: Context, consultationId: string, userId: string): string {
@@ -102,13 +102,13 @@ export async function markMediaConnected({ db }: Context, id: string): Promise<v
 
 export type OpenRoom = Pick<
   typeof consultations.$inferSelect,
-  "id" | "status" | "ownerId" | "vetId" | "ownerSeat" | "vetSeat"
+  "id" | "status" | "callerId" | "vetId" | "ownerSeat" | "vetSeat"
 >;
 
 export function openRooms({ db }: Context): Promise<OpenRoom[]> {
-  const { id, status, ownerId, vetId, ownerSeat, vetSeat } = consultations;
+  const { id, status, callerId, vetId, ownerSeat, vetSeat } = consultations;
   return db
-    .select({ id, status, ownerId, vetId, ownerSeat, vetSeat })
+    .select({ id, status, callerId, vetId, ownerSeat, vetSeat })
     .from(consultations)
     .where(hasStatus(OPEN_STATUSES));
 }

@@ -22,14 +22,14 @@ export async function forwardStandbySignal(context: Context, sender: Party, fram
   if (!vetId || ice.iceServers.length === 0) return;
 
   const [waiting] = await context.db
-    .select({ ownerId: consultations.ownerId })
+    .select({ callerId: consultations.callerId })
     .from(consultations)
     .innerJoin(vetProfiles, and(eq(vetProfiles.userId, vetId), isOnline(context.now())))
     .where(and(eq(consultations.id, consultationId), hasStatus(["requested"]), isOwner ? involves(sender) : undefined));
-  if (!waiting?.ownerId) return;
+  if (!waiting?.callerId) return;
   announce(context, {
     kind: "frame",
-    toUserId: isOwner ? vetId : waiting.ownerId,
+    toUserId: isOwner ? vetId : waiting.callerId,
     frame: {
       type: "standby:signal",
       consultationId,

@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { readdir, readFile, stat, truncate, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import { addCarer } from "../carers/testing/add-carer";
 import { queryPostgres, readAllTables, startPostgres, startTestServer } from "../testing";
 import { command } from "../testing/command";
 import { createHousehold } from "../testing/household";
@@ -121,6 +122,24 @@ describe("restore", () => {
       expect((await command(target, "restore", `${file}.2`)).output).toContain("Every vet is unverified");
       expect(await verifiedVets(target)).toEqual([]);
     }
+  });
+
+  it("brings back no carer who was removed or given an earlier last day, and without the log none at all", async () => {
+    const { env, server, file, owner } = await backedUpService();
+    const [kept, removed, cutShort] = await Promise.all([1, 2, 3].map(() => addCarer(server, owner)));
+    await command(env, "backup", `${file}.2`);
+    await removed.remove();
+    await owner.call("POST", "/carers", { email: cutShort.email, until: "2100-01-01" });
+    await server.stop();
+    await command(env, "backup", `${file}.3`);
+    const carersIn = ({ DATABASE_URL }) =>
+      queryPostgres(DATABASE_URL, "select email from carers where ended_at is null and relays_until > now()");
+
+    const [target, lost] = [{ ...env, DATABASE_URL: await postgres.createDatabase() }, await newMachine()];
+    expect(await command(target, "restore", `${file}.2`)).toMatchObject(OK);
+    expect(await carersIn(target)).toEqual([{ email: kept.email }]);
+    expect((await command(lost, "restore", `${file}.2`)).output).toContain("Tell owners to invite theirs again");
+    expect(await carersIn(lost)).toEqual([]);
   });
 
   it("replaces a database only when told to, with its servers stopped, and never with a damaged file", async () => {

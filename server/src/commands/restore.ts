@@ -95,7 +95,7 @@ export const restoreCommand: Command = {
       return [
         `Restored and checked ${file} (${describeRows(dumped)}). Everyone must sign in again.`,
         steps.length === 0
-          ? `Deletions, blocks and withdrawals since the backup were replayed from the log in ${config.dataDir}.`
+          ? `Deletions, blocks, withdrawals and removals of carers since the backup were replayed from the log in ${config.dataDir}.`
           : `${config.dataDir} has no revocation log for this backup, or only an older one. So:`,
         ...steps.map((step) => `  ${step}`),
       ].join("\n");

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { addCarer } from "../carers/testing/add-carer";
 import { logRow, petRow, save, syncFields } from "../records/testing/rows";
 import { openSocket } from "../socket/testing/test-socket";
 import { queryPostgres, readAllTables, startPostgres, startTestServer } from "../testing";
@@ -29,6 +30,12 @@ const tracesOf = ({ owner, pet, reminder, mark }) => [owner.id, pet.id, reminder
 describe("deleting an owner's account", () => {
   it("leaves nothing of them in any table, and all of everyone else", async () => {
     const [leaving, staying] = [await createHousehold(server), await createHousehold(server)];
+    for (const { owner } of [leaving, staying]) {
+      const carer = await addCarer(server, owner);
+      await carer.call("PUT", `/households/${owner.id}/alerts`, { alerts: "later" });
+    }
+    // These are keyed hashes that lapse within a day. One for an invited address must outlive whoever invited it.
+    await queryPostgres(postgres.url, "delete from sign_in_counters");
     await server.call("POST", "/auth/request-code", { email: leaving.owner.email });
     await leaving.consult(leaving.pastVet, { waiting: true });
     const filled = await tablesHolding(...tracesOf(leaving));

@@ -17,6 +17,7 @@ import { passOn } from "../calls/queue";
 import { acceptConsultation, exitConsultation, handBack, requestConsultation } from "../calls/requests";
 import { readBrief } from "../calls/vet-access";
 import type { Context } from "../context";
+import { accessTo } from "../records/access";
 import { readPet } from "../records/reads";
 import { notFound } from "../records/refusals";
 import type { App } from "./app-type";
@@ -56,9 +57,11 @@ export function registerConsultationRoutes(app: App, context: Context): void {
     },
     async ({ user, query }) => {
       const found = await listConsultations(db, user, query);
-      const asksOfStrangersPet =
-        query.petId && found.length === 0 && (await readPet(db, query.petId))?.ownerId !== user.id;
-      if (asksOfStrangersPet) throw notFound();
+      if (query.petId && found.length === 0) {
+        const pet = await readPet(db, query.petId);
+        if (!pet) throw notFound();
+        await accessTo(context, user, pet.ownerId);
+      }
       return found;
     },
   );

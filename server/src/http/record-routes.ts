@@ -12,7 +12,7 @@ import { z } from "zod";
 import { readLogsAsVet } from "../calls/vet-access";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
-import { accessTo } from "../records/access";
+import { accessTo, accessToPet } from "../records/access";
 import { readLogs, readOwnerId, readOwnerPets, readPet } from "../records/reads";
 import { notFound } from "../records/refusals";
 import type { Records } from "../records/service";
@@ -30,8 +30,11 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
 
   app.get(
     "/pets",
-    { ...OWNER_RECORDS, schema: { summary: "List the owner's pets", response: { 200: z.array(ownedPetSchema) } } },
-    ({ user }) => records.inTurn(user.id, () => readOwnerPets(db, user.id)),
+    {
+      ...OWNER_RECORDS,
+      schema: { summary: "List your pets, then those you care for", response: { 200: z.array(ownedPetSchema) } },
+    },
+    ({ user }) => records.list(user, (ownerId) => readOwnerPets(db, ownerId)),
   );
 
   app.put(
@@ -42,7 +45,8 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     },
     async ({ user, body }) => {
       const pet = { ...body, createdAt: body.createdAt ?? toInstant(context.now()) };
-      return { ...(await records.put(await accessTo(context, user), "pets", pet)), ownerId: user.id };
+      const access = await accessToPet(context, user, pet.id);
+      return { ...(await records.put(access, "pets", pet)), ownerId: access.ownerId };
     },
   );
 
@@ -62,8 +66,7 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
       if (user.verified) return readLogsAsVet(context, user.id, params.id, query);
       const pet = await readPet(db, params.id);
       if (!pet) throw notFound();
-      const { ownerId } = await accessTo(context, user, pet.ownerId);
-      return records.inTurn(ownerId, () => readLogs(db, params.id, query));
+      return records.read(await accessTo(context, user, pet.ownerId), () => readLogs(db, params.id, query));
     },
   );
 
@@ -80,7 +83,7 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     },
     async ({ user, params, body }) => {
       const log = { ...body, id: body.id ?? randomUUID(), petId: params.id, date: params.date };
-      return records.put(await accessTo(context, user), "logs", log);
+      return records.put(await accessToPet(context, user, log.petId), "logs", log);
     },
   );
 

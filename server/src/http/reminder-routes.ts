@@ -14,7 +14,7 @@ import {
 } from "@senior-pet-care/core";
 import { z } from "zod";
 import type { Context } from "../context";
-import { accessTo } from "../records/access";
+import { accessTo, accessToPet } from "../records/access";
 import { readAll, readOwnerId } from "../records/reads";
 import { notFound } from "../records/refusals";
 import type { Records } from "../records/service";
@@ -40,10 +40,16 @@ export function registerReminderRoutes(app: App, context: Context, records: Reco
 
   app.get(
     "/reminders",
-    { ...OWNER_RECORDS, schema: { summary: "List the owner's reminders", response: { 200: z.array(replySchema) } } },
+    {
+      ...OWNER_RECORDS,
+      schema: {
+        summary: "List the reminders of your pets, then of those you care for",
+        response: { 200: z.array(replySchema) },
+      },
+    },
     ({ user }) =>
-      records.inTurn(user.id, async () =>
-        (await readAll(db, "reminders", { ownerId: user.id }))
+      records.list(user, async (ownerId) =>
+        (await readAll(db, "reminders", { ownerId }))
           .filter(({ deleted }) => !deleted)
           .map((reminder) => replyOf(reminder, now()))
           .sort((a, b) => a.time.localeCompare(b.time)),
@@ -62,7 +68,7 @@ export function registerReminderRoutes(app: App, context: Context, records: Reco
     },
     async ({ user, body }) => {
       const saved = await records.change(
-        await accessTo(context, user),
+        await accessToPet(context, user, body.petId),
         addressOf("reminders", body),
         (held, author) => {
           const existing = rowOf(held);

@@ -11,6 +11,7 @@ import {
 } from "@senior-pet-care/core";
 import { MAX_ACCOUNT_BYTES, MAX_RECORD_BYTES, RECORD_OVERHEAD_BYTES } from "../limits";
 import type { Access } from "./access";
+import { checkCarerMay } from "./carer-rules";
 import { notFound, orRefusal } from "./refusals";
 import type { Snapshot, Write } from "./storage";
 
@@ -39,7 +40,7 @@ const textOf = ({ edits }: StoredRecord): string | null => edits && JSON.stringi
 const sizeOf = (text: string | null): number => RECORD_OVERHEAD_BYTES + Buffer.byteLength(text ?? "");
 
 function checkMayWrite({ ownerId, user }: Access, { kind, key }: RecordAddress): void {
-  if (kind === "profiles" && (key !== user.id || key !== ownerId)) throw notFound();
+  if (kind === "profiles" && key !== ownerId) throw notFound();
   if (kind !== "profiles" && user.role !== "owner") throw new Refusal("forbidden", "Only a pet owner can do this.");
 }
 
@@ -82,9 +83,11 @@ export function decide(access: Access, changes: Change[], snapshot: Snapshot, co
       (record && { kind, key, petId: record.petId, edits: JSON.parse(record.edits ?? "null") as Edit[] | null });
     if (known?.edits === null) return known;
     if (known && petId !== null && known.petId !== petId) throw movedToAnotherPet();
-    const next = apply(known ?? { ...address, edits: [] });
+    const held = known ?? { ...address, edits: [] };
+    const next = apply(held);
     const [before, after] = [known ? textOf(known) : undefined, textOf(next)];
     if (after === before || next.edits?.length === 0) return next;
+    checkCarerMay(access, held, next);
     checkRecord(next, latestDateOnEarth(nowMs));
     takeRoom(kind, before, after);
     changed.set(`${kind} ${key}`, next);

@@ -1,7 +1,6 @@
 import {
   keyRange,
   medsGivenOn,
-  Refusal,
   rowsOf,
   type CalendarDate,
   type DatedKind,
@@ -14,6 +13,7 @@ import { and, between, eq, isNotNull, lte, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../db/driver";
 import { records } from "../db/schema/records";
 import { MAX_LIST_BYTES, RECORD_OVERHEAD_BYTES } from "../limits";
+import { tooMuchToList } from "./refusals";
 
 // The reads by pet check nobody's access: that is for the caller.
 
@@ -47,12 +47,7 @@ async function readRows<Kind extends RecordKind>(db: Db, kind: Kind, which: SQL 
     .from(sized)
     .where(sql`${lte(sized.bytes, MAX_LIST_BYTES)} or ${sized.place} = 1`)
     .orderBy(sized.key);
-  if ((found[0]?.bytes ?? 0) > MAX_LIST_BYTES) {
-    throw new Refusal(
-      "too-large",
-      "That is too much for one reply. Ask for fewer days, or read it in pages from /sync.",
-    );
-  }
+  if ((found[0]?.bytes ?? 0) > MAX_LIST_BYTES) throw tooMuchToList();
   return rowsOf(
     found.map((row) => ({ kind, key: row.key, petId: row.petId, edits: JSON.parse(row.edits!) as Edit[] })),
   );

@@ -8,6 +8,13 @@ export function wentBack(): Refusal {
   return new Refusal("went-back", "The server has lost recent changes. Send them again.");
 }
 
+export function tooMuchToList(): Refusal {
+  return new Refusal(
+    "too-large",
+    "That is too much for one reply. Ask for fewer days, or read it in pages from /sync.",
+  );
+}
+
 /** Gives the refusal that `work` throws, in place of its result. */
 export function orRefusal<Result>(work: () => Result): Result | Refusal {
   try {

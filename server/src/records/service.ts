@@ -18,11 +18,12 @@ import {
   type SyncRequest,
 } from "@senior-pet-care/core";
 import type { Context } from "../context";
-import type { Access } from "./access";
+import { MAX_LIST_BYTES } from "../limits";
+import { accessTo, everyAccess, type Access } from "./access";
 import type { Change } from "./decide";
 import { pullPage } from "./pull";
-import { orRefusal } from "./refusals";
-import { createTurns, type InTurn } from "./turns";
+import { orRefusal, tooMuchToList } from "./refusals";
+import { createTurns } from "./turns";
 import { createWriter } from "./write";
 
 export interface Records {
@@ -42,8 +43,10 @@ export interface Records {
     kind: Kind,
     row: Draft<Kind> & { updatedAt: string },
   ): Promise<RowOf<Kind>>;
-  /** For a read that may be large, so that one household has only one in memory at a time. */
-  inTurn: InTurn;
+  /** Reads in the household's turn, so that it has only one large reply in memory at a time. */
+  read<Result>(access: Access, work: () => Promise<Result>): Promise<Result>;
+  /** Joins the rows of a person's own household and of those that they care for. */
+  list<Row>(user: Access["user"], rowsOf: (ownerId: string) => Promise<Row[]>): Promise<Row[]>;
 }
 
 /** The row of a record that must be there. */
@@ -86,12 +89,29 @@ export function createRecords(context: Context): Records {
       return outcome as Held;
     });
 
+  const read: Records["read"] = ({ user, ownerId }, work) =>
+    inTurn(ownerId, async () => {
+      // A carer may have been removed while the request waited. A write checks for itself.
+      await accessTo(context, user, ownerId);
+      return work();
+    });
+
+  async function list<Row>(user: Access["user"], rowsOf: (ownerId: string) => Promise<Row[]>): Promise<Row[]> {
+    const lists: Row[][] = [];
+    for (const access of await everyAccess(context, user)) {
+      if (lists.length > 0 && JSON.stringify(lists).length > MAX_LIST_BYTES) throw tooMuchToList();
+      lists.push(await read(access, () => rowsOf(access.ownerId)));
+    }
+    return lists.flat();
+  }
+
   return {
     push: (access, request) => inTurn(access.ownerId, () => push(access, request)),
-    pull: (access, query) => inTurn(access.ownerId, () => pullPage(context, access.ownerId, query)),
+    pull: (access, query) => read(access, () => pullPage(context, access.ownerId, query)),
     change,
     put: async (access, kind, row) =>
       liveRow(await change(access, addressOf(kind, row), (held, author) => overwriteRecord(held, row, author))),
-    inTurn,
+    read,
+    list,
   };
 }

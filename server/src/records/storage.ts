@@ -22,6 +22,8 @@ export interface Snapshot {
   version: number;
   bytes: number;
   receipt: number;
+  /** Who else is told of a change. Reading them here spares each write a query. */
+  carerIds: string[];
   /** One for each wanted address, in order, or fewer if they are too large to read at once. */
   found: { record: HeldRecord | null; pet: { ownerId: string; isDeleted: boolean } | null }[];
 }
@@ -50,6 +52,8 @@ const LOADED = sql`(
   select wanted."ownerId" as owner_id, (
     select json_build_object('version', version, 'bytes', bytes,
       'receipt', coalesce((select count from sync_receipts where owner_id = wanted."ownerId" and series = wanted.series), 0),
+      'carerIds', array(select carer_id from carers
+        where owner_id = wanted."ownerId" and carer_id is not null and ended_at is null),
       'found', (
         select coalesce(json_agg(json_build_object(
           'record', case when owner_id is not null then json_build_object('ownerId', owner_id, 'petId', pet_id, 'edits', edits) end,

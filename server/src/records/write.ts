@@ -7,10 +7,10 @@ import { batched } from "../db/batched";
 import type { Db } from "../db/driver";
 import { users } from "../db/schema/accounts";
 import { ledgers, records } from "../db/schema/records";
-import type { Access } from "./access";
+import { holdAccess, peopleAround, type Access } from "./access";
 import { applyConsequences } from "./consequences";
 import { decide, type Change, type Counts, type Decision } from "./decide";
-import { announceRecords } from "./events";
+import { announceHouseholds, announceRecords } from "./events";
 import { IS_UNDATED } from "./reads";
 import { dropOldSeries } from "./receipts";
 import { wentBack } from "./refusals";
@@ -21,7 +21,7 @@ const MOST_CHANGES_SHARED = 8;
 const MOST_TRANSACTIONS = 3;
 
 type Receipt = Pick<SyncRequest, "series" | "receipt">;
-type Written = Decision & { receipt: number };
+type Written = Decision & Pick<Snapshot, "receipt" | "carerIds">;
 
 /** The one way in which records are written. Call it in the household's turn. */
 export type WriteRecords = (access: Access, changes: Change[], receipt?: Receipt) => Promise<Written>;
@@ -52,31 +52,33 @@ async function countUndated(tx: Db, ownerId: string): Promise<Counts> {
 
 /**
  * A write loads the records, decides, and commits if the household has not changed since. Most are a few logs or doses,
- * which share those two statements with other households' and take no lock. The rest, and any that meet another
- * process's write, do the same in a transaction of their own.
+ * which share those two statements with other households' and take no lock. The rest, a carer's, and any that meet
+ * another process's write, do the same in a transaction of their own.
  */
 export function createWriter(context: Context): WriteRecords {
   const storage = createStorage(context.db);
   const shared: Statements = { load: batched(storage.load), commit: batched(storage.commit) };
   const transactions = new Semaphore(MOST_TRANSACTIONS);
 
-  return async (access, changes, { series, receipt } = { series: "", receipt: 0 }) => {
-    const { ownerId } = access;
+  return async (asked, changes, { series, receipt } = { series: "", receipt: 0 }) => {
+    const { ownerId } = asked;
 
-    async function attempt({ load, commit }: Statements, counts: Counts): Promise<Written | null> {
+    async function attempt(access: Access, { load, commit }: Statements, counts: Counts): Promise<Written | null> {
       const household = { ownerId, series: series || null };
       const snapshot = await load({ ...household, addresses: changes.map(({ address }) => address) });
       if (!snapshot) return null;
       if (snapshot.receipt < receipt) throw wentBack();
       const decision = decide(access, changes, snapshot, counts, context.now());
       const newReceipt = await commit({ ...decision.write, ...household });
-      return typeof newReceipt === "number" ? { ...decision, receipt: newReceipt } : null;
+      return typeof newReceipt === "number" ? { ...decision, receipt: newReceipt, carerIds: snapshot.carerIds } : null;
     }
 
     async function attemptAlone(tx: Db): Promise<Written> {
+      const access = await holdAccess({ ...context, db: tx }, asked);
       await lockLedger(context, tx, ownerId);
       const { load, commit } = createStorage(tx);
       const written = await attempt(
+        access,
         { load: async (wanted) => (await load([wanted]))[0], commit: async (write) => (await commit([write]))[0] },
         await countUndated(tx, ownerId),
       );
@@ -86,15 +88,20 @@ export function createWriter(context: Context): WriteRecords {
     }
 
     const canShare =
-      changes.length <= MOST_CHANGES_SHARED && changes.every(({ address }) => entryOf(address.kind).recentDays);
+      !asked.carer &&
+      changes.length <= MOST_CHANGES_SHARED &&
+      changes.every(({ address }) => entryOf(address.kind).recentDays);
     const written =
-      (canShare && (await attempt(shared, {}))) ||
+      (canShare && (await attempt(asked, shared, {}))) ||
       (await transactions.runExclusive(() => context.db.transaction(attemptAlone)));
 
     if (written.receipt === 1) await dropOldSeries(context.db, ownerId);
     if (written.changed.length > 0) {
       const petIds = [...new Set(written.changed.flatMap(({ petId }) => petId ?? []))];
-      announceRecords(context, { ownerId, petIds });
+      announceRecords(context, { ownerId, carerIds: written.carerIds, petIds });
+    }
+    if (written.changed.some(({ kind }) => kind === "profiles")) {
+      announceHouseholds(context, await peopleAround(context.db, ownerId));
     }
     return written;
   };

@@ -3,6 +3,7 @@ import { ACCOUNT_CHANGED } from "../account/authenticate";
 import type { Context } from "../context";
 import { batched } from "../db/batched";
 import { revocations } from "../db/schema/operator";
+import { HOUSEHOLDS_CHANGED } from "../records/events";
 import { reconcile } from "./replay";
 
 const CHECK_EVERY_MS = 5 * SECOND_MS;
@@ -27,6 +28,7 @@ export async function keepRevocationLog(context: Context): Promise<() => Promise
   const timer = setInterval(() => catchUp("change"), CHECK_EVERY_MS);
   const subscriptions = [
     bus.subscribe(ACCOUNT_CHANGED, () => catchUp("change")),
+    bus.subscribe(HOUSEHOLDS_CHANGED, () => catchUp("change")),
     bus.onReconnect(() => catchUp("reconnect")),
   ];
   return async () => {

@@ -2,8 +2,10 @@ import { type SQL, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { setBlocked } from "../account/blocking";
 import { withdrawVets } from "../account/vets";
+import { endCare } from "../carers/ending";
 import type { Context } from "../context";
 import { erasedAccounts, users, vetProfiles } from "../db/schema/accounts";
+import { carers } from "../db/schema/carers";
 import { eraseAccount } from "../erasure/erase-account";
 
 /**
@@ -42,6 +44,13 @@ export const REVOCATION_KINDS: Record<string, RevocationKind> = {
   "account-blocked": {
     async replay(context, subjects) {
       for (const { id } of await usersAmong(context, subjects)) await setBlocked(context, id, true);
+    },
+  },
+  "carer-removed": {
+    replay: (context, subjects) => endCare(context, isAmong(carers.id, subjects)),
+    async withoutLog(context) {
+      await endCare(context, sql`true`);
+      return "Every carer is removed. Tell owners to invite theirs again.";
     },
   },
   "vet-withdrawn": {

@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import { sql } from "drizzle-orm";
+import { letCarersRelay } from "../carers/ending";
 import type { Context } from "../context";
 import { revocations } from "../db/schema/operator";
 import { readService } from "../db/service";
@@ -60,6 +61,7 @@ export async function replayAfterRestore(context: Context): Promise<string[]> {
   for (const { withoutLog } of hasLog ? [] : Object.values(REVOCATION_KINDS)) {
     if (withoutLog) steps.push(await withoutLog(context));
   }
+  await letCarersRelay(context);
   await copyToLog(context.db, path);
   return steps;
 }

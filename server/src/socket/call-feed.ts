@@ -38,8 +38,8 @@ export class CallFeed {
         for (const side of this.sidesOf(event.consultation)) this.notify(side, event.consultation, event.standbyId);
         return;
       case "noted":
-        for (const side of this.sidesOf(event.consultation))
-          side.send({ type: "call:note", consultation: event.consultation });
+        for (const reader of [...new Set(event.toUserIds)].flatMap((id) => this.directory.of(id)))
+          reader.send({ type: "call:note", consultation: event.consultation });
         return;
       case "message":
         for (const side of this.sidesOf(event.sides)) side.send({ type: "call:message", message: event.message });
@@ -92,8 +92,8 @@ export class CallFeed {
     for (const consultation of missed.reverse()) this.handle({ kind: "moved", consultation });
   }
 
-  private sidesOf({ ownerId, vetId }: Pick<Consultation, "ownerId" | "vetId">): Connection[] {
-    return [...this.directory.of(ownerId), ...this.directory.of(vetId)];
+  private sidesOf({ callerId, vetId }: Pick<Consultation, "callerId" | "vetId">): Connection[] {
+    return [...this.directory.of(callerId), ...this.directory.of(vetId)];
   }
 
   private unseatUnless(connection: Connection, consultationId: string, holder: string | null): void {

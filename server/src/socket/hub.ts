@@ -4,9 +4,9 @@ import { sweepDeadlines } from "../calls/deadlines";
 import { type CallEvent, onCallEvent } from "../calls/events";
 import { markVetsSeen, type Sighting } from "../calls/lobby";
 import { markSideSeen } from "../calls/rooms";
+import { endLapsedCare } from "../carers/ending";
 import type { Context } from "../context";
-import { peopleWithAccess } from "../records/access";
-import { onRecordsChanged, type RecordsChanged } from "../records/events";
+import { HOUSEHOLDS_CHANGED, onRecordsChanged } from "../records/events";
 import { CallFeed } from "./call-feed";
 import { Directory } from "./directory";
 import { LobbyFeed } from "./lobby-feed";
@@ -42,7 +42,8 @@ export class Hub {
     this.subscriptions = [
       onCallEvent(context, (event) => this.handleEvent(event)),
       context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.handleAccountChange(change)),
-      onRecordsChanged(context, (event) => this.tellOfRecords(event)),
+      onRecordsChanged(context, ({ ownerId, carerIds }) => this.tell([ownerId, ...carerIds], "records:changed")),
+      context.bus.subscribe<string[]>(HOUSEHOLDS_CHANGED, (userIds) => this.tell(userIds, "households:changed")),
     ];
   }
 
@@ -59,6 +60,7 @@ export class Hub {
       await this.recordPresence();
       await this.signOuts.settle();
       if (this.monotonicNow() - this.tickedAtMs > LONGEST_GAP_MS) this.listeningSinceMs = this.context.now();
+      await endLapsedCare(this.context);
       await sweepDeadlines(this.context, this.context.now() - this.listeningSinceMs);
       await this.calls.catchUp();
       this.refreshLobby();
@@ -105,10 +107,8 @@ export class Hub {
     if (["moved", "presence", "passed"].includes(event.kind) && !startsCall) this.refreshLobby();
   }
 
-  private async tellOfRecords({ ownerId }: RecordsChanged): Promise<void> {
-    for (const userId of await peopleWithAccess(this.context, ownerId)) {
-      for (const connection of this.directory.of(userId)) connection.send({ type: "records:changed" });
-    }
+  private tell(userIds: string[], type: "records:changed" | "households:changed"): void {
+    for (const connection of userIds.flatMap((id) => this.directory.of(id))) connection.send({ type });
   }
 
   private handleAccountChange({ userId, signInId, change }: AccountChange): void {

@@ -45,8 +45,8 @@ export class LobbyFeed {
       online: vets.length,
       busy: vets.filter(({ busy }) => busy).length,
     });
-    waiting.forEach(({ ownerId, passedBy, entry }, index) =>
-      sendToAll(directory.of(ownerId), {
+    waiting.forEach(({ callerId, passedBy, entry }, index) =>
+      sendToAll(directory.of(callerId), {
         type: "queue:place",
         consultationId: entry.id,
         place: index + 1,

@@ -45,12 +45,12 @@ export async function createHousehold(server: TestServer, mark = randomUUID().sl
 
   const photoId = randomUUID();
   /** Opens a consultation with a message and a photo, which `vet` accepts unless it is to stay waiting. Gives its id. */
-  async function consult(vet: TestUser, { waiting = false } = {}): Promise<string> {
+  async function consult(vet: TestUser, { waiting = false, caller = owner } = {}): Promise<string> {
     await setAvailable(server.context, vet.id, true);
     const request = { petId: pet.id, mode: "video", reason: `Reason ${mark}` };
-    const { id } = await bodyOf(owner.call("POST", "/consultations", request));
-    await bodyOf(owner.call("POST", `/consultations/${id}/messages`, { id: randomUUID(), text: `Message ${mark}` }));
-    await bodyOf(owner.call("PUT", `/consultations/${id}/photos/${photoId}`, TINY_PNG));
+    const { id } = await bodyOf(caller.call("POST", "/consultations", request));
+    await bodyOf(caller.call("POST", `/consultations/${id}/messages`, { id: randomUUID(), text: `Message ${mark}` }));
+    await bodyOf(caller.call("PUT", `/consultations/${id}/photos/${photoId}`, TINY_PNG));
     if (!waiting) await bodyOf(vet.call("POST", `/consultations/${id}/accept`));
     return id;
   }

@@ -18,8 +18,12 @@ export function watchRoutes(): Set<string> {
 
 let lastStampMs = Date.parse("2026-03-10T09:00:00Z");
 
-/** A well-formed request to a route, aimed at the household's rows and at one consultation. */
-export function sampleRequest(route: string, { pet, reminder, date, photoId }: Household, consultationId: string) {
+/** A well-formed request to a route, aimed at the household's rows and at one consultation or invitation. */
+export function sampleRequest(
+  route: string,
+  { owner, pet, reminder, date, photoId }: Household,
+  consultationId: string,
+) {
   const [method, pattern] = route.split(" ") as [string, string];
   // Later than the last sample, so that each one wins and reaches the database.
   const updatedAt = new Date((lastStampMs += 1000)).toISOString();
@@ -30,6 +34,8 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
     "POST /auth/sign-out": { refreshToken: "unknown" },
     "POST /auth/account-status": { userId: pet.id },
     "PUT /account": { displayName: "Changed" },
+    "POST /carers": { email: "sample-carer@example.com", until: "2100-01-01", timeZone: "Asia/Tokyo" },
+    "PUT /households/:id/alerts": { alerts: "later" },
     "PUT /device-token": { pushToken: "changed", platform: "web" },
     "PUT /pets": petRow({ id: pet.id, breed: "Mixed", birthDate: null, estimatedAgeYears: 12, weightKg: 9, updatedAt }),
     "PUT /pets/:id/logs/:date": logRow(pet.id, { medsGiven: ["Oil"], weightKg: 9, note: "Changed", updatedAt }),
@@ -80,7 +86,7 @@ export function sampleRequest(route: string, { pet, reminder, date, photoId }: H
     },
     "GET /consultations/:id/messages": { after: "0" },
   };
-  const id = { pets: pet.id, reminders: reminder.id }[pattern.split("/")[1]!] ?? consultationId;
+  const id = { pets: pet.id, reminders: reminder.id, households: owner.id }[pattern.split("/")[1]!] ?? consultationId;
   return { method, pattern, params: { id, date, photoId }, query: queries[route] ?? {}, body: bodies[route] };
 }
 

@@ -13,6 +13,8 @@ export const consultations = pgTable("consultations", {
   id: uuid("id").primaryKey(),
   petId: uuid("pet_id"),
   ownerId: uuid("owner_id"),
+  /** Who asked: the owner, or a carer. */
+  callerId: uuid("caller_id"),
   vetId: uuid("vet_id"),
   mode: text("mode", { enum: CALL_MODES }).notNull(),
   reason: text("reason"),
