@@ -3,7 +3,7 @@ import type { Consultation, EndReason, QueueEntry, Role, UrgentSign } from "@sen
 export const OFFLINE = "You're offline";
 
 export function otherName(consultation: Consultation, role: Role): string {
-  return role === "vet" ? consultation.ownerName : (consultation.vetName ?? "The vet");
+  return role === "vet" ? consultation.callerName : (consultation.vetName ?? "The vet");
 }
 
 export function petNameOf({ petName, ownerId }: Consultation): string {

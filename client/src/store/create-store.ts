@@ -10,6 +10,7 @@ import { createOutbox, type Outbox } from "./outbox";
 import { loadPreferences, type Preferences } from "./preferences";
 import { loadProfile, type ProfileFields } from "./profile";
 import { createReads, type Reads } from "./reads";
+import { createSharing, type SharedHouseholds } from "./sharing";
 
 export interface StoreDependencies extends Omit<EditDependencies, "deviceId"> {
   driver: SqlDriver;
@@ -17,7 +18,15 @@ export interface StoreDependencies extends Omit<EditDependencies, "deviceId"> {
 
 /** One account's data on this device. */
 export interface Store
-  extends Reads, Edits, Outbox, Inbox, Households, Preferences, Pick<Database, "subscribe" | "close"> {
+  extends
+    Reads,
+    Edits,
+    Outbox,
+    Inbox,
+    Households,
+    SharedHouseholds,
+    Preferences,
+    Pick<Database, "subscribe" | "close"> {
   userId: string;
   profile: StoreApi<ProfileFields>;
 }
@@ -35,7 +44,10 @@ export async function createStore({ driver, ...dependencies }: StoreDependencies
     await driver.exec(TUNING);
     await migrate(database, dependencies);
     const deviceId = await claimFor(database, userId, newUuid);
+    const sharing = createSharing(database, now, newUuid);
+    await sharing.endLapsedCare();
     return {
+      ...sharing,
       ...createReads(database),
       ...createEdits(database, { ...dependencies, deviceId }),
       ...createOutbox(database),

@@ -3,8 +3,8 @@ import { Semaphore } from "async-mutex";
 import { createListeners } from "@/lib/listeners";
 import type { SqlDriver } from "@/platform/storage/sql-driver";
 
-/** What a write can touch: a kind of record, or the queue and cursor of `sync`. */
-export type Topic = RecordKind | "sync";
+/** What a write can touch: a kind of record, the queue and cursor of `sync`, or who shares the `households`. */
+export type Topic = RecordKind | "sync" | "households";
 
 export interface StoreChange {
   topics: ReadonlySet<Topic>;

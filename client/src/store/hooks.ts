@@ -69,12 +69,3 @@ export function useProfile(): ProfileFields {
 export function useWeightUnit(): WeightUnit {
   return useProfile().weightUnit;
 }
-
-/** The clinics that the user has saved, the one for emergencies first. */
-export function useClinics(): { label: string; phone: string }[] {
-  const { emergencyPhone, clinicPhone } = useProfile();
-  return [
-    { label: "emergency clinic", phone: emergencyPhone },
-    { label: "my clinic", phone: clinicPhone },
-  ].filter(({ phone }) => phone !== "");
-}

@@ -13,9 +13,7 @@ export async function claimFor({ read, write }: Database, userId: string, newUui
   if (device!.userId === userId) return device!.id;
 
   await write(async (tx) => {
-    await tx.run("DELETE FROM households WHERE id <> ?", [OWN_HOUSEHOLD]);
     for (const table of ["records", "outbox"]) {
-      await tx.run(`DELETE FROM ${table} WHERE household <> ?`, [OWN_HOUSEHOLD]);
       await tx.run(`UPDATE ${table} SET key = ? WHERE kind = 'profiles' AND key = ?`, [userId, device!.userId]);
     }
     await tx.run("UPDATE records SET edits = replace(edits, ?, ?)", [`"by":"${device!.userId}"`, `"by":"${userId}"`]);

@@ -9,7 +9,15 @@ import {
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
 import { dequeue, enqueue } from "./outbox";
-import { editsText, findRecord, putRecord, removeBelongings, selectRecords, type HeldRecord } from "./stored-records";
+import {
+  editsText,
+  findRecord,
+  OWN_HOUSEHOLD,
+  putRecord,
+  removeBelongings,
+  selectRecords,
+  type HeldRecord,
+} from "./stored-records";
 
 /** Takes in what the server says. Each call stores a reply with its receipt, so an interrupted sync just resumes. */
 export interface Inbox {
@@ -91,6 +99,10 @@ export function createInbox({ write }: Database, now: () => number): Inbox {
     applyPage: (householdId, { records, receipt, cursor, more }) =>
       inHousehold(householdId, receipt, async (tx) => {
         await takeRecords(tx, householdId, records);
+        // After a restore, a carer's change can be refused until its pet, or someone else's edit in it, is back.
+        if (householdId !== OWN_HOUSEHOLD && records.length > 0) {
+          await tx.run("UPDATE outbox SET refusal = NULL WHERE household = ?", [householdId]);
+        }
         await tx.run("UPDATE households SET cursor = ?, checked_at = coalesce(?, checked_at) WHERE id = ?", [
           cursor,
           more ? null : now(),

@@ -40,9 +40,12 @@ const TABLES = `
     series TEXT NOT NULL,
     receipt INTEGER NOT NULL DEFAULT 0,
     cursor INTEGER,
-    checked_at INTEGER
+    checked_at INTEGER,
+    details TEXT, -- JSON: its people and their phones
+    alerts TEXT -- this device's choice
   );
-  CREATE TABLE device (id TEXT NOT NULL, user_id TEXT NOT NULL);`;
+  CREATE TABLE ended_care (id INTEGER PRIMARY KEY AUTOINCREMENT, notice TEXT NOT NULL);
+  CREATE TABLE device (id TEXT NOT NULL, user_id TEXT NOT NULL, can_alert INTEGER NOT NULL DEFAULT 1);`;
 
 interface Unsent {
   kind: Version1Kind;
@@ -126,7 +129,7 @@ export async function storeEditsInPlaceOfRows(
 ): Promise<void> {
   const deviceId = newUuid().slice(-12);
   await tx.exec(TABLES);
-  await tx.run("INSERT INTO device VALUES (?, ?)", [deviceId, userId]);
+  await tx.run("INSERT INTO device (id, user_id) VALUES (?, ?)", [deviceId, userId]);
   await tx.run("INSERT INTO households (id, series, cursor) VALUES ('', ?, (SELECT 0 FROM sync_cursor))", [newUuid()]);
   await copyRows(tx);
   await tx.exec("INSERT INTO outbox (kind, key, pet_id, is_unchecked) SELECT kind, key, pet_id, 1 FROM records");

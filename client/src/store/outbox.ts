@@ -22,13 +22,10 @@ import {
 // At four bytes a character, a request stays under the megabyte that servers and proxies commonly allow.
 const MAX_BATCH_CHARACTERS = 200_000;
 
-export type RefusedChange = {
-  [Kind in RecordKind]: RecordAddress<Kind> & {
-    row: RowOf<Kind>;
-    /** The server's reason, fit to show. */
-    message: string;
-  };
-}[RecordKind];
+export type QueuedRow = { [Kind in RecordKind]: RecordAddress<Kind> & { row: RowOf<Kind> } }[RecordKind];
+
+/** `message` is the server's reason, fit to show. */
+export type RefusedChange = QueuedRow & { message: string };
 
 export interface Outbox {
   /** Records of which the server may lack something: those waiting, those it refused, and those not yet compared. */
@@ -44,7 +41,7 @@ export interface Outbox {
   discardRefused(address: RecordAddress): Promise<void>;
 }
 
-const QUEUED = "outbox CROSS JOIN records USING (kind, key)";
+export const QUEUED = "outbox CROSS JOIN records USING (kind, key)";
 const SEND_ORDER = `CASE kind ${RECORD_KINDS.map((kind, rank) => `WHEN '${kind}' THEN ${rank}`).join(" ")} END`;
 
 /** Queues a record that has just been edited. `previous` is what it was, which is the server's unless it is queued. */

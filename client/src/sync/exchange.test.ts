@@ -113,6 +113,8 @@ describe("an exchange", () => {
 
   it("asks for a smaller page after one takes too long", async () => {
     const { http, exchange } = await device();
+    await exchange.pullPage();
+    await exchange.pullPage();
     const get = vi.spyOn(http, "get").mockRejectedValueOnce(new TimedOut());
     await expect(exchange.pullPage()).rejects.toThrow(TimedOut);
     await exchange.pullPage();
@@ -143,7 +145,7 @@ describe("an exchange", () => {
     await store.save("pets", petDraft());
     const before = await store.households();
     const interceptor = http.interceptors.request.use((config) => {
-      (config.data ?? config.params).format += step;
+      if (config.url === "/sync") (config.data ?? config.params).format += step;
       return config;
     });
     for (const half of [exchange.push, exchange.pullPage]) await expect(half()).rejects.toThrow(message);

@@ -13,6 +13,7 @@ import type { AxiosInstance } from "axios";
 import { TimedOut, Unreachable } from "@/api/errors";
 import type { Store } from "@/store/create-store";
 import type { Household } from "@/store/households";
+import { createHouseholdList } from "./household-list";
 
 const MIN_RECORDS_PER_PUSH = 5;
 const MIN_RECORDS_PER_PULL = 50;
@@ -24,14 +25,32 @@ export interface Exchange {
   push(): Promise<void>;
   /** Fetches and stores the next page of each household, and says whether sync has more to do. */
   pullPage(): Promise<boolean>;
+  /** Makes the next pull ask which households the user is in, and who else is. */
+  askForHouseholds(): void;
 }
 
 function requestFor({ id, series, receipt }: Household): SyncRequest {
   return { format: SYNC_FORMAT, household: id || undefined, series, receipt };
 }
 
+/** Runs the steps in order. One that fails does not stop the rest, unless it timed out: then the link is at fault. */
+async function tryAll(steps: (() => Promise<boolean>)[]): Promise<boolean[]> {
+  const [results, failures] = [[] as boolean[], [] as unknown[]];
+  for (const step of steps) {
+    try {
+      results.push(await step());
+    } catch (error) {
+      if (error instanceof TimedOut) throw error;
+      failures.push(error);
+    }
+  }
+  if (failures.length > 0) throw failures[0];
+  return results;
+}
+
 /** The two halves of sync, for every kind of record. They take turns, so that receipts reach the store in order. */
-export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "post">): Exchange {
+export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "post" | "put">): Exchange {
+  const list = createHouseholdList(store, http);
   const turn = new Mutex();
   let pushLimit = MAX_RECORDS_PER_PUSH;
   let pullLimit = MAX_RECORDS_PER_PULL;
@@ -82,26 +101,36 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
     }
     const [stored] = await Promise.allSettled([store.applyPage(household.id, page), fetchedAhead?.page]);
     if (stored.status === "rejected") throw stored.reason;
+    // Last, so that it never holds up a page.
+    if (!page.more) await list.reportAlerts(household.id);
     return page.more || (await store.nextBatch(household.id)).length > 0;
+  }
+
+  /** Throws the error again unless it can be cured. Says whether the household has more to do. */
+  async function recover({ id }: Household, error: unknown): Promise<boolean> {
+    fetchedAhead = null;
+    if (isRefusal(error, "went-back")) {
+      await store.compareAgain(id);
+      return true;
+    }
+    if (!isRefusal(error, "not-found")) throw error;
+    // Only the list can say that access has ended, and so erase anything.
+    list.markStale();
+    await list.refresh();
+    if ((await store.households()).some((held) => held.id === id)) throw error;
+    return false;
   }
 
   /** Takes one step in each household, and says whether any has more to do. */
   async function inEachHousehold(step: (household: Household) => Promise<boolean>): Promise<boolean> {
-    let hasMore = false;
-    for (const household of await store.households()) {
-      try {
-        if (await step(household)) hasMore = true;
-      } catch (error) {
-        fetchedAhead = null;
-        if (!isRefusal(error, "went-back")) throw error;
-        await store.compareAgain(household.id);
-        hasMore = true;
-      }
-    }
-    return hasMore;
+    const steps = (await store.households()).map(
+      (household) => () => step(household).catch((error: unknown) => recover(household, error)),
+    );
+    return (await tryAll(steps)).includes(true);
   }
 
   return {
+    askForHouseholds: list.markStale,
     push: () =>
       turn.runExclusive(async () => {
         // A page that was fetched before a push would bring an older receipt than the push's.
@@ -110,14 +139,21 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
       }),
     pullPage: () =>
       turn.runExclusive(async () => {
-        const hasMore = await inEachHousehold(pullOne);
+        const [, hasMore = false] = await tryAll([
+          () => list.refresh().then(() => false),
+          () => inEachHousehold(pullOne),
+        ]);
         if (!hasMore) [pullLimit, fetchedAhead] = [MAX_RECORDS_PER_PULL, null];
         return hasMore;
       }),
   };
 }
 
-export async function syncFully({ push, pullPage }: Exchange): Promise<void> {
-  do await push();
-  while (await pullPage());
+/** Pushes, and pulls one page even if some household's push failed. Says whether there is more to do. */
+export async function syncStep({ push, pullPage }: Pick<Exchange, "push" | "pullPage">): Promise<boolean> {
+  return (await tryAll([() => push().then(() => false), pullPage])).includes(true);
+}
+
+export async function syncFully(exchange: Exchange): Promise<void> {
+  while (await syncStep(exchange));
 }

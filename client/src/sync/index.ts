@@ -1,2 +1,10 @@
 export { useIsAwaitingFirstPull, useLastCheckedMs } from "./hooks";
-export { flushChanges, followChanges, startSync, syncOnce, useSyncActivity } from "./start-sync";
+export {
+  flushChanges,
+  followChanges,
+  INVITATIONS_KEY,
+  startSync,
+  syncHouseholds,
+  syncOnce,
+  useSyncActivity,
+} from "./start-sync";

@@ -1,6 +1,6 @@
 import { isRefusal, SECOND_MS } from "@senior-pet-care/core";
 import { describeError } from "@/api/errors";
-import type { Exchange } from "./exchange";
+import { syncStep, type Exchange } from "./exchange";
 
 /** The socket tells of changes at once. This is for when it is down, or has died without saying so. */
 export const PULL_INTERVAL_MS = 30 * SECOND_MS;
@@ -11,7 +11,7 @@ export type SyncActivity =
   { status: "checking" | "fetching-history" | "idle" } | { status: "failing" | "update-required"; reason: string };
 
 export interface SchedulerDependencies {
-  exchange: Exchange;
+  exchange: Pick<Exchange, "push" | "pullPage">;
   isOnline: () => boolean;
   random: () => number;
   onActivity: (activity: SyncActivity) => void;
@@ -42,8 +42,8 @@ export function createScheduler({ exchange, isOnline, random, onActivity }: Sche
   /** One page at a time, so that an edit never waits behind years of history. */
   async function step(): Promise<SyncActivity> {
     try {
-      await exchange.push();
-      return { status: !isStopped() && (await exchange.pullPage()) ? "fetching-history" : "idle" };
+      const pullPage = async (): Promise<boolean> => !isStopped() && exchange.pullPage();
+      return { status: (await syncStep({ push: exchange.push, pullPage })) ? "fetching-history" : "idle" };
     } catch (error) {
       return {
         status: isRefusal(error, "update-required") ? "update-required" : "failing",

@@ -1,13 +1,16 @@
 import { create } from "zustand";
-import { api } from "@/api";
+import { api, queryClient } from "@/api";
 import type { ServerSocket } from "@/api/socket";
 import { onForeground } from "@/platform/foreground";
 import { isOnline, onNetworkChange } from "@/platform/network";
-import { currentStore, type Store } from "@/store";
+import { currentStore, onEachMinute, type Store } from "@/store";
 import { createExchange, syncFully, type Exchange } from "./exchange";
 import { createScheduler, type Scheduler, type SyncActivity } from "./scheduler";
 
 export const useSyncActivity = create<SyncActivity>(() => ({ status: "checking" }));
+
+/** Every query about invitations, sent or received, starts with it. */
+export const INVITATIONS_KEY = ["invitations"];
 
 const exchanges = new WeakMap<Store, Exchange>();
 let scheduler: Scheduler | null = null;
@@ -27,10 +30,16 @@ export function startSync(): () => void {
     random: Math.random,
     onActivity: (activity) => useSyncActivity.setState(activity, true),
   });
+  const store = currentStore();
+  const checkAgain = (): void => {
+    currentExchange().askForHouseholds();
+    started.checkAgain();
+  };
   const stops = [
-    currentStore().subscribe(({ origin }) => origin === "device" && started.syncNow()),
-    onNetworkChange(started.checkAgain),
-    onForeground(started.checkAgain),
+    onEachMinute(() => void store.endLapsedCare().catch(console.warn)),
+    store.subscribe(({ origin }) => origin === "device" && started.syncNow()),
+    onNetworkChange(checkAgain),
+    onForeground(checkAgain),
     started.stop,
   ];
   scheduler = started;
@@ -43,10 +52,19 @@ export function startSync(): () => void {
   };
 }
 
+/** For when an invitation, or who is in a household, may have changed. Resolves once the invitations are read again. */
+export async function syncHouseholds(): Promise<void> {
+  if (!scheduler) return;
+  currentExchange().askForHouseholds();
+  scheduler.syncNow();
+  await queryClient.invalidateQueries({ queryKey: INVITATIONS_KEY });
+}
+
 /** Pulls as soon as the server tells of a change, and after the socket was down, when it could not tell. */
 export function followChanges(socket: Pick<ServerSocket, "onFrame">): () => void {
   return socket.onFrame(({ type }) => {
-    if (type === "records:changed" || type === "ready") scheduler?.syncNow();
+    if (type === "records:changed") scheduler?.syncNow();
+    if (type === "households:changed" || type === "ready") void syncHouseholds();
   });
 }
 
@@ -57,6 +75,7 @@ export function flushChanges(): Promise<void> {
 
 /** Sends and fetches all changes, and says whether that was done within the deadline. It goes on after it. */
 export function syncOnce(deadlineMs: number): Promise<boolean> {
+  currentExchange().askForHouseholds();
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(false), deadlineMs);
     syncFully(currentExchange())

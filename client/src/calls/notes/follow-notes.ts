@@ -74,10 +74,33 @@ export async function markNotesRead(store: Store, ids: string[]): Promise<void> 
   await store.setPreference(unreadNotesPreference, left);
 }
 
+/** A carer's calls leave the device with the household that they were about. */
+async function forgetLeftHouseholds(store: Store): Promise<void> {
+  const [own, ...shared] = await store.sharing();
+  const history = store.preference(historyPreference);
+  if (!own?.details || !history) return;
+  const left = history
+    .filter(({ callerId, ownerId }) => callerId === store.userId && ownerId !== callerId)
+    .filter(({ ownerId }) => !shared.some(({ id }) => id === ownerId))
+    .map(({ id }) => id);
+  const referral = store.preference(unreadReferralPreference);
+  await Promise.all([
+    markNotesRead(store, left),
+    referral && left.includes(referral.id) && dismissReferral(store),
+    store.setPreference(
+      historyPreference,
+      history.filter(({ id }) => !left.includes(id)),
+    ),
+  ]);
+}
+
 /** Keeps an owner's history on the device, and tells them of each note, also one that came while they were away. */
 export function followNotes(lobby: Lobby, store: Store): () => void {
   const refresh = new QueryObserver(queryClient, historyRefresh(store));
+  const forget = (): void => void forgetLeftHouseholds(store).catch(console.warn);
+  forget();
   const stops = [
+    store.subscribe(({ topics }) => topics.has("households") && forget()),
     refresh.subscribe(() => {}),
     lobby.store.subscribe((now, before) => now.connected && !before.connected && void refresh.refetch()),
     lobby.onConsultation((consultation) => {

@@ -56,6 +56,8 @@ function practiceConsultation(): Consultation {
     vetLicenceRegion: null,
     petName: null,
     ownerName: "You",
+    callerId: null,
+    callerName: "You",
     vetName: "Practice vet",
   };
 }

@@ -38,6 +38,8 @@ export const consultation = (change: Partial<Consultation> = {}): Consultation =
   vetLicenceRegion: null,
   petName: "Biscuit",
   ownerName: "Biscuit's owner",
+  callerId: "3e8a1b64-9c2d-4f70-a5b1-6d4c2e9f8a30",
+  callerName: "Biscuit's owner",
   vetName: "Dr Test",
   ...change,
 });

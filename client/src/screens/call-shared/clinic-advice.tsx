@@ -13,11 +13,13 @@ interface ClinicAdviceProps {
   /** The pet is known to need a clinic, rather than might. */
   isUrgent?: boolean;
   offerToSave?: boolean;
+  /** If it is someone else's, that owner's clinics come first. */
+  petId?: string | null;
 }
 
 /** The ways to a clinic. None needs this service, so they work offline and when the server is down. */
-export function ClinicActions({ isUrgent = false, offerToSave = false }: ClinicAdviceProps): ReactElement {
-  const clinics = useClinics();
+export function ClinicActions({ isUrgent = false, offerToSave = false, petId }: ClinicAdviceProps): ReactElement {
+  const clinics = useClinics(petId);
   const [failure, setFailure] = useState<string | null>(null);
   const open = (url: string, whenFailed: string): void => {
     setFailure(null);

@@ -53,7 +53,7 @@ export function JoinableView({ session, consultation, why, role, starter, onJoin
           />
         )}
       </View>
-      {status === "requested" && <ClinicAdvice />}
+      {status === "requested" && <ClinicAdvice petId={consultation.petId} />}
     </Screen>
   );
 }

@@ -106,7 +106,7 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
           <Text>{handBackReason}</Text>
         </Card>
       )}
-      {(isUrgent || !wentWell) && !isPractice && <ClinicAdvice isUrgent={isUrgent} />}
+      {(isUrgent || !wentWell) && !isPractice && <ClinicAdvice petId={petId} isUrgent={isUrgent} />}
       <Transcript consultation={consultation} role="owner" />
       {Boolean(urgesRetry && reason) && (
         <Card eyebrow="Your reason">

@@ -59,7 +59,7 @@ export function WaitingView({
           message="Your request stays open in case another comes online, but don't count on it."
         />
       )}
-      {(isUrgent || stall) && <ClinicAdvice isUrgent={isUrgent} />}
+      {(isUrgent || stall) && <ClinicAdvice petId={consultation.petId} isUrgent={isUrgent} />}
       <View className="overflow-hidden rounded-2xl border border-line bg-card">
         <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1 p-[16px]">
           <ActivityIndicator aria-hidden color={colors.teal} />
@@ -95,7 +95,7 @@ export function WaitingView({
           <Composer consultation={consultation} role="owner" />
         </Card>
       )}
-      {!isUrgent && !stall && <ClinicAdvice />}
+      {!isUrgent && !stall && <ClinicAdvice petId={consultation.petId} />}
     </Screen>
   );
 }

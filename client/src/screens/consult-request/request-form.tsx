@@ -106,7 +106,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
       footer={footer}
     >
       {isStuck || isUrgent ? (
-        <ClinicAdvice isUrgent={isUrgent} offerToSave={!isUrgent} />
+        <ClinicAdvice petId={pet.id} isUrgent={isUrgent} offerToSave={!isUrgent} />
       ) : (
         <Text variant="label" tone="warning">
           {EMERGENCY}

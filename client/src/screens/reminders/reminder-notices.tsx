@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { useReminders } from "@/store";
+import { CareNotices } from "../carers/care-notices";
 import { AlertProblemBanner } from "./alert-banners";
 import { ClashBanner } from "./clash-banner";
 import { TravelPrompt } from "./travel-prompt";
@@ -9,6 +10,7 @@ export function ReminderNotices(): ReactElement {
   const reminders = useReminders().data ?? [];
   return (
     <>
+      <CareNotices />
       {reminders.some(({ enabled }) => enabled) && <AlertProblemBanner />}
       {reminders.map((reminder) => (
         <ClashBanner key={reminder.id} reminder={reminder} />

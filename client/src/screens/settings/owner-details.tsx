@@ -7,26 +7,34 @@ import { TextSetting } from "./text-setting";
 // A telephone keypad has no letters, and an extension needs some.
 const PHONE_INPUT = { autoComplete: "off", autoCapitalize: "none" } as const;
 
-export function OwnerDetails(): ReactElement {
-  const profile = useProfile();
-  const setting = (
-    field: "displayName" | "clinicPhone" | "emergencyPhone",
-  ): Pick<ComponentProps<typeof TextSetting>, "value" | "onSave"> => ({
-    value: profile[field],
+function useSetting(
+  field: "displayName" | "clinicPhone" | "emergencyPhone",
+): Pick<ComponentProps<typeof TextSetting>, "value" | "onSave"> {
+  return {
+    value: useProfile()[field],
     onSave: (text, opened) => currentStore().save("profiles", { [field]: text }, { [field]: opened }),
-  });
+  };
+}
+
+export function NameSetting(): ReactElement {
+  return (
+    <TextSetting
+      {...useSetting("displayName")}
+      icon="person-outline"
+      label="Your name"
+      hint="Carers see it beside what you record, and vets during a call. Vets never see your e-mail address."
+      schema={profileBody.shape.displayName}
+      input={{ autoComplete: "name", autoCapitalize: "words" }}
+    />
+  );
+}
+
+export function OwnerDetails(): ReactElement {
   return (
     <>
+      <NameSetting />
       <TextSetting
-        {...setting("displayName")}
-        icon="person-outline"
-        label="Your name"
-        hint="Vets see this name during a consultation. They never see your e-mail address."
-        schema={profileBody.shape.displayName}
-        input={{ autoComplete: "name", autoCapitalize: "words" }}
-      />
-      <TextSetting
-        {...setting("clinicPhone")}
+        {...useSetting("clinicPhone")}
         icon="call-outline"
         label="Your clinic's phone"
         hint="Shown when no vet can answer, so that help is one tap away. It may have an extension."
@@ -34,7 +42,7 @@ export function OwnerDetails(): ReactElement {
         input={PHONE_INPUT}
       />
       <TextSetting
-        {...setting("emergencyPhone")}
+        {...useSetting("emergencyPhone")}
         icon="medkit-outline"
         label="Emergency clinic's phone"
         hint="A clinic that is open at night, when yours is closed."

@@ -5,6 +5,7 @@ import { account, useUser } from "@/account";
 import { Card, ListRow, Screen } from "@/ui";
 import { CallStandIns } from "../call-stand-ins/call-stand-ins";
 import { PrivacyLink } from "../privacy/privacy-link";
+import { ExportRow } from "../report/export-row";
 import { ConnectionLogRow } from "./connection-log-row";
 import { DeleteAccountRow } from "./delete-account-row";
 import { NotificationsCard } from "./notifications-card";
@@ -25,6 +26,16 @@ export function SettingsScreen(): ReactElement | null {
           <ListRow icon="medkit-outline" label={user.displayName} hint="Owners see this name. The service sets it." />
         )}
       </Card>
+      {user.role === "owner" && (
+        <Card flush>
+          <ListRow
+            icon="people-outline"
+            label="Carers"
+            hint="Share the care of your pets, and choose whose phone alerts."
+            onPress={() => router.push("/carers")}
+          />
+        </Card>
+      )}
       <NotificationsCard role={user.role} />
       <Card flush>
         <ListRow
@@ -38,6 +49,7 @@ export function SettingsScreen(): ReactElement | null {
       <UnitsCard />
       <CallStandIns />
       <Card flush eyebrow="Account">
+        {user.role === "owner" && <ExportRow email={email} />}
         <SignOutRow role={user.role} />
         <DeleteAccountRow role={user.role} />
       </Card>

@@ -55,9 +55,10 @@ export async function openUnreliableDevice(path: string, http: AxiosInstance, us
     device.store = await createStore({ driver, userId, now, newUuid: randomUUID });
     device.exchange = createExchange(device.store, {
       post: (url, body) => overNetwork(() => http.post(url, body)),
+      put: (url, body) => overNetwork(() => http.put(url, body)),
       // Small pages put edits and faults between the pages of one pull.
       get: (url, config) => overNetwork(() => http.get(url, { params: { ...(config?.params as object), limit: 5 } })),
-    } as Pick<AxiosInstance, "get" | "post">);
+    } as Pick<AxiosInstance, "get" | "post" | "put">);
   }
 
   await launch();

@@ -1,0 +1,1 @@
+export { CarersScreen as default } from "@/screens/carers/carers-screen";
