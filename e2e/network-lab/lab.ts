@@ -1,7 +1,7 @@
-import { execFileSync } from "node:child_process";
+import { execFileSync, spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { connect, createServer, type Socket } from "node:net";
+import { connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { pipeline } from "node:stream";
@@ -52,6 +52,11 @@ export async function startLab(roundTripMs: number) {
     await program.until(() => program.output().includes(readyText));
   }
 
+  function killAllInside(host: Host) {
+    // One may have exited since it was listed, which `kill` reports and goes past.
+    spawnSync("sh", ["-c", `kill -KILL $(ip netns pids ${namespace(host)})`]);
+  }
+
   function takeAddress(host: Host) {
     const subnet = SUBNETS[host][current[host]]!;
     ip(`-n ${namespace(host)} address add 10.77.${subnet}.1/24 dev ${device(subnet)}`);
@@ -79,8 +84,6 @@ export async function startLab(roundTripMs: number) {
       const door = createServer((visitor) =>
         pipeline(visitor, connect({ port, host: "127.0.0.1", noDelay: true }), visitor, () => undefined),
       );
-      const visitors: Socket[] = [];
-      door.on("connection", (visitor) => visitors.push(visitor));
       await once(door.listen(path), "listening");
       const listen = `TCP-LISTEN:${port},fork,nodelay,backlog=64`;
       await run(
@@ -88,7 +91,7 @@ export async function startLab(roundTripMs: number) {
         "listening on",
       );
       // socat has forked for each visitor, and a fork whose phone has vanished would wait for ever.
-      undo.push(() => [door.close(), visitors.forEach((visitor) => visitor.destroy())]);
+      undo.push(() => [door.close(), killAllInside("server")]);
       return `http://${SERVER_ADDRESS}:${port}`;
     },
 
