@@ -17,5 +17,7 @@ update consultations set
 
 -- Apps now connect before Accept through the socket, so no offer waits here. Mute and camera are kept for Rejoin.
 alter table consultations
+  drop column parked_offer,
+  drop column offer_round,
   add column owner_choices jsonb,
   add column vet_choices jsonb;

@@ -68,6 +68,8 @@ describe.each(readdirSync(RELEASED))("the database of release %s", (file) => {
     // Records change their form, and are read below as the app reads them.
     const { migrations, ledgers, pets, reminders, health_logs, dose_records, tombstones, ...released } =
       await readAllTables(driver.db);
+    // A waiting offer was part of a connection, which no restart outlives.
+    released.consultations = released.consultations.map(({ parked_offer, offer_round, ...kept }) => kept);
     await migrate(driver);
     const migrated = await readAllTables(driver.db);
     await driver.close();
@@ -90,6 +92,6 @@ describe.each(readdirSync(RELEASED))("the database of release %s", (file) => {
     expect((await pull(owner)).body.records).toContainEqual(
       expect.objectContaining({ kind: "reminders", edits: null }),
     );
-    expect((await owner.call("GET", "/consultations")).body).toMatchObject([{ vetNote: "Summary kept" }]);
+    expect((await owner.call("GET", "/consultations")).body).toMatchObject([{ vetNote: "Summary kept", endReason: "not-connected" }]);
   });
 });
