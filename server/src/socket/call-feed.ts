@@ -66,8 +66,18 @@ export class CallFeed {
     if (!isOpen(status) && connection.seat?.consultationId === id) connection.seat = null;
     // The end of an older consultation must not make this forget the open one.
     if (!isOpen(status) && before === null && this.directory.inConsultation.has(connection)) return;
-    connection.lastNotified = { id, status };
+    connection.lastNotified = { id, status, petId: consultation.petId };
     this.directory.inConsultation[isOpen(status) ? "add" : "delete"](connection);
+  }
+
+  /** Tells each vet who is in a call about one of these pets to read its record again. */
+  recordsChanged(petIds: string[]): void {
+    for (const connection of this.directory.inConsultation) {
+      const call = connection.lastNotified;
+      if (connection.user.role === "vet" && call?.petId && petIds.includes(call.petId)) {
+        connection.send({ type: "call:record", consultationId: call.id });
+      }
+    }
   }
 
   /** Makes up for events that never came, as when the database restarted or a process died before announcing. */

@@ -1,4 +1,4 @@
-import type { ConsultationStatus, ServerFrame } from "@senior-pet-care/core";
+import type { Consultation, ServerFrame } from "@senior-pet-care/core";
 import type { SignedInUser } from "../account/authenticate";
 import type { Party } from "../calls/consultations";
 
@@ -20,7 +20,7 @@ export interface Seat {
 export class Connection {
   seat: Seat | null = null;
   /** The last consultation that it heard of. */
-  lastNotified: { id: string; status: ConsultationStatus } | null = null;
+  lastNotified: Pick<Consultation, "id" | "status" | "petId"> | null = null;
   /** When the database last learnt that it was alive, on the server's clock. */
   recordedAtMs = -Infinity;
   private lastSent: Partial<Record<ServerFrame["type"], string>> = {};

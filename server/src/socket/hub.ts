@@ -42,6 +42,7 @@ export class Hub {
     this.subscriptions = [
       onCallEvent(context, (event) => this.handleEvent(event)),
       context.bus.subscribe<AccountChange>(ACCOUNT_CHANGED, (change) => this.handleAccountChange(change)),
+      onRecordsChanged(context, ({ petIds }) => this.calls.recordsChanged(petIds)),
       onRecordsChanged(context, ({ ownerId, carerIds }) => this.tell([ownerId, ...carerIds], "records:changed")),
       context.bus.subscribe<string[]>(HOUSEHOLDS_CHANGED, (userIds) => this.tell(userIds, "households:changed")),
     ];

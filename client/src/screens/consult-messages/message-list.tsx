@@ -1,6 +1,7 @@
 import { isOpen, wallClockAt, type Consultation, type Message, type Role } from "@senior-pet-care/core";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { useUser } from "@/account";
 import { useMessenger, useUnsent, useWatchedThread } from "@/calls/messages/hooks";
 import { shownMessages, type Unsent } from "@/calls/messages/thread";
 import { otherName } from "@/calls/wording";
@@ -25,7 +26,15 @@ function StoredMessage({ message, consultation, role }: SideProps & { message: M
   const { sender, carried, sentAt, text, photo } = message;
   const isEarlierVet = carried && sender === "vet";
   const isOwn = sender === role && !isEarlierVet;
-  const name = isOwn ? "You" : isEarlierVet ? "Earlier vet" : otherName(consultation, role);
+  // An owner can also read a call that one of their carers made.
+  const isUser = useUser()?.id === (role === "vet" ? consultation.vetId : consultation.callerId);
+  const name = isOwn
+    ? isUser
+      ? "You"
+      : consultation.callerName
+    : isEarlierVet
+      ? "Earlier vet"
+      : otherName(consultation, role);
   const isClosed = role === "vet" && !isOpen(consultation.status);
   return (
     <Bubble isOwn={isOwn}>
