@@ -13,6 +13,7 @@ import { MAX_ACCOUNT_BYTES, MAX_RECORD_BYTES, RECORD_OVERHEAD_BYTES } from "../l
 import type { Access } from "./access";
 import { checkCarerMay } from "./carer-rules";
 import { notFound, orRefusal } from "./refusals";
+import { mapInSlices } from "./slices";
 import type { Snapshot, Write } from "./storage";
 
 /** Something to do to one record. */
@@ -45,7 +46,13 @@ function checkMayWrite({ ownerId, user }: Access, { kind, key }: RecordAddress):
 }
 
 /** Applies changes, in order, to a household as the snapshot has it. It touches nothing. */
-export function decide(access: Access, changes: Change[], snapshot: Snapshot, counts: Counts, nowMs: number): Decision {
+export async function decide(
+  access: Access,
+  changes: Change[],
+  snapshot: Snapshot,
+  counts: Counts,
+  nowMs: number,
+): Promise<Decision> {
   const { ownerId } = access;
   const changed = new Map<string, StoredRecord>();
   let { bytes } = snapshot;
@@ -94,7 +101,9 @@ export function decide(access: Access, changes: Change[], snapshot: Snapshot, co
     return next;
   }
 
-  const outcomes = snapshot.found.map((found, index) => orRefusal(() => applyOne(changes[index]!, found)));
+  const outcomes = await mapInSlices(snapshot.found, (found, index) =>
+    orRefusal(() => applyOne(changes[index]!, found)),
+  );
   const from = snapshot.version;
   const records = [...changed.values()].map((record, index) => ({
     ...record,

@@ -23,6 +23,7 @@ import { accessTo, everyAccess, type Access } from "./access";
 import type { Change } from "./decide";
 import { pullPage } from "./pull";
 import { orRefusal, tooMuchToList } from "./refusals";
+import { mapInSlices } from "./slices";
 import { createTurns } from "./turns";
 import { createWriter } from "./write";
 
@@ -68,7 +69,9 @@ export function createRecords(context: Context): Records {
   const inTurn = createTurns();
 
   async function push(access: Access, request: SyncRequest & { records: unknown[] }): Promise<PushReply> {
-    const checked = request.records.map((input) => orRefusal(() => mergeFromDevice(input, context.now())));
+    const checked = await mapInSlices(request.records, (input) =>
+      orRefusal(() => mergeFromDevice(input, context.now())),
+    );
     const changes = checked.filter((change): change is Change => !(change instanceof Refusal));
     const written = await write(access, changes, request);
     const outcomes: Outcome[] = [];

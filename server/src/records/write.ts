@@ -68,7 +68,7 @@ export function createWriter(context: Context): WriteRecords {
       const snapshot = await load({ ...household, addresses: changes.map(({ address }) => address) });
       if (!snapshot) return null;
       if (snapshot.receipt < receipt) throw wentBack();
-      const decision = decide(access, changes, snapshot, counts, context.now());
+      const decision = await decide(access, changes, snapshot, counts, context.now());
       const newReceipt = await commit({ ...decision.write, ...household });
       return typeof newReceipt === "number" ? { ...decision, receipt: newReceipt, carerIds: snapshot.carerIds } : null;
     }
