@@ -1,6 +1,7 @@
 import { addCalendarDays } from "@senior-pet-care/core";
-import { button, DESKTOP, expect, expectAccessible, screenshot, seedPet, test } from "./harness";
+import { button, DESKTOP, expect, screenshot, seedLog, seedPet, test } from "./harness";
 import { connect, heading, openParties, requestCall } from "./harness/call-steps";
+import { look } from "./harness/looks";
 
 const today = () => new Date().toISOString().slice(0, 10);
 
@@ -11,11 +12,6 @@ async function askAs(server, name: string) {
     mode: "voice",
     reason: "Refill",
   });
-}
-
-async function look(page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
 }
 
 test("an urgent request goes first, and its owner is told as soon as no vet can answer", async ({ open, server }) => {
@@ -53,11 +49,13 @@ test("an urgent request goes first, and its owner is told as soon as no vet can 
 
 test("the vet's panel follows the record, and keeps it while the server is down", async ({ open, server }) => {
   const parties = await openParties(open, server, { pet: { conditions: "Arthritis" } });
-  const { owner, vet } = parties;
+  const { owner, vet, pet } = parties;
   await connect(parties, "voice");
   await expect(owner.page.getByText("Licence T-1, Test")).toBeVisible();
   const record = vet.page.getByRole("region", { name: "Pet record" });
   await expect(record).toContainText("Arthritis");
+  await seedLog(owner.user, pet.id, today(), { note: "Just drank a whole bowl" });
+  await expect(record).toContainText("Just drank a whole bowl");
 
   await server.stop();
   await vet.page.getByRole("radio", { name: "Note" }).click();

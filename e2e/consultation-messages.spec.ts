@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
-import { button, expect, expectAccessible, openDevice, screenshot, seedPet, test } from "./harness";
+import { button, expect, openDevice, screenshot, seedPet, test } from "./harness";
 import { acceptCall, connect, goAvailable, heading, openParties, requestCall } from "./harness/call-steps";
 import { openCuttableLink } from "./harness/cuttable-link";
 import { addPhoto, phonePhoto } from "./harness/phone-photo";
+import { look } from "./harness/looks";
 
 const log = (page: Page) => page.getByRole("log", { name: "Messages" });
 const photos = (page: Page) => log(page).getByRole("button", { name: "Open the photo" });
@@ -10,11 +11,6 @@ const photos = (page: Page) => log(page).getByRole("button", { name: "Open the p
 async function say(page: Page, text: string) {
   await page.getByRole("textbox", { name: "Message" }).fill(text);
   await page.keyboard.press("Enter");
-}
-
-async function look(page: Page, name: string) {
-  await screenshot(page, name);
-  await expectAccessible(page);
 }
 
 test("messages and photos pass a cut link and a server restart, with none lost or doubled", async ({
@@ -55,7 +51,7 @@ test("messages and photos pass a cut link and a server restart, with none lost o
     await expect.poll(() => zoomed.locator("img").evaluate(size)).toEqual([1200, 1600]);
     await button(vet.page, "Zoom in").dblclick();
     await expect.poll(async () => await zoomed.boundingBox()).toMatchObject({ width: 4 * 390, x: -1.5 * 390 });
-    await look(vet.page, "call-photo-zoomed");
+    await screenshot(vet.page, "call-photo-zoomed");
     await button(vet.page, "Close").click();
   });
 

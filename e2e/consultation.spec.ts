@@ -172,7 +172,7 @@ test("a voice call opens no camera until one is turned on, and each side sees th
     await expect(vet.page.getByText(/· Draft/)).toBeVisible();
     await screenshot(vet.page, "vet-queue-notes");
     await vet.page.reload();
-    await vet.page.getByRole("button", { name: /Biscuit/ }).click();
+    await vet.page.getByRole("button", { name: /Biscuit.*Draft/ }).click();
     await expect(vet.page.getByLabel("Summary")).toHaveValue("Rest, and call again if it gets worse");
 
     await vet.context.setOffline(true);

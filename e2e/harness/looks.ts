@@ -40,3 +40,10 @@ export async function screenshot(page: Page, name: string): Promise<void> {
   const path = fileURLToPath(new URL(`../../.screenshots/${name}.png`, import.meta.url));
   await page.screenshot({ path, animations: "disabled" });
 }
+
+/** Saves a screenshot, and checks the screen for access and for large text. */
+export async function look(page: Page, name: string): Promise<void> {
+  await screenshot(page, name);
+  await expectAccessible(page);
+  await expectFitsLargeText(page);
+}
