@@ -19,7 +19,7 @@ test("Acceptance 4: Trend warning", async ({ open, server }) => {
   await screenshot(page, "trends");
 
   await page.getByRole("radio", { name: "7 days" }).click();
-  await expect(page.getByRole("img", { name: /^Appetite over 7 days: from 2 on 4 Jun to 2 on 10 Jun/ })).toBeVisible();
+  await expect(page.getByRole("img", { name: /^Appetite over 7 days: from 2 of 5 on 4 Jun to 2 of 5 on 10 Jun/ })).toBeVisible();
   await page.getByRole("button", { name: "Talk to a vet about appetite" }).click();
   await expect(page).toHaveURL(new RegExp(`/app/consult\\?petId=${pet.id}$`));
 });
@@ -57,22 +57,32 @@ test("no line is drawn across a missing day, or past the last log", async ({ ope
   await page.getByRole("radio", { name: "7 days" }).click();
   const chart = page.getByRole("img", { name: /^Appetite over 7 days/ });
 
-  await expect(chart.locator("circle")).toHaveCount(4);
-  const spansOfLines = () =>
+  // The dots are drawn apart from the line, so the two must meet.
+  const drawn = () =>
     chart.evaluate((element) => {
-      const dots = [...element.querySelectorAll("circle")].map((dot) => dot.cx.baseVal.value);
-      const color = getComputedStyle(element.querySelector("circle")).fill;
-      const dayOf = (x: number) => Math.round((x - dots[0]) / (dots[1] - dots[0]));
-      return [...element.querySelectorAll("path")]
-        .filter((path) => getComputedStyle(path).stroke === color && path.getTotalLength() > 0)
-        .map((path) => [dayOf(path.getBBox().x), dayOf(path.getBBox().x + path.getBBox().width)].join(" to "));
+      const paths = [...element.querySelectorAll("path")];
+      const dots = paths.find((path) => path.getAttribute("d")?.includes("h0.01"));
+      const box = dots.getBoundingClientRect();
+      const dayOf = (x: number) => Math.round((10 * 5 * (x - box.left)) / box.width) / 10;
+      const lines = paths
+        .filter((path) => path !== dots && getComputedStyle(path).stroke === getComputedStyle(dots).stroke && path.getTotalLength() > 0)
+        .map((path) => path.getBoundingClientRect());
+      return {
+        spans: lines.map(({ left, right }) => `${dayOf(left)} to ${dayOf(right)}`),
+        meets: Math.abs(lines[0]?.top - box.top) < 2 && Math.abs(lines[0]?.bottom - box.bottom) < 2,
+      };
     });
-  await expect.poll(spansOfLines).toEqual(["0 to 1", "4 to 5"]);
-  // The fill is drawn apart from the line, so they must meet: the first dot is the highest, and the leftmost.
-  const [fill, dot] = [
-    await chart.locator("polygon").boundingBox(),
-    await chart.locator("circle").first().boundingBox(),
-  ];
-  expect(Math.hypot(fill.x - dot.x - dot.width / 2, fill.y - dot.y - dot.height / 2)).toBeLessThan(2);
+  await expect.poll(drawn).toEqual({ spans: ["0 to 1", "4 to 5"], meets: true });
   await screenshot(page, "trends-gaps");
+});
+
+test("a weight that a warning cites from 30 days ago is on the chart", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user);
+  await seedLog(user, pet.id, daysAgo(30), { weightKg: 10 });
+  await seedLog(user, pet.id, TODAY, { weightKg: 9 });
+  const { page } = await open.as(user, { path: `/pets/${pet.id}/trends` });
+
+  await expect(page.getByText(/from 10 kg to 9 kg in 30 days/)).toBeVisible();
+  await expect(page.getByRole("img", { name: /^Weight over 30 days: from 10 kg on 11 May/ })).toBeVisible();
 });

@@ -60,7 +60,7 @@ test("ticking a dose that is hours away asks first", async () => {
 test("a failed save is shown, and keeps what was entered", async () => {
   const { store } = await signInOnDevice();
   await store.save("pets", { name: "Biscuit", species: "dog" });
-  jest.spyOn(store, "saveLog").mockRejectedValue(new Error("The disk is full"));
+  jest.spyOn(store, "save").mockRejectedValue(new Error("The disk is full"));
   renderScreen(DailyLogScreen);
 
   await scoreAll();
