@@ -85,6 +85,8 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
   const [insulin, over] = [reminderRow(owner.pet.id), reminderRow(owner.pet.id, { endDate: "2026-01-05" })];
   const changes = [
     ...logs.map((log) => save("logs", log)),
+    ...logs.map((log) => save("entries", { ...log, time: "22:00", type: "breaths", value: 24 })),
+    save("petPhotos", { ...logs[0], jpeg: "/9j/AAAA" }),
     save("reminders", insulin),
     save("reminders", over),
     save("doses", doseRow(insulin)),
@@ -100,11 +102,13 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
   const [brief, listed] = await reads(vet);
   expect(brief.body).toMatchObject({
     today: "2026-03-11",
+    photo: "/9j/AAAA",
     medications: [{ id: insulin.id, lastGiven: { at: "2026-03-10T08:00:00.000Z" } }],
   });
   const states = brief.body.medications[0].doses.map(({ state }) => state);
   expect(states).toEqual([...Array(12).fill("missed"), "given", "missed"]);
   expect([brief.body.logs.length, brief.body.logs[0].date]).toEqual([14, "2026-02-26"]);
+  expect(brief.body.entries.map(({ date }) => date)).toEqual(brief.body.logs.map(({ date }) => date));
   expect(listed.body).toEqual(brief.body.logs);
   expect(JSON.stringify([brief.body, vet.socket.frames])).not.toContain(owner.email);
   expect(await reads(bystander)).toMatchObject(refused);
