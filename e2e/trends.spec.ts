@@ -13,13 +13,15 @@ test("Acceptance 4: Trend warning", async ({ open, server }) => {
   const { page } = await open.as(user, { path: `/pets/${pet.id}/trends` });
 
   await expect(page.getByText(/2\.0 in the last 7 days, down from 4\.0 in the 30 days before/)).toBeVisible();
-  await expect(page.getByText("Appetite is lower than usual")).toBeVisible();
+  await expect(page.getByRole("main").getByText("Appetite is lower than usual")).toBeVisible();
   await expect(page.getByText("worth discussing with a vet")).toHaveCount(1);
   await expectAccessible(page);
   await screenshot(page, "trends");
 
   await page.getByRole("radio", { name: "7 days" }).click();
-  await expect(page.getByRole("img", { name: /^Appetite over 7 days: from 2 of 5 on 4 Jun to 2 of 5 on 10 Jun/ })).toBeVisible();
+  await expect(
+    page.getByRole("img", { name: /^Appetite over 7 days: from 2 of 5 on 4 Jun to 2 of 5 on 10 Jun/ }),
+  ).toBeVisible();
   await page.getByRole("button", { name: "Talk to a vet about appetite" }).click();
   await expect(page).toHaveURL(new RegExp(`/app/consult\\?petId=${pet.id}$`));
 });
@@ -65,7 +67,12 @@ test("no line is drawn across a missing day, or past the last log", async ({ ope
       const box = dots.getBoundingClientRect();
       const dayOf = (x: number) => Math.round((10 * 5 * (x - box.left)) / box.width) / 10;
       const lines = paths
-        .filter((path) => path !== dots && getComputedStyle(path).stroke === getComputedStyle(dots).stroke && path.getTotalLength() > 0)
+        .filter(
+          (path) =>
+            path !== dots &&
+            getComputedStyle(path).stroke === getComputedStyle(dots).stroke &&
+            path.getTotalLength() > 0,
+        )
         .map((path) => path.getBoundingClientRect());
       return {
         spans: lines.map(({ left, right }) => `${dayOf(left)} to ${dayOf(right)}`),

@@ -20,7 +20,9 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
   test("an alert that asks for a reading has no Given button, and never speaks of giving", async () => {
     const { phone, save } = await scene(os, at("11 07:00"));
     await save({ type: "reading", asksFor: "glucose", title: "Glucose", dose: null, followUps: 1 });
-    const shown = phone.waitUntil(at("11 23:00")).map(({ content }) => [content.body, content.categoryIdentifier ?? null]);
+    const shown = phone
+      .waitUntil(at("11 23:00"))
+      .map(({ content }) => [content.body, content.categoryIdentifier ?? null]);
     expect(shown).toEqual(Array(2).fill(["Planned for 08:00", null]));
   });
 });

@@ -21,6 +21,13 @@ test("a day is doubted only outside the pet's life", () => {
 });
 
 test("a reading in the wrong unit, or an age with a digit too many, is doubted", () => {
-  expect([glucoseDoubt(250, "mmol/L"), glucoseDoubt(12, "mg/dL"), breathsDoubt(240), ageDoubt(130, "dog")]).not.toContain(null);
-  expect([glucoseDoubt(28, "mmol/L"), glucoseDoubt(450, "mg/dL"), breathsDoubt(60), ageDoubt(80, "other")]).toEqual(Array(4).fill(null));
+  expect([
+    glucoseDoubt(250, "mmol/L"),
+    glucoseDoubt(12, "mg/dL"),
+    breathsDoubt(240),
+    ageDoubt(130, "dog"),
+  ]).not.toContain(null);
+  expect([glucoseDoubt(28, "mmol/L"), glucoseDoubt(450, "mg/dL"), breathsDoubt(60), ageDoubt(80, "other")]).toEqual(
+    Array(4).fill(null),
+  );
 });

@@ -17,7 +17,8 @@ async function ownerWith(pet) {
 test("an entry or a photo that is not whole is refused, and the rest go with their pet", async () => {
   const pet = petRow();
   const owner = await ownerWith(pet);
-  const entry = (fields) => save("entries", { id: randomUUID(), petId: pet.id, date: "2026-03-10", time: "07:00", updatedAt, ...fields });
+  const entry = (fields) =>
+    save("entries", { id: randomUUID(), petId: pet.id, date: "2026-03-10", time: "07:00", updatedAt, ...fields });
   const photo = save("petPhotos", { petId: pet.id, jpeg: "/9j/AAAA", updatedAt });
   const notJpeg = { ...photo, edits: [{ ...photo.edits[0], values: { jpeg: "iVBORw0KGgo=" } }] };
 
@@ -30,7 +31,14 @@ test("an entry or a photo that is not whole is refused, and the rest go with the
     entry({ type: "cough" }),
     photo,
   );
-  expect(outcomes.map(({ refusal }) => refusal?.field)).toEqual(["value", "unit", "date", "jpeg", undefined, undefined]);
+  expect(outcomes.map(({ refusal }) => refusal?.field)).toEqual([
+    "value",
+    "unit",
+    "date",
+    "jpeg",
+    undefined,
+    undefined,
+  ]);
   expect(await pullRows(owner)).toMatchObject({ entries: [{ type: "cough" }], petPhotos: [{ jpeg: "/9j/AAAA" }] });
 
   await owner.call("DELETE", `/pets/${pet.id}`);
@@ -41,7 +49,8 @@ test("a whole-row PUT that leaves out a death or the glucose limits keeps them",
   const kept = { diedOn: "2026-03-09", glucoseLimits: { unit: "mmol/L", low: 4, high: null } };
   const pet = petRow(kept);
   const owner = await ownerWith(pet);
-  const put = (fields, minute) => owner.call("PUT", "/pets", { ...petRow({ id: pet.id }), updatedAt: `2026-03-10T09:0${minute}:00Z`, ...fields });
+  const put = (fields, minute) =>
+    owner.call("PUT", "/pets", { ...petRow({ id: pet.id }), updatedAt: `2026-03-10T09:0${minute}:00Z`, ...fields });
 
   expect((await put({ name: "Bis" }, 1)).body).toMatchObject({ name: "Bis", ...kept });
   expect((await put({ diedOn: null }, 2)).body.diedOn).toBeNull();

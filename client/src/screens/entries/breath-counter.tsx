@@ -60,7 +60,6 @@ export function BreathCounter({ onCounted }: { onCounted: (perMinute: number) =>
       {/* It stays in place at the end, so that one tap too many lands on nothing. */}
       <Pressable
         role="button"
-        aria-label={count ? "Count a breath" : "Start counting breaths"}
         disabled={isDone}
         onPress={tap}
         className={`min-h-44 select-none items-center justify-center gap-1 rounded-2xl border-2 p-4 ${isDone ? "border-success bg-success/[.12]" : "border-teal bg-teal/[.12] active:bg-pressed"}`}

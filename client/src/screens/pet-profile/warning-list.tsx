@@ -13,14 +13,16 @@ export function WarningList({ petId }: { petId: string }): ReactElement | null {
   if (query.isError) return <ErrorState message="Warnings could not be checked." onRetry={query.refetch} />;
   if (titles.length === 0) return null;
   return (
-    <Card flush className="border-warning/30">
-      <ListRow
-        icon="warning-outline"
-        tone="warning"
-        label={titles.join("\n")}
-        hint="Worth discussing with a vet"
-        onPress={() => router.push(`/pets/${petId}/trends`)}
-      />
+    <Card flush eyebrow="Worth discussing with a vet" className="border-warning/30">
+      {titles.map((title) => (
+        <ListRow
+          key={title}
+          icon="warning-outline"
+          tone="warning"
+          label={title}
+          onPress={() => router.push(`/pets/${petId}/trends`)}
+        />
+      ))}
     </Card>
   );
 }

@@ -14,20 +14,30 @@ const now = { nowMs: Date.parse("2026-01-10T12:00:00Z"), deviceZone: "UTC" };
 /** A pet with `text` wherever text can be typed, and insulin that was due from 1 January. */
 async function household(text, fields = {}) {
   const store = await openTestStore({ now: () => Date.parse("2025-12-31T12:00:00Z") });
-  const pet = await store.save("pets", petDraft({ name: text, breed: text, conditions: text, carePlan: text, ...fields }));
+  const pet = await store.save(
+    "pets",
+    petDraft({ name: text, breed: text, conditions: text, carePlan: text, ...fields }),
+  );
   const reminder = await store.save("reminders", reminderDraft(pet.id, { title: text, instructions: text }));
-  const dose = (date, more) => store.save("doses", doseDraft(reminder, { date, at: `${date}T08:05:00Z`, title: text, ...more }));
+  const dose = (date, more) =>
+    store.save("doses", doseDraft(reminder, { date, at: `${date}T08:05:00Z`, title: text, ...more }));
   await dose("2026-01-01", { amount: text });
   await dose("2026-01-02", { at: null });
   await dose("2026-01-05", { status: "skipped", reason: text });
-  await store.save("logs", logDraft(pet.id, { date: "2026-01-02", note: text, medsGiven: [text], weightKg: 4.5359237 }));
+  await store.save(
+    "logs",
+    logDraft(pet.id, { date: "2026-01-02", note: text, medsGiven: [text], weightKg: 4.5359237 }),
+  );
   await store.save("entries", { petId: pet.id, date: "2026-01-03", time: "06:40", type: "vomiting", note: text });
   await store.save("entries", { petId: pet.id, date: "2025-12-11", time: "06:40", type: "cough", note: "Too early" });
   const clinics = [{ label: "my clinic", phone: text }];
   return { store, report: await readReport(store, { pet, dayCount: 30, now, weightUnit: "lb", clinics }) };
 }
 
-const words = (report) => reportHtml(report, "").replace(/<[^>]+>/g, " ").replace(/\s+/g, " ");
+const words = (report) =>
+  reportHtml(report, "")
+    .replace(/<[^>]+>/g, " ")
+    .replace(/\s+/g, " ");
 
 test("users' text stays text in the printed report", async () => {
   const text = `<q a="1">'&`;
@@ -38,7 +48,9 @@ test("users' text stays text in the printed report", async () => {
 
 test("the report counts and names the doses that were not given, within its own days", async () => {
   const text = words((await household("Word")).report);
-  expect(text).toContain("Word 2 1 7 Skipped: 5 Jan 08:00 “Word” Not recorded: 3 Jan to 4 Jan (2 doses); 6 Jan to 10 Jan (5 doses)");
+  expect(text).toContain(
+    "Word 2 1 7 Skipped: 5 Jan 08:00 “Word” Not recorded: 3 Jan to 4 Jan (2 doses); 6 Jan to 10 Jan (5 doses)",
+  );
   expect(text).toContain("10 lb on 2 Jan 2026");
   expect(text).toContain("Vomiting · 1 1 3 Jan 2026");
   expect(text).not.toContain("Too early");
@@ -72,5 +84,13 @@ test("the export has every record of every kind, however old", async () => {
   await store.save("profiles", { weightUnit: "lb" });
   await store.save("petPhotos", { petId: report.pet.id, jpeg: "/9j/AAAA" });
   const counts = Object.entries(await exportRecords(store)).map(([kind, rows]) => [kind, rows.length]);
-  expect(Object.fromEntries(counts)).toMatchObject({ profiles: 1, pets: 1, reminders: 1, logs: 1, doses: 3, entries: 2, petPhotos: 1 });
+  expect(Object.fromEntries(counts)).toMatchObject({
+    profiles: 1,
+    pets: 1,
+    reminders: 1,
+    logs: 1,
+    doses: 3,
+    entries: 2,
+    petPhotos: 1,
+  });
 });

@@ -1,8 +1,10 @@
 import { addCalendarDays } from "@senior-pet-care/core";
-import { beforeAll, expect, test } from "vitest";
+import { beforeAll, expect, test, vi } from "vitest";
 import { doseDraft, logDraft, petDraft, reminderDraft } from "@/store/testing/drafts";
 import { openTestStore } from "@/store/testing/test-store";
 import { readTimeline } from "./read-timeline";
+
+vi.mock("@/platform/clock-format", () => ({ uses12HourClock: () => false }));
 
 const TODAY = "2026-06-10";
 const ago = (days) => addCalendarDays(TODAY, -days);
@@ -24,15 +26,33 @@ beforeAll(async () => {
     await store.save("entries", { petId: pet.id, date: ago(2), time: `${hour}:00`, type: "breaths", value: hour + 10 });
   }
   await store.remove("logs", { petId: pet.id, date: ago(1) });
-  calls = [{ id: "1", petId: pet.id, requestedAt: `${ago(30)}T09:00:00Z`, vetName: "Dr Vet", reason: "Limping", vetNote: "Rest" }];
+  calls = [
+    {
+      id: "1",
+      petId: pet.id,
+      requestedAt: `${ago(30)}T09:00:00Z`,
+      vetName: "Dr Vet",
+      reason: "Limping",
+      vetNote: "Rest",
+    },
+  ];
 });
 
 const read = (query) =>
-  readTimeline(store, calls, { pet, weightUnit: "kg", deviceZone: "UTC", filter: "all", search: "", to: TODAY, size: 5, ...query });
+  readTimeline(store, calls, {
+    pet,
+    weightUnit: "kg",
+    deviceZone: "UTC",
+    filter: "all",
+    search: "",
+    to: TODAY,
+    size: 5,
+    ...query,
+  });
 
 test("pages hold whole days, newest first, and together hold everything once", async () => {
   const items = [];
-  for (let to = TODAY; to; ) {
+  for (let to = TODAY; to;) {
     const page = await read({ to });
     items.push(...page.items);
     to = page.from && addCalendarDays(page.from, -1);
@@ -45,7 +65,7 @@ test("pages hold whole days, newest first, and together hold everything once", a
     "Insulin given",
     "Insulin given",
     "Appetite 2, Mobility 3, Mood 4",
-    "Sleeping breaths 31 a minute",
+    "Sleeping breaths",
   ]);
 });
 

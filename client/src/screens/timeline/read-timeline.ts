@@ -28,18 +28,19 @@ type StoredKind = (typeof STORED_KINDS)[number];
 const UNSTORED_WORDS: Record<StoredKind, string> = {
   logs: "kg lb",
   entries: `${Object.values(ENTRY_LABELS).join(" ")} a minute kg lb over above below the vet's limit`.toLowerCase(),
-  doses: "on at",
+  doses: "done",
 };
 
 // Phone keyboards curl an apostrophe, and computers do not.
 const plain = (text: string): string => text.normalize().toLowerCase().replaceAll("’", "'");
 
-/** Every word of a search must be in an item, in any case and any order. */
+/** Every word of a search must be in an item, in any case and any order. `calls` are the pet's. */
 export async function readTimeline(store: Store, calls: Consultation[], query: TimelineQuery): Promise<TimelinePage> {
   const { pet, filter, to, size } = query;
+  const reminders = await store.all("reminders");
   const words = plain(query.search).split(/\s+/).filter(Boolean);
   const itemOf = <Kind extends StoredKind>(kind: Kind, row: RowOf<Kind>): TimelineItem =>
-    timelineItem({ kind, row } as Source, query);
+    timelineItem({ kind, row } as Source, query, reminders);
   function isWanted({ source, title, details, note }: TimelineItem): boolean {
     // The entry itself stands for a reading that a reminder asked for.
     if (source.kind === "doses" && source.row.entryId) return false;
@@ -77,8 +78,7 @@ export async function readTimeline(store: Store, calls: Consultation[], query: T
           ),
         );
   const ofCalls = calls
-    .filter(({ petId }) => petId === pet.id)
-    .map((row) => timelineItem({ kind: "calls", row }, query))
+    .map((row) => timelineItem({ kind: "calls", row }, query, reminders))
     .filter(({ date }) => date <= to && date >= (from ?? ""));
   const items = [
     ...found.flat().filter(({ date }) => date > (from ?? "")),

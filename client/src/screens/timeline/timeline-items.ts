@@ -1,7 +1,9 @@
 import {
-  describeEntry,
+  describeReading,
+  ENTRY_LABELS,
   formatWeight,
   isGiven,
+  isMedicine,
   METRIC_LABELS,
   readingFlag,
   SCORE_METRICS,
@@ -12,8 +14,10 @@ import {
   type Entry,
   type HealthLog,
   type Pet,
+  type Reminder,
   type WeightUnit,
 } from "@senior-pet-care/core";
+import { formatDateTime } from "@/ui/format";
 
 export type Source =
   | { kind: "logs"; row: HealthLog }
@@ -40,7 +44,11 @@ export interface Viewer {
 const present = (...parts: (string | null | false | 0)[]): string[] =>
   parts.filter((part): part is string => Boolean(part));
 
-export function timelineItem(source: Source, { pet, weightUnit, deviceZone }: Viewer): TimelineItem {
+export function timelineItem(
+  source: Source,
+  { pet, weightUnit, deviceZone }: Viewer,
+  reminders: Reminder[],
+): TimelineItem {
   switch (source.kind) {
     case "logs": {
       const { date, weightKg, medsGiven, note } = source.row;
@@ -50,16 +58,17 @@ export function timelineItem(source: Source, { pet, weightUnit, deviceZone }: Vi
     }
     case "entries": {
       const { date, time, note } = source.row;
-      const details = present(readingFlag(source.row, pet.glucoseLimits));
-      return { source, date, time, title: describeEntry(source.row, weightUnit), details, note };
+      const details = present(describeReading(source.row, weightUnit), readingFlag(source.row, pet.glucoseLimits));
+      return { source, date, time, title: ENTRY_LABELS[source.row.type], details, note };
     }
     case "doses": {
       const { date, at, title, amount, reason } = source.row;
       const clock = at === null ? null : wallClockAt(Date.parse(at), deviceZone);
-      const verb = isGiven(source.row) ? "given" : "skipped";
+      const reminder = reminders.find(({ id }) => id === source.row.reminderId);
+      const verb = !isGiven(source.row) ? "skipped" : !reminder || isMedicine(reminder) ? "given" : "done";
       // It is listed under its planned day, so another day's time would mislead on its own.
       const isOtherDay = clock !== null && clock.date !== date;
-      const details = present(amount, isOtherDay && `on ${clock.date} at ${clock.time}`);
+      const details = present(amount, isOtherDay && formatDateTime(at!, deviceZone));
       return {
         source,
         date,

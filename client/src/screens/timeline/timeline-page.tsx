@@ -50,7 +50,7 @@ function Row({ item }: { item: TimelineItem }): ReactElement {
       <View className="flex-1">
         <Text>
           {title}
-          {details.length > 0 && <Text variant="caption">{`  ${details.join(" · ")}`}</Text>}
+          {details.length > 0 && <Text tone="secondary">{`  ${details.join(" · ")}`}</Text>}
         </Text>
         {Boolean(note) && <Text className="italic">“{note}”</Text>}
       </View>
@@ -66,10 +66,13 @@ function Row({ item }: { item: TimelineItem }): ReactElement {
 /** One page of days, and below it the next, once that is asked for. */
 export function TimelinePage({ query, isFirst = false }: { query: TimelineQuery; isFirst?: boolean }): ReactElement {
   const today = useToday();
-  const [calls] = usePreference(historyPreference);
+  const [history] = usePreference(historyPreference);
+  const calls = history?.filter(({ petId }) => petId === query.pet.id) ?? [];
   const [showsEarlier, setShowsEarlier] = useState(false);
-  const { data, isError, refetch } = useStoreQuery(["logs", "entries", "doses"], ["timeline", query, calls], (store) =>
-    readTimeline(store, calls ?? [], query),
+  const { data, isError, refetch } = useStoreQuery(
+    ["logs", "entries", "doses", "reminders"],
+    ["timeline", query, calls],
+    (store) => readTimeline(store, calls, query),
   );
   if (isError) return <ErrorState message="The record could not be read from this device." onRetry={refetch} />;
   if (!data) return <LoadingState />;

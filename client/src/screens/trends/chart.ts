@@ -125,9 +125,10 @@ export function describeValue(chart: Chart, value: number): string {
   return `${roundedValue(chart, value)} ${chart.unit}`;
 }
 
+/** Follows "dashed". */
 export function describeLimitLines(chart: Chart): string {
   const limits = chart.limits.map((limit) => roundedValue(chart, limit)).join(" and ");
-  return chart.metric === "glucose" ? `Vet's limit: ${limits}` : `${limits} ${chart.unit}`;
+  return chart.metric === "glucose" ? `at ${limits}, from the vet` : `at ${limits}`;
 }
 
 /** The first, middle and last day. */

@@ -38,7 +38,7 @@ function footnoteOf(chart: Chart, days: number): string {
   return [
     `Average ${roundedValue(chart, meanOf(readings))}`,
     isScoreMetric(metric) ? `${count} of ${days} days logged` : `${count} ${noun}${count === 1 ? "" : "s"}`,
-    ...(limits.length > 0 ? [`Dashed: ${describeLimitLines(chart)}`] : []),
+    ...(limits.length > 0 ? [`Dashed ${describeLimitLines(chart)}`] : []),
   ].join(" · ");
 }
 

@@ -72,7 +72,7 @@ function Charts({ record, changes, days, to }: ChartsProps): ReactElement {
   const symptoms = countSymptoms(between(record.entries, from, to));
   const shownChanges = between(changes, from, to).reverse();
   const key = [
-    charts.some(({ isSmoothed }) => isSmoothed) && "Faint dots are single days, and the line is their 7-day mean.",
+    charts.some(({ isSmoothed }) => isSmoothed) && "Faint dots are single values, and the line is their 7-day mean.",
     shownChanges.length > 0 && "A dotted upright is a change of medicine.",
     "Tap a chart for a day's values.",
   ];
@@ -82,7 +82,7 @@ function Charts({ record, changes, days, to }: ChartsProps): ReactElement {
         {charts.length > 0 ? key.filter(Boolean).join(" ") : "Nothing to chart in these days. Try a longer range."}
       </Text>
       {charts.map((chart) => (
-        <TrendCard key={chart.metric} chart={chart} days={days} />
+        <TrendCard key={`${chart.metric} ${days}`} chart={chart} days={days} />
       ))}
       {symptoms.length > 0 && (
         <Card flush eyebrow="Symptoms">

@@ -9,6 +9,7 @@ import {
   readingsOf,
   type Reminder,
 } from "@senior-pet-care/core";
+import { URGENT_SIGN_LABELS } from "@/calls/wording";
 import { formatDate } from "@/ui/format";
 import { html, section, table, typed, type Content, type Html } from "./html";
 import type { Report } from "./read-report";
@@ -62,10 +63,10 @@ export function carePage(report: Report): Html {
       section("Care plan", typed(pet.carePlan)),
       section("If you are worried", [
         clinics.map(({ label, phone }) => html`<p>Call ${label}: <b dir="ltr">${phone}</b></p>`),
-        html`<p>
-          Go to a clinic at once for trouble breathing, blue or pale gums, collapse, a seizure, bleeding that goes on,
-          straining without passing urine, a swollen belly with retching, poison or a serious injury.
-        </p>`,
+        html`<p>Go to a clinic at once for any of these:</p>
+          <ul>
+            ${Object.values(URGENT_SIGN_LABELS).map((sign) => html`<li>${sign}</li>`)}
+          </ul>`,
         html`<p>If a dose was missed, ask a vet before you make it up.</p>`,
       ]),
     ]}`;

@@ -21,6 +21,7 @@ import { printedChart } from "./printed-chart";
 import type { Report } from "./read-report";
 
 const day = (date: CalendarDate): Html => html`<span class="day">${formatDate(date)}</span>`;
+const unbroken = (date: CalendarDate): string => formatShortDate(date).replace(" ", "\u00a0");
 
 function warnings({ year, days, weightUnit, pet }: Report): Content {
   return (pet.diedOn ? [] : trendWarnings(year, days.to))
@@ -35,8 +36,8 @@ function chartsAndChanges({ year, history, days, dayCount, weightUnit, now }: Re
     (metric) => chartOf(year, metric, { days: dayCount, to: days.to, weightUnit, changes }) ?? [],
   );
   const key = html`<p class="quiet">
-    Dots are single values. Lines are 7-day means, but join the weights. Dotted uprights are the numbered changes of
-    medicine.
+    Dots are single values. A line is their 7-day mean, except that of weight. Dotted uprights are the numbered changes
+    of medicine.
   </p>`;
   return [
     section(
@@ -82,7 +83,7 @@ function doseRuns({ doses }: MedicineSummary, state: DoseState, { now }: Report)
   return runs
     .map((run) => {
       const { day: first, time, reason } = run[0]!;
-      const span = [...new Set([first, run.at(-1)!.day])].map(formatShortDate).join(" to ");
+      const span = [...new Set([first, run.at(-1)!.day])].map(unbroken).join(" to ");
       const which = run.length > 1 ? `(${run.length} doses)` : time && describeTime(time, now.hour12);
       return [span, which, reason && `“${reason}”`].filter(Boolean).join(" ");
     })
@@ -105,7 +106,7 @@ function doses(report: Report): Content {
       ...EXCEPTIONS.map(([state, label]) => [label, doseRuns(medicine, state, report)]),
       [
         "Unplanned, or another amount",
-        unplanned.map((dose) => `${formatShortDate(dose.day)} ${dose.amount ?? ""}`.trim()).join("; "),
+        unplanned.map((dose) => `${unbroken(dose.day)} ${dose.amount ?? ""}`.trim()).join("; "),
       ],
     ];
     return [
@@ -147,12 +148,10 @@ function calls(report: Report): Content {
 function notes({ logs, entries, weightUnit, now }: Report): Content {
   const all = [
     ...logs.map(({ date, note }) => ({ date, note, about: "Daily log" })),
-    ...[...entries]
-      .sort(byEntryTime)
-      .map((entry) => ({
-        ...entry,
-        about: `${describeTime(entry.time, now.hour12)} ${describeEntry(entry, weightUnit)}`,
-      })),
+    ...[...entries].sort(byEntryTime).map((entry) => ({
+      ...entry,
+      about: `${describeTime(entry.time, now.hour12)} ${describeEntry(entry, weightUnit)}`,
+    })),
   ];
   const written = all.filter(({ note }) => note).sort((a, b) => a.date.localeCompare(b.date));
   return table(

@@ -4,8 +4,8 @@ import { axisLabels } from "../../trends/axis";
 import { axisDays, describeLimitLines, describeValue, plotOf, roundedValue, type Chart } from "../../trends/chart";
 import { html, type Html } from "./html";
 
-const [WIDTH, HEIGHT] = [700, 132];
-const BOX = { left: 116, top: 18, width: 576, height: 92 };
+const [WIDTH, HEIGHT] = [700, 136];
+const BOX = { left: 116, top: 22, width: 576, height: 92 };
 /** Changes that are closer than this share one number's place. */
 const NUMBER_WIDTH = 14;
 
@@ -19,7 +19,7 @@ export function printedChart(chart: Chart, numbers: Map<string, number>): Html {
     `mean ${roundedValue(chart, meanOf(readings))}`,
     `range ${roundedValue(chart, Math.min(...values))} to ${roundedValue(chart, Math.max(...values))}`,
     `${values.length} ${values.length === 1 ? "value" : "values"}`,
-    ...(limits.length > 0 ? [`dashed: ${describeLimitLines(chart)}`] : []),
+    ...(limits.length > 0 ? [`dashed ${describeLimitLines(chart)}`] : []),
   ];
   const grid = axisLabels(axis).map((mark, index) => {
     const y = plot.y(axis.low + index * axis.step);
@@ -41,7 +41,7 @@ export function printedChart(chart: Chart, numbers: Map<string, number>): Html {
   const changeNumbers = [...numbers].map(([date, number]) => {
     if (plot.x(date) - numberedX < NUMBER_WIDTH) return null;
     numberedX = plot.x(date);
-    return html`<text x="${numberedX}" y="9" text-anchor="middle">${number}</text>`;
+    return html`<text x="${numberedX}" y="13" text-anchor="middle">${number}</text>`;
   });
   const path = line.map((value, day) =>
     value === null

@@ -50,6 +50,10 @@ const STYLE = html`<style>
   p {
     margin: 3pt 0;
   }
+  ul {
+    margin: 0;
+    columns: 2;
+  }
   .quiet {
     color: #555;
   }
@@ -62,7 +66,7 @@ const STYLE = html`<style>
   .typed {
     white-space: pre-wrap;
     overflow-wrap: anywhere;
-    min-width: 6em;
+    min-width: 9em;
   }
   .day {
     white-space: nowrap;
