@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { today } from "@/store";
-import { startSync } from "@/sync";
 import { reminderDraft } from "@/store/testing/drafts";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { DailyLogScreen } from "./daily-log-screen";
@@ -85,12 +84,11 @@ test("an edit from another device fills the untouched fields and leaves the touc
 });
 
 test("with no pet it offers to add one", async () => {
-  const { user } = await signInOnDevice();
+  const { store } = await signInOnDevice();
+  await store.applyPage("", { records: [], receipt: 0, cursor: 0, more: false });
   renderScreen(DailyLogScreen);
-  const stopSync = startSync(user);
 
   await press(await screen.findByRole("button", { name: "Add a pet" }));
-  act(stopSync);
 
   expect(screen).toHavePathname("/pets/new");
 });

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { today } from "@/store";
-import { doseDraft, logDraft, petDraft, pullPage, reminderDraft } from "@/store/testing/drafts";
+import { doseDraft, logDraft, petDraft, reminderDraft } from "@/store/testing/drafts";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { PetProfileScreen } from "./pet-profile-screen";
 
@@ -25,6 +25,7 @@ test("says so when another device deletes the pet", async () => {
   const pet = await store.save("pets", petDraft());
   renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
   await screen.findByText("Biscuit");
-  await store.applyPage(pullPage({ tombstones: [{ kind: "pets", id: pet.id }] }));
+  const records = [{ kind: "pets", key: pet.id, petId: pet.id, edits: null }];
+  await store.applyPage("", { records, receipt: 0, cursor: 1, more: false });
   expect(await screen.findByText("This pet is not here")).toBeOnTheScreen();
 });

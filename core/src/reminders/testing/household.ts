@@ -64,7 +64,16 @@ export function aRecord(reminder: Reminder, date: string, fields: Partial<DoseRe
   const { atMs, isPaused: _isPaused, ...dose } = doses.find(({ slot }) => slot === (fields.slot ?? "1"))!;
   const instant = new Date(atMs).toISOString();
   const author = { createdBy: null, updatedBy: null, updatedAt: instant };
-  return { ...dose, ...author, id: testId(++serial + 10_000), status: "given", at: instant, reason: null, ...fields };
+  return {
+    ...dose,
+    ...author,
+    id: testId(++serial + 10_000),
+    status: "given",
+    at: instant,
+    reason: null,
+    entryId: null,
+    ...fields,
+  };
 }
 
 /** Two pets: five daily doses, three at 08:00 and two at 20:00, and fluids every three days at 20:00. */
