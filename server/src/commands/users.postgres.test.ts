@@ -68,6 +68,9 @@ describe("the commands for one person", () => {
     const text = await exportOf(owner);
 
     expect(JSON.parse(text).users).toMatchObject([{ email: owner.email }]);
+    expect(JSON.parse(text).messages).toContainEqual(
+      expect.objectContaining({ jpeg: expect.stringMatching(/^\/9j\//) }),
+    );
     for (const word of ["Name", "Plan", "Insulin", "Note", "Dose", "Reason", "Summary"]) {
       expect(text).toContain(`${word} ${mark}`);
     }
