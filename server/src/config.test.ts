@@ -43,6 +43,12 @@ describe("a production server", () => {
     });
   });
 
+  it("relays all media unless told not to, which a local server does not", () => {
+    const { TURN_URLS, TURN_SECRET } = production;
+    const settings = [production, { ...production, TURN_RELAY_ONLY: "false" }, { TURN_URLS, TURN_SECRET }];
+    expect(settings.map((env) => loadConfig(env).relay.relayOnly)).toEqual([true, false, false]);
+  });
+
   it("names every missing setting at once", () => {
     expect(() => loadConfig({ NODE_ENV: "production" })).toThrow(
       /DATABASE_URL.*TOKEN_SECRET.*SMTP_URL.*MAIL_FROM.*TURN_URLS.*TURN_SECRET.*TLS_CERT_FILE.*TRUSTED_PROXIES/s,

@@ -105,6 +105,7 @@ export function loadConfig(env: Environment): Config {
   const { SMTP_URL, MAIL_FROM, TURN_URLS, TURN_SECRET, TRUSTED_PROXIES } = settings;
   const { DATABASE_URL, TLS_CERT_FILE, TLS_KEY_FILE, METRICS_HOST, METRICS_PORT } = settings;
   const dataDir = resolve(settings.DATA_DIR);
+  const relayOnly = settings.TURN_RELAY_ONLY ?? !local;
   const host = settings.HOST ?? (local ? "127.0.0.1" : "0.0.0.0");
   return {
     local,
@@ -119,8 +120,7 @@ export function loadConfig(env: Environment): Config {
     tls: TLS_CERT_FILE && TLS_KEY_FILE ? readTls({ certFile: TLS_CERT_FILE, keyFile: TLS_KEY_FILE }) : null,
     trustedProxies: TRUSTED_PROXIES ?? [],
     mail: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : null,
-    relay:
-      TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET, relayOnly: settings.TURN_RELAY_ONLY } : null,
+    relay: TURN_URLS && TURN_SECRET ? { urls: TURN_URLS, secret: TURN_SECRET, relayOnly } : null,
     privacyUrl: settings.PRIVACY_URL ?? null,
     requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     logLevel: settings.LOG_LEVEL ?? (local ? "warn" : "info"),

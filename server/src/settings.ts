@@ -55,7 +55,7 @@ const settingsSchema = z.object({
     z.string().regex(/^(turns?|stun):[^\s/]+$/, "must list addresses like turn:relay.example.com:3478"),
   ).refine((urls) => urls?.some((url) => url.startsWith("turn")) ?? true, "must include a turn: or turns: address"),
   TURN_SECRET: secret,
-  TURN_RELAY_ONLY: z.stringbool({ truthy: ["true"], falsy: ["false"], error: "must be true or false" }).default(false),
+  TURN_RELAY_ONLY: z.stringbool({ truthy: ["true"], falsy: ["false"], error: "must be true or false" }).optional(),
   PRIVACY_URL: z.url({ protocol: /^https$/, error: "must start with https://" }).optional(),
   REQUESTS_PER_MINUTE: z.coerce.number(RATE_MESSAGE).int(RATE_MESSAGE).min(1, RATE_MESSAGE).default(6000),
   LOG_LEVEL: z
