@@ -32,7 +32,7 @@ test("twice-daily insulin is one form, and one card, whose times follow a new na
 
   await button(page, "Edit Insulin").click();
   await page.getByLabel("Title").fill("ProZinc");
-  await page.getByRole("switch", { name: "The same at every time" }).click();
+  await page.getByRole("switch", { name: "Same amount at every time" }).click();
   await page.getByLabel("Dose at 08:00").fill("3 units");
   await screenshot(page, "reminder-amounts");
   await button(page, "Save").click();

@@ -39,7 +39,7 @@ test("a diabetic cat's week, set up in the app and lived on two devices", async 
     for (const { page, goto } of devices) {
       await runUntil(page, instant);
       await goto("/today");
-      await expect(page.getByText("Up to date")).toBeVisible();
+      await expect(page.getByRole("main").getByText("up to date")).toBeVisible();
     }
   }
   const give = (page: Page, name: string) => pressOnDose(page, name, "Mark given", /Given at/);
@@ -110,7 +110,7 @@ test("a diabetic cat's week, set up in the app and lived on two devices", async 
     await pressOnDose(a, "Miso, Gabapentin, as needed", "Give now", "Last given by you today at 14:00");
     await at("13 17:00");
     await button(b, "Give now: Miso, Gabapentin").click();
-    await expect(b.getByRole("dialog")).toContainText(/today at 14:00, 3 h apart.*at least 8 h/);
+    await expect(b.getByRole("dialog")).toContainText(/today at 14:00, 3 h before.*at least 8 h/);
     await button(b, "Don't record it").click();
   });
 
@@ -141,7 +141,8 @@ test("a diabetic cat's week, set up in the app and lived on two devices", async 
     await doseRow(b, FLUIDS).getByRole("button", { name: "Mark given" }).click();
     await button(b, "Just now").click();
     await button(b, "Next dose Mon 18 Jan").click();
-    await pocket.goto("/reminders");
+    await button(b, "Back").click();
+    await button(b, "Reminders").click();
     await expect(b.getByText("Next: Mon 18 Jan at 18:00")).toBeVisible();
     await b.getByRole("switch", { name: "Insulin" }).click();
     await expect(b.getByText("Paused")).toBeVisible();

@@ -7,14 +7,18 @@ import type { DoseRecord } from "../schemas/reminders";
  * of a planned dose accounts for. So ticking or undoing a dose never rewrites a log. `doses` may hold other pets and
  * days.
  */
-export function medsGivenOn(log: Pick<HealthLog, "petId" | "date" | "medsGiven">, doses: DoseRecord[]): string[] {
+export function medsGivenOn(
+  log: Pick<HealthLog, "petId" | "date" | "medsGiven">,
+  doses: DoseRecord[],
+  hour12 = false,
+): string[] {
   const ofDay = doses.filter((dose) => dose.petId === log.petId && dose.date === log.date && !dose.entryId);
-  const recorded = new Set(ofDay.filter(({ slot }) => slot !== null).map(doseLabel));
+  const recorded = new Set(ofDay.filter(({ slot }) => slot !== null).map((dose) => doseLabel(dose)));
   return [
     ...ofDay
       .filter(isGiven)
       .sort((a, b) => (a.at ?? "").localeCompare(b.at ?? ""))
-      .map(doseLabel),
+      .map((dose) => doseLabel(dose, hour12)),
     ...log.medsGiven.filter((entry) => !recorded.has(entry)),
   ];
 }

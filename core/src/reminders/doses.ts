@@ -2,7 +2,7 @@ import { isMedicine, type DoseRecord, type DoseState, type Reminder } from "../s
 import { addCalendarDays, HOUR_MS, type CalendarDate } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { doseKey, plannedBetween, plannedOn, type DoseRef, type PlannedDose } from "./planned-doses";
-import type { Now } from "./wording";
+import { describeTime, type Now } from "./wording";
 
 export interface DoseHistory {
   /** Deleted ones too. */
@@ -133,6 +133,9 @@ export function doseState({ records, planned, reminder, atMs, date }: Dose, nowM
 }
 
 /** The text that stands for a dose in a log's `medsGiven`: "Insulin · 2 units · 08:00". */
-export function doseLabel({ title, amount, time }: Pick<DoseRecord, "title" | "amount" | "time">): string {
-  return [title, amount, time].filter(Boolean).join(" · ");
+export function doseLabel(
+  { title, amount, time }: Pick<DoseRecord, "title" | "amount" | "time">,
+  hour12 = false,
+): string {
+  return [title, amount, time && describeTime(time, hour12)].filter(Boolean).join(" · ");
 }

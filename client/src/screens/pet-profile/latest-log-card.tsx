@@ -9,13 +9,19 @@ import {
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { uses12HourClock } from "@/platform/clock-format";
 import { useStoreQuery, useWeightUnit, type Store } from "@/store";
 import { Badge, Card, ErrorState, formatDay, metricTones, Text } from "@/ui";
 import { Fact } from "./fact";
 
 async function readLatestLog(store: Store, petId: string): Promise<HealthLog | null> {
   const log = await store.latestLog(petId);
-  return log && { ...log, medsGiven: medsGivenOn(log, await store.doses({ petId, from: log.date, to: log.date })) };
+  return (
+    log && {
+      ...log,
+      medsGiven: medsGivenOn(log, await store.doses({ petId, from: log.date, to: log.date }), uses12HourClock()),
+    }
+  );
 }
 
 export function LatestLogCard({ petId, today }: { petId: string; today: CalendarDate }): ReactElement {

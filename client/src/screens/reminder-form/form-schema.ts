@@ -168,9 +168,10 @@ function pastProblem({ reminder }: Checked, opened: Reminder | null, now: Now): 
     : { path: ["steps", index, "endDate"], message: "Every dose would be in the past. Choose a later end date" };
 }
 
-const textsSchema = reminderSchema
-  .pick({ title: true, instructions: true })
-  .extend({ petId: z.string().min(1, "Choose a pet") });
+const textsSchema = z.object({
+  petId: z.string().min(1, "Choose a pet"),
+  ...reminderSchema.pick({ title: true, instructions: true }).shape,
+});
 
 /** `opened` is the reminder that the form opened on. */
 export function reminderFormSchema(now: () => Now, opened: Reminder | null): z.ZodType<Checked, ReminderValues> {

@@ -45,7 +45,7 @@ function Weekdays({ control, index }: StepProps): ReactElement {
   return (
     <FieldFrame label="Days" error={fieldState.error?.message}>
       {(access) => (
-        <View role="group" {...access} className="flex-row flex-wrap gap-[2px]">
+        <View role="group" {...access} className="-mx-2 flex-row flex-wrap gap-[2px]">
           {WEEK_FROM_MONDAY.map((day) => {
             const isOn = field.value.includes(day);
             return (
@@ -55,7 +55,7 @@ function Weekdays({ control, index }: StepProps): ReactElement {
                 aria-label={WEEKDAY_NAMES[day]}
                 aria-checked={isOn}
                 onPress={() => toggle(day)}
-                className={`min-h-12 min-w-12 grow items-center justify-center rounded-lg border active:opacity-70 ${isOn ? "border-teal bg-teal" : "border-line-field bg-raised"}`}
+                className={`min-h-12 min-w-11 grow items-center justify-center rounded-lg border active:opacity-70 ${isOn ? "border-teal bg-teal" : "border-line-field bg-raised"}`}
               >
                 <Text variant="label" tone={isOn ? "page" : "secondary"}>
                   {WEEKDAY_NAMES[day].slice(0, 3)}
@@ -94,7 +94,9 @@ function Amounts({ control, index }: StepProps): ReactElement {
   const canDiffer = times.length > 1 && steps[index]?.repeat !== "asNeeded";
   return (
     <>
-      {canDiffer && <SwitchRow label="The same at every time" value={isUniform.value} onChange={isUniform.onChange} />}
+      {canDiffer && (
+        <SwitchRow label="Same amount at every time" value={isUniform.value} onChange={isUniform.onChange} />
+      )}
       {canDiffer && !isUniform.value ? (
         times.map((row) => <DoseAtTime key={row.name} control={control} index={index} row={row} />)
       ) : (

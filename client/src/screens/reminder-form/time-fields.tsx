@@ -73,7 +73,7 @@ export function TimeFields({ control }: FieldsProps): ReactElement {
               onPress={() => append({ name: newRowName(), time: suggestTime(times) }, { shouldFocus: false })}
             />
           )}
-          <Button label="Every few hours" variant="ghost" disabled={!first} onPress={space} />
+          <Button label="Every few hours" icon="repeat" variant="ghost" disabled={!first} onPress={space} />
         </View>
       )}
       <ZoneNote control={control} />

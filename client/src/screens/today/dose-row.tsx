@@ -83,7 +83,8 @@ export function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): React
   const { give, run, feedback } = useDoseActions();
   const { time, details, action, state, status } = doseWords(dose, now, cameDue);
   const name = `${petName}, ${dose.title}, ${time}`;
-  const isOpen = dose.records.length === 0;
+  const awaitsRecord = dose.records.length === 0 && state !== "paused";
+  const giveProps = { label: action, accessibilityLabel: `${action}: ${name}`, onPress: () => give(dose) };
   const isNow = state === "due" && !(cameDue && dose.atMs > now.nowMs);
   const tone = state === "paused" || state === "later" ? "secondary" : "main";
 
@@ -101,32 +102,30 @@ export function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): React
             {time}
           </Text>
         </View>
-        {isOpen && Boolean(dose.reminder?.instructions) && state !== "paused" && (
+        {awaitsRecord && Boolean(dose.reminder?.instructions) && (
           <Text variant="caption">{dose.reminder?.instructions}</Text>
         )}
-        {isOpen && <Status {...status} />}
+        {awaitsRecord && <Status {...status} />}
+        {state === "paused" && (
+          <View className="-mr-4 flex-row flex-wrap items-center justify-between">
+            <Status {...status} />
+            <Button {...giveProps} variant="ghost" />
+          </View>
+        )}
         {state === "twice" && <GivenTwiceBanner dose={dose} />}
         {dose.records.map((record) => (
           <RecordLine key={record.id} dose={dose} record={record} name={name} run={run} />
         ))}
         {feedback}
-        {isOpen && (
+        {awaitsRecord && (
           <View className="flex-row flex-wrap gap-3">
-            {state !== "paused" && (
-              <Button
-                label="Skip"
-                accessibilityLabel={`Skip: ${name}`}
-                variant="ghost"
-                onPress={() => run(() => skipDose(dose))}
-              />
-            )}
             <Button
-              label={action}
-              accessibilityLabel={`${action}: ${name}`}
-              variant={isNow ? "teal" : state === "paused" ? "ghost" : "outline"}
-              onPress={() => give(dose)}
-              className={state === "paused" ? "-ml-4" : "grow"}
+              label="Skip"
+              accessibilityLabel={`Skip: ${name}`}
+              variant="ghost"
+              onPress={() => run(() => skipDose(dose))}
             />
+            <Button {...giveProps} variant={isNow ? "teal" : "outline"} className="grow" />
           </View>
         )}
       </View>

@@ -43,15 +43,15 @@ function describeConcern({ kind, other }: Concern, dose: Dose, atMs: number, now
   if (other) {
     const { record } = other;
     const when = record.at ? describeInstant(other.atMs, now) : `for the dose due ${describeInstant(other.atMs, now)}`;
-    const gap =
-      kind === "close" && record.at ? `, ${formatDuration(Math.abs(atMs - other.atMs))} apart from this one` : "";
+    const apart = `, ${formatDuration(Math.abs(atMs - other.atMs))} ${other.atMs > atMs ? "after" : "before"} this one`;
+    const gap = kind === "close" && record.at ? apart : "";
     const what = [dose.title, record.amount].filter(Boolean).join(", ") + (record.amount ? "," : "");
     lines.push(`${what} was given${byWhom(nameOf(record.createdBy, dose.petId))} ${when}${gap}.`);
   }
   const minGapHours = !dose.planned && dose.reminder && stepOn(dose.reminder.regimen, dose.date).minGapHours;
   if (minGapHours) lines.push(`The gap that you set is at least ${minGapHours} h.`);
   if (dose.planned && dose.atMs > now.nowMs) {
-    lines.push(`This one is planned for ${describeInstant(dose.atMs, now)}. Once it is recorded, it will not alert.`);
+    lines.push(`This dose is planned for ${describeInstant(dose.atMs, now)}. Once it is recorded, it will not alert.`);
   }
   return lines.join(" ");
 }
@@ -113,8 +113,8 @@ export async function giveDose(dose: Dose, atMs: number | null, nameOf: NameOf, 
   if (atMs !== null) await offerToCountOn(dose, atMs, history, now);
 }
 
-export async function skipDose(dose: Dose, reason?: string): Promise<void> {
-  await currentStore().save("doses", { ...doseDraft(dose, "skipped", Date.now()), reason });
+export async function skipDose(dose: Dose): Promise<void> {
+  await currentStore().save("doses", doseDraft(dose, "skipped", Date.now()));
 }
 
 export type Correction = Pick<DoseRecord, "at" | "amount" | "reason">;
