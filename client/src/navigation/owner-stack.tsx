@@ -12,7 +12,7 @@ const TODAY_BUTTON = (
     className="-mr-2 ml-1 min-h-12 min-w-[56px] items-center justify-center rounded-lg active:bg-pressed"
   >
     <Icon name="checkmark-done-outline" tone="teal" size={24} />
-    {/* Like the tab bar's labels, it leaves the room to the title when text is enlarged. */}
+    {/* It leaves the room to the title when text is enlarged. */}
     <Text variant="caption" tone="teal" maxFontSizeMultiplier={1.1} style={{ fontSize: 14, lineHeight: 20 }}>
       Today
     </Text>
