@@ -4,11 +4,11 @@ import { expoExport } from "./expo.js";
 import { inRoot } from "./run.js";
 import { whenStale } from "./stamp.js";
 
-const INPUTS = ["client", "core/src", "package-lock.json", "scripts/service-worker.ts"];
+const INPUTS = ["client", "core/src", "package-lock.json", "scripts/service-worker.ts", "scripts/lib/web.js"];
 
 /** The server sends a .br file in place of its original. */
 function compress(folder) {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 6 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
   for (const file of readdirSync(folder, { recursive: true }).filter((name) => /\.(js|css|wasm|ttf)$/.test(name))) {
     writeFileSync(`${folder}/${file}.br`, brotliCompressSync(readFileSync(`${folder}/${file}`), { params }));
   }

@@ -42,6 +42,11 @@ export function signedInUser({ resident, signedIn }: AccountState): User | null 
   return signedIn && resident ? resident.user : null;
 }
 
+/** No account has data or alarms here, and none are waiting to be cleaned up. */
+export function isDeviceEmpty({ resident, kept, mustErase, mustCancelAlarms }: AccountState): boolean {
+  return !resident && kept.length === 0 && mustErase.length === 0 && !mustCancelAlarms;
+}
+
 /** iOS's keychain outlives an uninstall, and a cookie outlives a page's storage: whatever was left there is ended. */
 const FIRST_RUN = JSON.stringify({ mustRevoke: true });
 

@@ -10,14 +10,9 @@ import { navigationTheme } from "@/navigation/theme";
 import { CallBar } from "@/screens/call/call-bar";
 import { ClinicAlert } from "@/screens/consult-referral/clinic-alert";
 import { StartupGate } from "@/startup";
-import { registerServiceWorker } from "@/platform/service-worker";
 import { ConfirmHost } from "@/ui";
-import { preparePage } from "@/ui/page";
 
 export { CrashScreen as ErrorBoundary } from "@/navigation/crash-screen";
-
-preparePage();
-registerServiceWorker();
 
 export default function RootLayout(): ReactElement {
   const user = useUser();

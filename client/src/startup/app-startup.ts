@@ -1,11 +1,11 @@
 import { account } from "@/account";
 import { queryClient } from "@/api";
-import { onForeground, reportWindowClosed } from "@/platform/foreground";
-import { onNetworkChange } from "@/platform/network";
+import { reportWindowClosed } from "@/platform/foreground";
 import { cancelAllAlerts } from "@/reminders";
 import { clearStore, closeStore, openStore } from "@/store";
 import { createStartup, type Feature } from "./create-startup";
 import { FEATURES } from "./features";
+import { followAccount } from "./follow-account";
 
 /** What the server sent for one user must not be shown to the next. */
 const forgetServerData: Feature = () => () => queryClient.clear();
@@ -19,10 +19,9 @@ export const startup = createStartup(
 /** Called once a screen exists; its result, when the last is gone. A background task opens only what it needs. */
 export function launch(): () => void {
   void startup.reconcile();
-  void account.catchUp();
-  const subscriptions = [onForeground(account.catchUp), onNetworkChange((online) => online && account.catchUp())];
+  const stopFollowing = followAccount();
   return () => {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    stopFollowing();
     reportWindowClosed();
   };
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 import { useServerInfo } from "@/account";
-import { Button, ErrorState, useAttempt } from "@/ui";
+import { Button } from "@/ui/button";
+import { ErrorState } from "@/ui/states";
+import { useAttempt } from "@/ui/use-attempt";
 
 /** Leads to the operator's policy, if they have set one. */
 export function PrivacyLink(): ReactElement | null {

@@ -6,7 +6,11 @@ import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { account, useServerInfo } from "@/account";
 import { describeError, type CodeOutcome } from "@/api";
-import { Banner, Button, ErrorState, FormTextField, Text } from "@/ui";
+import { Banner } from "@/ui/banner";
+import { Button } from "@/ui/button";
+import { FormTextField } from "@/ui/forms/form-fields";
+import { ErrorState } from "@/ui/states";
+import { Text } from "@/ui/text";
 
 const codeForm = verifyBody.pick({ code: true });
 

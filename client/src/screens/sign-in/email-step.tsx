@@ -4,7 +4,10 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { account } from "@/account";
 import { describeError, type CodeOutcome } from "@/api";
-import { Button, confirm, ErrorState, FormTextField } from "@/ui";
+import { Button } from "@/ui/button";
+import { confirm } from "@/ui/confirm";
+import { FormTextField } from "@/ui/forms/form-fields";
+import { ErrorState } from "@/ui/states";
 
 function confirmDisplacing(address: string): Promise<boolean> {
   return confirm({

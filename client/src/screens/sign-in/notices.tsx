@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { account } from "@/account";
 import { onVisibilityChange } from "@/platform/foreground";
 import { useOnline } from "@/platform/network";
-import { Banner } from "@/ui";
+import { Banner } from "@/ui/banner";
 
 /** It is meant for one person, so it goes when they leave the app, or have had time to read it. */
 function DeletedNotice(): ReactElement {
