@@ -1,11 +1,11 @@
 import { Refusal, type User } from "@senior-pet-care/core";
 import { eq, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
-import type { Context } from "../context";
 import { batched } from "../db/batched";
+import type { Db } from "../db/driver";
 import { signIns, users, vetProfiles } from "../db/schema/accounts";
 import { wasErased } from "./erasures";
-import { readAccessToken, signInAgain, type AccessClaims } from "./tokens";
+import { readAccessToken, signInAgain, type AccessClaims, type Signer } from "./tokens";
 
 const REMEMBERED_TOKENS = 20_000;
 
@@ -32,7 +32,7 @@ export interface Authenticator {
   readToken(token: string): Promise<AccessClaims>;
 }
 
-type Dependencies = Pick<Context, "db" | "now" | "secret">;
+type Dependencies = Signer & { db: Db };
 
 /** Why a genuine token no longer works. */
 export async function refusalFor(dependencies: Dependencies, userId: string): Promise<Refusal> {

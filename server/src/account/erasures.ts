@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 import { inArray } from "drizzle-orm";
-import type { Context } from "../context";
+import type { Db } from "../db/driver";
 import { erasedAccounts } from "../db/schema/accounts";
 import { keyedHash } from "./secret";
 
@@ -9,7 +9,7 @@ function idHashOf(userId: string): string {
   return createHash("sha256").update(userId).digest("base64url");
 }
 
-export async function recordErasure({ db }: Pick<Context, "db">, userId: string): Promise<void> {
+export async function recordErasure({ db }: { db: Db }, userId: string): Promise<void> {
   await db
     .insert(erasedAccounts)
     .values({ idHash: idHashOf(userId) })
@@ -17,7 +17,7 @@ export async function recordErasure({ db }: Pick<Context, "db">, userId: string)
 }
 
 /** False for an account that the server merely lacks, as after a restore. */
-export async function wasErased({ db, secret }: Pick<Context, "db" | "secret">, userId: string): Promise<boolean> {
+export async function wasErased({ db, secret }: { db: Db; secret: Uint8Array }, userId: string): Promise<boolean> {
   // Release 0.1.0 stored keyed hashes.
   const hashes = [idHashOf(userId), keyedHash(secret, "erased", userId)];
   return (await db.$count(erasedAccounts, inArray(erasedAccounts.idHash, hashes))) > 0;

@@ -1,10 +1,12 @@
 import { MINUTE_MS, Refusal, SECOND_MS } from "@senior-pet-care/core";
 import { jwtVerify, SignJWT, type JWTPayload } from "jose";
-import type { Context } from "../context";
 
 export const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
 
-type Signer = Pick<Context, "secret" | "now">;
+export interface Signer {
+  secret: Uint8Array;
+  now(): number;
+}
 
 export interface SignInClaims {
   userId: string;
