@@ -4,11 +4,12 @@ import type { ReactElement } from "react";
 import { describeError } from "@/api";
 import { useLastCheckedMs } from "@/sync";
 import { ListRow, useAnnouncement } from "@/ui";
+import { handOverExport } from "./hand-over";
 
 async function exportAll(email: string | undefined, hasWholeRecord: boolean): Promise<boolean> {
   if (!hasWholeRecord)
     throw new Refusal("invalid", "This device has not fetched all your records yet. Try again once it has.");
-  return (await import("./hand-over")).handOverExport(email);
+  return handOverExport(email);
 }
 
 export function ExportRow({ email }: { email: string | undefined }): ReactElement {

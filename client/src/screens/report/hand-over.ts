@@ -1,4 +1,3 @@
-// Loaded only when a report or an export is asked for, with all that makes them.
 import { Unreachable } from "@/api";
 import { messagesApi } from "@/calls/messages/photos";
 import { historyPreference } from "@/calls/notes/history";

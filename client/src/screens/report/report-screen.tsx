@@ -7,8 +7,7 @@ import { PetGate } from "@/screens/pet-profile/pet-gate";
 import { useClinics, useWeightUnit } from "@/store";
 import { Button, Card, ErrorState, Screen, SegmentedControl, Text, type ButtonProps } from "@/ui";
 import { StillFetching } from "../pet-shared/still-fetching";
-import type { ReportRequest } from "./document/read-report";
-import type { ReportForm } from "./hand-over";
+import { handOverReport, type ReportForm } from "./hand-over";
 
 const RANGES = [30, 90, YEAR_DAYS].map((days) => ({ value: days, label: `${days} days` }));
 
@@ -24,16 +23,12 @@ const FORMS: (Omit<ButtonProps, "onPress"> & { form: ReportForm })[] =
         { form: "csv", label: "Share a spreadsheet (CSV)", variant: "ghost" },
       ];
 
-async function handOver(form: ReportForm, request: ReportRequest): Promise<void> {
-  await (await import("./hand-over")).handOverReport(form, request);
-}
-
 function PetReport({ pet }: { pet: Pet }): ReactElement {
   const [dayCount, setDayCount] = useState(90);
   const weightUnit = useWeightUnit();
   const clinics = useClinics();
   const making = useMutation({
-    mutationFn: (form: ReportForm) => handOver(form, { pet, dayCount, weightUnit, clinics, now: currentNow() }),
+    mutationFn: (form: ReportForm) => handOverReport(form, { pet, dayCount, weightUnit, clinics, now: currentNow() }),
   });
   return (
     <Screen title="Report" subtitle={pet.name} back={`/pets/${pet.id}`}>
