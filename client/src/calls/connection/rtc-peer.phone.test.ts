@@ -14,14 +14,16 @@ const rtpParameters = { codecs: [], headerExtensions: [], rtcp: {}, encodings: [
 const transceiverOf = (kind: string) => ({
   direction: "recvonly",
   sender: { id: `${kind}-sender`, rtpParameters },
-  receiver: { id: kind, rtpParameters, track: { id: kind, kind, remote: true, readyState: "live" } },
+  receiver: { id: kind, rtpParameters, track: { id: kind, kind, remote: true, enabled: true, readyState: "live" } },
 });
 const described = (type: string) => ({ sdpInfo: { type, sdp: `the ${type}` }, transceiversInfo: [] });
 let steps: string[];
+let enabledTracks: Record<string, boolean>;
 
 beforeEach(() => {
   resetPhone();
   steps = [];
+  enabledTracks = {};
   // The native half of a connection, beneath the library's own JavaScript.
   Object.assign(NativeModules.WebRTCModule, {
     peerConnectionInit: () => true,
@@ -35,6 +37,7 @@ beforeEach(() => {
     }),
     transceiverSetDirection: async (_peer, sender, direction) => steps.push(`${sender} ${direction}`),
     peerConnectionSetLocalDescription: async () => (steps.push("answer"), described("answer")),
+    mediaStreamTrackSetEnabled: (_peer, id, enabled) => (enabledTracks[id] = enabled),
     peerConnectionClose: () => steps.push(`close with ${phone.streams.size} streams`),
   });
 });
@@ -51,10 +54,9 @@ test("an answer promises to send, and the other side's stream is freed before th
 test("the other side's sound is off until the call begins, since a phone would play it unasked", async () => {
   const peer = createRtcPeer(ICE, {});
   await peer.answer("the offer");
-  const [sound] = peer.remoteStream.getAudioTracks();
-  expect(sound.enabled).toBe(false);
+  expect(enabledTracks).toEqual({ audio: false });
   peer.playSound();
-  expect(sound.enabled).toBe(true);
+  expect(enabledTracks).toEqual({ audio: true });
 });
 
 test("only Android connects before Accept", () => {
