@@ -35,8 +35,11 @@ export function ReadingFields({ form: { control, setValue }, basis, pet }: Readi
     case "glucose":
       return (
         <>
-          {valueField("Glucose", flag ?? undefined)}
+          {valueField("Glucose")}
           <FormSegmentedControl control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
+          {flag && (
+            <Banner tone="warning" title={flag} message="Follow the plan that your vet gave you, or call them." />
+          )}
         </>
       );
     case "breaths":
