@@ -61,7 +61,7 @@ function CrossedRegimens({ reminder, clash }: { reminder: Reminder; clash: Clash
         <View key={revision.at} className="gap-2">
           <Version label="Not in use" reminder={reminder} revision={revision} />
           <Button
-            label="Use that one instead"
+            label="Use the earlier change instead"
             variant="outline"
             onPress={() => attempt(() => restore(revision.value))}
           />

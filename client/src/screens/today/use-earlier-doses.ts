@@ -43,6 +43,8 @@ export function useEarlierDoses(): Dose[] {
     return [...latest.values()].filter((dose) => !todays.has(dose.key) && isCurrent(dose));
   }, [history, from, today, now]);
 
-  const lastNight = yesterdays.filter(({ atMs, planned }) => now.nowMs - atMs < LAST_NIGHT_MS && !planned?.isPaused);
+  // A second record can arrive hours later, from a phone that was offline.
+  const staysFor = (dose: Dose): number => (doseState(dose, now.nowMs) === "twice" ? DAY_MS : LAST_NIGHT_MS);
+  const lastNight = yesterdays.filter((dose) => now.nowMs - dose.atMs < staysFor(dose) && !dose.planned?.isPaused);
   return [...rare.filter(({ key }) => !lastNight.some((dose) => dose.key === key)), ...lastNight];
 }
