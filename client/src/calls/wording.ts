@@ -1,4 +1,11 @@
-import type { Consultation, EndReason, QueueEntry, Role, UrgentSign } from "@senior-pet-care/core";
+import {
+  FORMER_CARER,
+  type Consultation,
+  type EndReason,
+  type QueueEntry,
+  type Role,
+  type UrgentSign,
+} from "@senior-pet-care/core";
 
 export const OFFLINE = "You're offline";
 
@@ -56,4 +63,9 @@ export function wasCutShort({ endReason }: Consultation): boolean {
 /** Null for a consultation in which the two sides never heard each other. */
 export function talkTimeMs({ startedAt, endedAt, endReason }: Consultation): number | null {
   return startedAt && endedAt && endReason !== "not-connected" ? Date.parse(endedAt) - Date.parse(startedAt) : null;
+}
+
+/** Who asked, as someone in the household reads it. A call that was kept before there were carers names no caller. */
+export function askerName({ callerId, callerName }: Consultation, ownId: string | undefined): string {
+  return (callerId ? callerId !== ownId : callerName === FORMER_CARER) ? callerName : "You";
 }

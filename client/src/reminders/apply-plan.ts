@@ -31,7 +31,9 @@ function dueAtMs({ alert }: Pick<HeldAlert, "alert">): number {
 }
 
 function isStillWanted(alert: Alert | null, shownAtMs: number, openDose: (dose: DoseRef) => unknown): boolean {
-  return alert !== null && (["test", "refill"].includes(alert.kind) || dosesOfAlert(alert, shownAtMs).some(openDose));
+  return (
+    alert !== null && (["test", "refill", "care"].includes(alert.kind) || dosesOfAlert(alert, shownAtMs).some(openDose))
+  );
 }
 
 /**

@@ -16,8 +16,8 @@ afterAll(() => server.close());
 
 /** An Android phone that holds alerts for insulin at 08:00 with its app closed, and another device of the household. */
 async function closedPhone() {
-  const other = await openDevice(server, undefined, { now: () => phone.clock.nowMs });
   const phone = await SimulatedPhone.create("android", { nowMs: Date.parse(MORNING) }, "UTC");
+  const other = await openDevice(server, undefined, { now: () => phone.clock.nowMs });
   onTestFinished(() => expect(phone.system.violations).toEqual([]));
   const pet = await other.store.save("pets", petDraft());
   const insulin = await other.store.save("reminders", reminderDraft(pet.id, { timeZone: "UTC" }));

@@ -21,6 +21,7 @@ import {
   lastArmingPreference,
   updateAlertMemory,
 } from "./preferences";
+import { alertingPets, careAlerts } from "./shared-care";
 
 export const TEST_ALERT_SECONDS = 5;
 /** Setting hundreds of alarms takes seconds, which a top-up every 15 minutes must not spend each time. */
@@ -75,7 +76,14 @@ export function createReminders(dependencies: RemindersDependencies): Reminders 
     state.setState({ access });
     const store = await residentStore();
     if (!store) return;
-    const household = await readHousehold(store, wallClockAt(now(), timeZone()).date);
+    await store.endLapsedCare();
+    await store.setCanAlert(access.permission === "granted" && access.channelOn);
+    const [everything, sharing, ended] = await Promise.all([
+      readHousehold(store, wallClockAt(now(), timeZone()).date),
+      store.sharing(),
+      store.endedCare(),
+    ]);
+    const household = { ...everything, pets: alertingPets(everything.pets, sharing) };
     const nowMs = now();
     const present = { nowMs, deviceZone: timeZone(), hour12: uses12HourClock() };
     const wasClockSetBack = store.preference(alertMemoryPreference).armedAtMs > nowMs;
@@ -87,7 +95,11 @@ export function createReminders(dependencies: RemindersDependencies): Reminders 
     // nothing runs until the app is opened.
     const mayBeLost = !hasArmed && (isInFront() || nowMs - last.atMs > BACKGROUND_REARM_MS);
     const rearm = wasClockSetBack || mayBeLost || last.access !== arming.access;
-    const outcome = await applyPlan(device, { ...household, ...present, memory }, { rearm, now });
+    const outcome = await applyPlan(
+      device,
+      { ...household, ...present, memory, notices: careAlerts(sharing, ended, nowMs) },
+      { rearm, now },
+    );
     if (rearm && !outcome.failed) {
       hasArmed = true;
       await store.setPreference(lastArmingPreference, arming);
@@ -119,7 +131,8 @@ export function createReminders(dependencies: RemindersDependencies): Reminders 
     watch(store) {
       void reconcile();
       return store.subscribe(({ topics }) => {
-        if (topics.has("pets") || topics.has("reminders") || topics.has("doses")) void reconcile();
+        if ((["pets", "reminders", "doses", "households"] as const).some((topic) => topics.has(topic)))
+          void reconcile();
       });
     },
     async answer(answer) {

@@ -8,9 +8,9 @@ import {
   type CalendarDate,
   type Days,
   type DoseHistory,
-  type Household,
 } from "@senior-pet-care/core";
 import type { Store } from "@/store/create-store";
+import type { HeldPet } from "@/store/reads";
 
 /** All that decides the doses of these days. Without `petId`, all pets'. */
 export async function readHistory(store: Store, days: Days, petId?: string): Promise<DoseHistory> {
@@ -31,7 +31,7 @@ export function sinceDaysAgo(today: CalendarDate, count: number): Days {
 }
 
 /** All that decides the alerts and the stocks. A pet that has died has neither. */
-export async function readHousehold(store: Store, today: CalendarDate): Promise<Household> {
+export async function readHousehold(store: Store, today: CalendarDate): Promise<DoseHistory & { pets: HeldPet[] }> {
   const days = sinceDaysAgo(today, ALERT_MEMORY_DAYS);
   const [everyPet, { reminders: all, records }] = await Promise.all([store.pets(), readHistory(store, days)]);
   const [pets, reminders] = [everyPet.filter(isLiving), all.filter(({ petDiedOn }) => !petDiedOn)];

@@ -1,4 +1,4 @@
-import { FORMER_CARER } from "@senior-pet-care/core";
+import { FORMER_CARER, listInWords, type Authorship } from "@senior-pet-care/core";
 import { useUser } from "@/account";
 import { householdOf, usePets, useSharing } from "@/store";
 
@@ -14,6 +14,15 @@ export function useNameOf(): NameOf {
     const pet = pets?.find(({ id }) => id === petId);
     const people = pet && householdOf(pet, sharing)?.details?.people;
     return people ? (people.find(({ id }) => id === userId)?.name ?? FORMER_CARER) : "someone else";
+  };
+}
+
+/** Names those who made or last changed a record, as in "Anna and you". Null if nobody else had a hand in it. */
+export function useMakersOf(): (row: Partial<Authorship> & { petId: string | null }) => string | null {
+  const nameOf = useNameOf();
+  return ({ createdBy = null, updatedBy = null, petId }) => {
+    const names = [...new Set([createdBy, updatedBy])].flatMap((id) => nameOf(id, petId ?? "") ?? []);
+    return names.some((name) => name !== "you") ? listInWords(names) : null;
   };
 }
 

@@ -9,6 +9,8 @@ export function useNotificationRoute(): void {
   useEffect(() => {
     if (!route) return;
     reminders.state.setState({ route: null });
-    router.navigate(route as Href);
+    // Today checks for others' records at each opening, also of an alert that it has shown before.
+    const opened = route.startsWith("/today") ? `${route.includes("?") ? "&" : "?"}opened=${Date.now()}` : "";
+    router.navigate((route + opened) as Href);
   }, [route]);
 }

@@ -1,6 +1,5 @@
 import type { Profile } from "@senior-pet-care/core";
 import { useProfile, usePets } from "./hooks";
-import type { HeldPet } from "./reads";
 import { householdOf, ownerNameOf, petLabel, type EndedCare, type Sharing } from "./sharing";
 import { OWN_HOUSEHOLD } from "./stored-records";
 import { useStoreQuery } from "./use-store-query";
@@ -21,19 +20,23 @@ export function useEndedCare(): EndedCare[] {
   return useStoreQuery(["households"], ["ended-care"], (store) => store.endedCare()).data ?? NONE;
 }
 
-/** Gives the name of a pet's owner, or null if that is the user. */
-export function useOwnerNameOf(): (pet: Pick<HeldPet, "sharedBy">) => string | null {
-  const all = useSharing();
-  return (pet) => {
-    const household = pet.sharedBy ? householdOf(pet, all) : undefined;
-    return household ? ownerNameOf(household) : null;
+/** Gives a pet's name, and its owner's if that is someone else. */
+export function usePetNames(): (petId: string) => { name: string; ownerName: string | null } {
+  const [pets, all] = [usePets().data, useSharing()];
+  return (petId) => {
+    const pet = pets?.find(({ id }) => id === petId);
+    const household = pet?.sharedBy ? householdOf(pet, all) : undefined;
+    return { name: pet?.name ?? "", ownerName: household ? ownerNameOf(household) : null };
   };
 }
 
 /** Gives a pet's name for a list that mixes households: "Biscuit", or "Biscuit (Maria's)". */
-export function usePetLabel(): (pet: Pick<HeldPet, "name" | "sharedBy">) => string {
-  const ownerName = useOwnerNameOf();
-  return (pet) => petLabel(pet.name, ownerName(pet));
+export function usePetLabel(): (petId: string) => string {
+  const namesOf = usePetNames();
+  return (petId) => {
+    const { name, ownerName } = namesOf(petId);
+    return petLabel(name, ownerName);
+  };
 }
 
 /**

@@ -4,7 +4,16 @@ import type { Alert, AlertTrigger } from "./alert";
 import type { PlannedDose } from "./planned-doses";
 import { describeDate, describePlannedTime, listInWords, type Now } from "./wording";
 
+/** How this device alerts for a pet that it does not care for alone. */
+export interface SharedCare {
+  /** How long after its time a dose alerts, so that whoever goes first can record it. */
+  delayMs: number;
+  /** When the user's access ends. Nothing alerts from then on. */
+  endsAtMs: number;
+}
+
 export interface PetReminder {
+  care?: SharedCare;
   reminder: Reminder;
   petName: string;
 }
@@ -18,6 +27,22 @@ export interface AlertItem extends PetReminder {
 const ALERT_KINDS = { medication: "dose", treatment: "dose", appointment: "appointment", reading: "reading" } as const;
 const MAX_LISTED = 8;
 const FOLLOW_UP_NOTE = "Not recorded on this phone: check before giving";
+const SHARED_NOTE = "Someone may have given it already: open to check first";
+
+/** Nobody gives an appointment, so its alert has no reason to wait. */
+export function delayOf({ reminder, care }: PetReminder): number {
+  return reminder.type === "appointment" ? 0 : (care?.delayMs ?? 0);
+}
+
+export function endOf({ care }: PetReminder): number {
+  return care?.endsAtMs ?? Infinity;
+}
+
+function notesFor(items: AlertItem[]): string[] {
+  const medicines = items.filter(({ reminder }) => isMedicine(reminder));
+  if (medicines.some((item) => item.purpose === "follow-up" || delayOf(item) > 0)) return [FOLLOW_UP_NOTE];
+  return medicines.some(({ care }) => care) ? [SHARED_NOTE] : [];
+}
 
 function details({ reminder, dose, purpose }: AlertItem, now: Now): string {
   const time = describePlannedTime(dose, now);
@@ -31,8 +56,7 @@ const heading = ({ petName, reminder }: PetReminder): string => `${petName}: ${r
 /** One item has an alert with buttons. Several are listed in one that has none. */
 export function alertFor(id: string, items: AlertItem[], trigger: AlertTrigger, now: Now): Alert {
   const first = items[0]!;
-  const note =
-    first.purpose === "follow-up" && items.some(({ reminder }) => isMedicine(reminder)) ? [FOLLOW_UP_NOTE] : [];
+  const note = notesFor(items);
   const common = {
     id,
     trigger,
@@ -76,6 +100,10 @@ export function lastAlert(atMs: number): Alert {
     doses: [],
     ringsWhenSilent: false,
   };
+}
+
+export function careAlert({ id, atMs, title, body }: Pick<Alert, "id" | "title" | "body"> & { atMs: number }): Alert {
+  return { id: `care/${id}`, kind: "care", title, body, trigger: { atMs }, doses: [], ringsWhenSilent: false };
 }
 
 export function testAlert(atMs: number): Alert {

@@ -20,8 +20,8 @@ const triggerSchema = z.union([
 export const alertSchema = z.object({
   /** Derived from what the alert is about, so that scheduling it again replaces it. */
   id: z.string(),
-  /** `dose` and `appointment` have buttons. `last` asks the owner to open the app. */
-  kind: z.enum(["dose", "appointment", "reading", "lead", "shared", "refill", "last", "test"]),
+  /** `dose` and `appointment` have buttons. `last` asks the owner to open the app. `care` says that a carer's alerts end. */
+  kind: z.enum(["dose", "appointment", "reading", "lead", "shared", "refill", "last", "care", "test"]),
   title: z.string(),
   body: z.string(),
   trigger: triggerSchema,

@@ -1,8 +1,8 @@
-import { addCalendarDays, DAY_MS, HOUR_MS, SECOND_MS } from "../time/calendar";
+import { addCalendarDays, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "../time/calendar";
 import { instantOf } from "../time/zones";
 import type { Alert } from "./alert";
-import { alertFor, lastAlert, type AlertItem, type PetReminder } from "./alert-text";
-import { doseKey, upcomingDoses } from "./planned-doses";
+import { alertFor, delayOf, endOf, lastAlert, type AlertItem, type PetReminder } from "./alert-text";
+import { amountAt, doseKey, plannedBetween, upcomingDoses, type PlannedDose } from "./planned-doses";
 import type { Now } from "./wording";
 
 export interface Reach {
@@ -30,10 +30,22 @@ const AMPLE_REACH_MS = 90 * DAY_MS;
 const BUTTON_SHARE = 0.1;
 const LAST_ALERT_DELAY_MS = 30 * SECOND_MS;
 
+/** The doses to come, after any whose time has passed but whose alert is still waiting out the delay. */
+function* dosesToAlert(source: PetReminder, now: Now): Generator<PlannedDose, void> {
+  const { reminder } = source;
+  const delayMs = delayOf(source);
+  for (const dose of delayMs > 0 ? plannedBetween(reminder, now.nowMs - delayMs, now.nowMs + 1, now) : []) {
+    if (!dose.isPaused && dose.atMs <= now.nowMs) yield { ...dose, amount: amountAt(reminder, dose, now.nowMs, now) };
+  }
+  yield* upcomingDoses(reminder, now);
+}
+
 function* itemsOf(source: PetReminder, isLead: boolean, context: PlanContext): Generator<DatedItem, void> {
-  const { reminder, petName } = source;
-  for (const dose of upcomingDoses(reminder, context)) {
-    let { atMs } = dose;
+  const { reminder } = source;
+  for (const dose of dosesToAlert(source, context)) {
+    if (dose.atMs >= endOf(source)) return;
+    // A dose of the last half hour still alerts, in the minute before the end.
+    let atMs = Math.max(dose.atMs, Math.min(dose.atMs + delayOf(source), endOf(source) - MINUTE_MS));
     if (isLead) {
       atMs =
         reminder.leadMinutes === 60
@@ -41,7 +53,7 @@ function* itemsOf(source: PetReminder, isLead: boolean, context: PlanContext): G
           : instantOf(addCalendarDays(dose.date, -1), dose.time, dose.timeZone);
     }
     if (atMs > context.nowMs && !context.settled.has(doseKey(dose))) {
-      yield { reminder, petName, dose, atMs, purpose: isLead ? "lead" : "dose" };
+      yield { ...source, dose, atMs, purpose: isLead ? "lead" : "dose" };
     }
   }
 }

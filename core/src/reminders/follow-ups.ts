@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from "../time/calendar";
 import type { Alert } from "./alert";
-import { alertFor, type AlertItem, type PetReminder } from "./alert-text";
+import { alertFor, delayOf, endOf, type AlertItem, type PetReminder } from "./alert-text";
 import type { AlertMemory } from "./memory";
 import { amountAt, doseKey, plannedBetween } from "./planned-doses";
 import type { Now } from "./wording";
@@ -29,9 +29,10 @@ export function planFollowUps(
   const cameDueAt = new Map(memory.cameDue.map((dose) => [doseKey(dose), dose.atMs]));
   const quietUntil = new Map(memory.snoozes.map((snooze) => [doseKey(snooze), snooze.untilMs ?? Infinity]));
   const byInstant = new Map<number, AlertItem[]>();
-  for (const { reminder, petName } of reminders) {
+  for (const source of reminders) {
+    const { reminder } = source;
     if (reminder.type === "appointment" || reminder.followUps === 0) continue;
-    const spanMs = reminder.followUps * FOLLOW_UP_MS;
+    const spanMs = delayOf(source) + reminder.followUps * FOLLOW_UP_MS;
     // A dose that had passed when the reminder was added never alerted.
     const fromMs = Math.max(nowMs - spanMs, Math.min(Date.parse(reminder.history.regimen[0]!.at), nowMs) + 1);
     const doses = plannedBetween(reminder, fromMs, nowMs + HORIZON_MS + spanMs, now);
@@ -40,11 +41,11 @@ export function planFollowUps(
       const hasMoved = (cameDueAt.get(key) ?? planned.atMs) !== planned.atMs;
       if (planned.isPaused || recorded.has(key) || hasMoved || planned.atMs > nowMs + HORIZON_MS) continue;
       const dose = { ...planned, amount: amountAt(reminder, planned, nowMs, now) };
-      const lastMs = Math.min(dose.atMs + spanMs, (doses[index + 1]?.atMs ?? Infinity) - 1);
-      for (let atMs = dose.atMs + FOLLOW_UP_MS; atMs <= lastMs; atMs += FOLLOW_UP_MS) {
+      const lastMs = Math.min(dose.atMs + spanMs, (doses[index + 1]?.atMs ?? Infinity) - 1, endOf(source) - 1);
+      for (let atMs = dose.atMs + delayOf(source) + FOLLOW_UP_MS; atMs <= lastMs; atMs += FOLLOW_UP_MS) {
         if (atMs <= Math.max(nowMs, quietUntil.get(key) ?? 0)) continue;
         const items = byInstant.get(atMs) ?? [];
-        items.push({ reminder, petName, dose, purpose: "follow-up" });
+        items.push({ ...source, dose, purpose: "follow-up" });
         byInstant.set(atMs, items);
       }
     }

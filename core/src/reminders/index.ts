@@ -1,5 +1,5 @@
 export * from "./alert";
-export { testAlert } from "./alert-text";
+export { careAlert, testAlert } from "./alert-text";
 export * from "./changes";
 export type { Reach } from "./dated-alerts";
 export * from "./doses";

@@ -27,7 +27,7 @@ export const alertMemorySchema = z.object({
   armed: z.array(
     flatReminderSchema
       .omit({ petId: true, type: true, title: true, dose: true, leadMinutes: true, enabled: true, updatedAt: true })
-      .extend({ slot }),
+      .extend({ slot, delayMs: z.number().optional() }),
   ),
   /** Doses whose time has come here. An earlier move that this device hears of late must not make one alert twice. */
   cameDue: z.array(doseRefSchema.extend({ atMs: z.number() })),
@@ -57,9 +57,9 @@ export const EMPTY_ALERT_MEMORY: AlertMemory = {
 /** The doses that have come due by `nowMs`, under the rules from which the alerts were set. */
 export function dosesComeDue(memory: AlertMemory, nowMs: number): AlertMemory["cameDue"] {
   const oldestMs = nowMs - ALERT_MEMORY_DAYS * DAY_MS;
-  const from = new Date(Math.max(memory.armedAtMs + 1, oldestMs));
-  const recent = memory.armed.flatMap((rule) =>
-    occurrences(rule, from, new Date(nowMs + 1), "UTC").map(({ date, at }) => ({
+  const fromMs = Math.max(memory.armedAtMs + 1, oldestMs);
+  const recent = memory.armed.flatMap(({ delayMs = 0, ...rule }) =>
+    occurrences(rule, new Date(fromMs - delayMs), new Date(nowMs + 1 - delayMs), "UTC").map(({ date, at }) => ({
       reminderId: rule.id,
       slot: rule.slot,
       date,
@@ -71,14 +71,23 @@ export function dosesComeDue(memory: AlertMemory, nowMs: number): AlertMemory["c
   return [...new Map([...recent, ...earlier].map((dose) => [doseKey(dose), dose])).values()];
 }
 
-function rulesOf(reminder: Reminder, now: Now): AlertMemory["armed"] {
+function rulesOf(reminder: Reminder, { pets }: Household, now: Now): AlertMemory["armed"] {
+  const pet = pets.find(({ id }) => id === reminder.petId);
+  if (!pet) return [];
   const { id, regimen, times } = reminder;
   const timeZone = reminder.timeZone ?? now.deviceZone;
   return regimen
     .filter((step) => !hasEnded(step, todayOf(reminder, now)))
     .flatMap((step) => {
       const { doses: _doses, ...rule } = step;
-      return timedDoses(step, times).map(({ slot, time }) => ({ ...rule, id, slot, time, timeZone }));
+      return timedDoses(step, times).map(({ slot, time }) => ({
+        ...rule,
+        id,
+        slot,
+        time,
+        timeZone,
+        delayMs: pet.care?.delayMs,
+      }));
     });
 }
 
@@ -106,7 +115,7 @@ export function advanceMemory(memory: AlertMemory, household: Household, now: No
   return {
     armedAtMs: nowMs,
     // An appointment that moves should alert again, and a second alert for one harms nobody.
-    armed: live.filter(({ type }) => type !== "appointment").flatMap((reminder) => rulesOf(reminder, now)),
+    armed: live.filter(({ type }) => type !== "appointment").flatMap((reminder) => rulesOf(reminder, household, now)),
     cameDue: dosesComeDue(memory, nowMs),
     snoozes: memory.snoozes.filter((snooze) => {
       const dose = openDose(snooze);

@@ -1,6 +1,6 @@
 import type { Pet } from "../schemas/records";
 import type { Alert } from "./alert";
-import { alertFor, refillAlert } from "./alert-text";
+import { alertFor, endOf, refillAlert, type SharedCare } from "./alert-text";
 import { planDated, type Reach } from "./dated-alerts";
 import { findPlanned, recordsByDose, type DoseHistory } from "./doses";
 import { planFollowUps } from "./follow-ups";
@@ -23,12 +23,14 @@ export const ANDROID_LIMITS: AlertLimits = { slots: 490, canRepeat: false };
 /** Its records are at least those planned from three days ago onwards, and those that have drawn on a stock. */
 export interface Household extends DoseHistory {
   /** The pets that this device alerts for. */
-  pets: readonly Pick<Pet, "id" | "name">[];
+  pets: readonly (Pick<Pet, "id" | "name"> & { care?: SharedCare })[];
 }
 
 export interface PlanInput extends Household, Now {
   memory: Pick<AlertMemory, "cameDue" | "snoozes" | "refills">;
   limits: AlertLimits;
+  /** Alerts about no dose, which the plan must make room for. */
+  notices?: readonly Alert[];
 }
 
 export interface AlertPlan {
@@ -39,7 +41,7 @@ export interface AlertPlan {
 }
 
 /** The most of the slots that each kind may take, so that the doses themselves always keep some. */
-const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20 };
+const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20, notices: 1 / 20 };
 
 /** Finds a dose if it still calls for attention: it is planned, its reminder is on, and nobody has recorded it. */
 export function openDoses(household: Household, now: Now): (ref: DoseRef) => PlannedDose | undefined {
@@ -58,22 +60,23 @@ export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]):
 
 /** The alerts that the device should hold. Pure: the same household and time give the same plan, in the same order. */
 export function planAlerts(input: PlanInput): AlertPlan {
-  const { memory, nowMs, deviceZone, hour12, limits } = input;
+  const { memory, nowMs, deviceZone, hour12, limits, notices = [] } = input;
   const now = { nowMs, deviceZone, hour12 };
-  const petNames = new Map(input.pets.map(({ id, name }) => [id, name]));
+  const pets = new Map(input.pets.map(({ id, name, care }) => [id, { petName: name, care }]));
   const sources = input.reminders
     .flatMap((reminder) => {
-      const petName = petNames.get(reminder.petId);
-      return petName !== undefined && reminder.enabled && !reminder.deleted ? [{ reminder, petName }] : [];
+      const pet = pets.get(reminder.petId);
+      return pet && reminder.enabled && !reminder.deleted ? [{ reminder, ...pet }] : [];
     })
     .sort((a, b) => (a.reminder.petId + a.reminder.id < b.reminder.petId + b.reminder.id ? -1 : 1));
   const sourceOf = (id: string): (typeof sources)[number] | undefined => sources.find((it) => it.reminder.id === id);
-  const capped = (alerts: Alert[], share: number): Alert[] => alerts.slice(0, Math.floor(limits.slots * share));
+  const capped = (alerts: readonly Alert[], share: number): Alert[] =>
+    alerts.slice(0, Math.floor(limits.slots * share));
 
   const openDose = openDoses(input, now);
   const snoozes = memory.snoozes.flatMap(({ untilMs: atMs, ...ref }) => {
     const [source, planned] = [sourceOf(ref.reminderId), openDose(ref)];
-    if (!source || !planned || atMs === null || atMs <= nowMs) return [];
+    if (!source || !planned || atMs === null || atMs <= nowMs || atMs >= endOf(source)) return [];
     const dose = { ...planned, amount: amountAt(source.reminder, planned, nowMs, now) };
     return alertFor(`snooze/${doseKey(ref)}`, [{ ...source, dose, purpose: "dose" }], { atMs }, now);
   });
@@ -81,10 +84,14 @@ export function planAlerts(input: PlanInput): AlertPlan {
     .sort((a, b) => a.atMs - b.atMs)
     .flatMap(({ reminderId, atMs, runsOutAtMs }) => {
       const source = sourceOf(reminderId);
-      return source && atMs > nowMs ? refillAlert(source, atMs, runsOutAtMs, now) : [];
+      return source && atMs > nowMs && atMs < endOf(source) ? refillAlert(source, atMs, runsOutAtMs, now) : [];
     });
   const followUps = planFollowUps(sources, recordsByDose(input), memory, now);
-  const extras = [...capped(followUps.sure, MAX_SHARES.followUps), ...capped(refills, MAX_SHARES.refills)];
+  const extras = [
+    ...capped(followUps.sure, MAX_SHARES.followUps),
+    ...capped(refills, MAX_SHARES.refills),
+    ...capped(notices, MAX_SHARES.notices),
+  ];
   const snoozed = capped(snoozes, MAX_SHARES.snoozes);
 
   const slots = limits.slots - snoozed.length - extras.length;

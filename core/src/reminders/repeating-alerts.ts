@@ -2,7 +2,7 @@ import type { Step } from "../schemas/reminders";
 import { DAY_MS, weekdayOf } from "../time/calendar";
 import { meetsClockChange } from "../time/zones";
 import type { Alert } from "./alert";
-import { alertFor, type AlertItem, type PetReminder } from "./alert-text";
+import { alertFor, delayOf, endOf, type AlertItem, type PetReminder } from "./alert-text";
 import type { PlanContext } from "./dated-alerts";
 import { occurrences } from "./occurrences";
 import { nextDoses, type PlannedDose } from "./planned-doses";
@@ -24,7 +24,9 @@ function weekdaysOf(step: Step): number[] {
  * One dose for each of a reminder's times, if repeating triggers would fire for just its doses, and otherwise none. Such
  * a trigger has no start, no end and no way to skip a day, and its choice at a clock change is unknown.
  */
-function exactlyRepeating({ reminder }: PetReminder, context: PlanContext): PlannedDose[] {
+function exactlyRepeating(source: PetReminder, context: PlanContext): PlannedDose[] {
+  if (delayOf(source) > 0 || endOf(source) < Infinity) return [];
+  const { reminder } = source;
   const { nowMs, deviceZone, settled } = context;
   const step = reminder.regimen.at(-1)!;
   if (step.endDate || (reminder.type === "appointment" && reminder.leadMinutes)) return [];

@@ -130,6 +130,10 @@ export class SessionRunner {
   }
 
   private receive(frame: ServerFrame): void {
+    const call = this.state?.call;
+    // An owner also gets the note of a carer's call, which is not theirs to join.
+    const shownId = call && "consultation" in call ? call.consultation.id : null;
+    if (frame.type === "call:note" && frame.consultation.id !== shownId) return;
     if ("consultation" in frame) return this.hear(frame.consultation);
     this.active?.receive(frame);
     switch (frame.type) {

@@ -1,4 +1,4 @@
-import { calendarDaysBetween, listInWords, upcomingDoses } from "@senior-pet-care/core";
+import { calendarDaysBetween, isLiving, listInWords, upcomingDoses } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import {
   ownerNameOf,
@@ -59,10 +59,10 @@ function UnalertedCourses({ household }: { household: Sharing }): ReactElement |
   const { failure, attempt } = useAttempt();
   const gap = alertGap(household);
   if (gap === null || (gap !== "none" && calendarDaysBetween(today, gap) > NOTICE_DAYS)) return null;
-  const now = { nowMs: Date.parse(today), deviceZone: shownTimeZone() };
+  const now = { nowMs: Date.now(), deviceZone: shownTimeZone() };
   const courses = pets.flatMap((pet) =>
     reminders
-      .filter((it) => it.petId === pet.id && !pet.sharedBy && it.enabled && !upcomingDoses(it, now).next().done)
+      .filter((it) => it.petId === pet.id && !pet.sharedBy && isLiving(pet) && !upcomingDoses(it, now).next().done)
       .map(({ title }) => `${pet.name}'s ${title}`),
   );
   if (courses.length === 0) return null;

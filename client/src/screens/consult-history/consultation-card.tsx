@@ -2,7 +2,8 @@ import type { Consultation } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { describeLicence, talkTimeMs } from "@/calls/wording";
+import { useUser } from "@/account";
+import { askerName, describeLicence, talkTimeMs } from "@/calls/wording";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { Badge, Button, Card, formatDateTime, formatDuration, IconDisc, Text } from "@/ui";
 import { FoldedTranscript } from "../consult-messages/transcript";
@@ -58,6 +59,7 @@ export function ConsultationCard({ consultation, petLabel, petExists }: Consulta
   const when = (instant: string): string => formatDateTime(instant, deviceTimeZone());
   const talkedMs = talkTimeMs(consultation);
   const length = talkedMs !== null ? formatDuration(talkedMs) : consultation.endedAt ? "Not connected" : "In progress";
+  const asker = askerName(consultation, useUser()?.id);
   const licence = describeLicence(consultation);
   const before = noteVersions.at(-1);
   return (
@@ -81,7 +83,12 @@ export function ConsultationCard({ consultation, petLabel, petExists }: Consulta
         </View>
       )}
       {endReason === "connection-lost" && <Badge label="Connection lost" tone="warning" />}
-      {Boolean(reason) && <Text variant="caption">You asked: {reason}</Text>}
+      {Boolean(reason) && (
+        <Text variant="caption">
+          {asker} asked: {reason}
+        </Text>
+      )}
+      {!reason && asker !== "You" && <Text variant="caption">{asker} called.</Text>}
       {handBackReason !== null && <Text variant="caption">Handed back: {handBackReason}</Text>}
       <View className="gap-1 border-t border-line pt-3">
         <Text variant="eyebrow">Vet's note</Text>

@@ -4,6 +4,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { describeError } from "@/api";
+import { useMakersOf } from "@/reminders/people";
 import { currentStore, useDoses, useLog, useToday, useWeightUnit } from "@/store";
 import {
   Button,
@@ -29,6 +30,8 @@ interface PetDay {
   date: CalendarDate;
 }
 
+const describeSaved = (makers: string | null): string => `Editing the ${makers ? `log by ${makers}` : "saved log"}`;
+
 export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): ReactElement {
   const today = useToday();
   // Another device may change the unit while a weight is being typed in this one.
@@ -43,6 +46,7 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
   const saved = log.isSuccess && doses.isSuccess ? logValues(log.data, doses.data, unit) : undefined;
   const isUnreadable = log.isError || doses.isError;
 
+  const makersOf = useMakersOf();
   const stored = log.data ?? null;
   const [seen, setSeen] = useState<{ stored: HealthLog | null; log: Draft<"logs"> | null }>({ stored, log: stored });
 
@@ -79,7 +83,11 @@ export function LogEditor({ pets, start }: { pets: Pet[]; start: PetDay }): Reac
   return (
     <Screen
       title="Daily Log"
-      subtitle={[pet?.name, !problem && formatDay(day.date, today), !problem && log.data && "Editing the saved log"]
+      subtitle={[
+        pet?.name,
+        !problem && formatDay(day.date, today),
+        !problem && stored && describeSaved(makersOf(stored)),
+      ]
         .filter(Boolean)
         .join(" · ")}
       back

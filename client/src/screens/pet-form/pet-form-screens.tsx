@@ -86,7 +86,7 @@ function PetForm({ pet }: { pet: HeldPet | null }): ReactElement {
         photo={<PhotoField jpeg={photo === undefined ? savedPhoto : photo} species={species} onChange={setPhoto} />}
       />
       {pet?.sharedBy === null && <DeathRow pet={pet} onDone={() => goBack(`/pets/${pet.id}`)} />}
-      {pet && (
+      {pet?.sharedBy === null && (
         <Button
           label="Delete this pet"
           icon="trash-outline"

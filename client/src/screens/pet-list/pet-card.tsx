@@ -4,6 +4,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { useWeightUnit } from "@/store";
 import { Badge, Card, Icon, Text } from "@/ui";
+import { OwnerBadge } from "../carers/owner-badge";
 import { PetPicture } from "../pet-shared/pet-picture";
 
 interface PetCardProps {
@@ -29,6 +30,7 @@ export const PetCard = memo(function PetCard({ pet, today, isLogged, warnings = 
         <View className="flex-1 gap-1">
           <Text variant="title">{pet.name}</Text>
           <Text tone="secondary">{describePet(pet, today)}</Text>
+          <OwnerBadge petId={pet.id} />
           <Status pet={pet} isLogged={isLogged} />
         </View>
         <Icon name="chevron-forward" tone="muted" />

@@ -7,6 +7,8 @@ import { TodayCard } from "@/screens/today/today-card";
 import { useLogs, usePets, useToday } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
+import { CareNotices } from "../carers/care-notices";
+import { InvitationBanners } from "../carers/invitation-banners";
 import { useWarnings } from "../pet-shared/health-hooks";
 import { PetCard } from "./pet-card";
 
@@ -63,6 +65,8 @@ export function PetListScreen(): ReactElement {
     <Screen title="Pets" action={(!hasOwnButton || isAwaitingFirstPull) && action}>
       <SyncLine />
       <RefusedChanges />
+      <InvitationBanners most={1} />
+      <CareNotices />
       <PetCards />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { uses12HourClock } from "@/platform/clock-format";
+import { useMakersOf } from "@/reminders/people";
 import { useStoreQuery, useWeightUnit, type Store } from "@/store";
 import { Badge, Card, ErrorState, formatDay, metricTones, Text } from "@/ui";
 import { Fact } from "./fact";
@@ -27,6 +28,7 @@ async function readLatestLog(store: Store, petId: string): Promise<HealthLog | n
 export function LatestLogCard({ petId, today }: { petId: string; today: CalendarDate }): ReactElement {
   const query = useStoreQuery(["logs", "doses"], ["latest-log", petId], (store) => readLatestLog(store, petId));
   const unit = useWeightUnit();
+  const makersOf = useMakersOf();
   const log = query.data;
 
   if (query.isError)
@@ -57,6 +59,7 @@ export function LatestLogCard({ petId, today }: { petId: string; today: Calendar
       <Fact label="Weight" value={log.weightKg === null ? null : formatWeight(log.weightKg, unit)} />
       <Fact label="Medications given" value={log.medsGiven.join("\n")} />
       <Fact label="Note" value={log.note} />
+      <Fact label="Logged by" value={makersOf(log)} />
     </Card>
   );
 }

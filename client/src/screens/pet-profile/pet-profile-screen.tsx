@@ -7,6 +7,7 @@ import { useToday, useWeightUnit } from "@/store";
 import { Button, Card, formatDate, ListRow, Screen, Text } from "@/ui";
 import { EntriesCard } from "../entries/entries-card";
 import { PetPicture } from "../pet-shared/pet-picture";
+import { OwnerBadge } from "../carers/owner-badge";
 import { ActionTiles } from "./action-tiles";
 import { Fact } from "./fact";
 import { LatestLogCard } from "./latest-log-card";
@@ -85,6 +86,7 @@ function Profile({ pet }: { pet: Pet }): ReactElement {
         <Button label="Edit" icon="pencil" variant="outline" onPress={() => router.push(`/pets/${pet.id}/edit`)} />
       }
     >
+      <OwnerBadge petId={pet.id} />
       <RefusedChanges />
       {pet.diedOn === null ? <DailyCare pet={pet} /> : <InMemory pet={pet} diedOn={pet.diedOn} />}
       <RecordLinks pet={pet} />

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { useReminders } from "@/store";
-import { CareNotices } from "../carers/care-notices";
 import { AlertProblemBanner } from "./alert-banners";
 import { ClashBanner } from "./clash-banner";
 import { TravelPrompt } from "./travel-prompt";
@@ -10,7 +9,6 @@ export function ReminderNotices(): ReactElement {
   const reminders = useReminders().data ?? [];
   return (
     <>
-      <CareNotices />
       {reminders.some(({ enabled }) => enabled) && <AlertProblemBanner />}
       {reminders.map((reminder) => (
         <ClashBanner key={reminder.id} reminder={reminder} />

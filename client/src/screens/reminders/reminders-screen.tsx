@@ -3,8 +3,9 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useHousehold, useNextDose, useNow } from "@/reminders";
 import { SyncLine } from "@/screens/sync-status/sync-line";
-import { useReminders } from "@/store";
+import { usePetLabel, useReminders } from "@/store";
 import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen, Screenful } from "@/ui";
+import { CareNotices } from "../carers/care-notices";
 import { useLivingPets } from "../pet-shared/living-pets";
 import { AlertProblemBanner } from "./alert-banners";
 import { ReachNote, TestAlertCard } from "./alerts-card";
@@ -18,6 +19,7 @@ const addReminder = (petId?: string): void =>
 
 function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): ReactElement | null {
   const now = useNow();
+  const labelOf = usePetLabel();
   const nextDose = useNextDose();
   const { data: household } = useHousehold();
   if (!nextDose || !household) return null;
@@ -27,7 +29,7 @@ function PetReminders({ pet, reminders }: { pet: Pet; reminders: Reminder[] }): 
     return `${Number(!isRunning(reminder, now))} ${first?.time ?? "24:00"} ${reminder.title}`;
   };
   return (
-    <Card flush eyebrow={pet.name}>
+    <Card flush eyebrow={labelOf(pet.id)}>
       {[...reminders]
         .sort((a, b) => place(a).localeCompare(place(b)))
         .map((reminder) => (
@@ -88,6 +90,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title="Reminders" subtitle={only && `For ${only.name}`} action={pets.data?.length ? add : undefined}>
       <SyncLine />
+      <CareNotices />
       <AlertProblemBanner />
       <TravelPrompt canReopen />
       <ReachNote />

@@ -11,7 +11,7 @@ import { View } from "react-native";
 import { useDoseHistory, useNow } from "@/reminders";
 import { sinceDaysAgo } from "@/reminders/history";
 import { homeTimeKeptInPreference } from "@/reminders/preferences";
-import { currentStore, usePets, usePreference, useReminders, useToday } from "@/store";
+import { currentStore, usePets, usePreference, useReminders, useSharing, useToday } from "@/store";
 import { Banner, Button, ErrorState, formatDuration, Text, useAttempt } from "@/ui";
 
 function Outcome({ label, next, gapMs }: Gap & { label: string }): ReactElement {
@@ -62,6 +62,7 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
   const now = useNow();
   const { deviceZone } = now;
   const all = useReminders().data ?? [];
+  const isSharedCare = useSharing().some(({ details }) => details?.people.some(({ role }) => role === "carer"));
   const [keptIn, setKeptIn] = usePreference(homeTimeKeptInPreference);
   const { failure, attempt } = useAttempt();
 
@@ -90,6 +91,9 @@ export function TravelPrompt({ canReopen = false }: { canReopen?: boolean }): Re
       title={`This device is on ${local}`}
       message={`Doses stay on ${home} until you choose. Ask your vet before changing the gap between doses.`}
     >
+      {isSharedCare && (
+        <Text>{`A change moves the doses for every carer. If the pets are not here with you, keep ${home}.`}</Text>
+      )}
       <Choices home={home} local={local} />
       {failure && <ErrorState message={failure} />}
       <Button label={`Keep ${home}`} onPress={() => attempt(() => setKeptIn(deviceZone))} />

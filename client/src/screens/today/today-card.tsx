@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
 import { useNameOf } from "@/reminders/people";
-import { usePets, useReminders, useToday } from "@/store";
+import { usePetLabel, usePets, useReminders, useToday } from "@/store";
 import { Badge, Button, Card, formatDay, Icon, ListRow, Text } from "@/ui";
 import { ReminderNotices } from "../reminders/reminder-notices";
 import { countedDoses, describeProgress, describeRecord, doseWords } from "./dose-words";
@@ -62,6 +62,7 @@ export function TodayCard(): ReactElement | null {
   const { doses } = useDosesOfDay(useToday());
   const earlier = useEarlierDoses();
   const pets = usePets().data;
+  const labelOf = usePetLabel();
   const hasReminders = useReminders().data?.some(({ enabled }) => enabled);
   const counted = countedDoses(doses ?? []);
   if (!doses || !pets || (!hasReminders && counted.length === 0)) return null;
@@ -94,7 +95,7 @@ export function TodayCard(): ReactElement | null {
         {current
           .filter((dose) => !hidden.includes(dose))
           .map((dose) => (
-            <DoseLine key={dose.key} dose={dose} petName={nameOfPet(dose)} />
+            <DoseLine key={dose.key} dose={dose} petName={labelOf(dose.petId)} />
           ))}
         <ListRow
           label={moreCount > 0 ? `See all, with ${moreCount} more` : "See today's doses"}

@@ -15,7 +15,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
 import { SyncLine } from "@/screens/sync-status/sync-line";
-import { usePets, useReminders, useToday } from "@/store";
+import { usePetLabel, usePets, useReminders, useToday } from "@/store";
 import {
   Button,
   Card,
@@ -29,16 +29,20 @@ import {
   Screen,
   Screenful,
 } from "@/ui";
+import { CareNotices } from "../carers/care-notices";
 import { ReminderNotices } from "../reminders/reminder-notices";
 import { AsNeededRow } from "./as-needed-row";
+import { CheckFirst } from "./check-first";
 import { DoseRow } from "./dose-row";
 import { countedDoses, describeProgress } from "./dose-words";
 import { useEarlierDoses } from "./use-earlier-doses";
 
-const showDay = (date: CalendarDate | undefined): void => router.setParams({ date, reminderId: undefined });
+const showDay = (date: CalendarDate | undefined): void =>
+  router.setParams({ date, reminderId: undefined, opened: undefined });
 
 function DoseCard({ eyebrow, doses }: { eyebrow?: string; doses: Dose[] }): ReactElement | null {
   const pets = usePets().data;
+  const labelOf = usePetLabel();
   const settled = useSettledDoses();
   if (doses.length === 0 || !pets) return null;
   return (
@@ -46,7 +50,11 @@ function DoseCard({ eyebrow, doses }: { eyebrow?: string; doses: Dose[] }): Reac
       <Screenful count={6}>
         {doses.flatMap((dose) => {
           const pet = pets.find(({ id }) => id === dose.petId);
-          return pet ? <DoseRow key={dose.key} dose={dose} petName={pet.name} cameDue={settled?.has(dose.key)} /> : [];
+          return pet ? (
+            <DoseRow key={dose.key} dose={dose} petName={labelOf(pet.id)} cameDue={settled?.has(dose.key)} />
+          ) : (
+            []
+          );
         })}
       </Screenful>
     </Card>
@@ -67,11 +75,16 @@ function EarlierCards({ doses }: { doses: Dose[] }): ReactElement[] {
 function AsNeededCard(): ReactElement | null {
   const today = useToday();
   const pets = usePets().data ?? [];
+  const labelOf = usePetLabel();
   const rows = (useReminders().data ?? []).flatMap((reminder) => {
     const step = stepOn(reminder.regimen, today);
     const pet = pets.find(({ id }) => id === reminder.petId);
     const isOn = reminder.enabled && step.repeat === "asNeeded" && step.startDate <= today && !hasEnded(step, today);
-    return isOn && pet ? <AsNeededRow key={reminder.id} reminder={reminder} step={step} petName={pet.name} /> : [];
+    return isOn && pet ? (
+      <AsNeededRow key={reminder.id} reminder={reminder} step={step} petName={labelOf(pet.id)} />
+    ) : (
+      []
+    );
   });
   return rows.length === 0 ? null : (
     <Card flush eyebrow="As needed">
@@ -82,10 +95,10 @@ function AsNeededCard(): ReactElement | null {
 
 /**
  * With `reminderId` and `slot`, `date` is that dose's planned date, and the dose comes first. Without them, `date` is
- * the day shown.
+ * the day shown. `opened` is when an alert that led here was tapped.
  */
 export function TodayScreen(): ReactElement {
-  const params = useLocalSearchParams<{ date?: string; reminderId?: string; slot?: string }>();
+  const params = useLocalSearchParams<{ date?: string; reminderId?: string; slot?: string; opened?: string }>();
   const now = useNow();
   const today = useToday();
   const date = dateField.safeParse(params.date).data ?? today;
@@ -116,7 +129,9 @@ export function TodayScreen(): ReactElement {
         action={arrows}
       >
         <SyncLine />
+        {params.opened && <CheckFirst key={params.opened} dose={fromAlert[0]} />}
         <DoseCard eyebrow="From your alert" doses={fromAlert} />
+        <CareNotices />
         <ReminderNotices />
         {error && <ErrorState message="The doses could not be read." onRetry={retry} />}
         {!doses && !error && <LoadingState />}

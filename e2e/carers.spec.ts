@@ -1,0 +1,113 @@
+import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { clickAlert, doseRow, goOffline, runUntil, shownAlerts } from "./harness/reminder-steps";
+
+const START = "2026-06-10T07:50:00Z";
+test.use({ serverOptions: { now: START } });
+
+test("two people go from an invitation to a shared dose, a clash made offline, and removal", async ({
+  open,
+  server,
+}) => {
+  const [maria, anna] = [await server.signIn("maria@example.com"), await server.signIn("anna@example.com")];
+  await maria.call("PUT", "/account", { displayName: "Maria" });
+  await anna.call("PUT", "/account", { displayName: "Anna" });
+  const pet = await seedPet(maria, { name: "Biscuit" });
+  for (const [title, time] of Object.entries({ Insulin: "08:00", Fluids: "08:20", Drops: "08:25" })) {
+    await seedReminder(maria, pet.id, { title, time, timeZone: "UTC", startDate: "2026-06-10", updatedAt: START });
+  }
+  const owner = await open.as(maria, { path: "/settings", clock: START });
+  const carer = await open.as(anna, { path: "/pets", clock: START });
+  const titlesShown = async ({ page }: typeof owner) => (await shownAlerts(page)).map(({ title }) => title);
+  const give = ({ page }: typeof owner, title: string) =>
+    doseRow(page, title)
+      .getByRole("button", { name: /^Mark given/ })
+      .click();
+  async function passTimeUntil(instant: string) {
+    server.clock.set(instant);
+    for (const { page } of [owner, carer]) await runUntil(page, instant);
+  }
+
+  await test.step("the owner invites, and the carer accepts and chooses their alerts", async () => {
+    await button(owner.page, /Carers/).click();
+    await button(owner.page, "Invite a carer").click();
+    await owner.page.getByLabel("Their e-mail address").fill(" Anna@Example.com");
+    await owner.page.getByLabel("Last day").fill("2026-06-17");
+    await screenshot(owner.page, "carers-invite");
+    await button(owner.page, "Send invitation").click();
+    await expect(owner.page.getByText("Invited, not yet accepted")).toBeVisible();
+    await owner.page.getByRole("radio", { name: "Off" }).click();
+    await expect(owner.page.getByText("Nobody's phone alerts")).toBeVisible();
+
+    await expect(carer.page.getByText("Maria invites you to care for their pets")).toBeVisible();
+    await screenshot(carer.page, "carers-invitation");
+    await button(carer.page, "Accept").click();
+    await expect(button(carer.page, /Biscuit.*Maria's pet/)).toBeVisible();
+    await screenshot(carer.page, "carers-choose-alerts");
+    await expectAccessible(carer.page);
+    await button(carer.page, "At each dose's time").click();
+
+    await expect(owner.page.getByText("Anna's phone alerts on time.")).toBeVisible();
+    await expect(owner.page.getByText("Nobody's phone alerts")).toHaveCount(0);
+    await owner.page.getByRole("radio", { name: "On time" }).click();
+    await screenshot(owner.page, "carers-owner");
+    await expectAccessible(owner.page);
+    await carer.goto("/carers");
+    await expect(carer.page.getByText("Maria's phone alerts on time.")).toBeVisible();
+    await screenshot(carer.page, "carers-carer");
+    for (const device of [owner, carer]) {
+      await device.goto("/reminders");
+      await expect(device.page.getByText(/The next is set for .*08:00/)).toBeVisible();
+    }
+  });
+
+  await test.step("both are alerted, the carer checks and gives, and the owner's alert is withdrawn", async () => {
+    await passTimeUntil("2026-06-10T08:02:00Z");
+    await expect.poll(() => shownAlerts(owner.page)).toMatchObject([{ body: expect.stringContaining("check first") }]);
+    await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Insulin"]);
+    await button(owner.page, /^Today/).click();
+    await clickAlert(carer, "Biscuit (Maria's): Insulin");
+    await expect(carer.page.getByText(/Nobody has sent a record of this dose/)).toBeVisible();
+    await screenshot(carer.page, "carers-checked");
+    await give(carer, "Insulin");
+    await expect(doseRow(owner.page, "Insulin").getByText("Given by Anna, 08:02")).toBeVisible();
+    await expect.poll(() => titlesShown(owner)).toEqual([]);
+  });
+
+  await test.step("offline, the carer cannot check, and both records of one dose are kept", async () => {
+    await goOffline(carer);
+    await passTimeUntil("2026-06-10T08:21:00Z");
+    await give(owner, "Fluids");
+    await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Fluids"]);
+    await clickAlert(carer, "Biscuit (Maria's): Fluids");
+    await expect(carer.page.getByText("Could not check")).toBeVisible();
+    await give(carer, "Fluids");
+    await carer.context.setOffline(false);
+    await expect(doseRow(owner.page, "Fluids")).toContainText(/Given twice/);
+    await expect(doseRow(owner.page, "Fluids")).toContainText("Given by Anna, 08:21");
+    await expect(doseRow(carer.page, "Fluids")).toContainText("Given by Maria, 08:21");
+    await screenshot(carer.page, "carers-given-twice");
+  });
+
+  await test.step("removal clears the carer's phone, and shows them what was not sent", async () => {
+    await goOffline(carer);
+    await give(carer, "Drops");
+    await owner.goto("/carers");
+    await button(owner.page, "Remove").click();
+    await owner.page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
+    await expect(owner.page.getByText(/Only you/)).toBeVisible();
+    await carer.context.setOffline(false);
+    await expect(carer.page.getByText("You no longer care for Maria's pets")).toBeVisible();
+    await expect(carer.page.getByText(/Drops/)).toHaveCount(1);
+    await runUntil(carer.page, "2026-06-10T08:30:00Z");
+    await expect.poll(() => titlesShown(carer)).toEqual(["Alerts for Maria's pets have stopped"]);
+    await carer.goto("/pets");
+    await expect(carer.page.getByText("Add your first pet")).toBeVisible();
+    await expect(carer.page.getByText(/This may not have reached Maria/)).toBeVisible();
+    await screenshot(carer.page, "carers-removed");
+
+    await owner.goto("/today");
+    await expect(doseRow(owner.page, "Insulin").getByText("Given by Anna, 08:02")).toBeVisible();
+    await anna.call("DELETE", "/account");
+    await expect(doseRow(owner.page, "Insulin").getByText("Given by Former carer, 08:02")).toBeVisible();
+  });
+});
