@@ -8,6 +8,7 @@ export { FOLLOW_UP_MINUTES } from "./follow-ups";
 export * from "./guards";
 export * from "./memory";
 export * from "./occurrences";
+export * from "./open-doses";
 export * from "./overlaps";
 export * from "./plan";
 export * from "./planned-doses";

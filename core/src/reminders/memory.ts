@@ -3,8 +3,8 @@ import { FIRST_SLOT, flatReminderSchema, type Reminder } from "../schemas/remind
 import { addCalendarDays, DAY_MS, HOUR_MS } from "../time/calendar";
 import { instantOf, wallClockAt } from "../time/zones";
 import { occurrences } from "./occurrences";
+import { openDoses, type Household } from "./open-doses";
 import { todayOf } from "./overlaps";
-import { openDoses, type Household } from "./plan";
 import { doseKey, type DoseRef } from "./planned-doses";
 import { hasEnded, timedDoses } from "./regimen";
 import { REFILL_NOTICE_DAYS, stockLevel } from "./stock";

@@ -1,11 +1,11 @@
-import type { Pet } from "../schemas/records";
 import type { Alert } from "./alert";
-import { alertFor, endOf, refillAlert, type SharedCare } from "./alert-text";
+import { alertFor, endOf, refillAlert } from "./alert-text";
 import { planDated, type Reach } from "./dated-alerts";
-import { findPlanned, recordsByDose, type DoseHistory } from "./doses";
+import { recordsByDose, type DoseHistory } from "./doses";
 import { planFollowUps } from "./follow-ups";
 import type { AlertMemory } from "./memory";
-import { amountAt, doseKey, upcomingDoses, type DoseRef, type PlannedDose } from "./planned-doses";
+import { openDoses, type Household } from "./open-doses";
+import { amountAt, doseKey, upcomingDoses, type DoseRef } from "./planned-doses";
 import { planRepeating } from "./repeating-alerts";
 import type { Now } from "./wording";
 
@@ -19,12 +19,6 @@ export interface AlertLimits {
 // iOS keeps 64 notifications and Android 500 alarms. The rest is left for calls, the test alert and the system.
 export const IOS_LIMITS: AlertLimits = { slots: 60, canRepeat: true };
 export const ANDROID_LIMITS: AlertLimits = { slots: 490, canRepeat: false };
-
-/** Its records are at least those planned from three days ago onwards, and those that have drawn on a stock. */
-export interface Household extends DoseHistory {
-  /** The pets that this device alerts for. */
-  pets: readonly (Pick<Pet, "id" | "name"> & { care?: SharedCare })[];
-}
 
 export interface PlanInput extends Household, Now {
   memory: Pick<AlertMemory, "cameDue" | "snoozes" | "refills">;
@@ -42,16 +36,6 @@ export interface AlertPlan {
 
 /** The most of the slots that each kind may take, so that the doses themselves always keep some. */
 const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20, notices: 1 / 20 };
-
-/** Finds a dose if it still calls for attention: it is planned, its reminder is on, and nobody has recorded it. */
-export function openDoses(household: Household, now: Now): (ref: DoseRef) => PlannedDose | undefined {
-  const { pets, reminders } = household;
-  const petIds = new Set(pets.map(({ id }) => id));
-  const live = new Set(reminders.filter((it) => it.enabled && !it.deleted && petIds.has(it.petId)).map(({ id }) => id));
-  const recorded = recordsByDose(household);
-  return (ref) =>
-    live.has(ref.reminderId) && !recorded.has(doseKey(ref)) ? findPlanned(reminders, ref, now) : undefined;
-}
 
 /** The keys of the doses that must not alert at their time: those recorded, and those that came due once already. */
 export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]): Set<string> {
