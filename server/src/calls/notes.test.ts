@@ -1,5 +1,7 @@
-import { afterAll, afterEach, beforeAll, expect, test } from "vitest";
-import { startTestServer, type TestServer } from "../testing";
+import { readFile, rm } from "node:fs/promises";
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from "vitest";
+import { openPglite } from "../db/pglite";
+import { createDataDir, startTestServer, type TestServer } from "../testing";
 import { activeCall, clearScene, onlineVet, ownerWithPet } from "./testing/scenes";
 
 let server: TestServer;
@@ -65,4 +67,17 @@ test("a withdrawn vet reads nothing of their past calls", async () => {
   await server.withdrawVet(vet.email);
   const replies = await Promise.all(["/consultations", path, `${path}/messages`].map((one) => vet.call("GET", one)));
   expect(replies.map(({ status }) => status)).toEqual([403, 404, 403]);
+});
+
+test("a call from release 0.1.0 gains its pet's name and its vet's licence", async () => {
+  const DATA_DIR = await createDataDir();
+  const driver = await openPglite(DATA_DIR);
+  const script = await readFile(new URL("../testing/released/0.1.0.sql", import.meta.url), "utf8");
+  await driver.inScriptTransaction((run) => run(script));
+  await driver.close();
+  const upgraded = await startTestServer({ env: { DATA_DIR } });
+  onTestFinished(() => upgraded.close().then(() => rm(DATA_DIR, { recursive: true })));
+  expect((await (await upgraded.signIn("owner-kept@example.com")).call("GET", "/consultations")).body).toMatchObject([
+    { petName: "ミケ 🐈 kept", vetLicenceNumber: "T-1", vetLicenceRegion: "Test", noteVersions: [] },
+  ]);
 });
