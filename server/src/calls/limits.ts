@@ -18,5 +18,3 @@ export const MAX_PHOTO_PIXELS = 25_000_000;
 export const STORED_PHOTO_SIDE_PX = 2048;
 export const MAX_PHOTOS_PER_CONSULTATION = 20;
 export const MAX_PHOTO_BYTES_PER_ACCOUNT = 100 * MIB;
-/** At once, in one process. */
-export const MAX_UPLOADS_PER_USER = 4;

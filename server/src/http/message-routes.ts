@@ -1,7 +1,7 @@
-import { idField, messageBody, messageSchema, messagesQuery, Refusal } from "@senior-pet-care/core";
-import type { FastifyReply, FastifyRequest } from "fastify";
+import { idField, messageBody, messageSchema, messagesQuery } from "@senior-pet-care/core";
+import type { FastifyRequest } from "fastify";
 import { z } from "zod";
-import { MAX_PHOTO_BYTES, MAX_UPLOADS_PER_USER } from "../calls/limits";
+import { MAX_PHOTO_BYTES } from "../calls/limits";
 import { listMessages, sendText } from "../calls/messages";
 import { deletePhoto, readPhoto, sendPhoto } from "../calls/photos";
 import type { Context } from "../context";
@@ -18,19 +18,6 @@ const keyOf = ({ id, photoId }: z.output<typeof photoParams>): { consultationId:
   consultationId: id,
   id: photoId,
 });
-
-/** An upload is held in memory, so a user's count is checked before its body is read. */
-function createUploadLimit(): (request: FastifyRequest, reply: FastifyReply) => Promise<void> {
-  const uploads = new Map<object, string>();
-  return async ({ user }, { raw }) => {
-    if ([...uploads.values()].filter((id) => id === user.id).length >= MAX_UPLOADS_PER_USER) {
-      throw new Refusal("too-fast", "Too many photos are on their way. Try again shortly.");
-    }
-    if (raw.closed) return;
-    uploads.set(raw, user.id);
-    raw.once("close", () => uploads.delete(raw));
-  };
-}
 
 export async function registerMessageRoutes(app: App, context: Context): Promise<void> {
   const { db } = context;
@@ -90,7 +77,6 @@ export async function registerMessageRoutes(app: App, context: Context): Promise
       {
         ...OWNER,
         bodyLimit: MAX_PHOTO_BYTES,
-        preParsing: createUploadLimit(),
         schema: {
           summary: "Send a photo, as the bytes of a JPEG, PNG or WebP file; safe to repeat",
           params: photoParams,
