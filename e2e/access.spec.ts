@@ -51,7 +51,7 @@ test("an owner and a vet do the day's work by keyboard alone", async ({ open }) 
   await type(page, "Title", "Insulin");
   await choose(page, "Add another time");
   await choose(page, "Save");
-  await choose(page, /^Today/);
+  await choose(page, "Open Today");
   await choose(page, "Mark given: Miso, Insulin, 20:00");
   await expect(page.getByRole("group", { name: "Miso, Insulin, 20:00" })).toContainText("Given at");
   await choose(page, "Back");

@@ -9,6 +9,7 @@ import {
   todayOf,
   type Reminder,
 } from "@senior-pet-care/core";
+import { router } from "expo-router";
 import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useNextDose, useNow } from "@/reminders";
@@ -51,6 +52,12 @@ export function PresentCard({ reminder }: { reminder: Reminder }): ReactElement 
         onChange={(isOn) => attempt(() => currentStore().save("reminders", { id, petId, enabled: isOn }))}
       />
       {failure && <ErrorState message={failure} />}
+      <Button
+        label="Edit"
+        icon="create-outline"
+        variant="outline"
+        onPress={() => router.push(`/reminders/${id}/edit`)}
+      />
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { isMedicine, stepOn, todayOf, type Pet, type Reminder } from "@senior-pet-care/core";
-import { router, useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useNow } from "@/reminders";
 import { unplannedDose } from "@/reminders/dose-records";
@@ -67,9 +67,8 @@ function DeleteButton({ reminder: { id, petId, title } }: { reminder: Reminder }
 function Medicine({ reminder, pet }: { reminder: Reminder; pet: Pet }): ReactElement {
   const step = stepOn(reminder.regimen, todayOf(reminder, useNow()));
   const isAsNeeded = step.repeat === "asNeeded";
-  const edit = <Button label="Edit" variant="outline" onPress={() => router.push(`/reminders/${reminder.id}/edit`)} />;
   return (
-    <Screen title={reminder.title} subtitle={`For ${pet.name}`} back="/reminders" action={edit}>
+    <Screen title={reminder.title} subtitle={`For ${pet.name}`} back="/reminders">
       <SyncLine />
       <ClashBanner reminder={reminder} />
       <PresentCard reminder={reminder} />
