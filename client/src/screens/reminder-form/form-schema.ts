@@ -55,7 +55,7 @@ function typedDoses(
   rows: TimeRow[],
   slots: string[],
 ): { slot: string; text: string; path: string[] }[] {
-  const isSingle = step.isUniform || step.repeat === "asNeeded" || rows.length === 1;
+  const isSingle = step.isUniform || step.repeat === "asNeeded";
   const doses = rows.flatMap(({ name }, index) => {
     const slot = slots[index]!;
     if (isSingle) return { slot, text: step.amount, path: ["amount"] };

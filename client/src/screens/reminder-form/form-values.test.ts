@@ -85,3 +85,19 @@ test("a link fills the form in, and what makes no sense in it is left out", () =
     steps: [{ repeat: "once", startDate: "2027-02-01" }],
   });
 });
+
+test("removing a time leaves the other time its own amount, and gives none to a step that had none then", () => {
+  const [step] = steroid.regimen;
+  const withDoses = (...doses: { slot: string; amount: string }[]) =>
+    aReminder({ times: steroid.times, regimen: [{ ...step!, doses }] });
+  const [morning, evening] = [
+    { slot: "1", amount: "4 units" },
+    { slot: "2", amount: "2 units" },
+  ];
+  const dropMorning = ({ times }: ReminderValues) => times.shift();
+  expect(submit(withDoses(morning, evening), dropMorning).fields?.regimen[0]?.doses).toEqual([evening]);
+
+  const taper = withDoses(morning, evening);
+  taper.regimen.push({ ...step!, startDate: "2027-01-15", endDate: null, doses: [morning] });
+  expect(submit(taper, dropMorning).problems).toEqual(["steps.1.isUniform: Choose at least one time"]);
+});

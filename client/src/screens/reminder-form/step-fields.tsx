@@ -91,7 +91,8 @@ function DoseAtTime({ control, index, row }: StepProps & { row: TimeRow }): Reac
 function Amounts({ control, index }: StepProps): ReactElement {
   const [type, times, steps] = useWatch({ control, name: ["type", "times", "steps"] });
   const { field: isUniform, fieldState } = useController({ control, name: `steps.${index}.isUniform` });
-  const canDiffer = times.length > 1 && steps[index]?.repeat !== "asNeeded";
+  // When all times but one are removed, that one keeps its own amount.
+  const canDiffer = (times.length > 1 || !isUniform.value) && steps[index]?.repeat !== "asNeeded";
   return (
     <>
       {canDiffer && (
