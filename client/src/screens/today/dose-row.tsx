@@ -29,7 +29,8 @@ interface RecordLineProps extends Pick<DoseActions, "run"> {
 }
 
 function RecordLine({ dose, record, name, run }: RecordLineProps): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+  // The record as the dialog opened on it, so that a correction which arrives meanwhile is not undone.
+  const [opened, setOpened] = useState<DoseRecord | null>(null);
   const label = describeRecord(dose, record, useNow(), useNameOf());
   const note = [dose.records.length > 1 && record.status === "given" && record.amount, record.reason].filter(Boolean);
   const edit = record.status === "skipped" && !record.reason ? "Add reason" : record.at ? "Edit" : "Add time";
@@ -44,7 +45,7 @@ function RecordLine({ dose, record, name, run }: RecordLineProps): ReactElement 
           label={edit}
           accessibilityLabel={`${edit}: ${name}`}
           variant="ghost"
-          onPress={() => setIsEditing(true)}
+          onPress={() => setOpened(record)}
         />
         <Button
           label="Undo"
@@ -53,15 +54,15 @@ function RecordLine({ dose, record, name, run }: RecordLineProps): ReactElement 
           onPress={() => run(() => undoRecord(dose, record))}
         />
       </View>
-      {isEditing && (
+      {opened && (
         <DoseDetailsDialog
           title={record.status === "given" ? "Correct this dose" : "Why was it skipped?"}
           dose={dose}
-          record={record}
-          onClose={() => setIsEditing(false)}
+          record={opened}
+          onClose={() => setOpened(null)}
           onSave={(correction) => {
-            setIsEditing(false);
-            run(() => correctRecord(dose, record, correction));
+            setOpened(null);
+            run(() => correctRecord(dose, opened, correction));
           }}
         />
       )}

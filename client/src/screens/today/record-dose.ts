@@ -6,6 +6,7 @@ import {
   describeDay,
   describeInstant,
   givingsOf,
+  instantOf,
   leastGapMs,
   stepOn,
   todayOf,
@@ -82,7 +83,9 @@ async function offerToCountOn(dose: Dose, atMs: number, history: DoseHistory, no
   );
   // A dose given just after midnight is the evening's.
   const isOtherDay = Math.abs(atMs - dose.atMs) > DAY_MS / 4;
-  if (!offer || !isLatest || !isOtherDay || offer.nextDate < today) return;
+  if (!offer || !isLatest || !isOtherDay) return;
+  // An edit cannot plan a dose for a time that has gone, so the dose that was promised would never come.
+  if (instantOf(offer.nextDate, dose.planned.time, dose.planned.timeZone) <= now.nowMs) return;
   const isWanted = await confirm({
     title: `Count on from ${describeDay(givenOn, today)}?`,
     message: `This dose was planned for ${describeDay(dose.date, today)}. The doses after it can keep their days, or be counted from the day that it was given.`,
