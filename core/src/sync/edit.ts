@@ -37,6 +37,10 @@ function markReplaced(edits: Edit[], isReplaced: (field: string) => boolean): Ed
   }));
 }
 
+function emptied<Kind extends RecordKind>(record: StoredRecord<Kind>): StoredRecord<Kind> {
+  return mergeRecords(null, { ...record, edits: markReplaced(editsOf(record), () => true) });
+}
+
 function addEdit<Kind extends RecordKind>(
   record: StoredRecord<Kind>,
   changes: FieldChange[],
@@ -70,12 +74,14 @@ function fallbacksOf(kind: RecordKind): Values {
  * if they saw no row, and left out if they saw the present one. A record that is new has no edits.
  */
 export function editRecord<Kind extends RecordKind>(
-  record: StoredRecord<Kind>,
+  held: StoredRecord<Kind>,
   { before, after }: { before?: Draft<Kind> | null; after: Draft<Kind> },
   author: Author,
 ): StoredRecord<Kind> {
+  const current: Values | null = rowOf(held);
+  // A correction that crossed a deletion leaves values behind, which must not turn up in the row that is made next.
+  const record = current ? held : emptied(held);
   const edits = editsOf(record);
-  const current: Values | null = rowOf(record);
   const seen: Values = (current && (before === undefined ? current : before)) ?? fallbacksOf(record.kind);
   const typed: Values = after;
   const fields = [...fieldsOf(record.kind).values()].filter(({ rule }) => !(current && rule === first));
@@ -102,8 +108,7 @@ export function editRecord<Kind extends RecordKind>(
 export function deleteRecord<Kind extends RecordKind>(record: StoredRecord<Kind>): StoredRecord<Kind> {
   const { deletion } = entryOf(record.kind);
   if (deletion === "never") throw new Refusal("invalid", "This cannot be deleted");
-  const edits = deletion === "final" ? null : markReplaced(editsOf(record), () => true);
-  return mergeRecords(null, { ...record, edits });
+  return deletion === "final" ? mergeRecords(null, { ...record, edits: null }) : emptied(record);
 }
 
 const FUTURE_STAMPS_KEPT = 16;

@@ -94,6 +94,15 @@ describe("a deleted log", () => {
     expect(joined(deleted, log({ note: "Wrong pet" }))).toBeNull();
   });
 
+  it("leaves nothing of a correction that crossed it in the next log of that day", () => {
+    const wrongPet = log({ medsGiven: ["Insulin"] });
+    const corrected = edit(wrongPet, { weightKg: 31, medsGiven: ["Insulin", "Oil"], note: "Sick" }, on("b", "09:00"));
+    const crossed = mergeRecords(deleteRecord(wrongPet), corrected);
+    expect(rowOf(crossed)).toBeNull();
+    const blank = { ...SCORES, weightKg: null, medsGiven: [], note: null };
+    expect(joined(edit(crossed, blank, on("a", "10:00"), null), corrected)).toMatchObject(blank);
+  });
+
   it("does not take with it a log of that day that its deleter never saw", () => {
     const unseen = edit(NO_LOG, { ...SCORES, note: "Right pet" }, on("b", "07:00"));
     expect(joined(deleteRecord(log({ note: "Wrong pet" })), unseen).note).toBe("Right pet");
