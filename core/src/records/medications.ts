@@ -22,3 +22,15 @@ export function medsGivenOn(
     ...log.medsGiven.filter((entry) => !recorded.has(entry)),
   ];
 }
+
+/** The reverse of `medsGivenOn`: the list without one entry for each dose that has a record of its own. */
+export function withoutRecordedDoses(
+  log: Pick<HealthLog, "petId" | "date" | "medsGiven">,
+  doses: DoseRecord[],
+): string[] {
+  const own = [...log.medsGiven];
+  for (const label of medsGivenOn({ ...log, medsGiven: [] }, doses)) {
+    if (own.includes(label)) own.splice(own.indexOf(label), 1);
+  }
+  return own;
+}

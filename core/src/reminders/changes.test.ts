@@ -58,3 +58,11 @@ test("a flat reminder shows the present step, and saving one keeps the other tim
   });
   expect(() => fromFlatReminder({ ...flat, endDate: null }, taper, nowAt("06 12:00"))).toThrow("before the next one");
 });
+
+test("saving the flat reminder of an as-needed step moves no other step's time to midnight", () => {
+  const asNeeded = { ...step!, repeat: "asNeeded" as const, doses: [{ slot: "1", amount: "5 mg" }] };
+  const course = aReminder({ regimen: [asNeeded, taper.regimen[1]!] });
+  const now = nowAt("06 12:00");
+  const saved = fromFlatReminder(flatReminderOf(course, now), course, now);
+  expect(withEdit(course, saved, now.nowMs).times).toEqual({ 1: "08:00" });
+});

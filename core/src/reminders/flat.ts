@@ -47,7 +47,7 @@ export function fromFlatReminder(
   const doses = step?.doses.map((dose) => (dose.slot === slot ? { slot, amount } : dose)) ?? [{ slot, amount }];
   const saved = stepSchema.parse({ ...flat, doses });
   const regimen = step ? steps.map((each) => (each === step ? saved : each)) : [saved];
-  const times = { [slot]: time };
+  const times = flat.repeat === "asNeeded" ? {} : { [slot]: time };
   const problem = regimenProblem({ regimen, times: { ...existing?.times, ...times } });
   if (problem) throw new Refusal("invalid", problem.message, problem.field);
   return { id, petId, type, title, timeZone, leadMinutes, enabled, updatedAt, regimen, times };

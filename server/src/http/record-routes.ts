@@ -5,15 +5,18 @@ import {
   healthLogSchema,
   idField,
   logBody,
+  medsGivenOn,
   ownedPetSchema,
   petBody,
+  withoutRecordedDoses,
+  type Pet,
 } from "@senior-pet-care/core";
 import { z } from "zod";
 import { readLogsAsVet } from "../calls/vet-access";
 import type { Context } from "../context";
 import { toInstant } from "../db/schema/columns";
 import { accessTo, accessToPet } from "../records/access";
-import { readLogs, readOwnerId, readOwnerPets, readPet } from "../records/reads";
+import { readDays, readLogs, readOwnerId, readOwnerPets, readPet } from "../records/reads";
 import { notFound } from "../records/refusals";
 import type { Records } from "../records/service";
 import type { App } from "./app-type";
@@ -24,6 +27,13 @@ import { UNCHECKED_REPLY } from "./sync-routes";
 const OWNER_RECORDS = { ...UNCHECKED_REPLY, config: { access: "owner" } } as const;
 const idParams = z.object({ id: idField });
 const dayRange = z.object({ from: dateField.default("1900-01-01"), to: dateField.default("2999-12-31") });
+
+/** A client that does not know of `weighedOn` leaves it out, or sends it back as it was beside a new weight. */
+function weighingDay(sent: z.output<typeof petBody>, held: Pet | null, now: string): string | null {
+  if (!held || (sent.weighedOn !== null && sent.weighedOn !== held.weighedOn)) return sent.weighedOn;
+  if (sent.weightKg === held.weightKg) return held.weighedOn;
+  return (sent.updatedAt < now ? sent.updatedAt : now).slice(0, 10);
+}
 
 export function registerRecordRoutes(app: App, context: Context, records: Records): void {
   const { db } = context;
@@ -44,8 +54,10 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
       schema: { summary: "Save a pet; the later write wins", body: petBody, response: { 200: ownedPetSchema } },
     },
     async ({ user, body }) => {
-      const pet = { ...body, createdAt: body.createdAt ?? toInstant(context.now()) };
-      const access = await accessToPet(context, user, pet.id);
+      const access = await accessToPet(context, user, body.id);
+      const now = toInstant(context.now());
+      const weighedOn = weighingDay(body, await readPet(db, body.id), now);
+      const pet = { ...body, weighedOn, createdAt: body.createdAt ?? now };
       return { ...(await records.put(access, "pets", pet)), ownerId: access.ownerId };
     },
   );
@@ -83,7 +95,11 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     },
     async ({ user, params, body }) => {
       const log = { ...body, id: body.id ?? randomUUID(), petId: params.id, date: params.date };
-      return records.put(await accessToPet(context, user, log.petId), "logs", log);
+      const access = await accessToPet(context, user, log.petId);
+      // The list that `GET` gives takes in the day's doses. Sent back, they must not become doses of their own.
+      const doses = await readDays(db, "doses", log.petId, { from: log.date, to: log.date });
+      const saved = await records.put(access, "logs", { ...log, medsGiven: withoutRecordedDoses(log, doses) });
+      return { ...saved, medsGiven: medsGivenOn(saved, doses) };
     },
   );
 

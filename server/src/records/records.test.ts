@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { addCalendarDays, KINDS, rowOf } from "@senior-pet-care/core";
+import { addCalendarDays, deleteRecord, KINDS, rowOf } from "@senior-pet-care/core";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { ledgers, pets, records } from "../db/schema/records";
@@ -39,6 +39,27 @@ const getLogs = async (query = "") => (await owner.call("GET", `/pets/${pet.id}/
 const push = (...sent: unknown[]) => pushAs(owner, ...sent);
 
 describe("the one-row routes", () => {
+  it("take back a log as they gave it, without listing a dose twice or keeping one that is undone", async () => {
+    const reminder = reminderRow(pet.id);
+    const dose = save("doses", doseRow(reminder, { slot: null, time: null }));
+    await push(save("reminders", reminder), dose);
+    await putLog({ medsGiven: ["Oil"] });
+    const [log] = await getLogs();
+    expect(log.medsGiven).toEqual(["Insulin · 2 units", "Oil"]);
+    expect((await putLog({ ...log, mood: 1, updatedAt: NOON })).body.medsGiven).toEqual(log.medsGiven);
+    expect(await getLogs()).toMatchObject([{ mood: 1, medsGiven: log.medsGiven }]);
+    await push(deleteRecord(dose));
+    expect(await getLogs()).toMatchObject([{ medsGiven: ["Oil"] }]);
+  });
+
+  it("date a pet's new weight by its save, and leave an unchanged weight its day", async () => {
+    const weighedOn = async (fields: object) =>
+      (await owner.call("PUT", "/pets", { ...pet, ...fields })).body.weighedOn;
+    await weighedOn({ weightKg: 9, weighedOn: "2026-02-01", updatedAt: "2026-03-10T09:00:00Z" });
+    expect(await weighedOn({ weightKg: 9, name: "Bisc", updatedAt: "2026-03-10T10:00:00Z" })).toBe("2026-02-01");
+    expect(await weighedOn({ weightKg: 8, weighedOn: "2026-02-01", updatedAt: NOON })).toBe("2026-03-10");
+  });
+
   it("fill in what the caller left out, and keep what was sent exactly", async () => {
     const sent = { id: randomUUID(), name: "ミケ 🐈", species: "cat", weightKg: 4.5359237, updatedAt: NOON };
     const { body } = await owner.call("PUT", "/pets", sent);
