@@ -11,7 +11,9 @@ async function addPet(page: Page, name: string, bornOn = "2012-09-01") {
   await page.getByLabel("Care plan").fill("Ramp for the sofa");
   await button(page, "Save").click();
   await expect(page.getByRole("heading", { name, exact: true })).toBeVisible();
+  await expect(page.getByRole("main").getByText(/up to date|waiting to sync|else is synced/)).toBeVisible();
   await button(page, "Back").click();
+  await expect(page.getByText("Next reminder")).toHaveCount(0);
 }
 
 test("a pet added offline survives a reload offline, and later reaches a second device", async ({ open }) => {
@@ -37,6 +39,8 @@ test("changes made while the server is down are sent when it returns", async ({ 
   const { page, user } = await open.owner({ path: "/pets" });
   await expect(page.getByText("Up to date")).toBeVisible();
   await server.stop();
+  // The socket tells of it, well before the next pull is due.
+  await expect(page.getByText("Can't reach the server · Last checked")).toBeVisible({ timeout: 10_000 });
   await addPet(page, "Biscuit");
   await expect(page.getByText("Can't reach the server · 1 change waiting to sync")).toBeVisible();
   await server.start();

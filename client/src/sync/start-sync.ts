@@ -60,12 +60,19 @@ export async function syncHouseholds(): Promise<void> {
   await queryClient.invalidateQueries({ queryKey: INVITATIONS_KEY });
 }
 
-/** Pulls as soon as the server tells of a change, and after the socket was down, when it could not tell. */
-export function followChanges(socket: Pick<ServerSocket, "onFrame">): () => void {
-  return socket.onFrame(({ type }) => {
-    if (type === "records:changed") scheduler?.syncNow();
-    if (type === "households:changed" || type === "ready") void syncHouseholds();
-  });
+/**
+ * Pulls as soon as the server tells of a change, and after the socket was down, when it could not tell. Losing the socket
+ * is the first sign of losing the server, so the device no longer counts as up to date until it has asked.
+ */
+export function followChanges(socket: Pick<ServerSocket, "onFrame" | "onOpenChange">): () => void {
+  const stops = [
+    socket.onFrame(({ type }) => {
+      if (type === "records:changed") scheduler?.syncNow();
+      if (type === "households:changed" || type === "ready") void syncHouseholds();
+    }),
+    socket.onOpenChange((isOpen) => isOpen || scheduler?.checkAgain()),
+  ];
+  return () => stops.forEach((stop) => stop());
 }
 
 /** Resolves once the server has answered every waiting change, and rejects if it cannot be reached. */

@@ -6,6 +6,7 @@ import { useStore } from "zustand";
 import { useDosesOfDay } from "@/reminders";
 import { undoneDoses } from "@/reminders/undone-doses";
 import { Button, Card, CheckboxRow, ErrorState, FormTextField, Text } from "@/ui";
+import { SyncLine } from "../sync-status/sync-line";
 import { DoseCheckbox } from "./dose-checkbox";
 import { withTypedMedication, type CheckedLog, type LogValues } from "./log-form";
 
@@ -35,7 +36,12 @@ export function MedicationChecklist({ form, petId, date }: MedicationChecklistPr
   return (
     <Card eyebrow="Medications given">
       {error && <ErrorState message="The doses could not be read from this device." onRetry={retry} />}
-      {planned.length > 0 && <Text variant="caption">A planned dose is recorded as soon as you tick it.</Text>}
+      {planned.length > 0 && (
+        <>
+          <SyncLine />
+          <Text variant="caption">A planned dose is recorded as soon as you tick it.</Text>
+        </>
+      )}
       {planned.length + additions.length > 0 && (
         <View className="gap-1">
           {planned.map((dose) => (

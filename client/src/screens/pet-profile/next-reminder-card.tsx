@@ -1,9 +1,11 @@
 import { describeInstant } from "@senior-pet-care/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { useNextDose, useNow } from "@/reminders";
 import { useReminders } from "@/store";
 import { Card, ListRow } from "@/ui";
+import { SyncLine } from "../sync-status/sync-line";
 
 function NextDose({ petId }: { petId: string }): ReactElement {
   const now = useNow();
@@ -32,6 +34,9 @@ export function NextReminderCard({ petId }: { petId: string }): ReactElement {
   return (
     <Card eyebrow="Next reminder" flush>
       <NextDose petId={petId} />
+      <View className="px-4 py-3">
+        <SyncLine />
+      </View>
     </Card>
   );
 }
