@@ -103,3 +103,39 @@ export function possibleJoins(reminders: readonly Reminder[], now: Now): Join[] 
   }
   return [...groups.values()].flatMap((group) => joinOf(group) ?? []);
 }
+
+/** The fields that say what an absorbed reminder gives. A join saves them again, and so marks what it has seen. */
+const JOINED_FIELDS = ["regimen", "times", "enabled", "deleted"] as const;
+
+/** The edits that make a join, each as the store's `save` takes it. */
+export function joinEdits({ kept, course, absorbed }: Join): { after: Reminder; before: Partial<Reminder> }[] {
+  const unknown = Object.fromEntries(JOINED_FIELDS.map((field) => [field, undefined]));
+  return [
+    { after: { ...kept, ...course }, before: kept },
+    ...absorbed.map(({ reminder, slot }) => ({
+      after: { ...reminder, deleted: true, joinedTo: { reminderId: kept.id, slot } },
+      before: { ...reminder, ...unknown },
+    })),
+  ];
+}
+
+/** A change to a reminder by someone who had not heard that it was joined to another. The course does not have it. */
+export interface MissedChange {
+  at: string;
+  by: string | null;
+  /** The reminder as they left it. */
+  wanted: Pick<Reminder, (typeof JOINED_FIELDS)[number]>;
+}
+
+export function changeMissedByJoin(reminder: Reminder): MissedChange | null {
+  if (!reminder.joinedTo) return null;
+  const { history, regimen, times, enabled } = reminder;
+  const isJoin = (at: string): boolean => JOINED_FIELDS.every((field) => history[field].some((it) => it.at === at));
+  const missed = JOINED_FIELDS.flatMap((field) =>
+    history[field].filter(({ at, replaced }) => !replaced && !isJoin(at)).map((it) => ({ ...it, field })),
+  ).sort((a, b) => a.at.localeCompare(b.at));
+  const last = missed.at(-1);
+  if (!last) return null;
+  const values = Object.fromEntries(missed.map(({ field, value }) => [field, value]));
+  return { at: last.at, by: last.by, wanted: { regimen, times, enabled, deleted: false, ...values } };
+}

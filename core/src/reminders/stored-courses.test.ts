@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import {
   addCalendarDays,
   addressOf,
+  changeMissedByJoin,
   clashOf,
   describeDosing,
   doseLabel,
@@ -10,9 +11,11 @@ import {
   editRecord,
   fromUnsentVersion1,
   fromVersion1,
+  joinEdits,
   mergeRecords,
   occurrences,
   plannedBetween,
+  possibleJoins,
   rowOf,
   ruleProblem,
   type Draft,
@@ -45,6 +48,26 @@ describe("two devices that edit one course", () => {
       const reminder = merged(withAmount(base, "3 units"), other);
       expect(reminder).toMatchObject({ ...withAmount(base, "3 units"), ...other });
       expect(clashOf(reminder)).toBeNull();
+    }
+  });
+
+  test("hear of a change to a reminder that crossed its being joined to another, and of nothing else", () => {
+    const kept = aReminder({ id: testId(2), time: "20:00" });
+    const joinedOn = (device: string, when: string) => {
+      const [, absorbing] = joinEdits(possibleJoins([kept, rowOf(stored)!], nowAt(when))[0]!);
+      return editRecord(stored, absorbing!, { device, userId: testId(1), nowMs: at(when) });
+    };
+    const missed = (other: typeof stored) => changeMissedByJoin(rowOf(mergeRecords(joinedOn("a", "11 10:00"), other))!);
+    expect([missed(stored), missed(joinedOn("b", "11 11:00"))]).toEqual([null, null]);
+    for (const when of ["11 09:00", "11 11:00"]) {
+      for (const change of [
+        withAmount(base, "5 mg"),
+        { times: { 1: "07:00" } },
+        { enabled: false },
+        { deleted: true },
+      ]) {
+        expect(missed(edit(stored, change, "b", when))?.wanted).toMatchObject(change);
+      }
     }
   });
 

@@ -1,16 +1,13 @@
-import { describeStep, possibleJoins, type Join } from "@senior-pet-care/core";
+import { describeStep, joinEdits, possibleJoins, type Join } from "@senior-pet-care/core";
 import { useMemo, type ReactElement } from "react";
 import { useHousehold, useNow } from "@/reminders";
 import { declinedJoinsPreference } from "@/reminders/preferences";
 import { currentStore, usePreference } from "@/store";
 import { Banner, Button, ErrorState, Text, useAttempt } from "@/ui";
 
-function saveJoin({ kept, course, absorbed }: Join): Promise<void> {
+function saveJoin(join: Join): Promise<void> {
   return currentStore().saveAll(async ({ save }) => {
-    await save("reminders", { ...kept, ...course }, kept);
-    for (const { reminder, slot } of absorbed) {
-      await save("reminders", { ...reminder, deleted: true, joinedTo: { reminderId: kept.id, slot } }, reminder);
-    }
+    for (const { after, before } of joinEdits(join)) await save("reminders", after, before);
   });
 }
 
