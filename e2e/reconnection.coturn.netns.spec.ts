@@ -161,7 +161,8 @@ test("C6: a hang-up that the owner missed while offline shows once they are back
   await button(vet.page, "Hang up").click();
   await expectAllReleased(vet.page);
   lab.setLoss("owner", {});
-  await expect(heading(owner.page, "Call ended")).toBeVisible();
+  await expect.poll(call.statuses).toEqual(["ended"]);
+  await expect(heading(owner.page, "The connection was lost")).toBeVisible();
   await expectAllReleased(owner.page);
 });
 

@@ -47,7 +47,11 @@ export function nextLinkHealth(health: LinkHealth, facts: LinkFacts): LinkHealth
   const { nowMs } = facts;
   if (facts.receiving) return health.kind === "up" ? health : { kind: "up" };
   const failsAtMs = nowMs + RECONNECT_DEADLINE_MS;
-  if (isTexting(facts)) return { kind: "reconnecting", lostAtMs: nowMs, failsAtMs };
+  if (isTexting(facts)) {
+    // The deadline keeps moving, in steps, as each change redraws the screen.
+    const isFresh = health.kind === "reconnecting" && nowMs - health.lostAtMs < SECOND_MS;
+    return isFresh ? health : { kind: "reconnecting", lostAtMs: nowMs, failsAtMs };
+  }
   // The server's word must be newer than the other side's silence, or our own outage would look like theirs.
   const isAlone = (sinceMs: number): boolean =>
     isReachable(facts.serverHeardAtMs, nowMs) &&
