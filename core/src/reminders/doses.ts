@@ -37,7 +37,7 @@ export function recordDatesFor({ from, to }: Days): Days {
 }
 
 /** The records, with those of a reminder that was joined to another counted as that other's. */
-export function joinedRecords({ reminders, records }: DoseHistory): DoseRecord[] {
+function joinedRecords({ reminders, records }: DoseHistory): DoseRecord[] {
   const joins = new Map(reminders.map(({ id, joinedTo }) => [id, joinedTo]));
   return records.map((record) => {
     const join = joins.get(record.reminderId);

@@ -18,7 +18,7 @@ export const REPEAT_KINDS = ["once", "daily", "weekly", "everyN", "everyNMonths"
 export const MAX_TIMES = 24;
 export const MAX_STEPS = 30;
 export const MAX_FOLLOW_UPS = 4;
-export const MAX_MIN_GAP_HOURS = 168;
+const MAX_MIN_GAP_HOURS = 168;
 
 export const DAYS_MESSAGE = "Enter a number of days from 1 to 365";
 export const MONTHS_MESSAGE = "Enter a number of months from 1 to 36";
@@ -26,7 +26,7 @@ const GAP_MESSAGE = `Enter a number of hours, up to ${MAX_MIN_GAP_HOURS}`;
 const QUANTITY_MESSAGE = "Enter how much is left";
 
 /** Names one of a reminder's times of day, and stays the same when that time is moved. */
-export const slotField = z.string().regex(/^[1-9]\d?$/, "Name a time of day by a number from 1 to 99");
+const slotField = z.string().regex(/^[1-9]\d?$/, "Name a time of day by a number from 1 to 99");
 export const FIRST_SLOT = "1";
 
 export const amountField = optional(textField(100));
@@ -53,8 +53,8 @@ export const stepSchema = z.object({
     .max(MAX_TIMES),
 });
 
-export const regimenSchema = z.array(stepSchema).min(1).max(MAX_STEPS, `Use at most ${MAX_STEPS} steps`);
-export const timesSchema = z.record(slotField, wallTimeField);
+const regimenSchema = z.array(stepSchema).min(1).max(MAX_STEPS, `Use at most ${MAX_STEPS} steps`);
+const timesSchema = z.record(slotField, wallTimeField);
 
 /** A whole course of one medicine or treatment, or an appointment. */
 export const reminderSchema = z.object({
@@ -133,7 +133,7 @@ export const flatReminderSchema = reminderSchema
   })
   .extend({ ...dateRuleShape, dose: amountField, time: wallTimeField });
 
-export const DOSE_STATES = ["later", "due", "missed", "given", "twice", "skipped", "paused", "untracked"] as const;
+const DOSE_STATES = ["later", "due", "missed", "given", "twice", "skipped", "paused", "untracked"] as const;
 
 /** A medicine over a range of days, for a vet. It names nobody. */
 export const medicineSummarySchema = reminderSchema
