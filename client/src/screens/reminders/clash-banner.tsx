@@ -15,6 +15,7 @@ import { byWhom, useNameOf } from "@/reminders/people";
 import { seenClashesPreference } from "@/reminders/preferences";
 import { currentStore, usePet, usePreference } from "@/store";
 import { Banner, Button, ErrorState, Text, useAttempt } from "@/ui";
+import { MissedByJoin } from "./missed-by-join";
 
 function Version({
   label,
@@ -73,8 +74,7 @@ function CrossedRegimens({ reminder, clash }: { reminder: Reminder; clash: Clash
   );
 }
 
-/** Says what became of edits that two people made to a course without seeing each other's. */
-export function ClashBanner({ reminder }: { reminder: Reminder }): ReactElement | null {
+function CrossedEdits({ reminder }: { reminder: Reminder }): ReactElement | null {
   const now = useNow();
   const clash = clashOf(reminder);
   if (clash) return <CrossedRegimens reminder={reminder} clash={clash} />;
@@ -87,5 +87,15 @@ export function ClashBanner({ reminder }: { reminder: Reminder }): ReactElement 
       message="Changes from two devices have met. Only one of the two doses is due until you correct the times."
       action={{ label: "Check the times", onPress: () => router.push(`/reminders/${reminder.id}/edit`) }}
     />
+  );
+}
+
+/** Says what became of edits that two people made to a course without seeing each other's. */
+export function ClashBanner({ reminder }: { reminder: Reminder }): ReactElement {
+  return (
+    <>
+      <CrossedEdits reminder={reminder} />
+      <MissedByJoin courseId={reminder.id} />
+    </>
   );
 }

@@ -1,3 +1,4 @@
+import { editRecord } from "@senior-pet-care/core";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import notifyKit from "react-native-notify-kit";
@@ -5,6 +6,7 @@ import { reminders } from "@/reminders/service";
 import { system } from "@/reminders/testing/jest-expo";
 import { startWithInsulin } from "@/reminders/testing/jest-scene";
 import { renderScreen } from "@/testing/render-screen";
+import { aReminder, testId, withAmount } from "../../../../core/src/reminders/testing/household";
 import { RemindersScreen } from "./reminders-screen";
 
 jest.mock("expo-linking", () => ({
@@ -68,3 +70,21 @@ if (Platform.OS === "android") {
     expect(notifyKit.openNotificationSettings).toHaveBeenCalled();
   });
 }
+
+test("shows a lower dose that was saved for a reminder while it was being joined", async () => {
+  const { store, insulin } = await startWithInsulin({ id: testId(2) });
+  await store.save("reminders", aReminder({ id: testId(1), timeZone: "UTC", time: "20:00" }));
+  const [before] = (await store.nextBatch("")).filter(({ key }) => key === insulin.id);
+  renderScreen(RemindersScreen);
+  const join = await screen.findByRole("button", { name: "Join them" });
+  await act(async () => fireEvent.press(join));
+  await waitFor(() => expect(screen.queryByText("Join them")).toBeNull());
+  expect(screen.queryByText(/not in use/)).toBeNull();
+
+  const author = { device: "other", userId: testId(3), nowMs: Date.now() + 1000 };
+  const lowered = editRecord(before!, { after: withAmount(insulin, "1 unit") }, author);
+  await act(() => store.applyPage("", { records: [lowered], receipt: 1, cursor: 1, more: false }));
+  expect(await screen.findByText(/It then read: 1 unit/)).toBeOnTheScreen();
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "I have checked it" })));
+  await waitFor(() => expect(screen.queryByText(/not in use/)).toBeNull());
+});
