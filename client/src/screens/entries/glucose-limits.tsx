@@ -17,14 +17,15 @@ const limitsForm = z
   });
 
 function LimitsDialog({ pet, unit, onClose }: { pet: Pet; unit: string; onClose: () => void }): ReactElement {
-  const saved = pet.glucoseLimits;
+  const [saved] = useState(pet.glucoseLimits);
   const { failure, attempt } = useAttempt();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(limitsForm),
     defaultValues: { unit: saved?.unit ?? unit, low: String(saved?.low ?? ""), high: String(saved?.high ?? "") },
   });
   async function save(limits: GlucoseLimits): Promise<void> {
-    await currentStore().save("pets", { id: pet.id, glucoseLimits: (limits.low ?? limits.high) ? limits : null });
+    const glucoseLimits = (limits.low ?? limits.high) ? limits : null;
+    await currentStore().save("pets", { id: pet.id, glucoseLimits }, { glucoseLimits: saved });
     onClose();
   }
   return (

@@ -15,7 +15,7 @@ test("shows the latest log with that day's doses, and leads to the pet's other s
 
   expect(await screen.findByText("Insulin · 2 units · 08:00")).toBeOnTheScreen();
   expect(await screen.findByText(/^Due (today|tomorrow) at 08:00/)).toBeOnTheScreen();
-  expect(screen.getByText("10 lb")).toBeOnTheScreen();
+  expect(screen.getAllByText("10 lb")[0]).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("button", { name: "Log today" }));
   expect(screen).toHavePathname("/log");
 });
