@@ -12,7 +12,7 @@ import { loadProfile, type ProfileFields } from "./profile";
 import { createReads, type Reads } from "./reads";
 import { createSharing, type SharedHouseholds } from "./sharing";
 
-export interface StoreDependencies extends Omit<EditDependencies, "deviceId"> {
+export interface StoreDependencies extends EditDependencies {
   driver: SqlDriver;
 }
 
@@ -43,13 +43,13 @@ export async function createStore({ driver, ...dependencies }: StoreDependencies
   try {
     await driver.exec(TUNING);
     await migrate(database, dependencies);
-    const deviceId = await claimFor(database, userId, newUuid);
+    await claimFor(database, userId, newUuid);
     const sharing = createSharing(database, now, newUuid);
     await sharing.endLapsedCare();
     return {
       ...sharing,
       ...createReads(database),
-      ...createEdits(database, { ...dependencies, deviceId }),
+      ...createEdits(database, dependencies),
       ...createOutbox(database),
       ...createInbox(database, now),
       ...createHouseholds(database, newUuid),

@@ -13,6 +13,7 @@ import {
   type StoredRecord,
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
+import { deviceName } from "./identity";
 import { enqueue } from "./outbox";
 import { editsText, findRecord, OWN_HOUSEHOLD, putRecord, type HeldRecord } from "./stored-records";
 
@@ -40,7 +41,6 @@ export interface Edits extends Editor {
 
 export interface EditDependencies {
   userId: string;
-  deviceId: string;
   now: () => number;
   newUuid: () => string;
 }
@@ -65,14 +65,14 @@ async function keep(tx: Transaction, held: HeldRecord, edited: StoredRecord): Pr
   await enqueue(tx, held);
 }
 
-export function createEdits({ write }: Database, { userId, deviceId, now, newUuid }: EditDependencies): Edits {
+export function createEdits({ write }: Database, { userId, now, newUuid }: EditDependencies): Edits {
   const editorIn = (tx: Transaction): Editor => ({
     async save(kind, draft, before) {
       const nowMs = now();
       const { id = kind === "profiles" ? userId : newUuid() } = draft as { id?: string };
       const after = { createdAt: new Date(nowMs).toISOString(), ...draft, id };
       const held = await openRecord(tx, addressOf(kind, after));
-      const edited = editRecord(held, { before, after }, { device: deviceId, userId, nowMs });
+      const edited = editRecord(held, { before, after }, { device: await deviceName(tx), userId, nowMs });
       await keep(tx, held, edited);
       return rowOf(edited)!;
     },

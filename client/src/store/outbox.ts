@@ -8,6 +8,7 @@ import {
   type StoredRecord,
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
+import { renameDevice } from "./identity";
 import {
   editsText,
   findRecord,
@@ -70,6 +71,7 @@ async function discardRefused(tx: Transaction, address: RecordAddress): Promise<
   const held = await findRecord(tx, address);
   if (!entry || !held) return;
   await dequeue(tx, address);
+  await renameDevice(tx);
   if (entry.serverEdits !== null) return putRecord(tx, { ...held, edits: parseEdits(entry.serverEdits) });
   await tx.run("DELETE FROM records WHERE kind = ? AND key = ?", [kind, key]);
   tx.touch(kind);

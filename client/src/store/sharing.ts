@@ -1,5 +1,6 @@
 import { rowOf, type AlertChoice, type HouseholdDetails, type RecordKind } from "@senior-pet-care/core";
 import type { Database, Sql, Transaction } from "./database";
+import { renameDevice } from "./identity";
 import { QUEUED, type QueuedRow } from "./outbox";
 import { OWN_HOUSEHOLD, selectRecords } from "./stored-records";
 
@@ -98,6 +99,7 @@ async function leave(tx: Transaction, household: Sharing, nowMs: number): Promis
   const kinds = await tx.all<{ kind: RecordKind }>("SELECT DISTINCT kind FROM records WHERE household = ?", [id]);
   for (const table of ["records", "outbox"]) await tx.run(`DELETE FROM ${table} WHERE household = ?`, [id]);
   await tx.run("DELETE FROM households WHERE id = ?", [id]);
+  await renameDevice(tx);
   tx.touch("households", "sync", ...kinds.map(({ kind }) => kind));
 }
 

@@ -139,3 +139,20 @@ it("a carer who joins ten years of history has today's doses after one page, as 
   expect(firstPages[1]).toEqual(firstPages[0]);
   expect(firstPages[0].doses.length).toBeLessThan(100);
 }, 120_000);
+
+it("a carer who comes back, and writes before their history has, keeps their old note and their new one", async () => {
+  const { home, carer, sitter } = await sharedWithCarer();
+  const longAgo = { date: "2025-01-01" };
+  await sitter.store.save("logs", logDraft(home.pet.id, { ...longAgo, note: "Limping" }));
+  await sitter.sync();
+  await carer.remove();
+  await sitter.sync();
+
+  await addCarer(server, home.owner, { carer });
+  sitter.exchange.askForHouseholds();
+  await sitter.exchange.pullPage();
+  expect(await sitter.store.log(home.pet.id, longAgo.date)).toBeNull();
+  await sitter.store.save("logs", logDraft(home.pet.id, { ...longAgo, note: "Sick" }));
+  await sitter.sync();
+  expect((await sitter.store.log(home.pet.id, longAgo.date))?.note?.split("\n\n").sort()).toEqual(["Limping", "Sick"]);
+});
