@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
 import { afterEach, beforeEach, expect, test } from "vitest";
 import { talkTimeMs } from "../../client/src/calls/wording";
 import { getConsultation } from "../../server/src/calls/consultations";
+import { announce } from "../../server/src/calls/events";
 import { startCluster } from "./cluster";
 import { createDice } from "./dice";
 import { createPeers } from "./modelled-peer";
@@ -107,4 +109,12 @@ test("a vet's iPhone has no connection before Accept, and the call connects all 
   await world.time.runUntil(iphone.app.session.accept({ id, mode: "video" }));
   await pass(3000);
   expect([iphone.view.link.health.kind, owner.view.link.health.kind]).toEqual(["up", "up"]);
+});
+
+test("the note of a carer's call, which is still going on, does not disturb the owner's own", async () => {
+  await connect();
+  const consultation = { ...owner.view.call.consultation, id: randomUUID(), callerId: randomUUID(), vetNote: "Rest" };
+  announce(world.cluster.context, { kind: "noted", consultation, toUserIds: [owner.user.id] });
+  await pass(3000);
+  expect(owner.view.call).toMatchObject({ phase: "live", consultation: { id } });
 });
