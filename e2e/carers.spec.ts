@@ -17,6 +17,8 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
   }
   const owner = await open.as(maria, { path: "/settings", clock: START });
   const carer = await open.as(anna, { path: "/pets", clock: START });
+  // The screens behind the one in front stay in the page.
+  const text = ({ page }: typeof owner, words: string | RegExp) => page.getByRole("main").getByText(words);
   const titlesShown = async ({ page }: typeof owner) => (await shownAlerts(page)).map(({ title }) => title);
   const give = ({ page }: typeof owner, title: string) =>
     doseRow(page, title)
@@ -34,11 +36,11 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await owner.page.getByLabel("Last day").fill("2026-06-17");
     await screenshot(owner.page, "carers-invite");
     await button(owner.page, "Send invitation").click();
-    await expect(owner.page.getByText("Invited, not yet accepted")).toBeVisible();
+    await expect(text(owner, "Invited, not yet accepted")).toBeVisible();
     await owner.page.getByRole("radio", { name: "Off" }).click();
-    await expect(owner.page.getByText("Nobody's phone alerts")).toBeVisible();
+    await expect(text(owner, "Nobody's phone alerts")).toBeVisible();
 
-    await expect(carer.page.getByText("Maria invites you to care for their pets")).toBeVisible();
+    await expect(text(carer, "Maria invites you to care for their pets")).toBeVisible();
     await screenshot(carer.page, "carers-invitation");
     await button(carer.page, "Accept").click();
     await expect(button(carer.page, /Biscuit.*Maria's pet/)).toBeVisible();
@@ -46,13 +48,14 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await expectAccessible(carer.page);
     await button(carer.page, "At each dose's time").click();
 
-    await expect(owner.page.getByText("Anna's phone alerts on time.")).toBeVisible();
-    await expect(owner.page.getByText("Nobody's phone alerts")).toHaveCount(0);
+    await expect(text(owner, "Anna's phone alerts on time.")).toBeVisible();
+    await expect(text(owner, "Nobody's phone alerts")).toHaveCount(0);
     await owner.page.getByRole("radio", { name: "On time" }).click();
+    await expect(owner.page.getByRole("radio", { name: "On time" })).toBeChecked();
     await screenshot(owner.page, "carers-owner");
     await expectAccessible(owner.page);
     await carer.goto("/carers");
-    await expect(carer.page.getByText("Maria's phone alerts on time.")).toBeVisible();
+    await expect(text(carer, "Maria's phone alerts on time.")).toBeVisible();
     await screenshot(carer.page, "carers-carer");
     for (const device of [owner, carer]) {
       await device.goto("/reminders");
@@ -64,12 +67,13 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await passTimeUntil("2026-06-10T08:02:00Z");
     await expect.poll(() => shownAlerts(owner.page)).toMatchObject([{ body: expect.stringContaining("check first") }]);
     await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Insulin"]);
-    await button(owner.page, /^Today/).click();
+    await owner.goto("/today");
+    await expect(text(owner, /up to date/i)).toBeVisible();
     await clickAlert(carer, "Biscuit (Maria's): Insulin");
-    await expect(carer.page.getByText(/Nobody has sent a record of this dose/)).toBeVisible();
+    await expect(text(carer, /Nobody has sent a record of this dose/)).toBeVisible();
     await screenshot(carer.page, "carers-checked");
     await give(carer, "Insulin");
-    await expect(doseRow(owner.page, "Insulin").getByText("Given by Anna, 08:02")).toBeVisible();
+    await expect(doseRow(owner.page, "Insulin")).toContainText("Given by Anna, 08:02");
     await expect.poll(() => titlesShown(owner)).toEqual([]);
   });
 
@@ -79,7 +83,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await give(owner, "Fluids");
     await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Fluids"]);
     await clickAlert(carer, "Biscuit (Maria's): Fluids");
-    await expect(carer.page.getByText("Could not check")).toBeVisible();
+    await expect(text(carer, "Could not check")).toBeVisible();
     await give(carer, "Fluids");
     await carer.context.setOffline(false);
     await expect(doseRow(owner.page, "Fluids")).toContainText(/Given twice/);
@@ -94,20 +98,20 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await owner.goto("/carers");
     await button(owner.page, "Remove").click();
     await owner.page.getByRole("dialog").getByRole("button", { name: "Remove" }).click();
-    await expect(owner.page.getByText(/Only you/)).toBeVisible();
+    await expect(text(owner, /Only you/)).toBeVisible();
     await carer.context.setOffline(false);
-    await expect(carer.page.getByText("You no longer care for Maria's pets")).toBeVisible();
-    await expect(carer.page.getByText(/Drops/)).toHaveCount(1);
+    await expect(text(carer, "You no longer care for Maria's pets")).toBeVisible();
+    await expect(text(carer, /Drops/)).toHaveCount(1);
     await runUntil(carer.page, "2026-06-10T08:30:00Z");
     await expect.poll(() => titlesShown(carer)).toEqual(["Alerts for Maria's pets have stopped"]);
     await carer.goto("/pets");
-    await expect(carer.page.getByText("Add your first pet")).toBeVisible();
-    await expect(carer.page.getByText(/This may not have reached Maria/)).toBeVisible();
+    await expect(text(carer, "Add your first pet")).toBeVisible();
+    await expect(text(carer, /This may not have reached Maria/)).toBeVisible();
     await screenshot(carer.page, "carers-removed");
 
     await owner.goto("/today");
-    await expect(doseRow(owner.page, "Insulin").getByText("Given by Anna, 08:02")).toBeVisible();
+    await expect(doseRow(owner.page, "Insulin")).toContainText("Given by Anna, 08:02");
     await anna.call("DELETE", "/account");
-    await expect(doseRow(owner.page, "Insulin").getByText("Given by Former carer, 08:02")).toBeVisible();
+    await expect(doseRow(owner.page, "Insulin")).toContainText("Given by Former carer, 08:02");
   });
 });
