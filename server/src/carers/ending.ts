@@ -37,7 +37,7 @@ export async function tellOfInvitations(context: Context, invitations: Invited[]
  * Ends the invitations that match, and any consultation that their carers have open about those pets. It runs inside
  * the caller's transaction, and returns what to call once that has committed.
  */
-export async function endCareIn(context: Context, db: Db, which: SQL | undefined): Promise<() => void> {
+async function endCareIn(context: Context, db: Db, which: SQL | undefined): Promise<() => void> {
   const ending = await db
     .select()
     .from(carers)
@@ -71,9 +71,16 @@ export async function endCare(context: Context, which: SQL | undefined): Promise
   announce();
 }
 
-/** Every invitation from or to a person. */
-export function concerns({ id, email }: { id: string; email: string }): SQL | undefined {
-  return or(eq(carers.ownerId, id), eq(carers.email, email));
+/** As `endCareIn`, for every invitation from or to someone whose account is being erased. */
+export async function eraseCare(context: Context, db: Db, user: { id: string; email: string }): Promise<() => void> {
+  const announce = await endCareIn(context, db, or(eq(carers.ownerId, user.id), eq(carers.email, user.email)));
+  await db.delete(alertChoices).where(eq(alertChoices.household, user.id));
+  // Households that they left long ago still show their name.
+  const knewThem = await peopleConcerned(db, await db.select().from(carers).where(eq(carers.carerId, user.id)));
+  return () => {
+    announce();
+    announceHouseholds(context, knewThem);
+  };
 }
 
 /** Records close to a carer by the clock alone. This ends the rest: their call, and their place in the household. */

@@ -3,10 +3,9 @@ import { ACCOUNT_CHANGED, type AccountChange } from "../account/authenticate";
 import { forgetAddress } from "../account/codes";
 import { recordErasure } from "../account/erasures";
 import { eraseConsultations } from "../calls/erasure";
-import { concerns, endCareIn } from "../carers/ending";
+import { eraseCare } from "../carers/ending";
 import type { Context } from "../context";
 import { users } from "../db/schema/accounts";
-import { alertChoices } from "../db/schema/carers";
 
 /** Removes the person in one transaction. Records, profile, device tokens and sign-ins cascade from the user's row. */
 export async function eraseAccount(context: Context, userId: string): Promise<void> {
@@ -16,8 +15,7 @@ export async function eraseAccount(context: Context, userId: string): Promise<vo
     // Also for an account that a restored backup lacks, so that its devices clear themselves.
     await recordErasure({ db }, userId);
     if (!user) return [];
-    const announce = [await endCareIn(context, db, concerns(user)), await eraseConsultations(context, db, user)];
-    await db.delete(alertChoices).where(eq(alertChoices.household, userId));
+    const announce = [await eraseCare(context, db, user), await eraseConsultations(context, db, user)];
     await db.delete(users).where(eq(users.id, userId));
     await forgetAddress({ ...context, db }, user.email);
     return announce;

@@ -51,8 +51,8 @@ export function InviteForm({ carer, onClose }: { carer?: Invitation; onClose: ()
       />
       {!carer && (
         <Text variant="caption">
-          They will see all your pets and their records, your name and address, and your clinics. They can record doses,
-          keep logs, edit reminders and call a vet. They cannot delete a pet or invite others.
+          They will see all your pets and their records, your name and e-mail address, and your clinics. They can record
+          doses, keep logs, edit reminders and call a vet. They cannot delete a pet or invite others.
         </Text>
       )}
       {formState.errors.root?.message && <ErrorState message={formState.errors.root.message} />}
