@@ -1,15 +1,7 @@
 import { calendarDaysBetween, isLiving, listInWords, upcomingDoses } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
-import {
-  ownerNameOf,
-  shownTimeZone,
-  useEndedCare,
-  usePets,
-  useReminders,
-  useSharing,
-  useToday,
-  type Sharing,
-} from "@/store";
+import { useNow } from "@/reminders";
+import { ownerNameOf, useEndedCare, usePets, useReminders, useSharing, useToday, type Sharing } from "@/store";
 import { Banner, Button, ErrorState, formatDate, useAttempt } from "@/ui";
 import { ALERT_OPTIONS, chooseAlerts } from "./alert-choice";
 import { alertGap } from "./alert-cover";
@@ -55,11 +47,11 @@ function LastDayNotice({ household }: { household: Sharing }): ReactElement | nu
 /** Warns the owner of courses for which nobody's phone alerts, now or from tomorrow. */
 function UnalertedCourses({ household }: { household: Sharing }): ReactElement | null {
   const today = useToday();
+  const now = useNow();
   const [pets, reminders] = [usePets().data ?? [], useReminders().data ?? []];
   const { failure, attempt } = useAttempt();
   const gap = alertGap(household);
   if (gap === null || (gap !== "none" && calendarDaysBetween(today, gap) > NOTICE_DAYS)) return null;
-  const now = { nowMs: Date.now(), deviceZone: shownTimeZone() };
   const courses = pets.flatMap((pet) =>
     reminders
       .filter((it) => it.petId === pet.id && !pet.sharedBy && isLiving(pet) && !upcomingDoses(it, now).next().done)
