@@ -22,7 +22,7 @@ export interface NewestQuery {
   petId: string;
   to: CalendarDate;
   count: number;
-  /** Runs of lower-case letters. A record whose stored text lacks one of them, in any case, is not even read. */
+  /** Runs of digits and lower-case letters. A record whose stored text lacks one of them, in any case, is not even read. */
   holding: string[];
 }
 
@@ -62,9 +62,11 @@ const LIVE_PETS = "SELECT key FROM records WHERE kind = 'pets' AND edits IS NOT 
 /** Some records are deleted, or not wanted. */
 const SPARE_ROWS = 3;
 
-/** A pattern for text that holds these letters. SQLite's own LIKE knows the case of English ones only. */
-function inAnyCase(letters: string): string {
-  return `*${[...letters].map((letter) => `[${letter}${letter.toUpperCase()}]`).join("")}*`;
+/** Matches stored text that holds these letters in any case. LIKE is far quicker, but knows only English ones. */
+function holds(letters: string): { condition: string; pattern: string } {
+  if (/^[a-z\d]+$/.test(letters)) return { condition: "AND edits LIKE ?", pattern: `%${letters}%` };
+  const cases = [...letters].map((letter) => `[${letter}${letter.toUpperCase()}]`);
+  return { condition: "AND edits GLOB ?", pattern: `*${cases.join("")}*` };
 }
 
 function petOf(record: HeldRecord<"pets"> | null): HeldPet | null {
@@ -103,11 +105,12 @@ export function createReads({ read }: Database): Reads {
     isWanted: (row: RowOf<Kind>) => boolean = () => true,
   ): Promise<RowOf<Kind>[]> {
     const [firstKey, lastKey] = keyRange(petId, { ...ALL_DAYS, to });
-    const query = `records WHERE kind = ? AND key >= ? AND key < ? ${"AND edits GLOB ? ".repeat(holding.length)}
+    const tests = holding.map(holds);
+    const query = `records WHERE kind = ? AND key >= ? AND key < ? ${tests.map((test) => test.condition).join(" ")}
       ORDER BY key DESC LIMIT ?`;
     const found: RowOf<Kind>[] = [];
     for (let before = lastKey, step = count + SPARE_ROWS; ; step *= 4) {
-      const records = await select<Kind>(query, [kind, firstKey, before, ...holding.map(inAnyCase), step]);
+      const records = await select<Kind>(query, [kind, firstKey, before, ...tests.map((test) => test.pattern), step]);
       found.push(...rowsOf(records).filter(isWanted));
       if (found.length >= count || records.length < step) return found.slice(0, count);
       before = records.at(-1)!.key;

@@ -1,4 +1,4 @@
-import { ENTRY_LABELS, type CalendarDate, type Consultation, type RowOf } from "@senior-pet-care/core";
+import { type CalendarDate, type Consultation, type RowOf } from "@senior-pet-care/core";
 import type { Store } from "@/store/create-store";
 import { newestFirst, timelineItem, type Source, type TimelineItem, type Viewer } from "./timeline-items";
 
@@ -24,15 +24,25 @@ export interface TimelinePage {
 const STORED_KINDS = ["logs", "entries", "doses"] as const;
 type StoredKind = (typeof STORED_KINDS)[number];
 
-/** The app's own words in an item, which the stored text of its record lacks. */
-const UNSTORED_WORDS: Record<StoredKind, string> = {
-  logs: "kg lb",
-  entries: `${Object.values(ENTRY_LABELS).join(" ")} a minute kg lb over above below the vet's limit`.toLowerCase(),
-  doses: "done",
-};
-
 // Phone keyboards curl an apostrophe, and computers do not.
 const plain = (text: string): string => text.normalize().toLowerCase().replaceAll("’", "'");
+
+/** Only what its record stores, so that the database can pass over the rest. */
+function searchedText({ source, title, details, note }: TimelineItem): string {
+  switch (source.kind) {
+    case "logs":
+      return [...source.row.medsGiven, note].join(" ");
+    case "entries":
+      return [title, source.row.type === "weight" ? "" : source.row.value, note].join(" ");
+    case "doses":
+      return [source.row.title, source.row.amount, source.row.status, note].join(" ");
+    case "calls":
+      return [title, ...details, note].join(" ");
+  }
+}
+
+/** The one word of an entry's label that is not its stored type. */
+const UNSTORED_WORD = "sleeping";
 
 /** Every word of a search must be in an item, in any case and any order. `calls` are the pet's. */
 export async function readTimeline(store: Store, calls: Consultation[], query: TimelineQuery): Promise<TimelinePage> {
@@ -41,21 +51,20 @@ export async function readTimeline(store: Store, calls: Consultation[], query: T
   const words = plain(query.search).split(/\s+/).filter(Boolean);
   const itemOf = <Kind extends StoredKind>(kind: Kind, row: RowOf<Kind>): TimelineItem =>
     timelineItem({ kind, row } as Source, query, reminders);
-  function isWanted({ source, title, details, note }: TimelineItem): boolean {
+  function isWanted(item: TimelineItem): boolean {
+    const { source, note } = item;
     // The entry itself stands for a reading that a reminder asked for.
     if (source.kind === "doses" && source.row.entryId) return false;
     if (filter === "notes" ? !note : filter !== "all" && filter !== source.kind) return false;
-    const text = plain([title, ...details, note].join(" "));
+    const text = plain(searchedText(item));
     return words.every((word) => text.includes(word));
   }
 
+  const runs = words.flatMap((word) => word.match(/[\p{L}\p{N}]+/gu) ?? []);
   const kinds = STORED_KINDS.filter((kind) => filter === "all" || filter === "notes" || filter === kind);
   const found = await Promise.all(
     kinds.map(async (kind) => {
-      // Numbers are stored unrounded and in other units, so only letters can narrow the read.
-      const holding = words
-        .flatMap((word) => word.match(/\p{L}+/gu) ?? [])
-        .filter((word) => !UNSTORED_WORDS[kind].includes(word));
+      const holding = runs.filter((run) => kind !== "entries" || !UNSTORED_WORD.includes(run));
       const rows = await store.newest(kind, { petId: pet.id, to, count: size, holding }, (row) =>
         isWanted(itemOf(kind, row)),
       );
