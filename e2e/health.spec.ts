@@ -168,7 +168,7 @@ test("a slip is asked about, and a log on the wrong pet is moved or deleted", as
   const logs = async () => (await pullRows(user)).logs.filter(({ date }) => date === TODAY);
 
   await page.getByLabel("Weight in kg").fill("420");
-  for (const _time of [1, 2]) {
+  for (let dose = 0; dose < 2; dose++) {
     await page.getByLabel("Other medication").fill("Gabapentin");
     await page.keyboard.press("Enter");
     await expect(page.getByLabel("Other medication")).toHaveValue("");

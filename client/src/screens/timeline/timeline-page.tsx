@@ -3,6 +3,7 @@ import { router, type Href } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { historyPreference } from "@/calls/notes/history";
+import { useMakersOf } from "@/reminders/people";
 import { usePreference, useStoreQuery, useToday } from "@/store";
 import {
   Button,
@@ -37,8 +38,9 @@ function lookOf({ source, date }: TimelineItem): { icon: IconName; href: Href } 
   }
 }
 
-function Row({ item }: { item: TimelineItem }): ReactElement {
-  const { title, details, time, note } = item;
+function Row({ item, makers }: { item: TimelineItem; makers: string | null }): ReactElement {
+  const { title, time, note } = item;
+  const details = makers ? [...item.details, `by ${makers}`] : item.details;
   const { icon, href } = lookOf(item);
   return (
     <Pressable
@@ -66,6 +68,7 @@ function Row({ item }: { item: TimelineItem }): ReactElement {
 /** One page of days, and below it the next, once that is asked for. */
 export function TimelinePage({ query, isFirst = false }: { query: TimelineQuery; isFirst?: boolean }): ReactElement {
   const today = useToday();
+  const makersOf = useMakersOf();
   const [history] = usePreference(historyPreference);
   const calls = history?.filter(({ petId }) => petId === query.pet.id) ?? [];
   const [showsEarlier, setShowsEarlier] = useState(false);
@@ -96,7 +99,7 @@ export function TimelinePage({ query, isFirst = false }: { query: TimelineQuery;
       {[...days].map(([date, items]) => (
         <Card key={date} flush eyebrow={formatDay(date, today)}>
           {items.map((item) => (
-            <Row key={item.source.row.id} item={item} />
+            <Row key={item.source.row.id} item={item} makers={makersOf(item.source.row)} />
           ))}
         </Card>
       ))}

@@ -2,6 +2,7 @@ import { LAST_DATE, type Pet } from "@senior-pet-care/core";
 import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { PetGate } from "@/screens/pet-profile/pet-gate";
+import { SyncLine } from "@/screens/sync-status/sync-line";
 import { shownTimeZone, useWeightUnit } from "@/store";
 import { Screen, SelectField, TextField } from "@/ui";
 import { StillFetching } from "../pet-shared/still-fetching";
@@ -27,6 +28,7 @@ function Timeline({ pet }: { pet: Pet }): ReactElement {
   const query = { pet, weightUnit, filter, search, deviceZone: shownTimeZone(), to: LAST_DATE, size: FIRST_PAGE_SIZE };
   return (
     <Screen title="Timeline" subtitle={pet.name} back={`/pets/${pet.id}`}>
+      <SyncLine />
       <View className="flex-row flex-wrap gap-3">
         <View className="shrink grow basis-32">
           <TextField
