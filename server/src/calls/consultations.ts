@@ -12,6 +12,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Db } from "../db/driver";
 import { builtOnce } from "../db/prepared";
 import { consultations } from "../db/schema/consultations";
+import { MAX_LIST_BYTES } from "../limits";
 
 const MOST_LISTED = 1000;
 
@@ -86,17 +87,28 @@ export function findConsultations(db: Db, ...conditions: (SQL | undefined)[]): P
 /** A vet's own record keeps the name of a pet that has since been deleted. */
 const vetView = { ...consultationView, petName: sql<string | null>`consultations.pet_name` };
 
-function findOwn(db: Db, party: Party, which: SQL | undefined, limit: number): Promise<Consultation[]> {
+function findOwn(db: Db, party: Party, which: SQL | undefined): Promise<Consultation[]> {
   return db
     .select(party.role === "vet" ? vetView : consultationView)
     .from(consultations)
     .where(and(isReadableBy(party), which))
-    .orderBy(desc(consultations.requestedAt))
-    .limit(limit);
+    .orderBy(desc(consultations.requestedAt));
+}
+
+/** What was written in a consultation, and an allowance for its other fields. */
+const LISTED_BYTES = sql`3000 + octet_length(
+  json_build_array(reason, vet_note, follow_up, note_versions, hand_back_reason)::text)`;
+
+/** Matches the newest of `which` that fit in one reply. */
+function fitsInList(which: SQL | undefined, limit: number): SQL {
+  return sql`${consultations.id} in (select id from (
+    select id, sum(${LISTED_BYTES}) over (order by requested_at desc rows unbounded preceding) as bytes
+    from consultations where ${which} order by requested_at desc limit ${limit}
+  ) newest where bytes <= ${MAX_LIST_BYTES})`;
 }
 
 export async function getConsultation(db: Db, party: Party, id: string): Promise<Consultation> {
-  const [found] = await findOwn(db, party, eq(consultations.id, id), 1);
+  const [found] = await findOwn(db, party, eq(consultations.id, id));
   if (!found) throw notFound();
   return found;
 }
@@ -131,11 +143,12 @@ function eitherCase(text: string): string {
 export function listConsultations(db: Db, party: Party, filter: ConsultationsFilter): Promise<Consultation[]> {
   const { petId, petName, from, before, unwritten, limit = MOST_LISTED } = filter;
   const which = and(
+    isReadableBy(party),
     petId ? eq(consultations.petId, petId) : undefined,
     petName ? sql`${consultations.petName} ~ ${eitherCase(petName)}` : undefined,
     from ? gte(consultations.requestedAt, from) : undefined,
     before ? lt(consultations.requestedAt, before) : undefined,
     unwritten ? awaitsNote : undefined,
   );
-  return findOwn(db, party, which, Math.min(limit, MOST_LISTED));
+  return findOwn(db, party, fitsInList(which, Math.min(limit, MOST_LISTED)));
 }

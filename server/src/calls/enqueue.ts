@@ -9,7 +9,7 @@ import { consultations } from "../db/schema/consultations";
 import { holdAccess, type Access } from "../records/access";
 import { consultationView, findConsultations, involves, type Party } from "./consultations";
 import { CANCELLED_WINDOW_MS, HAND_BACK_PRIORITY_MS, MAX_CANCELLED_REQUESTS } from "./limits";
-import { carriedCount, carryMessages } from "./messages";
+import { carriedCount, carryMessages, hasRoomForMessages } from "./messages";
 import { nextTurn } from "./queue";
 
 async function requireFewCancelled(db: Db, caller: Party, nowMs: number): Promise<void> {
@@ -45,7 +45,9 @@ export async function enqueue(
   const { ownerId, user: caller } = access;
   const nowMs = now();
   await requireFewCancelled(db, caller, nowMs);
-  const carried = carryOverFrom ? await carriedConsultation(db, caller, request.petId, carryOverFrom) : null;
+  // A full account carries nothing, but is never kept from a vet.
+  const mayCarry = carryOverFrom && (await hasRoomForMessages(db, ownerId));
+  const carried = mayCarry ? await carriedConsultation(db, caller, request.petId, carryOverFrom) : null;
   const handedBack = and(
     involves(caller),
     eq(consultations.petId, request.petId),

@@ -11,6 +11,8 @@ export const HAND_BACK_PRIORITY_MS = 30 * MINUTE_MS;
 export const MAX_MESSAGES_WHILE_WAITING = 20;
 export const MAX_MESSAGES_PER_SIDE = 300;
 export const MAX_CARRIED_MESSAGES = 200;
+/** Of all the messages about an owner's pets, carried copies included. Photos have their own limit. */
+export const MAX_MESSAGE_BYTES_PER_ACCOUNT = 16 * MIB;
 export const MAX_CORRECTIONS = 20;
 
 export const MAX_PHOTO_BYTES = 10 * MIB;

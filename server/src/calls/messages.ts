@@ -5,7 +5,13 @@ import type { Db } from "../db/driver";
 import { toInstant } from "../db/schema/columns";
 import { consultations } from "../db/schema/consultations";
 import { messages } from "../db/schema/messages";
-import { MAX_CARRIED_MESSAGES, MAX_MESSAGES_PER_SIDE, MAX_MESSAGES_WHILE_WAITING } from "./limits";
+import { RECORD_OVERHEAD_BYTES } from "../limits";
+import {
+  MAX_CARRIED_MESSAGES,
+  MAX_MESSAGE_BYTES_PER_ACCOUNT,
+  MAX_MESSAGES_PER_SIDE,
+  MAX_MESSAGES_WHILE_WAITING,
+} from "./limits";
 import { getConsultation, involves, notFound, type Party } from "./consultations";
 import { announce } from "./events";
 
@@ -84,16 +90,34 @@ export async function appendMessage(
   return message;
 }
 
+export async function hasRoomForMessages(db: Db, ownerId: string | null): Promise<boolean> {
+  const size = sql`${RECORD_OVERHEAD_BYTES}::int + coalesce(octet_length(${text}), 0)`;
+  const [kept] = await db
+    .select({ bytes: sql`coalesce(sum(${size}), 0)`.mapWith(Number) })
+    .from(messages)
+    .innerJoin(consultations, eq(consultations.id, consultationId))
+    .where(sql`${consultations.ownerId} = ${ownerId}`);
+  return kept!.bytes < MAX_MESSAGE_BYTES_PER_ACCOUNT;
+}
+
 export function sendText(context: Context, party: Party, to: string, body: MessageBody): Promise<Message> {
-  return appendMessage(context, party, { consultationId: to, id: body.id }, ({ isWaiting, sent }) => {
-    if (isWaiting && sent.texts >= MAX_MESSAGES_WHILE_WAITING) {
-      throw new Refusal("limit-reached", `Send at most ${MAX_MESSAGES_WHILE_WAITING} messages until a vet accepts.`);
-    }
-    if (sent.texts >= MAX_MESSAGES_PER_SIDE) {
-      throw new Refusal("limit-reached", `Send at most ${MAX_MESSAGES_PER_SIDE} messages in one consultation.`);
-    }
-    return { text: body.text };
-  });
+  return appendMessage(
+    context,
+    party,
+    { consultationId: to, id: body.id },
+    async ({ db, ownerId, isWaiting, sent }) => {
+      if (isWaiting && sent.texts >= MAX_MESSAGES_WHILE_WAITING) {
+        throw new Refusal("limit-reached", `Send at most ${MAX_MESSAGES_WHILE_WAITING} messages until a vet accepts.`);
+      }
+      if (sent.texts >= MAX_MESSAGES_PER_SIDE) {
+        throw new Refusal("limit-reached", `Send at most ${MAX_MESSAGES_PER_SIDE} messages in one consultation.`);
+      }
+      if (party.role === "owner" && !(await hasRoomForMessages(db, ownerId))) {
+        throw new Refusal("limit-reached", "This account has no room for more messages.");
+      }
+      return { text: body.text };
+    },
+  );
 }
 
 type Carried = Pick<Consultation, "id" | "messageCount">;

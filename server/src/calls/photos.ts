@@ -34,7 +34,7 @@ async function requireRoom({ db, ownerId, isWaiting, sent }: Thread, bytes: numb
 export async function sendPhoto(context: Context, owner: Party, key: PhotoKey, upload: unknown): Promise<Message> {
   // Decoding is costly, so a stranger is refused before it.
   await getConsultation(context.db, owner, key.consultationId);
-  const { jpeg, ...photo } = await cleanPhoto(upload);
+  const { jpeg, ...photo } = await cleanPhoto(upload, owner.id);
   return appendMessage(context, owner, key, async (thread) => {
     await requireRoom(thread, jpeg.length);
     return { photo, jpeg };

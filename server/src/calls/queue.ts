@@ -24,6 +24,9 @@ export interface WaitingRequest {
 const waitingQuery = builtOnce((db) => {
   const { id, reason, mode, requestedAt, urgentSigns, needsText, afterHandBack } = consultations;
   const { name: petName, species, birthDate, estimatedAgeYears, ageEstimatedOn, createdAt } = pets;
+  const place = sql`row_number() over (partition by ${isUrgent}
+    order by ${desc(afterHandBack)}, ${consultations.turn}, ${requestedAt}, ${id})`;
+  // The urgencies alternate, so that the limit cannot leave one of them out.
   return db
     .select({
       callerId: consultations.callerId,
@@ -34,14 +37,19 @@ const waitingQuery = builtOnce((db) => {
     .from(consultations)
     .innerJoin(pets, eq(pets.id, consultations.petId))
     .where(isWaiting)
-    .orderBy(desc(isUrgent), desc(afterHandBack), consultations.turn, requestedAt, id)
+    .orderBy(place)
     .limit(LONGEST_QUEUE)
     .prepare("waiting_requests");
 });
 
+export function hasUrgentSigns({ entry }: { entry: Pick<QueueEntry, "urgentSigns"> }): boolean {
+  return entry.urgentSigns.length > 0;
+}
+
 /** Urgent ones first; within each urgency, those that were handed back, and then each in its turn. */
 export async function waitingRequests({ db, now }: Pick<Context, "db" | "now">): Promise<WaitingRequest[]> {
   const rows = await waitingQuery(db).execute();
+  rows.sort((a, b) => Number(hasUrgentSigns(b)) - Number(hasUrgentSigns(a)));
   const today = toInstant(now()).slice(0, 10);
   return rows.map(({ entry, ageFacts, ...request }) => {
     const age = petAge(ageFacts, today);

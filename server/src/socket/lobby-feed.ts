@@ -1,12 +1,14 @@
 import type { ServerFrame, Stall } from "@senior-pet-care/core";
 import { onlineVets } from "../calls/lobby";
-import { type WaitingRequest, waitingRequests } from "../calls/queue";
+import { hasUrgentSigns, type WaitingRequest, waitingRequests } from "../calls/queue";
 import type { Context } from "../context";
 import { batched } from "../db/batched";
 import type { Connection } from "./connection";
 import type { Directory } from "./directory";
 
 const SHOWN_REQUESTS = 100;
+/** Nobody checks an urgent sign, so a flood of them must not hide every other request. */
+const PLACES_KEPT_FOR_OTHERS = 20;
 // Each change of the queue is a write to every vet. Pausing between rounds keeps a crowd of them from taking all the time.
 const PAUSE_PER_VET_MS = 0.1;
 const LONGEST_PAUSE_MS = 100;
@@ -57,7 +59,10 @@ export class LobbyFeed {
 }
 
 function queueFrame(waiting: WaitingRequest[]): ServerFrame {
-  return { type: "queue:update", requests: waiting.slice(0, SHOWN_REQUESTS).map(({ entry }) => entry) };
+  const others = waiting.filter((request) => !hasUrgentSigns(request));
+  const placesForUrgent = SHOWN_REQUESTS - Math.min(others.length, PLACES_KEPT_FOR_OTHERS);
+  const shown = [...waiting.filter(hasUrgentSigns).slice(0, placesForUrgent), ...others].slice(0, SHOWN_REQUESTS);
+  return { type: "queue:update", requests: shown.map(({ entry }) => entry) };
 }
 
 function stallOf(onlineVetIds: string[], passedBy: string[]): Stall | null {
