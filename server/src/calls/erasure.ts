@@ -3,6 +3,7 @@ import { eq, sql } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import type { Context } from "../context";
 import type { Db } from "../db/driver";
+import { vetProfiles } from "../db/schema/accounts";
 import { consultations } from "../db/schema/consultations";
 import { messages } from "../db/schema/messages";
 import { consultationView, isReadableBy, type Party } from "./consultations";
@@ -44,12 +45,18 @@ export async function eraseConsultations(context: Context, db: Db, party: Party)
   ];
   const ids = sql.param(cleared.map(({ id }) => id));
   await db.delete(messages).where(sql`${messages.consultationId} = any(${ids}::uuid[])`);
+  const withdrawn = await db
+    .select({ id: vetProfiles.userId })
+    .from(vetProfiles)
+    .where(eq(vetProfiles.verified, false));
   return () => {
     for (const consultation of cleared) {
       const { id, ownerId, vetId } = consultation;
+      // After a carer's deletion it still names the owner and the pet, which a withdrawn vet may not read.
+      const readers = ownerId && withdrawn.some((vet) => vet.id === vetId) ? [ownerId] : [ownerId, vetId];
       if (closed.some((each) => each.id === id)) announce(context, { kind: "moved", consultation });
       // Their devices may hold the reason, the pet's name, or a draft.
-      else announce(context, { kind: "noted", consultation, toUserIds: [ownerId, vetId] });
+      else announce(context, { kind: "noted", consultation, toUserIds: readers });
     }
   };
 }

@@ -92,3 +92,13 @@ it("a carer's deletion clears what they said, and leaves the owner the note", as
   expect(tables.messages).toEqual([]);
   expect(JSON.stringify(tables)).not.toContain("Anna");
 });
+
+it("a carer's deletion tells a withdrawn vet nothing of the call", async () => {
+  const { vet, owner, carer, path } = await carersCall();
+  await carer.call("POST", `${path}/end`);
+  await server.withdrawVet(vet.email);
+  await carer.call("DELETE", "/account");
+  await owner.socket.next("call:note");
+  await vet.socket.settle();
+  expect(vet.socket.frames.filter(({ type }) => type === "call:note")).toEqual([]);
+});

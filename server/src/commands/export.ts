@@ -6,8 +6,9 @@ const ROWS_PER_FETCH = 50;
 
 /** Credentials and the server's own bookkeeping, which say nothing of the person. */
 const WITHHELD = /hash$|token$|seat$|^room_name$|offer|^passed_by$/;
-/** The rest of a consultation belongs to its owner. */
+/** A carer is shown these and what they wrote. The rest of a consultation belongs to the pet's owner. */
 const SHOWN_TO_VET = /^(id|mode|status|end_reason|licence_.*|.*_at)$/;
+const WRITTEN_BY_CALLER = /^(caller_id|reason|urgent_signs|needs_text)$/;
 
 interface Table {
   name: string;
@@ -33,22 +34,28 @@ const TABLES = `select relname as name,
 function conditionFor(tables: Table[], name: string, account: Account): string {
   if (name === "users") return `id = ${pg.escapeLiteral(account.id)}`;
   const links = tables.find((table) => table.name === name)?.links ?? [];
+  // An invitation names its reader by address until they accept.
+  const invited = name === "carers" ? [`email = ${pg.escapeLiteral(account.email)}`] : [];
   return links
     .filter(({ to }) => to !== "consultations" || account.role === "owner")
     .flatMap(({ columns, to, keys }) => {
       const parents = conditionFor(tables, to, account);
       return parents ? `(${columns}) in (select ${keys} from ${to} where ${parents})` : [];
     })
+    .concat(invited)
     .join(" or ");
 }
 
-function columnsFor({ name, columns }: Table, { role }: Account): string[] {
+function columnsFor({ name, columns }: Table, { id, role }: Account): string[] {
   return columns
     .filter((column) => !WITHHELD.test(column.name))
     .filter((column) => name !== "consultations" || role === "owner" || SHOWN_TO_VET.test(column.name))
     .map((column) => {
       const quoted = pg.escapeIdentifier(column.name);
       if (column.isBinary) return `translate(encode(${quoted}, 'base64'), e'\\n', '') as ${quoted}`;
+      if (name === "consultations" && !SHOWN_TO_VET.test(column.name) && !WRITTEN_BY_CALLER.test(column.name)) {
+        return `case when owner_id = ${pg.escapeLiteral(id)} then ${quoted} end as ${quoted}`;
+      }
       return name === "records" && column.name === "edits" ? "edits::json" : quoted;
     });
 }

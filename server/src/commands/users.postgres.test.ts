@@ -1,6 +1,8 @@
 import { readdir, readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { addCarer } from "../carers/testing/add-carer";
+import { onlineVet, ownerWithPet } from "../calls/testing/scenes";
 import { openSocket } from "../socket/testing/test-socket";
 import { caller, queryPostgres, startPostgres, startTestServer } from "../testing";
 import { command } from "../testing/command";
@@ -75,6 +77,23 @@ describe("the commands for one person", () => {
       expect(text).toContain(`${word} ${mark}`);
     }
     expect(text).not.toMatch(new RegExp(`${other.mark}|push-|_hash`));
+  });
+
+  it("export holds what a carer asked and who invited them, and nothing that was then written for the owner", async () => {
+    const [vet, owner] = [await onlineVet(server), await ownerWithPet(server)];
+    const carer = await addCarer(server, owner);
+    const request = { petId: owner.pet.id, mode: "voice", reason: "The carer's worry" };
+    const path = `/consultations/${(await carer.call("POST", "/consultations", request)).body.id}`;
+    await vet.call("POST", `${path}/accept`);
+    await carer.remove();
+    await vet.call("POST", `${path}/note`, { vetNote: "For the owner alone" });
+    await owner.call("POST", "/carers", { email: carer.email });
+
+    const text = await exportOf(carer);
+    expect(text).not.toContain("For the owner alone");
+    expect(JSON.parse(text).consultations).toMatchObject([{ reason: "The carer's worry" }]);
+    expect(JSON.parse(text).carers).toHaveLength(2);
+    expect(await exportOf(owner)).toContain("For the owner alone");
   });
 
   it("export holds a vet's licence and calls, and nothing of their owners or pets", async () => {
