@@ -75,9 +75,9 @@ export function createMessenger(dependencies: MessengerDependencies): Messenger 
       outbox.confirm(frame.message);
       update(frame.message);
     } else if ("consultation" in frame) {
-      const { id, ownerId, messageCount } = frame.consultation;
-      if (ownerId !== null) return readIfBehind(id, messageCount);
-      // The owner has deleted their account.
+      const { id, callerId, messageCount } = frame.consultation;
+      if (callerId !== null) return readIfBehind(id, messageCount);
+      // Whoever asked has deleted their account.
       change(id, () => ({ ...EMPTY_THREAD, reading: "done" }));
       outbox.remove(({ consultationId }) => consultationId === id);
     }

@@ -3,7 +3,8 @@ import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from
 import { createApi } from "@/api/create-api";
 import { Unreachable } from "@/api/errors";
 import { createMemoryVault } from "@/api/token-vault";
-import { activeCall, clearScene } from "../../../../server/src/calls/testing/scenes";
+import { activeCall, clearScene, onlineVet, ownerWithPet } from "../../../../server/src/calls/testing/scenes";
+import { addCarer } from "../../../../server/src/carers/testing/add-carer";
 import { startTestServer } from "../../../../server/src/testing";
 import { TINY_PNG } from "../../../../server/src/testing/household";
 import { createMessenger } from "./create-messenger";
@@ -117,4 +118,17 @@ test("a message that is too late says so, and is gone with its thread", async ()
   desk.fireTimers();
   desk.unwatch();
   expect([send.mock.calls.length, desk.unsent(), desk.kept, desk.thread()]).toEqual([1, [], [], undefined]);
+});
+
+test("a carer's deletion empties the thread on the vet's device", async () => {
+  const [vet, owner] = [await onlineVet(server), await ownerWithPet(server)];
+  const carer = await addCarer(server, owner);
+  const { id } = (await carer.call("POST", "/consultations", { petId: owner.pet.id, mode: "voice" })).body;
+  await carer.call("POST", `/consultations/${id}/messages`, { id: randomUUID(), text: "The carer's words" });
+  await vet.call("POST", `/consultations/${id}/accept`);
+  const desk = await deviceOf(vet, id);
+  expect(desk.shown()).toEqual(["The carer's words"]);
+  await carer.call("DELETE", "/account");
+  desk.tell(await vet.socket.next("call:note"));
+  expect(desk.shown()).toEqual([]);
 });

@@ -104,9 +104,8 @@ export function followNotes(lobby: Lobby, store: Store): () => void {
     refresh.subscribe(() => {}),
     lobby.store.subscribe((now, before) => now.connected && !before.connected && void refresh.refetch()),
     lobby.onConsultation((consultation) => {
-      if (!belongsInHistory(consultation)) return;
       if (store.preference(historyPreference)) void keep(store, [consultation]);
-      else void refresh.refetch();
+      else if (belongsInHistory(consultation)) void refresh.refetch();
     }),
   ];
   return () => {

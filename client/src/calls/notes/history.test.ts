@@ -49,3 +49,9 @@ test("a correction and a referral are each news once, and a late list takes neit
   const late = { ...later, referredAt: null };
   expect(mergeHistory(history, [late, later], NOW_MS)).toEqual({ history, newNotes: [], newReferrals: [] });
 });
+
+test("an unanswered request goes once its messages have gone with their carer's account", () => {
+  const request = call("a", "2026-06-10", { status: "expired", acceptedAt: null, reason: "Worry", messageCount: 1 });
+  expect(mergeHistory([request], [{ ...request, reason: null, messageCount: 0 }], NOW_MS).history).toEqual([]);
+  expect(mergeHistory([request], [{ ...request, status: "requested" }], NOW_MS).history).toEqual([request]);
+});

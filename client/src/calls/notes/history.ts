@@ -35,7 +35,12 @@ export function mergeHistory(
   const byId = new Map(kept?.map((consultation) => [consultation.id, consultation]));
   const news = { notedAt: [] as Consultation[], referredAt: [] as Consultation[] };
   const stamps = ["notedAt", "referredAt"] as const;
-  for (const consultation of incoming.filter(belongsInHistory)) {
+  for (const consultation of incoming) {
+    if (!belongsInHistory(consultation)) {
+      // It may have been kept for its messages, which go with a carer's account.
+      if (!isOpen(consultation.status)) byId.delete(consultation.id);
+      continue;
+    }
     const known = byId.get(consultation.id);
     // A list that was slow on its way must not take back advice that arrived meanwhile.
     if (stamps.some((stamp) => (consultation[stamp] ?? "") < (known?.[stamp] ?? ""))) continue;
