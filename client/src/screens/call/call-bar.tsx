@@ -15,7 +15,7 @@ import { STALL_TITLES, useStall } from "@/calls/queue-stall";
 import { shownCall } from "@/calls/shown-call";
 import { describeWaiting, otherName, outcomeTitle, wasCutShort } from "@/calls/wording";
 import { currentStore, usePreference } from "@/store";
-import { formatTimer, Icon, IconButton, Text, useAnnouncement, type IconName } from "@/ui";
+import { formatTimer, Icon, IconButton, oncePerTap, Text, useAnnouncement, type IconName } from "@/ui";
 import { ClockText } from "../call-shared/clock-text";
 import { invitationTo } from "./joining";
 
@@ -101,10 +101,10 @@ export function CallBar(): ReactElement | null {
         <View className="w-full max-w-column flex-row items-center self-center">
           <Pressable
             role="button"
-            onPress={() => {
+            onPress={oncePerTap(() => {
               shownCall.setState({ wantsToJoin: joins });
               router.navigate(href);
-            }}
+            })}
             className={`min-h-[52px] flex-1 flex-row-reverse items-center gap-[8px] py-[6px] pl-[20px] web:focus-visible:-outline-offset-4 active:opacity-60 ${onDismiss ? "" : "pr-[20px]"}`}
           >
             {/* Reversed, so that a screen reader says the action first. */}

@@ -17,7 +17,7 @@ import { useMemo, useState, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { useDoseHistory, useNow } from "@/reminders";
 import { useToday } from "@/store";
-import { Card, ErrorState, formatDate, formatDay, IconButton, Text } from "@/ui";
+import { Card, ErrorState, formatDate, formatDay, IconButton, oncePerTap, Text } from "@/ui";
 import { DoseRow } from "../today/dose-row";
 import { describeStates, DoseMark, FIXED_TEXT, MarkLegend } from "./dose-marks";
 
@@ -39,7 +39,7 @@ function DayCell({ day, states, isChosen, onPress }: DayCellProps): ReactElement
       role="button"
       aria-label={`${formatDate(day)}: ${describeStates(states)}`}
       aria-current={isChosen ? "date" : undefined}
-      onPress={onPress}
+      onPress={oncePerTap(onPress)}
       style={COLUMN}
       className={`min-h-[52px] items-center gap-0.5 rounded-lg border-2 py-1 active:bg-pressed ${isChosen ? "border-teal" : "border-transparent"}`}
     >

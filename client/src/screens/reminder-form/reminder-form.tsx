@@ -115,7 +115,7 @@ export function ReminderForm({ title, pets, initialValues, existing }: ReminderF
           options={pets.map(({ id, name }) => ({ value: id, label: name }))}
         />
       )}
-      <SegmentedControl label="Type" options={TYPES} value={type} onChange={changeType} />
+      <SegmentedControl label="Type" options={TYPES} inPairs value={type} onChange={changeType} />
       {type === "reading" && <FormSelectField control={control} name="asksFor" label="Ask for" options={READINGS} />}
       <FormTextField control={control} name="title" label="Title" placeholder={`Like “${EXAMPLES[type]}”`} />
       {hasAlerts && <TimeFields control={control} />}

@@ -11,6 +11,7 @@ import {
   FormDateField,
   FormSelectField,
   FormTextField,
+  oncePerTap,
   SwitchRow,
   Text,
 } from "@/ui";
@@ -54,7 +55,7 @@ function Weekdays({ control, index }: StepProps): ReactElement {
                 role="checkbox"
                 aria-label={WEEKDAY_NAMES[day]}
                 aria-checked={isOn}
-                onPress={() => toggle(day)}
+                onPress={oncePerTap(() => toggle(day))}
                 className={`min-h-12 min-w-11 grow items-center justify-center rounded-lg border active:opacity-70 ${isOn ? "border-teal bg-teal" : "border-line-field bg-raised"}`}
               >
                 <Text variant="label" tone={isOn ? "page" : "secondary"}>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Keyboard, Pressable, View } from "react-native";
 import { IconButton } from "../button";
 import { Icon, type IconName } from "../icon";
+import { oncePerTap } from "../once-per-tap";
 import { Text } from "../text";
 import { fieldBox, FieldFrame, type FieldProps } from "./field-frame";
 
@@ -36,7 +37,7 @@ export function PickerButton({
             role="button"
             {...access}
             aria-valuetext={text ?? "Not set"}
-            onPress={open}
+            onPress={oncePerTap(open)}
             className={`${fieldBox(error)} flex-1 flex-row items-center gap-2 py-2.5 active:bg-pressed`}
           >
             <Text tone={text ? "main" : "muted"} className="flex-1">

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ReactElement } from "react";
 import { Platform, Pressable, View } from "react-native";
 import { Icon, type IconName } from "../icon";
+import { oncePerTap } from "../once-per-tap";
 import { Text } from "../text";
 import { FieldFrame, type FieldProps, type Option } from "./field-frame";
 
@@ -14,12 +15,15 @@ export interface SegmentedControlProps<Value> extends Omit<FieldProps<Value>, "v
   options: readonly Segment<Value>[];
   /** Only screen readers get the label. */
   hideLabel?: boolean;
+  /** Two to a row, for labels too long for one. */
+  inPairs?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
   value,
   options,
   onChange,
+  inPairs = false,
   ref,
   ...frame
 }: SegmentedControlProps<Value>): ReactElement {
@@ -46,8 +50,8 @@ export function SegmentedControl<Value extends string | number>({
                 aria-checked={isChosen}
                 // In a browser the group is one tab stop, and arrow keys move within it.
                 tabIndex={Platform.OS === "web" && option !== entry ? -1 : 0}
-                onPress={() => onChange(option.value)}
-                className={`min-h-12 min-w-[48px] max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
+                onPress={oncePerTap(() => onChange(option.value))}
+                className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${inPairs ? "min-w-[45%]" : "min-w-[48px]"} ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
               >
                 {option.icon && <Icon name={option.icon} tone={tone} />}
                 <Text variant="label" tone={tone} className="shrink text-center">
