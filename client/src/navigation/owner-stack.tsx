@@ -9,11 +9,10 @@ const TODAY_BUTTON = (
     role="button"
     aria-label="Open Today"
     onPress={oncePerTap(() => router.push("/today"))}
-    className="-mr-2 ml-1 min-h-12 min-w-[56px] items-center justify-center rounded-lg active:bg-pressed"
+    className="-mr-[8px] ml-auto min-h-[48px] min-w-[56px] px-[4px] items-center justify-center rounded-lg active:bg-pressed"
   >
     <Icon name="checkmark-done-outline" tone="teal" size={24} />
-    {/* It leaves the room to the title when text is enlarged. */}
-    <Text variant="caption" tone="teal" maxFontSizeMultiplier={1.1} style={{ fontSize: 14, lineHeight: 20 }}>
+    <Text variant="caption" tone="teal">
       Today
     </Text>
   </Pressable>

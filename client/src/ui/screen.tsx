@@ -1,6 +1,6 @@
 import { useFocusEffect, type Href } from "expo-router";
 import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
 import { goBack } from "./go-back";
@@ -29,7 +29,11 @@ export const HeaderShortcut = createContext<ReactNode>(null);
 
 const COLUMN = "w-full self-center px-5";
 
+/** From this text size, a phone's title needs the whole width. In a browser its basis grows with the text. */
+const FULL_WIDTH_TITLE_SCALE = 1.3;
+
 function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
+  const basis = useWindowDimensions().fontScale >= FULL_WIDTH_TITLE_SCALE ? "basis-full" : "basis-40";
   return (
     <View className="flex-row items-start gap-1">
       {Boolean(back) && (
@@ -40,16 +44,19 @@ function Header({ title, subtitle, back, action }: ScreenProps): ReactElement {
           className="-ml-3.5"
         />
       )}
-      <View className="flex-1 flex-row flex-wrap items-start justify-between gap-x-3 gap-y-2">
-        <View className="min-h-12 grow basis-32 gap-0.5 pt-[9px]">
-          <Text variant="headline" heading={1}>
-            {title}
-          </Text>
-          {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+      {/* With no room beside the title, the shortcut goes above it. Reversed rows also swap "end" for "start". */}
+      <View className="flex-1 flex-row flex-wrap-reverse items-end gap-x-2">
+        <View className={`shrink grow flex-row flex-wrap items-start justify-between gap-x-3 gap-y-2 ${basis}`}>
+          <View className="min-h-12 shrink grow basis-32 gap-0.5 pt-[9px]">
+            <Text variant="headline" heading={1}>
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+          </View>
+          {action}
         </View>
-        {action}
+        {use(HeaderShortcut)}
       </View>
-      {use(HeaderShortcut)}
     </View>
   );
 }
