@@ -3,5 +3,5 @@ import type { ReactElement } from "react";
 import { Button } from "@/ui";
 
 export function HistoryButton(): ReactElement {
-  return <Button label="History" icon="time-outline" variant="ghost" onPress={() => router.navigate("/history")} />;
+  return <Button label="History" variant="ghost" onPress={() => router.navigate("/history")} />;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { consultRequestBody, VET_LOG_DAYS, type CallMode, type Pet, type UrgentSign } from "@senior-pet-care/core";
+import { consultRequestBody, type CallMode, type Pet, type UrgentSign } from "@senior-pet-care/core";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
@@ -12,7 +12,7 @@ import { useCallStart } from "@/calls/use-call-start";
 import { useServerDown } from "@/calls/use-server-down";
 import { useOnline } from "@/platform/network";
 import type { Photo } from "@/platform/photos";
-import { Button, FormSegmentedControl, FormTextField, Icon, Screen, SwitchRow, Text } from "@/ui";
+import { Button, FormSegmentedControl, FormTextField, Screen, SwitchRow, Text } from "@/ui";
 import { EMERGENCY, ClinicAdvice } from "../call-shared/clinic-advice";
 import { PracticeButton } from "../call-shared/practice-button";
 import { StartProblemDialog } from "../call-shared/start-problem";
@@ -21,6 +21,7 @@ import { HistoryButton } from "./history-button";
 import { RequestPhotos } from "./request-photos";
 import { UrgentSigns } from "./urgent-signs";
 import { VetsOnline } from "./vets-online";
+import { WhatVetsSee } from "./what-vets-see";
 
 const requestSchema = consultRequestBody.pick({ petId: true, mode: true, reason: true });
 
@@ -101,7 +102,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
       // The next request starts at the top again, with the urgent signs.
       key={callCount}
       title="Talk to a vet"
-      subtitle="The vet gives advice, and may not be able to prescribe."
+      subtitle={`About ${pet.name}`}
       action={<HistoryButton />}
       footer={footer}
     >
@@ -123,7 +124,6 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
         multiline
         numberOfLines={3}
       />
-      <RequestPhotos photos={photos} setPhotos={setPhotos} />
       <FormSegmentedControl control={control} name="mode" label="Kind of call" hideLabel options={MODES} />
       <SwitchRow
         label="I need text"
@@ -131,14 +131,8 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
         value={needsText}
         onChange={setNeedsText}
       />
-      <View className="flex-row gap-2">
-        <Icon name="lock-closed-outline" size={18} />
-        <Text variant="caption" className="flex-1">
-          Vets on duty see {pet.name}'s name, species, age, urgent signs and your reason. The one who answers also reads
-          your messages and, only during the call, sees your photos, conditions, care plan, weight, medications, earlier
-          vets' notes and the last {VET_LOG_DAYS} days of logs.
-        </Text>
-      </View>
+      <RequestPhotos photos={photos} setPhotos={setPhotos} />
+      <WhatVetsSee petName={pet.name} />
       <StartProblemDialog problem={problem} onVoice={callByVoice} onDismiss={cancel} />
     </Screen>
   );
