@@ -75,6 +75,7 @@ test("two vets stand by with no media, and the call runs on the winner's connect
   await test.step("the connection log can be copied, and holds no address and nothing of the pet", async () => {
     await button(owner.page, "Minimise the call").click();
     await button(owner.page, "Settings").click();
+    await button(owner.page, /^Check this phone/).click();
     await button(owner.page, /^Copy the connection log/).click();
     await expect(owner.page.getByText("Copied.")).toBeVisible();
     const log = await owner.page.evaluate(() => navigator.clipboard.readText());

@@ -71,7 +71,7 @@ test("a year's record can be read, searched, printed and exported, offline", asy
   await button(page, "Back").click();
 
   await button(page, /^Report/).click();
-  await page.getByRole("radio", { name: "365 days" }).click();
+  await page.getByRole("radio", { name: "1 year" }).click();
   await screenshot(page, "health-report");
   expect(await downloaded(page, /CSV/)).toContain("2026-06-09,08:00,dose,Insulin,2.5 units,,given,");
   await button(page, /^Print/).click();

@@ -60,14 +60,16 @@ function PetCards(): ReactElement {
 export function PetListScreen(): ReactElement {
   const hasOwnButton = usePets().data?.length === 0;
   const isAwaitingFirstPull = useIsAwaitingFirstPull();
-  const action = <Button label="Add pet" icon="add" variant="outline" onPress={addPet} />;
   return (
-    <Screen title="Pets" action={(!hasOwnButton || isAwaitingFirstPull) && action}>
+    <Screen title="Pets">
       <SyncLine />
       <RefusedChanges />
       <InvitationBanners most={1} />
       <CareNotices />
       <PetCards />
+      {(!hasOwnButton || isAwaitingFirstPull) && (
+        <Button label="Add pet" icon="add" variant="outline" onPress={addPet} />
+      )}
     </Screen>
   );
 }

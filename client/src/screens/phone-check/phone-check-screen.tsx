@@ -7,6 +7,7 @@ import { useCall } from "@/calls/hooks";
 import { hasOpenCall } from "@/calls/shown-call";
 import { Button, Card, ErrorState, LoadingState, Screen, Text, useAttempt } from "@/ui";
 import { startAlertTrial } from "./alert-trial";
+import { ConnectionLogRow } from "./connection-log-row";
 import { reportText, type Finding } from "./finding";
 import { FindingRow } from "./finding-row";
 import { useCallTrial, useDeviceFindings } from "./use-findings";
@@ -104,6 +105,9 @@ export function PhoneCheckScreen(): ReactElement {
             />
           </Group>
           <Group title="Time" findings={device.time} />
+          <Card flush>
+            <ConnectionLogRow />
+          </Card>
         </>
       ) : (
         <LoadingState label="Checking…" />

@@ -9,7 +9,10 @@ import { Button, Card, ErrorState, Screen, SegmentedControl, Text, type ButtonPr
 import { StillFetching } from "../pet-shared/still-fetching";
 import { handOverReport, type ReportForm } from "./hand-over";
 
-const RANGES = [30, 90, YEAR_DAYS].map((days) => ({ value: days, label: `${days} days` }));
+const RANGES = [30, 90, YEAR_DAYS].map((days) => ({
+  value: days,
+  label: days === YEAR_DAYS ? "1 year" : `${days} days`,
+}));
 
 const FORMS: (Omit<ButtonProps, "onPress"> & { form: ReportForm })[] =
   Platform.OS === "web"

@@ -6,7 +6,6 @@ import { Card, ListRow, Screen } from "@/ui";
 import { CallStandIns } from "../call-stand-ins/call-stand-ins";
 import { PrivacyLink } from "../privacy/privacy-link";
 import { ExportRow } from "../report/export-row";
-import { ConnectionLogRow } from "./connection-log-row";
 import { DeleteAccountRow } from "./delete-account-row";
 import { NotificationsCard } from "./notifications-card";
 import { OwnerDetails } from "./owner-details";
@@ -26,33 +25,30 @@ export function SettingsScreen(): ReactElement | null {
           <ListRow icon="medkit-outline" label={user.displayName} hint="Owners see this name. The service sets it." />
         )}
       </Card>
-      {user.role === "owner" && (
-        <Card flush>
+      <Card flush>
+        {user.role === "owner" && (
           <ListRow
             icon="people-outline"
             label="Carers"
             hint="Share the care of your pets, and choose whose phone alerts."
             onPress={() => router.push("/carers")}
           />
-        </Card>
-      )}
-      <NotificationsCard role={user.role} />
-      <Card flush>
+        )}
         <ListRow
           icon="phone-portrait-outline"
           label="Check this phone"
           hint="Tests alerts, the microphone, the camera and the connection."
           onPress={() => router.push("/check")}
         />
-        <ConnectionLogRow />
       </Card>
+      <NotificationsCard role={user.role} />
       <UnitsCard />
-      <CallStandIns />
       <Card flush eyebrow="Account">
         {user.role === "owner" && <ExportRow email={email} />}
         <SignOutRow role={user.role} />
         <DeleteAccountRow role={user.role} />
       </Card>
+      <CallStandIns />
       <PrivacyLink />
     </Screen>
   );

@@ -33,10 +33,9 @@ function DoseLine({ dose, petName }: { dose: Dose; petName: string }): ReactElem
         <Icon name={status.icon} tone={status.tone} size={24} />
         <View className="shrink grow basis-28">
           <Text variant="label">{`${petName}: ${dose.title}`}</Text>
-          {details.length > 0 && (
-            <Text variant="caption" tone="main">
-              {details.join(" · ")}
-            </Text>
+          {details.length > 0 && <Text>{details.join(" · ")}</Text>}
+          {state !== "later" && Boolean(dose.reminder?.instructions) && (
+            <Text variant="caption">{dose.reminder?.instructions}</Text>
           )}
           <Text variant="caption" tone={status.tone} role="status">
             {record ? describeRecord(dose, record, now, nameOf) : `${when} · ${status.label}`}
