@@ -111,6 +111,8 @@ export function deleteRecord<Kind extends RecordKind>(record: StoredRecord<Kind>
   return deletion === "final" ? mergeRecords(null, { ...record, edits: null }) : emptied(record);
 }
 
+/** Stands for the device of every whole-row `PUT`. */
+const PUT = "put";
 const FUTURE_STAMPS_KEPT = 16;
 
 /**
@@ -127,20 +129,24 @@ export function overwriteRecord<Kind extends RecordKind>(
   const known = [...new Set(edits.flatMap((edit) => edit.futureStamps ?? []))];
   if (known.includes(stamp)) return record;
 
-  const exists = rowOf(record) !== null;
+  if (edits.some(({ device, at }) => device === PUT && at >= stamp)) return record;
+
+  const current: Values | null = rowOf(record);
   const setLater = new Set(edits.filter(({ at }) => at >= stamp).flatMap(fieldsSetBy));
   const changes = [...fieldsOf(record.kind).values()]
-    .filter(({ name, rule }) => name in row && !setLater.has(name) && !(exists && rule === first))
+    .filter(({ name, rule }) => name in row && !setLater.has(name) && !(current && rule === first))
     .map((field) => ({
       field,
       before: undefined,
       after: parseField(field.name, field.schema, (row as Values)[field.name]),
-    }));
+    }))
+    // A client that keeps sending one row must not fill its history.
+    .filter(({ field, after }) => !(field.rule.keepsHistory && isSameValue(after, current?.[field.name])));
   const futureStamps = (stamp > nowMs ? [...known, stamp] : known).slice(-FUTURE_STAMPS_KEPT);
   return addEdit(
     record,
     changes,
-    { device: "put", userId, nowMs },
+    { device: PUT, userId, nowMs },
     {
       at: stamp > nowMs ? Math.max(nowMs, ...edits.map(({ at }) => at)) : stamp,
       ...(futureStamps.length > 0 && { futureStamps }),

@@ -115,6 +115,20 @@ it("a whole row replaces both notes and the list, in its own order", () => {
   expect(rowOf(overwriteRecord(both, row, on("server", "11:00")))).toMatchObject(row);
 });
 
+it("a whole row that is sent again and again adds nothing to a history, and still beats an older one", () => {
+  const regimen = [{ repeat: "daily", startDate: "2026-01-01", doses: [{ slot: "1", amount: "2 units" }] }];
+  const put = (record, title, time) =>
+    overwriteRecord(
+      record,
+      { type: "medication", title, regimen, times: { 1: "08:00" }, updatedAt: `2026-03-10T${time}:00Z` },
+      on("server", "23:00"),
+    );
+  let record = { ...addressOf("reminders", { id: ID, petId: ID }), edits: [] };
+  for (const time of ["08:00", "09:00", "10:00", "11:00"]) record = put(record, "Insulin", time);
+  expect(record.edits).toHaveLength(2);
+  expect(rowOf(put(record, "Older", "10:30")).title).toBe("Insulin");
+});
+
 it("an unsent row of version 1 changes only what its device changed", () => {
   const old = { ...DAY, ...SCORES, medsGiven: ["Oil", "Pill"], weightKg: null, note: null };
   const row = (time, fields) => ({ ...old, ...fields, updatedAt: `2026-03-10T${time}:00.000Z` });
