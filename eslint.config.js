@@ -82,6 +82,21 @@ export default defineConfig(
     rules: { "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }] },
   },
   {
+    files: ["{core,client,server}/src/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    extends: [typescript.configs.recommendedTypeCheckedOnly],
+    rules: {
+      // An interface may ask for a promise that one of its implementations has no need to wait for.
+      "@typescript-eslint/require-await": "off",
+      // Services are objects of closures, whose functions are meant to be passed on alone.
+      "@typescript-eslint/unbound-method": "off",
+      // A cast to `Href` is needed only once `expo start` has written the routes' types.
+      "@typescript-eslint/no-unnecessary-type-assertion": "off",
+      "@typescript-eslint/no-misused-promises": ["error", { checksVoidReturn: false }],
+    },
+  },
+  {
     files: ["{core,client,server}/src/**"],
     ignores: TESTS,
     plugins: { boundaries, "import-x": importX },

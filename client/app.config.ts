@@ -29,7 +29,7 @@ const config: ExpoConfig = {
   name: "Senior Pet Care",
   slug: "senior-pet-care",
   scheme: "seniorpetcare",
-  version: "0.1.0",
+  version: "0.2.0",
   orientation: "portrait",
   userInterfaceStyle: "dark",
   backgroundColor: colors.page,

@@ -16,5 +16,7 @@ export function isLoopback(host: string): boolean {
 export function subscriberOf(ip: string): string {
   const address = parseAddress(ip);
   if (!(address instanceof ipaddr.IPv6)) return String(address ?? ip);
-  return ipaddr.IPv6.networkAddressFromCIDR(`${new ipaddr.IPv6(address.parts)}/${SUBSCRIBER_PREFIX_BITS}`).toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(
+    `${new ipaddr.IPv6(address.parts).toString()}/${SUBSCRIBER_PREFIX_BITS}`,
+  ).toString();
 }

@@ -19,7 +19,7 @@ function describeError(error: unknown): LoggedError {
   const isSafe =
     code === undefined
       ? error instanceof TypeError || error instanceof OperatorError
-      : CODES_WITH_SAFE_MESSAGES.test(String(code));
+      : typeof code === "string" && CODES_WITH_SAFE_MESSAGES.test(code);
   const stack = error.stack ?? "";
   const messageAt = stack.indexOf(error.message);
   return {

@@ -87,7 +87,10 @@ export function createApi({ serverUrl, vault }: { serverUrl: string; vault: Toke
 
   async function sendSignedIn(config: InternalAxiosRequestConfig, signal: AbortSignal): Promise<AxiosResponse> {
     const owner = session;
-    const { method, url, params, data, responseType, onUploadProgress } = config;
+    const { method, url, params, data, responseType, onUploadProgress } = config as Omit<
+      typeof config,
+      "params" | "data"
+    > & { params?: unknown; data?: unknown };
     const request = { method, url, params, data, responseType, onUploadProgress, signal };
     const type = ArrayBuffer.isView(data) && { "Content-Type": "application/octet-stream" };
     const send = (token: string): Promise<AxiosResponse> =>

@@ -17,7 +17,7 @@ export class TimedOut extends Unreachable {
 /** A request that asked for bytes gets its refusal as bytes too. */
 function bodyOf({ data, config, headers }: AxiosResponse): unknown {
   const isUndecoded = config.responseType === "arraybuffer" && String(headers["content-type"]).includes("json");
-  return isUndecoded ? JSON.parse(new TextDecoder().decode(data)) : data;
+  return isUndecoded ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
 }
 
 /** Only our server's own 4xx is a refusal. A proxy's or a captive portal's page decides nothing. */

@@ -7,6 +7,6 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 export function watchNetwork(report: (network: string | null) => void): void {
   NetInfo.addEventListener(({ isConnected, type, details }) => {
     const address = details && "ipAddress" in details ? details.ipAddress : "";
-    report(isConnected === false ? null : `${type} ${address}`);
+    report(isConnected === false ? null : `${type} ${String(address)}`);
   });
 }

@@ -37,7 +37,7 @@ export async function readHousehold(store: Store, today: CalendarDate): Promise<
   const [pets, reminders] = [everyPet.filter(isLiving), all.filter(({ petDiedOn }) => !petDiedOn)];
   const to = addCalendarDays(recordDatesFor(days).from, -1);
   const earlier = await Promise.all(
-    pets.map(({ id: petId }) => {
+    pets.map(async ({ id: petId }) => {
       const [from] = reminders
         .flatMap((it) => (it.petId === petId && it.stock && !it.deleted ? stockRecordsFrom(it.stock) : []))
         .sort();

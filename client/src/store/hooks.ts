@@ -47,10 +47,6 @@ export function useDoses(range: DayRange): UseQueryResult<RowOf<"doses">[]> {
   return useStoreQuery(["doses"], ["doses", range], (store) => store.doses(range));
 }
 
-export function useUnsentCount(): number {
-  return useStoreQuery(["sync"], ["unsent"], (store) => store.unsentCount()).data ?? 0;
-}
-
 export function usePreference<Value>(preference: Preference<Value>): [Value, (value: Value) => Promise<void>] {
   const texts = useStore(storeState, (state) => (state.status === "open" ? state.store.preferenceTexts : null));
   const subscribe = useCallback((notify: () => void) => texts?.subscribe(notify) ?? (() => undefined), [texts]);

@@ -33,7 +33,7 @@ async function holdBack(event: PopStateEvent): Promise<void> {
   const mayLeave = await screen.mayLeave();
   // Back was pressed again meanwhile, and the newer question decides.
   if (location.href !== wanted) return;
-  if (mayLeave) window.dispatchEvent(new PopStateEvent("popstate", { state: event.state }));
+  if (mayLeave) window.dispatchEvent(new PopStateEvent("popstate", { state: event.state as unknown }));
   else history.pushState(screen.entry, "", screen.url);
 }
 

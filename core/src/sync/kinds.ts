@@ -120,7 +120,7 @@ export type RecordKind = keyof Kinds;
 export const RECORD_KINDS = Object.keys(KINDS) as RecordKind[];
 
 export function entryOf(kind: RecordKind): KindEntry<z.ZodObject, string> {
-  return KINDS[kind] as KindEntry<z.ZodObject, string>;
+  return KINDS[kind];
 }
 
 type Fields<Kind extends RecordKind> = z.output<Kinds[Kind]["schema"]>;

@@ -38,7 +38,7 @@ export const history = { ...latest, keepsHistory: true } as const;
 /** As `history`, for an object whose keys change separately. A revision holds only the keys that it set. */
 export const historyByKey = {
   keepsHistory: true,
-  read: (changes) => Object.assign({}, ...changes),
+  read: (changes) => Object.assign({}, ...changes) as object,
   write: ({ before = {}, after }) =>
     Object.fromEntries(
       Object.entries(after as object).filter(

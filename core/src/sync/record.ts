@@ -1,3 +1,4 @@
+import type { z } from "zod";
 import type { Edit, Revision } from "../schemas/edits";
 import { fieldsOf, parseField } from "./fields";
 import { entryOf, type RecordKind, type RowOf } from "./kinds";
@@ -19,7 +20,7 @@ export interface StoredRecord<Kind extends RecordKind = RecordKind> extends Reco
 export function addressOf<Kind extends RecordKind>(kind: Kind, row: object): RecordAddress<Kind> {
   const { schema, key, parent } = entryOf(kind);
   const checked = (name: string): string =>
-    parseField(name, schema.shape[name], (row as Record<string, unknown>)[name]) as string;
+    parseField(name, schema.shape[name] as z.ZodType, (row as Record<string, unknown>)[name]) as string;
   const joined = key.map(checked).join("/");
   return { kind, key: joined, petId: kind === "pets" ? joined : parent === "pets" ? checked("petId") : null };
 }

@@ -10,6 +10,9 @@ import type { StoredRecord } from "./record";
 export type Version1Kind = "pets" | "reminders" | "logs" | "doses";
 export type Version1Row = Record<string, unknown> & { updatedAt: string };
 
+/** Each kind has only some of these. */
+type Fields = Record<string, unknown> & Record<"id" | "petId" | "date" | "reminderId" | "label", string>;
+
 type Converted = Pick<StoredRecord, "key" | "petId"> & Pick<Edit, "values" | "replaced">;
 
 /** Items are named by their text, so that two versions of one log agree on which items they share. */
@@ -28,30 +31,30 @@ function labelParts(label: string): { title: string; amount: string | null; time
   return { title, amount, time };
 }
 
-const CONVERSIONS: Record<Version1Kind, (row: Record<string, unknown>) => Converted> = {
-  pets: ({ id, ...values }) => ({ key: `${id}`, petId: `${id}`, values }),
+const CONVERSIONS: Record<Version1Kind, (row: Fields) => Converted> = {
+  pets: ({ id, ...values }) => ({ key: id, petId: id, values }),
   // Each becomes a course of one step and one time. None is joined to another: only its owner can know.
   reminders({ id, petId, dose, time, repeat, weekdays, intervalDays, startDate, endDate, ...values }) {
     const rule = { repeat, weekdays, intervalDays, intervalMonths: null, minGapHours: null, startDate, endDate };
     const regimen = [{ ...rule, doses: [{ slot: FIRST_SLOT, amount: dose }] }];
-    return { key: `${id}`, petId: `${petId}`, values: { ...values, regimen, times: { [FIRST_SLOT]: time } } };
+    return { key: id, petId, values: { ...values, regimen, times: { [FIRST_SLOT]: time } } };
   },
   logs: ({ petId, date, medsGiven, ...values }) => ({
     key: `${petId}/${date}`,
-    petId: `${petId}`,
+    petId,
     values: { ...values, medsGiven: listItems(medsGiven as string[]) },
   }),
   // A dose had one record, which takes its reminder's id. One that was undone reads as removed.
   doses({ petId, date, reminderId, status, at, label }) {
-    const address = { key: `${petId}/${date}/${reminderId}`, petId: `${petId}` };
-    const values = { reminderId, slot: FIRST_SLOT, status, at, ...labelParts(`${label}`) };
+    const address = { key: `${petId}/${date}/${reminderId}`, petId };
+    const values = { reminderId, slot: FIRST_SLOT, status, at, ...labelParts(label) };
     return status === "unrecorded" ? { ...address, values: {}, replaced: Object.keys(values) } : { ...address, values };
   },
 };
 
 /** A row that the server has. All such edits count as one device's, so a newer version of a row replaces an older. */
 export function fromVersion1(kind: Version1Kind, { updatedAt, ...row }: Version1Row): StoredRecord {
-  const { key, petId, ...fields } = CONVERSIONS[kind](row);
+  const { key, petId, ...fields } = CONVERSIONS[kind](row as Fields);
   const at = Date.parse(updatedAt);
   return mergeRecords(null, { kind, key, petId, edits: [{ device: "v1", count: at, at, by: null, ...fields }] });
 }

@@ -27,7 +27,7 @@ export function startTool(program: string, args: string[], databaseUrl?: string)
     const closed = once(child, "close").catch(({ code }: NodeJS.ErrnoException) => {
       throw new OperatorError(`Cannot run ${program} (${code}). Install PostgreSQL's client programs.`);
     });
-    const [[status], complaint] = await Promise.all([closed, readText(child.stderr)]);
+    const [[status], complaint] = await Promise.all([closed as Promise<[number | null]>, readText(child.stderr)]);
     if (status !== 0) throw new OperatorError(`${program} failed:\n${complaint.trim()}`);
   }
   return { input: child.stdin, output: child.stdout, finished: finish() };

@@ -44,7 +44,7 @@ function readArguments(args: string[]): { values: Options; positionals: string[]
 function dispatch(args: string[], env: Environment): string | Promise<string | void> {
   const { values: options, positionals } = readArguments(args);
   if (options.help) return USAGE;
-  if (options.version) return JSON.parse(readFileSync(MANIFEST_FILE, "utf8")).version;
+  if (options.version) return (JSON.parse(readFileSync(MANIFEST_FILE, "utf8")) as { version: string }).version;
 
   const words = positionals.length > 0 ? positionals : ["serve"];
   const command = COMMANDS.find(({ name }) => name.split(" ").every((word, index) => word === words[index]));

@@ -41,7 +41,7 @@ async function copy(run: ScriptRunner, query: string, convert: (columns: Columns
 function version1Row(columns: Columns): Version1Row {
   const fields = Object.entries(columns).map(([name, value]) => [
     name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase()),
-    /(^|_)at$/.test(name) && value !== null ? new Date(String(value)).toISOString() : value,
+    /(^|_)at$/.test(name) && typeof value === "string" ? new Date(value).toISOString() : value,
   ]);
   return Object.fromEntries(fields) as Version1Row;
 }

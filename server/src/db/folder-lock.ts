@@ -16,7 +16,7 @@ const RETRY_MS = 250;
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const unusable = (error: NodeJS.ErrnoException): OperatorError =>
     new OperatorError(`Cannot write to ${folder} (${error.code}). Set DATA_DIR to a folder that you can write to.`);
-  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error) => Promise.reject(unusable(error)));
+  await mkdir(folder, { recursive: true, mode: 0o700 }).catch((error: Error) => Promise.reject(unusable(error)));
   const lockfilePath = join(folder, "lock");
   let firstBeatMs: number | undefined;
   for (;;) {

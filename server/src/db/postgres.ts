@@ -70,7 +70,9 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
       await client.connect();
       try {
         await client.query(`${FORMATS}; begin`);
-        const result = await work(async (script) => [await client.query(script)].flat().at(-1)?.rows ?? []);
+        const result = await work(
+          async (script) => [await client.query<Record<string, unknown>>(script)].flat().at(-1)?.rows ?? [],
+        );
         await client.query("commit");
         return result;
       } finally {

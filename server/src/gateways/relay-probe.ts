@@ -59,7 +59,7 @@ function decode(message: Buffer): Map<number, Buffer> {
 function exchanger(socket: EventEmitter, event: string, send: (request: Buffer) => void): Channel["exchange"] {
   return async (request) => {
     send(request);
-    const [reply] = await once(socket, event, { signal: AbortSignal.timeout(TIMEOUT_MS) });
+    const [reply] = (await once(socket, event, { signal: AbortSignal.timeout(TIMEOUT_MS) })) as [Buffer];
     return reply;
   };
 }
@@ -87,7 +87,7 @@ export async function allocate(url: string, { username, credential }: RelayCrede
     const challenge = decode(await channel.exchange(encode(METHODS.allocate, [[ATTRIBUTES.transport, UDP]])));
     const [realm, nonce] = [challenge.get(ATTRIBUTES.realm), challenge.get(ATTRIBUTES.nonce)];
     if (!realm || !nonce) throw new Error("it asks for no credentials; set use-auth-secret and realm");
-    const key = createHash("md5").update(`${username}:${realm}:${credential}`).digest();
+    const key = createHash("md5").update(`${username}:${realm.toString()}:${credential}`).digest();
     const identity: Attribute[] = [
       [ATTRIBUTES.username, Buffer.from(username)],
       [ATTRIBUTES.realm, realm],

@@ -20,7 +20,7 @@ function attach(hub: Hub, socket: WebSocket): void {
     if (step === "ping") socket.ping();
     if (step === "drop") socket.terminate();
   }, HEARTBEAT_MS);
-  socket.on("message", (data) => void handler.receive(data.toString()));
+  socket.on("message", (data: Buffer) => void handler.receive(data.toString()));
   socket.on("pong", () => handler.markAlive());
   socket.on("close", () => {
     clearInterval(heartbeat);

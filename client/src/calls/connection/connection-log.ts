@@ -25,7 +25,7 @@ export function createConnectionLog(device: DeviceMemory, clock: Clock, now: () 
     device.write(KEY, JSON.stringify([...readConnectionLog(device), ...unsaved.splice(0)].slice(-MOST_LINES)));
 
   return (event, error) => {
-    const text = error === undefined ? event : `${event}: ${String(error)}`;
+    const text = error === undefined ? event : `${event}: ${String(error as Error)}`;
     const line = `${new Date(now()).toISOString()} ${text.replace(ADDRESS, "[address]").slice(0, LONGEST_LINE)}`;
     if (unsaved.push(line) === 1) clock.after(SAVE_AFTER_MS, save);
   };

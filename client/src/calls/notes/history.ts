@@ -7,7 +7,6 @@ export const historyPreference = definePreference("consult-history", z.array(con
 
 const aboutCall = consultationSchema.pick({ id: true, petId: true, petName: true, vetName: true });
 const unreadNoteSchema = aboutCall.extend({ isCorrection: z.boolean().default(false) });
-export type UnreadNote = z.output<typeof unreadNoteSchema>;
 
 export const unreadNotesPreference = definePreference("unread-notes", z.array(unreadNoteSchema), []);
 

@@ -72,7 +72,7 @@ export async function withLoopback<Result>(
     isConnected: () => ends.every(({ connectionState }) => connectionState === "connected"),
     async statistics() {
       const entries: Statistic[] = [];
-      for (const end of ends) (await end.getStats()).forEach((entry) => entries.push(entry));
+      for (const end of ends) (await end.getStats()).forEach((entry: Statistic) => entries.push(entry));
       return entries;
     },
   };

@@ -98,7 +98,7 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
       // On Android 13, `granted` stays true when notifications are allowed but switched off.
       const { status, granted, canAskAgain } = await expo.getPermissionsAsync();
       return {
-        permission: status === "granted" ? "granted" : canAskAgain && !granted ? "undetermined" : "denied",
+        permission: String(status) === "granted" ? "granted" : canAskAgain && !granted ? "undetermined" : "denied",
         channelOn: isIos || (await areChannelsOn(expo, ["reminders", "alarms"])),
         exact: await allowsExactAlarms(),
       };

@@ -29,7 +29,7 @@ async function select(id: string): Promise<void> {
 }
 
 function follow({ availableAudioDeviceList, selectedAudioDevice }: RouteReport): void {
-  const available: string[] = JSON.parse(availableAudioDeviceList);
+  const available = JSON.parse(availableAudioDeviceList) as string[];
   const outputs = ROUTES.filter(({ id }) => available.includes(id));
   const known = audioOutputs.getState().outputs;
   audioOutputs.setState({ outputs, selectedId: selectedAudioDevice });

@@ -1,4 +1,4 @@
-import { NativeEventEmitter, NativeModules, type EmitterSubscription } from "react-native";
+import { NativeEventEmitter, NativeModules, type EmitterSubscription, type NativeModule } from "react-native";
 import InCallManager from "react-native-incall-manager";
 import { onForeground } from "../foreground";
 import { audioOutputs, NO_OUTPUTS, type AudioOutput, type CallAudio } from "./audio-outputs";
@@ -39,7 +39,7 @@ export const callAudio: CallAudio = {
     audioOutputs.setState({ outputs: [SPEAKER, PRIVATE], selectedId: (mode === "video" ? SPEAKER : PRIVATE).id });
     const follow = (isPlugged: boolean): void => void (isPlugged && headset && select(PRIVATE.id));
     // An iOS module sends its events only to listeners that were added through it.
-    headset = new NativeEventEmitter(NativeModules.InCallManager).addListener(
+    headset = new NativeEventEmitter(NativeModules.InCallManager as NativeModule).addListener(
       "WiredHeadset",
       (event: { isPlugged: boolean }) => follow(event.isPlugged),
     );

@@ -19,7 +19,7 @@ export function othersWhoAlert({ details }: Sharing): AlertingPerson[] {
 }
 
 /** "none" if no phone alerts now, the last day on which one does if all of them end, and otherwise null. */
-export function alertGap(household: Sharing): "none" | CalendarDate | null {
+export function alertGap(household: Sharing): CalendarDate | null {
   const others = othersWhoAlert(household);
   if (household.alerts !== "off" || others.some(({ until }) => until === null)) return null;
   const lastDays = others.flatMap(({ until }) => until ?? []).sort();

@@ -79,7 +79,7 @@ function rawFieldsOf(
     instructions: instructions.trim() || null,
     asksFor: rest.type === "reading" ? asksFor : null,
     leadMinutes: (rest.type === "appointment" && (leadMinutes as 60 | 1440)) || null,
-    times: isTimed ? Object.fromEntries(rows.map(({ time }, index) => [slots[index], time])) : {},
+    times: isTimed ? Object.fromEntries(rows.map(({ time }, index) => [slots[index]!, time])) : {},
     regimen: rulesOf(steps).map((rule, index): Step => {
       const doses = typedDoses(steps[index]!, rows, slots).map(({ slot, text }) => ({
         slot,
