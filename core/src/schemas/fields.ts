@@ -48,7 +48,8 @@ export const timeZoneField = z.string().max(64, { abort: true }).refine(isTimeZo
 export function optionalText(field: z.ZodType<string | null>, saved?: string | null): z.ZodType<string | null, string> {
   return z.string().transform((typed, context) => {
     if (typed === saved) return saved;
-    const { data = null, error } = field.safeParse(typed.trim() || null);
+    if (typed.trim() === "") return null;
+    const { data = null, error } = field.safeParse(typed.trim());
     if (error) context.addIssue(error.issues[0]!.message);
     return data;
   });
