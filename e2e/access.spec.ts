@@ -141,7 +141,7 @@ test("every other screen and state is accessible, and fits a small phone with la
   await button(vet, "Hang up").click();
   await button(vet, "Write it later").click();
   await expectUsable(vet, "Notes to write");
-  await button(vet, /^Miso/).click();
+  await button(vet, /^Miso/).first().click();
   await expectUsable(vet, "Consult note");
   await page.reload();
   await button(page, "History").click();
