@@ -10,7 +10,7 @@ import { createStore, useStore } from "zustand";
 import { account } from "@/account";
 import { isDeviceEmpty } from "@/account/account-state";
 import { queryClient } from "@/api";
-import { SignInScreen } from "@/screens/sign-in/sign-in-screen";
+import { SignInScreen } from "@/screens/account/sign-in/sign-in-screen";
 import { followAccount } from "@/startup/follow-account";
 import { ErrorState, LoadingState } from "@/ui/states";
 

@@ -7,8 +7,8 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useUser } from "@/account";
 import { RootStack } from "@/navigation/root-stack";
 import { navigationTheme } from "@/navigation/theme";
-import { CallBar } from "@/screens/call/call-bar";
-import { ClinicAlert } from "@/screens/consult-referral/clinic-alert";
+import { CallBar } from "@/screens/calls/call/call-bar";
+import { ClinicAlert } from "@/screens/calls/referral/clinic-alert";
 import { StartupGate } from "@/startup";
 import { ConfirmHost } from "@/ui";
 

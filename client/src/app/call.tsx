@@ -1,1 +1,1 @@
-export { CallScreen as default } from "@/screens/call/call-screen";
+export { CallScreen as default } from "@/screens/calls/call/call-screen";

@@ -1,1 +1,1 @@
-export { PhoneCheckScreen as default } from "@/screens/phone-check/phone-check-screen";
+export { PhoneCheckScreen as default } from "@/screens/account/phone-check/phone-check-screen";

@@ -1,1 +1,1 @@
-export { CarersScreen as default } from "@/screens/carers/carers-screen";
+export { CarersScreen as default } from "@/screens/account/carers/carers-screen";

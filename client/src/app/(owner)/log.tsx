@@ -1,1 +1,1 @@
-export { DailyLogScreen as default } from "@/screens/daily-log/daily-log-screen";
+export { DailyLogScreen as default } from "@/screens/health/daily-log/daily-log-screen";

@@ -1,1 +1,1 @@
-export { ConsultRequestScreen as default } from "@/screens/consult-request/consult-request-screen";
+export { ConsultRequestScreen as default } from "@/screens/calls/request/consult-request-screen";

@@ -1,1 +1,1 @@
-export { PetListScreen as default } from "@/screens/pet-list/pet-list-screen";
+export { PetListScreen as default } from "@/screens/pets/list/pet-list-screen";

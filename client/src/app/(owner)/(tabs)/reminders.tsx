@@ -1,1 +1,1 @@
-export { RemindersScreen as default } from "@/screens/reminders/reminders-screen";
+export { RemindersScreen as default } from "@/screens/reminders/list/reminders-screen";

@@ -1,1 +1,1 @@
-export { AddPetScreen as default } from "@/screens/pet-form/pet-form-screens";
+export { AddPetScreen as default } from "@/screens/pets/form/pet-form-screens";

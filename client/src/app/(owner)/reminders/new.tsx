@@ -1,1 +1,1 @@
-export { NewReminderScreen as default } from "@/screens/reminder-form/reminder-screens";
+export { NewReminderScreen as default } from "@/screens/reminders/form/reminder-screens";

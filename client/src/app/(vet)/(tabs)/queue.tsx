@@ -1,1 +1,1 @@
-export { VetQueueScreen as default } from "@/screens/vet-queue/vet-queue-screen";
+export { VetQueueScreen as default } from "@/screens/calls/queue/vet-queue-screen";

@@ -1,1 +1,1 @@
-export { ConsultNoteScreen as default } from "@/screens/consult-note/consult-note-screen";
+export { ConsultNoteScreen as default } from "@/screens/calls/note/consult-note-screen";

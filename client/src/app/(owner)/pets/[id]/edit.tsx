@@ -1,1 +1,1 @@
-export { EditPetScreen as default } from "@/screens/pet-form/pet-form-screens";
+export { EditPetScreen as default } from "@/screens/pets/form/pet-form-screens";

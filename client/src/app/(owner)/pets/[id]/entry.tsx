@@ -1,1 +1,1 @@
-export { EntryScreen as default } from "@/screens/entries/entry-screen";
+export { EntryScreen as default } from "@/screens/health/entries/entry-screen";

@@ -1,1 +1,1 @@
-export { ConsultHistoryScreen as default } from "@/screens/consult-history/consult-history-screen";
+export { ConsultHistoryScreen as default } from "@/screens/calls/history/consult-history-screen";

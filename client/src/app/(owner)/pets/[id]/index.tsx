@@ -1,1 +1,1 @@
-export { PetProfileScreen as default } from "@/screens/pet-profile/pet-profile-screen";
+export { PetProfileScreen as default } from "@/screens/pets/profile/pet-profile-screen";

@@ -1,1 +1,1 @@
-export { ReportScreen as default } from "@/screens/report/report-screen";
+export { ReportScreen as default } from "@/screens/health/report/report-screen";

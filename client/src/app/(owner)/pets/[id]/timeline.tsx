@@ -1,1 +1,1 @@
-export { TimelineScreen as default } from "@/screens/timeline/timeline-screen";
+export { TimelineScreen as default } from "@/screens/health/timeline/timeline-screen";

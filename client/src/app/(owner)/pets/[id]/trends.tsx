@@ -1,1 +1,1 @@
-export { TrendsScreen as default } from "@/screens/trends/trends-screen";
+export { TrendsScreen as default } from "@/screens/health/trends/trends-screen";

@@ -1,1 +1,1 @@
-export { EditReminderScreen as default } from "@/screens/reminder-form/reminder-screens";
+export { EditReminderScreen as default } from "@/screens/reminders/form/reminder-screens";

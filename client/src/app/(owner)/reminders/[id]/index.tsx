@@ -1,1 +1,1 @@
-export { MedicineScreen as default } from "@/screens/medicine/medicine-screen";
+export { MedicineScreen as default } from "@/screens/reminders/medicine/medicine-screen";

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { NameSetting } from "../settings/owner-details";
+import { useProfile, useSharing } from "@/store";
+import { Card, Screen } from "@/ui";
+import { AlertChoiceField } from "./alert-choice";
+import { CareNotices } from "./care-notices";
+import { CarersCard } from "./carers-card";
+import { HouseholdCard } from "./household-card";
+import { InvitationBanners } from "./invitation-banners";
+
+export function CarersScreen(): ReactElement {
+  const [own, ...shared] = useSharing();
+  const { displayName } = useProfile();
+  return (
+    <Screen title="Carers" back="/settings">
+      <InvitationBanners />
+      <CareNotices asksForChoice={false} />
+      {shared.map((household) => (
+        <HouseholdCard key={household.id} household={household} />
+      ))}
+      <CarersCard />
+      {own && (
+        <Card eyebrow="This phone">
+          <AlertChoiceField household={own} label="Alerts for your own pets" />
+        </Card>
+      )}
+      {displayName === "" && (
+        <Card flush eyebrow="Others see this beside your doses">
+          <NameSetting />
+        </Card>
+      )}
+    </Screen>
+  );
+}
