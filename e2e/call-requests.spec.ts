@@ -170,6 +170,7 @@ test("Rejoin takes one tap after a reload, and takes the call over on a second d
   await owner.goto("/pets");
   await expect(vet.page.getByText("Reconnecting…")).toBeVisible();
   await screenshot(vet.page, "call-reconnecting");
+  await expectAccessible(vet.page);
   await expect(button(owner.page, /^Rejoin/)).toBeVisible();
   expect(await tracksOpened(owner.page)).toEqual([]);
   await screenshot(owner.page, "call-rejoin-bar");
