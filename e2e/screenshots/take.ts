@@ -40,7 +40,7 @@ async function take(page: Page, name: string, lastToLoad: string | RegExp): Prom
 }
 
 async function takeRecords(page: Page): Promise<void> {
-  await take(page, "pets", "Up to date");
+  await take(page, "pets", "Records are up to date");
   await button(page, /See today's doses/).click();
   await take(page, "today", "Mark given");
   await button(page, "Back").click();
@@ -63,6 +63,7 @@ async function takeRecords(page: Page): Promise<void> {
 async function takeCall(owner: Page, vet: Page): Promise<void> {
   await goAvailable(vet);
   await owner.getByLabel("What is worrying you?").fill("She has left half her food all week. Her insulin is due now.");
+  await owner.getByRole("heading", { name: "Talk to a vet" }).scrollIntoViewIfNeeded();
   await take(owner, "consult", "1 vet online");
   await button(owner, "Call").click();
   await acceptCall(vet, "Miso");
