@@ -6,7 +6,7 @@ import { afterAll, expect, it, onTestFinished } from "vitest";
 import { openDevice } from "@/sync/testing/test-device";
 import { pullRows } from "../../../server/src/records/testing/rows";
 import { startTestServer } from "../../../server/src/testing";
-import { contentsOf, FIXTURES } from "./testing/contents";
+import { contentsOf, everythingIn, FIXTURES } from "./testing/contents";
 import { openNodeDriver } from "./testing/node-driver";
 import { openTestStore } from "./testing/test-store";
 
@@ -34,6 +34,13 @@ it("opens version 1 whole, with its unsent and refused changes and its settings"
 
   await store.discardRefused((await store.refusedChanges())[0]!);
   expect(await store.log(held.pets[0].id, "2026-03-10")).toMatchObject({ note: "Slept well", medsGiven: ["Fish oil"] });
+  await store.close();
+});
+
+it("opens version 2 whole", async () => {
+  const { path, held } = released(2);
+  const store = await openTestStore({ path });
+  expect(await everythingIn(store)).toMatchObject(held);
   await store.close();
 });
 

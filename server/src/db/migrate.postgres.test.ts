@@ -92,6 +92,8 @@ describe.each(readdirSync(RELEASED))("the database of release %s", (file) => {
     expect((await pull(owner)).body.records).toContainEqual(
       expect.objectContaining({ kind: "reminders", edits: null }),
     );
-    expect((await owner.call("GET", "/consultations")).body).toMatchObject([{ vetNote: "Summary kept", endReason: "not-connected" }]);
+    expect((await owner.call("GET", "/consultations")).body).toMatchObject([
+      { vetNote: "Summary kept", endReason: "not-connected" },
+    ]);
   });
 });

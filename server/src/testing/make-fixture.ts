@@ -21,6 +21,8 @@ await postgres.close();
 
 // Without psql's commands and the session's settings, it loads into any version of PostgreSQL, and into PGlite.
 const statements = dump.replace(/^(--|\\|SET |SELECT pg_catalog\.set_config).*\n/gm, "").replace(/\n{2,}/g, "\n");
+// A dump makes its functions before the tables that they name.
+const FUNCTIONS_FIRST = "SET check_function_bodies = false;";
 const folder = new URL("released/", import.meta.url);
 mkdirSync(folder, { recursive: true });
-writeFileSync(new URL(`${release}.sql`, folder), statements.trimStart(), { flag: "wx" });
+writeFileSync(new URL(`${release}.sql`, folder), `${FUNCTIONS_FIRST}\n${statements.trimStart()}`, { flag: "wx" });

@@ -1,4 +1,4 @@
-// Run once for each released schema version, with `npx tsx client/src/store/testing/make-fixture.ts VERSION`.
+// Run once for each released schema version, in client/: `npx tsx src/store/testing/make-fixture.ts VERSION`.
 import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import { everythingIn, FIXTURES } from "./contents";
 import { doseDraft, logDraft, petDraft, reminderDraft } from "./drafts";
