@@ -44,8 +44,8 @@ export function InviteForm({ carer, onClose }: { carer?: Invitation; onClose: ()
       <FormDateField
         control={control}
         name="until"
-        label="Last day"
-        hint="Optional. Their access and their alerts end at midnight after it."
+        label="Last day (optional)"
+        hint="Their access and their alerts end at midnight after it."
         min={today}
         clearable
       />

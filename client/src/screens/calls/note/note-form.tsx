@@ -92,16 +92,15 @@ export function NoteForm({ consultation, onSaved }: NoteFormProps): ReactElement
       <FormTextField
         control={control}
         name="followUp"
-        label="Recommended follow-up"
-        hint="Optional."
+        label="Recommended follow-up (optional)"
         multiline
         numberOfLines={3}
       />
       <FormDateField
         control={control}
         name="followUpOn"
-        label="Follow-up date"
-        hint="Optional. The owner can set a reminder for that day."
+        label="Follow-up date (optional)"
+        hint="The owner can set a reminder for that day."
         min={wallClockAt(Date.parse(requestedAt), deviceTimeZone()).date}
         clearable
       />

@@ -13,9 +13,9 @@ interface RequestPhotosProps {
 
 export function RequestPhotos({ photos, setPhotos }: RequestPhotosProps): ReactElement {
   const picker = usePhotoPicker((photo) => setPhotos((others) => [...others, photo]));
-  const hint = `Optional. Up to ${MAX_PHOTOS_WITH_REQUEST} now, such as a label or a lump, and more during the call.`;
+  const hint = `Up to ${MAX_PHOTOS_WITH_REQUEST} now, such as a label or a lump, and more during the call.`;
   return (
-    <FieldFrame label="Photos" hint={hint} error={picker.failure ?? undefined}>
+    <FieldFrame label="Photos (optional)" hint={hint} error={picker.failure ?? undefined}>
       {() => (
         <View className="flex-row flex-wrap items-center gap-2">
           {photos.map((photo, index) => (
