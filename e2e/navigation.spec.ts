@@ -78,7 +78,7 @@ test.describe("with text at 200% on a small phone", () => {
     for (const [path, lastShown] of [
       ["/pets", "Miso"],
       ["/log", "Note (optional)"],
-      [`/pets/${pet.id}/trends`, "Average 16 kg"],
+      [`/pets/${pet.id}/trends`, "3 weigh-ins"],
       ["/settings", "Sign out"],
     ]) {
       await goto(path);
