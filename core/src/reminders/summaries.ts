@@ -13,7 +13,8 @@ import type { Now } from "./wording";
  */
 export function summariseMedicines(history: DoseHistory, days: Days, now: Now): MedicineSummary[] {
   const all = dosesOfDays(history, days, now);
-  return history.reminders.flatMap((reminder) => {
+  const byTitle = [...history.reminders].sort((a, b) => a.title.localeCompare(b.title));
+  return byTitle.flatMap((reminder) => {
     const { id, title, instructions, regimen, times, timeZone, enabled, deleted } = reminder;
     const doses = all
       .filter(({ reminderId }) => reminderId === id)
