@@ -1,7 +1,14 @@
 import type { IceConfig } from "@senior-pet-care/core";
 import { createConnection, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
+import { systemClock } from "@/platform/clock";
 import type { CreatePeer, PeerSample } from "./peer";
 import { withRedundantAudio } from "./redundant-audio";
+
+/**
+ * A connection's first packet sets off a burst that measures the link. If sound sets it off, the burst is padding, and
+ * the first frame waits 140 ms behind it. If the frame comes first, it is the burst.
+ */
+const PICTURE_LEAD_MS = 80;
 
 const configOf = (ice: IceConfig): RTCConfiguration => ({
   ...ice,
@@ -111,11 +118,11 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
       gateSound();
     },
     async sendMedia(stream, picture) {
-      await Promise.all([
-        sendTrack("audio", stream.getAudioTracks()[0] ?? null),
-        sendTrack("video", picture === "none" ? null : (stream.getVideoTracks()[0] ?? null)),
-        scalePicture(picture === "small" ? 2 : 1),
-      ]);
+      const video = picture === "none" ? null : (stream.getVideoTracks()[0] ?? null);
+      const startsOnStandby = video && connection.connectionState === "connected" && !senderOf("audio")?.track;
+      await Promise.all([sendTrack("video", video), scalePicture(picture === "small" ? 2 : 1)]);
+      if (startsOnStandby) await new Promise<void>((resolve) => systemClock.after(PICTURE_LEAD_MS, resolve));
+      if (!isClosed) await sendTrack("audio", stream.getAudioTracks()[0] ?? null);
     },
     async sendKeyFrame() {
       const sender = senderOf("video");
