@@ -2,6 +2,7 @@
 import { realpathSync } from "node:fs";
 import { installPackages } from "./lib/install.js";
 import { fail, inRoot } from "./lib/run.js";
+import { buildServer } from "./lib/server.js";
 import { buildWeb } from "./lib/web.js";
 
 const { npm_command: command, npm_config_local_prefix: project, npm_config_cache: cache } = process.env;
@@ -20,19 +21,5 @@ const isOwnInstall =
 if (!isOwnInstall) {
   await installPackages();
   await buildWeb();
-  const { build } = await import("esbuild");
-  await build({
-    entryPoints: [inRoot("server/src/cli.ts")],
-    outfile: inRoot("server/dist/cli.js"),
-    bundle: true,
-    platform: "node",
-    target: "node20.19",
-    format: "esm",
-    // These load WebAssembly or native code from beside their own files, so the root package.json depends on them.
-    external: ["@electric-sql/pglite", "sharp"],
-    // Fastify and its plugins are CommonJS, and require Node's own modules.
-    banner: {
-      js: 'import { createRequire as toRequire } from "node:module"; const require = toRequire(import.meta.url);',
-    },
-  });
+  await buildServer();
 }
