@@ -101,6 +101,20 @@ describe("saving on the device", () => {
   });
 });
 
+it("a long history tells subscribers of recent days at once, and of old ones with its last page", async () => {
+  const now = () => Date.parse("2026-03-10T12:00:00Z");
+  const [source, store] = [await openTestStore({ now }), await openTestStore({ now })];
+  const pet = await source.save("pets", petDraft());
+  for (const date of ["2020-01-01", "2026-03-09"]) await source.save("logs", logDraft(pet.id, { date }));
+  const [petRecord, old, recent] = await source.nextBatch("");
+  const heard: boolean[] = [];
+  store.subscribe(({ topics }) => heard.push(topics.has("logs")));
+  for (const records of [[petRecord, old], [recent], [], []]) {
+    await store.applyPage("", { records, receipt: 1, cursor: 1, more: heard.length < 2 });
+  }
+  expect(heard).toEqual([false, true, true, false]);
+});
+
 describe("reading days", () => {
   it("includes both ends, and searches by key instead of scanning history", async () => {
     const driver = openNodeDriver();

@@ -1,10 +1,12 @@
 import {
+  DAY_MS,
   hasNews,
   mergeRecords,
   rowOf,
   type PullPage,
   type PushReply,
   type RecordAddress,
+  type RecordKind,
   type StoredRecord,
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
@@ -25,6 +27,8 @@ export interface Inbox {
   applyOutcomes(householdId: string, sent: StoredRecord[], reply: PushReply): Promise<void>;
 }
 
+const RECENT_MS = 30 * DAY_MS;
+
 // Many records go to SQLite as one parameter, because each call crosses to another thread.
 const listOf = (records: RecordAddress[]): string => JSON.stringify(records.map(({ kind, key }) => [kind, key]));
 const LISTED = "(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
@@ -42,7 +46,13 @@ async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord
   if (updated === 0) await enqueue(tx, { ...onServer, household: held.household });
 }
 
-async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[]): Promise<void> {
+/** `announce` is given the records if any of them is new to this device. */
+async function takeRecords(
+  tx: Transaction,
+  household: string,
+  arrived: StoredRecord[],
+  announce = (records: StoredRecord[]): void => tx.touch(...records.map(({ kind }) => kind)),
+): Promise<void> {
   if (arrived.length === 0) return;
   const deleted = await tx.all<{ key: string }>("SELECT key FROM records WHERE kind = 'pets' AND edits IS NULL", []);
   const deletedPets = new Set<string | null>(deleted.map(({ key }) => key));
@@ -52,7 +62,7 @@ async function takeRecords(tx: Transaction, household: string, arrived: StoredRe
      SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?2 FROM json_each(?1)`,
     [JSON.stringify(records.map(({ kind, key, petId, edits }) => [kind, key, petId, edits])), household],
   );
-  if (added > 0) tx.touch(...new Set(records.map(({ kind }) => kind)));
+  if (added > 0) announce(records);
 
   if (added < records.length) {
     const held = await selectRecords(tx, `records WHERE ${LISTED}`, [listOf(records)]);
@@ -95,10 +105,27 @@ export function createInbox({ write }: Database, now: () => number): Inbox {
     }, "server");
   }
 
+  // Screens and alerts read again after each change, which would take longer than a long history itself does. So they
+  // hear of its old days once, with its last page.
+  const unannounced = new Set<RecordKind>();
+
+  function announcePage(tx: Transaction, records: StoredRecord[]): void {
+    const recentFrom = new Date(now() - RECENT_MS).toISOString().slice(0, 10);
+    for (const { kind, key } of records) {
+      const [, date = recentFrom] = key.split("/");
+      if (date < recentFrom) unannounced.add(kind);
+      else tx.touch(kind);
+    }
+  }
+
   return {
     applyPage: (householdId, { records, receipt, cursor, more }) =>
       inHousehold(householdId, receipt, async (tx) => {
-        await takeRecords(tx, householdId, records);
+        await takeRecords(tx, householdId, records, (added) => announcePage(tx, added));
+        if (!more) {
+          tx.touch(...unannounced);
+          unannounced.clear();
+        }
         // After a restore, a carer's change can be refused until its pet, or someone else's edit in it, is back.
         if (householdId !== OWN_HOUSEHOLD && records.length > 0) {
           await tx.run("UPDATE outbox SET refusal = NULL WHERE household = ?", [householdId]);
