@@ -65,7 +65,7 @@ test("a year's record can be read, searched, printed and exported, offline", asy
   await expect(button(page, /^Insulin skipped.*Not eating/).first()).toBeVisible();
   await expect(button(page, /^Insulin given/)).toHaveCount(0);
   await page.getByLabel("Search").fill("");
-  await page.getByLabel("Show").selectOption({ label: "Notes" });
+  await page.getByRole("combobox", { name: "Show" }).selectOption({ label: "Notes" });
   await button(page, "Show earlier").click();
   await expect(page.getByRole("heading", { name: /Jun 2025|Jul 2025/ }).first()).toBeVisible();
   await button(page, "Back").click();
