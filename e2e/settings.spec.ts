@@ -33,8 +33,8 @@ test("an owner's name, clinic and units are saved offline too, and sync later", 
   await context.setOffline(true);
   await expectAccessible(page);
   await screenshot(page, "settings-name");
-  await page.getByRole("button", { name: "Pets" }).click();
-  await page.getByRole("button", { name: "Settings" }).click();
+  await page.getByRole("button", { name: "Pets", exact: true }).click();
+  await page.getByRole("button", { name: "Settings", exact: true }).click();
   await save.click();
   await expect(field).toBeHidden();
   await context.setOffline(false);
