@@ -25,11 +25,11 @@ function FirstSignIn(): ReactElement {
   );
 }
 
-const NOTICE_CLASS = "w-full max-w-dialog flex-1 justify-center self-center p-[20px]";
+const MESSAGE_CLASS = "w-full max-w-dialog flex-1 justify-center self-center p-[20px]";
 
 function Loading(): ReactElement {
   return (
-    <View role="main" className={NOTICE_CLASS}>
+    <View role="main" className={MESSAGE_CLASS}>
       <LoadingState label="Opening…" />
     </View>
   );
@@ -37,7 +37,7 @@ function Loading(): ReactElement {
 
 function LoadFailed(): ReactElement {
   return (
-    <View role="main" className={NOTICE_CLASS}>
+    <View role="main" className={MESSAGE_CLASS}>
       <ErrorState
         title="The app could not be loaded"
         message="Check your connection."

@@ -10,9 +10,9 @@ const tenantSchema = z.object({ user: userSchema, email: z.string(), storeId: id
 
 /** What the device remembers, so that the app opens offline. It holds no token. */
 const stateSchema = z.object({
-  /** Whose data and alarms are on this device. They stay when the server ends the sign-in. */
+  /** Whose data and alerts are on this device. They stay when the server ends the sign-in. */
   resident: optional(tenantSchema),
-  /** Accounts whose data waits, with no alarms, for their next sign-in. */
+  /** Accounts whose data waits, with no alerts, for their next sign-in. */
   kept: z.array(tenantSchema).default([]),
   /** The address that a code was last asked for, in case the app closes while the user reads the mail. */
   codeRequest: optional(z.object({ email: z.string(), atMs: z.number() })),
@@ -24,7 +24,10 @@ const stateSchema = z.object({
   serverInfo: optional(serverInfoSchema),
   /** A sign-out that the server has not heard of yet. */
   mustRevoke: z.boolean().default(false),
-  /** Clean-up is recorded before it starts, so that it finishes even if the app is killed half way. */
+  /**
+   * Clean-up is recorded before it starts, so that it finishes even if the app is killed half way. This cancels the
+   * alerts, under the name that devices have stored.
+   */
   mustCancelAlarms: z.boolean().default(false),
   /** Store ids. */
   mustErase: z.array(idField).default([]),
@@ -42,7 +45,7 @@ export function signedInUser({ resident, signedIn }: AccountState): User | null 
   return signedIn && resident ? resident.user : null;
 }
 
-/** No account has data or alarms here, and none are waiting to be cleaned up. */
+/** No account has data or alerts here, and none are waiting to be cleaned up. */
 export function isDeviceEmpty({ resident, kept, mustErase, mustCancelAlarms }: AccountState): boolean {
   return !resident && kept.length === 0 && mustErase.length === 0 && !mustCancelAlarms;
 }

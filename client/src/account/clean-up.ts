@@ -3,13 +3,13 @@ import type { AccountState } from "./account-state";
 
 export interface Cleaner {
   clearStore(storeId: string): Promise<void>;
-  cancelAlarms(): Promise<void>;
+  cancelAlerts(): Promise<void>;
 }
 
 /** Does the clean-up that the account's state has recorded. It is safe to repeat. */
 export async function cleanUp(account: StoreApi<AccountState>, device: Cleaner): Promise<void> {
   if (account.getState().mustCancelAlarms) {
-    await device.cancelAlarms();
+    await device.cancelAlerts();
     account.setState({ mustCancelAlarms: false });
   }
   for (const storeId of account.getState().mustErase) {

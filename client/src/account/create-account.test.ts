@@ -106,10 +106,10 @@ describe("an account that a restored backup lacks", () => {
     return owner;
   }
 
-  test("keeps its data and alarms under the address's new id, until that signs out", async () => {
+  test("keeps its data and alerts under the address's new id, until that signs out", async () => {
     const { app, launch, os, email, id, hasDataOf } = await ownerLostByRestore();
     expect((await app.signIn(email)).id).not.toBe(id);
-    expect(os.alarms).toContain(id);
+    expect(os.alerts).toContain(id);
 
     const relaunched = await launch();
     expect(await relaunched.store().pets()).toMatchObject([{ name: "Biscuit" }]);
@@ -142,42 +142,42 @@ describe("an account that a restored backup lacks", () => {
 });
 
 describe("a refused refresh", () => {
-  test("signs out, but keeps unsent changes and alarms for that user's next sign-in", async () => {
+  test("signs out, but keeps unsent changes and alerts for that user's next sign-in", async () => {
     const { app, launch, os, email, id } = await ownerWhoseRefreshWasRefused();
     expect(app.user()).toBeNull();
     expect(app.running.size).toBe(0);
 
     const relaunched = await launch();
-    expect(os.alarms).toEqual(new Set([id]));
+    expect(os.alerts).toEqual(new Set([id]));
     expect(relaunched.account.displacedBy(email)).toBeNull();
     await relaunched.signIn(email);
     expect(await relaunched.store().unsentCount()).toBe(1);
   });
 
-  test("then another account is warned, cancels those alarms and sees none of the data", async () => {
+  test("then another account is warned, cancels those alerts and sees none of the data", async () => {
     const { app, os, email, id, hasDataOf } = await ownerWhoseRefreshWasRefused();
     const otherEmail = newEmail();
     expect(app.account.displacedBy(otherEmail)).toBe(email);
     const other = await app.signIn(otherEmail);
-    expect(os.alarms).toEqual(new Set([other.id]));
+    expect(os.alerts).toEqual(new Set([other.id]));
     expect(await app.store().pets()).toEqual([]);
     expect(hasDataOf(id)).toBe(true);
   });
 
-  test("then a wrong code for another account leaves the alarms set", async () => {
+  test("then a wrong code for another account leaves the alerts set", async () => {
     const { app, os, id } = await ownerWhoseRefreshWasRefused();
     await expect(app.account.signIn(newEmail(), "123456")).rejects.toThrow("Code invalid or expired");
     await app.settled();
-    expect(os.alarms).toEqual(new Set([id]));
+    expect(os.alerts).toEqual(new Set([id]));
   });
 });
 
 describe("signing out", () => {
-  test("clears the store, the alarms and the tokens, and ends the sign-in on the server", async () => {
+  test("clears the store, the alerts and the tokens, and ends the sign-in on the server", async () => {
     const { app, os, email, id, hasDataOf, refreshToken } = await ownerWithUnsentPet();
     await app.account.signOut();
     await app.settled();
-    expect([hasDataOf(id), os.alarms.size, os.keychain.size, app.running.size]).toEqual([false, 0, 0, 0]);
+    expect([hasDataOf(id), os.alerts.size, os.keychain.size, app.running.size]).toEqual([false, 0, 0, 0]);
     expect([...os.storage.values()].join()).not.toContain(email);
     expect(await canRefresh(refreshToken)).toBe(false);
   });
@@ -201,7 +201,7 @@ describe("signing out", () => {
     network.faults.set("*", cut);
     await app.account.signOut({ keepData: true });
     await app.settled();
-    expect([app.user(), os.alarms.size]).toEqual([null, 0]);
+    expect([app.user(), os.alerts.size]).toEqual([null, 0]);
 
     network.faults.clear();
     const relaunched = await launch();
@@ -245,7 +245,7 @@ describe("deleting the account", () => {
     const { app, os, email, id, hasDataOf } = await ownerWithUnsentPet();
     await app.account.deleteAccount();
     await app.settled();
-    expect([hasDataOf(id), os.alarms.size, os.keychain.size]).toEqual([false, 0, 0]);
+    expect([hasDataOf(id), os.alerts.size, os.keychain.size]).toEqual([false, 0, 0]);
     expect((await app.signIn(email)).id).not.toBe(id);
     expect(await app.store().pets()).toEqual([]);
   });
@@ -271,7 +271,7 @@ describe("deleting the account", () => {
       code: "account-deleted",
     });
     await app.settled();
-    expect([app.user(), hasDataOf(id), os.alarms.size]).toEqual([null, false, 0]);
+    expect([app.user(), hasDataOf(id), os.alerts.size]).toEqual([null, false, 0]);
     expect(app.account.state.getState().deleted).toBe(true);
   });
 
@@ -283,7 +283,7 @@ describe("deleting the account", () => {
     const app = await launch();
     await app.account.catchUp();
     await app.settled();
-    expect([hasDataOf(id), os.alarms.size, os.keychain.size]).toEqual([false, 0, 0]);
+    expect([hasDataOf(id), os.alerts.size, os.keychain.size]).toEqual([false, 0, 0]);
     expect([...os.storage.values()].join()).not.toContain(email);
   });
 
@@ -295,7 +295,7 @@ describe("deleting the account", () => {
     await (await server.signIn(email)).call("DELETE", "/account");
     await app.account.catchUp();
     await app.settled();
-    expect([hasDataOf(id), os.alarms, app.account.state.getState().deleted]).toEqual([
+    expect([hasDataOf(id), os.alerts, app.account.state.getState().deleted]).toEqual([
       false,
       new Set([next.id]),
       false,
@@ -308,6 +308,6 @@ describe("deleting the account", () => {
     await (await server.signIn(email)).call("DELETE", "/account");
     const successor = await app.signIn(email);
     expect(hasDataOf(id)).toBe(false);
-    expect(os.alarms).toEqual(new Set([successor.id]));
+    expect(os.alerts).toEqual(new Set([successor.id]));
   });
 });

@@ -22,7 +22,7 @@ export interface Account {
    */
   signOut(options?: { keepData: boolean }): Promise<void>;
   deleteAccount(): Promise<void>;
-  /** Takes away the notice that the last account was deleted. */
+  /** Takes away the banner that says the last account was deleted. */
   dismissDeleted(): void;
   /** Asks about each account that has data here, signed in or not, and gives up those that were deleted. */
   forgetDeleted(): Promise<void>;

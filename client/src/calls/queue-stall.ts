@@ -1,11 +1,11 @@
 import type { Stall } from "@senior-pet-care/core";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
-import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { clearNotification, showNotification } from "@/platform/calls/notifications";
 import { isInFront } from "@/platform/foreground";
 import type { Lobby } from "./call-types";
 
-const NOTICE_ID = "consult-stall";
+const NOTIFICATION_ID = "consult-stall";
 
 export const STALL_TITLES: Record<Stall, string> = {
   "no-vets": "No vet is on duty now",
@@ -21,9 +21,14 @@ export function followStall(lobby: Lobby): () => void {
   function show(stall: Stall | null): void {
     if (stall === current.getState()) return;
     current.setState(stall, true);
-    if (!stall) void clearNotice(NOTICE_ID);
+    if (!stall) void clearNotification(NOTIFICATION_ID);
     else if (!isInFront()) {
-      void showNotice({ id: NOTICE_ID, title: STALL_TITLES[stall], body: "Tap to see what you can do", href: "/call" });
+      void showNotification({
+        id: NOTIFICATION_ID,
+        title: STALL_TITLES[stall],
+        body: "Tap to see what you can do",
+        href: "/call",
+      });
     }
   }
   const stop = lobby.onFrame((frame) => {

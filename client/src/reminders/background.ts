@@ -14,7 +14,7 @@ const work = createBackgroundWork({
 async function topUp(): Promise<void> {
   await work.topUp();
   await account.forgetDeleted();
-  await cleanUp(account.state, { cancelAlarms: reminders.cancelAll, clearStore });
+  await cleanUp(account.state, { cancelAlerts: reminders.cancelAll, clearStore });
 }
 
 const pace = (): void => paceTopUp(currentUser()?.role === "owner" ? "often" : "seldom");

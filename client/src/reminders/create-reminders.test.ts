@@ -137,9 +137,13 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
 
   test("other notifications are left alone, shown in the foreground, and open their route", async () => {
     const { phone, save, system } = await scene(os, at("11 07:00"));
-    const notice = (identifier: string, href: string) => ({ identifier, content: { data: { href } }, trigger: null });
-    system.schedule(notice("call", "/call"));
-    system.stored.set("later", notice("later", "/call"));
+    const notification = (identifier: string, href: string) => ({
+      identifier,
+      content: { data: { href } },
+      trigger: null,
+    });
+    system.schedule(notification("call", "/call"));
+    system.stored.set("later", notification("later", "/call"));
     await save();
     await phone.app!.reminders.cancelAll();
     expect([[...system.stored.keys()], [...system.tray.keys()]]).toEqual([["later"], ["call"]]);
@@ -150,7 +154,7 @@ describe.for(["ios", "android"] as const)("on %s", (os) => {
 
     await phone.press(system.tray.get("call")!);
     expect(phone.state.route).toBe("/call");
-    await phone.press({ ...notice("push", "//elsewhere.example"), atMs: 0 });
+    await phone.press({ ...notification("push", "//elsewhere.example"), atMs: 0 });
     expect(phone.state.route).toBeNull();
   });
 

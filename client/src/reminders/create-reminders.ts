@@ -21,10 +21,10 @@ import {
   lastArmingPreference,
   updateAlertMemory,
 } from "./preferences";
-import { alertingPets, careAlerts } from "./shared-care";
+import { alertingPets, planCareAlerts } from "./shared-care";
 
 export const TEST_ALERT_SECONDS = 5;
-/** Setting hundreds of alarms takes seconds, which a top-up every 15 minutes must not spend each time. */
+/** Setting hundreds of alerts takes seconds, which a top-up every 15 minutes must not spend each time. */
 const BACKGROUND_REARM_MS = 12 * HOUR_MS;
 
 export interface RemindersState extends Outcome {
@@ -97,7 +97,7 @@ export function createReminders(dependencies: RemindersDependencies): Reminders 
     const rearm = wasClockSetBack || mayBeLost || last.access !== arming.access;
     const outcome = await applyPlan(
       device,
-      { ...household, ...present, memory, notices: careAlerts(sharing, ended, nowMs) },
+      { ...household, ...present, memory, careAlerts: planCareAlerts(sharing, ended, nowMs) },
       { rearm, now },
     );
     if (rearm && !outcome.failed) {

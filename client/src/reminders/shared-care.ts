@@ -4,9 +4,9 @@ import { householdOf, isShared, ownerNameOf, petLabel, type EndedCare, type Shar
 
 const LATER_MS = 30 * MINUTE_MS;
 /** A last day ends at midnight, when nobody wants to be woken. */
-const LAST_DAY_NOTICE_HOURS = 4;
+const LAST_DAY_ALERT_HOURS = 4;
 /** Time for someone who has the app open to put the banner away, which cancels the alert. */
-const REMOVAL_NOTICE_MS = 10 * SECOND_MS;
+const REMOVAL_ALERT_DELAY_MS = 10 * SECOND_MS;
 
 function endsAtMsOf({ details }: Sharing): number {
   const endsAt = details?.invitation?.endsAt;
@@ -27,20 +27,20 @@ export function alertingPets(pets: readonly HeldPet[], sharing: Sharing[]): Hous
 }
 
 /** Tells a carer that their alerts are about to stop, or have, so that silence is never taken for "nothing due". */
-export function careAlerts(sharing: Sharing[], ended: EndedCare[], nowMs: number): Alert[] {
+export function planCareAlerts(sharing: Sharing[], ended: EndedCare[], nowMs: number): Alert[] {
   const alerts = [
     ...ended
       .filter(({ hadAlerts, wasLastDay }) => hadAlerts && !wasLastDay)
       .map(({ id, endedAtMs, ownerName }) => ({
         id: `ended/${id}`,
-        atMs: endedAtMs + REMOVAL_NOTICE_MS,
+        atMs: endedAtMs + REMOVAL_ALERT_DELAY_MS,
         title: `Alerts for ${ownerName}'s pets have stopped`,
         body: "You no longer care for them.",
       })),
     ...sharing.filter(isAlerting).map((household) => ({
       id: household.id,
-      atMs: endsAtMsOf(household) - LAST_DAY_NOTICE_HOURS * HOUR_MS,
-      title: `Alerts for ${ownerNameOf(household)}'s pets stop in ${LAST_DAY_NOTICE_HOURS} hours`,
+      atMs: endsAtMsOf(household) - LAST_DAY_ALERT_HOURS * HOUR_MS,
+      title: `Alerts for ${ownerNameOf(household)}'s pets stop in ${LAST_DAY_ALERT_HOURS} hours`,
       body: "This is your last day. Open the app while online, so that all you recorded is sent.",
     })),
   ];

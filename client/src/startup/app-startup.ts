@@ -12,7 +12,7 @@ const forgetServerData: Feature = () => () => queryClient.clear();
 
 export const startup = createStartup(
   account.state,
-  { openStore, closeStore, clearStore, cancelAlarms: cancelAllAlerts },
+  { openStore, closeStore, clearStore, cancelAlerts: cancelAllAlerts },
   [forgetServerData, ...FEATURES],
 );
 

@@ -7,7 +7,7 @@ import { openDoses, type Household } from "./open-doses";
 import { todayOf } from "./overlaps";
 import { doseKey, type DoseRef } from "./planned-doses";
 import { hasEnded, timedDoses } from "./regimen";
-import { REFILL_NOTICE_DAYS, stockLevel } from "./stock";
+import { REFILL_ALERT_DAYS, stockLevel } from "./stock";
 import type { Now } from "./wording";
 
 export const SNOOZE_MINUTES = 10;
@@ -99,7 +99,7 @@ function refillOf(reminder: Reminder, memory: AlertMemory, household: Household,
   const level = stockLevel(reminder, household, now);
   if (level === null || level === "unknown" || !(level.isLow || level.runsOutAtMs)) return [];
   const { runsOutAtMs } = level;
-  const lowAtMs = Math.max(now.nowMs, (runsOutAtMs ?? 0) - REFILL_NOTICE_DAYS * DAY_MS);
+  const lowAtMs = Math.max(now.nowMs, (runsOutAtMs ?? 0) - REFILL_ALERT_DAYS * DAY_MS);
   const { date } = wallClockAt(lowAtMs, now.deviceZone);
   const atMs = [date, addCalendarDays(date, 1)]
     .map((day) => instantOf(day, REFILL_TIME, now.deviceZone))

@@ -24,7 +24,7 @@ export interface PlanInput extends Household, Now {
   memory: Pick<AlertMemory, "cameDue" | "snoozes" | "refills">;
   limits: AlertLimits;
   /** Alerts about no dose, which the plan must make room for. */
-  notices?: readonly Alert[];
+  careAlerts?: readonly Alert[];
 }
 
 export interface AlertPlan {
@@ -35,7 +35,7 @@ export interface AlertPlan {
 }
 
 /** The most of the slots that each kind may take, so that the doses themselves always keep some. */
-const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20, notices: 1 / 20 };
+const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20, careAlerts: 1 / 20 };
 
 /** The keys of the doses that must not alert at their time: those recorded, and those that came due once already. */
 export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]): Set<string> {
@@ -44,7 +44,7 @@ export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]):
 
 /** The alerts that the device should hold. Pure: the same household and time give the same plan, in the same order. */
 export function planAlerts(input: PlanInput): AlertPlan {
-  const { memory, nowMs, deviceZone, hour12, limits, notices = [] } = input;
+  const { memory, nowMs, deviceZone, hour12, limits, careAlerts = [] } = input;
   const now = { nowMs, deviceZone, hour12 };
   const pets = new Map(input.pets.map(({ id, name, care }) => [id, { petName: name, care }]));
   const sources = input.reminders
@@ -74,7 +74,7 @@ export function planAlerts(input: PlanInput): AlertPlan {
   const extras = [
     ...capped(followUps.sure, MAX_SHARES.followUps),
     ...capped(refills, MAX_SHARES.refills),
-    ...capped(notices, MAX_SHARES.notices),
+    ...capped(careAlerts, MAX_SHARES.careAlerts),
   ];
   const snoozed = capped(snoozes, MAX_SHARES.snoozes);
 

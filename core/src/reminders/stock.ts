@@ -9,7 +9,7 @@ import { todayOf } from "./overlaps";
 import type { Now } from "./wording";
 
 /** Stock is low this long before it runs out, or with this few doses left of a medicine that is given as needed. */
-export const REFILL_NOTICE_DAYS = 7;
+export const REFILL_ALERT_DAYS = 7;
 const LOW_DOSE_COUNT = 3;
 const HORIZON_MS = 366 * DAY_MS;
 // Thirds of a tablet must add up to a whole one.
@@ -80,6 +80,6 @@ export function stockLevel(reminder: Reminder, history: DoseHistory, now: Now): 
   const isLow =
     step.repeat === "asNeeded"
       ? left <= LOW_DOSE_COUNT * (quantityOf(step.doses[0]!.amount, unit) ?? 0)
-      : (runsOutAtMs ?? Infinity) <= now.nowMs + REFILL_NOTICE_DAYS * DAY_MS;
+      : (runsOutAtMs ?? Infinity) <= now.nowMs + REFILL_ALERT_DAYS * DAY_MS;
   return { left, unit, runsOutAtMs, isLow };
 }

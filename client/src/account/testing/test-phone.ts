@@ -12,7 +12,7 @@ import { openTestStore } from "@/store/testing/test-store";
 import { signedInUser } from "../account-state";
 import { createAccount } from "../create-account";
 
-/** The real account, start-up, HTTP client and SQLite files. Only the OS's keychain, storage and alarms are faked. */
+/** The real account, start-up, HTTP client and SQLite files. Only the OS's keychain, storage and alerts are faked. */
 export async function startPhone(serverUrl: string) {
   const network = await startNetwork(serverUrl);
   const folder = mkdtempSync(join(tmpdir(), "senior-pet-care-phone-"));
@@ -20,8 +20,8 @@ export async function startPhone(serverUrl: string) {
   const os = {
     keychain: new Map<string, string>(),
     storage: new Map<string, string>(),
-    /** The users whose alarms are set. */
-    alarms: new Set<string>(),
+    /** The users whose alerts are set. */
+    alerts: new Set<string>(),
     isDiskBroken: false,
     clockAheadMs: 0,
   };
@@ -58,11 +58,11 @@ export async function startPhone(serverUrl: string) {
           if (os.isDiskBroken) throw new Error("The disk failed");
           rmSync(fileOf(storeId), { force: true });
         },
-        cancelAlarms: async () => os.alarms.clear(),
+        cancelAlerts: async () => os.alerts.clear(),
       },
       [
         ({ id }) => {
-          os.alarms.add(id);
+          os.alerts.add(id);
           running.add(id);
           return () => running.delete(id);
         },

@@ -2,15 +2,15 @@ import type { Role } from "@senior-pet-care/core";
 import { shallow } from "zustand/vanilla/shallow";
 import { isInFront, onVisibilityChange } from "@/platform/foreground";
 import { setKeepAwake } from "@/platform/calls/keep-awake";
-import type { Notice, OngoingCall } from "@/platform/calls/notice-types";
-import { clearNotice, showNotice } from "@/platform/calls/notices";
+import type { CallNotification, OngoingCall } from "@/platform/calls/notification-types";
+import { clearNotification, showNotification } from "@/platform/calls/notifications";
 import { onOngoingCallAction, setOngoingCall } from "@/platform/calls/ongoing-call";
 import type { CallSession, CallState, CallView } from "../call-types";
 import { hasOpenCall, shownCall } from "../shown-call";
 import { otherName, outcomeTitle, wasCutShort } from "../wording";
 import { createCallSound } from "./call-sound";
 
-const ALERT_ID = "consult-alert";
+const NOTIFICATION_ID = "consult-alert";
 
 /** It starts with the tap itself, because Android refuses a microphone service once the app is out of sight. */
 function ongoingCall({ call, capture }: CallView, role: Role): OngoingCall | null {
@@ -27,13 +27,13 @@ function ongoingCall({ call, capture }: CallView, role: Role): OngoingCall | nul
 }
 
 /** What someone who is looking elsewhere must be told. */
-function alertFor(call: CallState): Notice | null {
-  const alert = { id: ALERT_ID, href: "/call" } as const;
+function notificationFor(call: CallState): CallNotification | null {
+  const base = { id: NOTIFICATION_ID, href: "/call" } as const;
   if (call.phase === "joinable" && call.why === "vet-ready") {
-    return { ...alert, title: "A vet is ready", body: "Tap to join the call. They will wait for about a minute." };
+    return { ...base, title: "A vet is ready", body: "Tap to join the call. They will wait for about a minute." };
   }
   if (call.phase === "over" && wasCutShort(call.consultation) && !isInFront()) {
-    return { ...alert, title: outcomeTitle(call.consultation), body: "Tap to open the app" };
+    return { ...base, title: outcomeTitle(call.consultation), body: "Tap to open the app" };
   }
   return null;
 }
@@ -42,19 +42,19 @@ function alertFor(call: CallState): Notice | null {
 export function followCall(session: CallSession, role: Role): () => void {
   // Undefined at first, so that what an earlier run left behind is cleared.
   let ongoing: OngoingCall | null | undefined;
-  let alert: Notice | null | undefined;
+  let shown: CallNotification | null | undefined;
   const sound = createCallSound();
 
   function apply(view: CallView | null): void {
     const nextOngoing = view && ongoingCall(view, role);
     if (!shallow(nextOngoing, ongoing)) void setOngoingCall((ongoing = nextOngoing));
 
-    const nextAlert = view && alertFor(view.call);
-    if (!shallow(nextAlert, alert)) {
-      if (nextAlert) sound.outlast(showNotice(nextAlert));
-      else void clearNotice(ALERT_ID);
+    const nextShown = view && notificationFor(view.call);
+    if (!shallow(nextShown, shown)) {
+      if (nextShown) sound.outlast(showNotification(nextShown));
+      else void clearNotification(NOTIFICATION_ID);
     }
-    alert = nextAlert;
+    shown = nextShown;
 
     sound.follow(view);
     void setKeepAwake("call", view !== null && hasOpenCall(view) && isInFront());

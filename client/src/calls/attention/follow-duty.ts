@@ -13,8 +13,8 @@ export function followDuty(lobby: Lobby): () => void {
   function update(isRenewal: boolean): void {
     const { presence, connected } = lobby.store.getState();
     const isOnDuty = Boolean(presence?.available && presence.verified);
-    const notice = isOnDuty ? (connected ? REACHABLE : CUT_OFF) : null;
-    if (isRenewal || notice !== shown) void duty.set((shown = notice));
+    const notification = isOnDuty ? (connected ? REACHABLE : CUT_OFF) : null;
+    if (isRenewal || notification !== shown) void duty.set((shown = notification));
     void setKeepAwake("queue", isOnDuty && duty.reach !== "always" && isInFront());
   }
 

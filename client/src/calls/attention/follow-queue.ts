@@ -1,10 +1,10 @@
 import { SECOND_MS } from "@senior-pet-care/core";
-import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { clearNotification, showNotification } from "@/platform/calls/notifications";
 import { startRinging } from "@/platform/calls/ringer";
 import type { CallSession, Lobby } from "../call-types";
 import { hasOpenCall } from "../shown-call";
 
-const NOTICE_ID = "consult-request";
+const NOTIFICATION_ID = "consult-request";
 const RING_SECONDS = 10;
 
 /** Rings once for each request, and only while the vet could take it. */
@@ -26,12 +26,17 @@ export function followQueue(lobby: Lobby, session: CallSession): () => void {
       clearTimeout(timer);
       stop();
     };
-    void showNotice({ id: NOTICE_ID, title: "New consultation request", body: "An owner is waiting", href: "/queue" });
+    void showNotification({
+      id: NOTIFICATION_ID,
+      title: "New consultation request",
+      body: "An owner is waiting",
+      href: "/queue",
+    });
   }
 
   function withdraw(): void {
     silence();
-    void clearNotice(NOTICE_ID);
+    void clearNotification(NOTIFICATION_ID);
   }
 
   function update(): void {

@@ -1,6 +1,6 @@
 import type { Role } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
-import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { clearNotification, showNotification } from "@/platform/calls/notifications";
 import { systemClock } from "@/platform/clock";
 import { isInFront } from "@/platform/foreground";
 import { newUuid } from "@/platform/ids";
@@ -11,7 +11,7 @@ import { createMessenger, type Messenger } from "./create-messenger";
 import { forgetPhotos, messagesApi, rememberPhoto } from "./photos";
 import { type MessageContent, unreadMessages, unsentSchema } from "./thread";
 
-const NOTICE_ID = "consult-message";
+const NOTIFICATION_ID = "consult-message";
 
 const unsentPreference = definePreference("unsent-messages", unsentSchema.array(), []);
 
@@ -56,9 +56,14 @@ export function followMessages(lobby: Lobby, session: CallSession, store: Store,
     const thread = watched && messenger.threads.getState()[watched.id];
     const count = thread ? unreadMessages(thread, role).length : 0;
     if (count > unreadCount && !isInFront()) {
-      void showNotice({ id: NOTICE_ID, title: "New message in your call", body: "Tap to read it", href: "/call" });
+      void showNotification({
+        id: NOTIFICATION_ID,
+        title: "New message in your call",
+        body: "Tap to read it",
+        href: "/call",
+      });
     }
-    if (count === 0 && unreadCount > 0) void clearNotice(NOTICE_ID);
+    if (count === 0 && unreadCount > 0) void clearNotification(NOTIFICATION_ID);
     unreadCount = count;
   }
 
@@ -70,6 +75,6 @@ export function followMessages(lobby: Lobby, session: CallSession, store: Store,
     messenger.stop();
     forNextRequest = [];
     currentMessenger.setState(null, true);
-    void clearNotice(NOTICE_ID);
+    void clearNotification(NOTIFICATION_ID);
   };
 }

@@ -1,7 +1,7 @@
 import type { Consultation } from "@senior-pet-care/core";
 import { queryOptions, QueryObserver, type UseQueryOptions } from "@tanstack/react-query";
 import { queryClient } from "@/api";
-import { clearNotice, showNotice } from "@/platform/calls/notices";
+import { clearNotification, showNotification } from "@/platform/calls/notifications";
 import type { Store } from "@/store";
 import type { Lobby } from "../call-types";
 import { consultationsApi } from "../services";
@@ -14,8 +14,8 @@ import {
   unreadReferralPreference,
 } from "./history";
 
-const NOTICE_ID = "consult-note";
-const REFERRAL_NOTICE_ID = "consult-referral";
+const NOTIFICATION_ID = "consult-note";
+const REFERRAL_NOTIFICATION_ID = "consult-referral";
 
 async function announceNotes(store: Store, notes: Consultation[]): Promise<void> {
   const fresh = notes.map(({ id, petId, petName, vetName, noteVersions }) => ({
@@ -25,7 +25,7 @@ async function announceNotes(store: Store, notes: Consultation[]): Promise<void>
   const [newest] = fresh;
   if (!newest) return;
   const title = newest.isCorrection ? "Your vet has corrected a note" : "Your vet's note is ready";
-  void showNotice({ id: NOTICE_ID, title, body: "Tap to read it", href: historyHref(newest) });
+  void showNotification({ id: NOTIFICATION_ID, title, body: "Tap to read it", href: historyHref(newest) });
   const older = store.preference(unreadNotesPreference).filter(({ id }) => !fresh.some((note) => note.id === id));
   await store.setPreference(unreadNotesPreference, [...fresh, ...older]);
 }
@@ -34,12 +34,17 @@ async function announceReferral(store: Store, consultation: Consultation | undef
   if (!consultation?.referredAt) return;
   const { id, petId, petName, vetName, referredAt } = consultation;
   const href = consultation.endedAt ? historyHref(consultation) : "/call";
-  void showNotice({ id: REFERRAL_NOTICE_ID, title: "Urgent message from your vet", body: "Tap to read it now", href });
+  void showNotification({
+    id: REFERRAL_NOTIFICATION_ID,
+    title: "Urgent message from your vet",
+    body: "Tap to read it now",
+    href,
+  });
   await store.setPreference(unreadReferralPreference, { id, petId, petName, vetName, referredAt });
 }
 
 export function dismissReferral(store: Store): Promise<void> {
-  void clearNotice(REFERRAL_NOTICE_ID);
+  void clearNotification(REFERRAL_NOTIFICATION_ID);
   return store.setPreference(unreadReferralPreference, null);
 }
 
@@ -70,7 +75,7 @@ export async function markNotesRead(store: Store, ids: string[]): Promise<void> 
   const unread = store.preference(unreadNotesPreference);
   const left = unread.filter(({ id }) => !ids.includes(id));
   if (left.length === unread.length) return;
-  if (left.length === 0) void clearNotice(NOTICE_ID);
+  if (left.length === 0) void clearNotification(NOTIFICATION_ID);
   await store.setPreference(unreadNotesPreference, left);
 }
 
@@ -110,7 +115,7 @@ export function followNotes(lobby: Lobby, store: Store): () => void {
   ];
   return () => {
     stops.forEach((stop) => stop());
-    void clearNotice(NOTICE_ID);
-    void clearNotice(REFERRAL_NOTICE_ID);
+    void clearNotification(NOTIFICATION_ID);
+    void clearNotification(REFERRAL_NOTIFICATION_ID);
   };
 }

@@ -2,7 +2,7 @@ import { QueryObserver } from "@tanstack/react-query";
 import { Platform } from "react-native";
 import { account } from "@/account";
 import { api, queryClient } from "@/api";
-import { showNotice } from "@/platform/calls/notices";
+import { showNotification } from "@/platform/calls/notifications";
 import { localPushGateway } from "./push-gateway";
 
 /** A query, so that a registration made offline is sent when the network returns. */
@@ -28,7 +28,7 @@ export function followPush(): () => void {
     account.state.subscribe(
       (now, before) => now.serverInfo !== before.serverInfo && registration.setOptions(options()),
     ),
-    localPushGateway.onMessage((message) => void showNotice({ id: "consult-push", ...message })),
+    localPushGateway.onMessage((message) => void showNotification({ id: "consult-push", ...message })),
   ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,8 +1,8 @@
 import { createListeners } from "@/lib/listeners";
-import type { Notice } from "@/platform/calls/notice-types";
+import type { CallNotification } from "@/platform/calls/notification-types";
 
 /** Like any notification, it carries no health data. */
-export type PushMessage = Pick<Notice, "title" | "body" | "href">;
+export type PushMessage = Pick<CallNotification, "title" | "body" | "href">;
 
 /** What a push vendor's SDK would be fitted behind. */
 export interface PushGateway {

@@ -10,7 +10,7 @@ import notifyKit, {
 } from "react-native-notify-kit";
 import { createListeners } from "@/lib/listeners";
 import { isInFront } from "../foreground";
-import { ONGOING_CALL_ID, type OngoingCall } from "./notice-types";
+import { ONGOING_CALL_ID, type OngoingCall } from "./notification-types";
 
 const {
   FOREGROUND_SERVICE_TYPE_CAMERA: CAMERA_TYPE,
@@ -78,15 +78,15 @@ async function stop(): Promise<void> {
 
 async function settle(): Promise<void> {
   const job = wanted.call ? "call" : "duty";
-  const notice = wanted[job];
-  if (!notice) return stop();
+  const notification = wanted[job];
+  if (!notification) return stop();
   const { channel, category, button } = JOBS[job];
   const channelId = await notifyKit.createChannel({ ...channel, importance: AndroidImportance.LOW });
   const types = typesToClaim(await permittedCallTypes());
   if (types.length === 0) return stop();
   service = { types, runners: service?.runners ?? [] };
   await notifyKit.displayNotification({
-    ...notice,
+    ...notification,
     id: ONGOING_CALL_ID,
     android: {
       channelId,
@@ -107,7 +107,7 @@ async function settle(): Promise<void> {
  * Starts, rewords or ends one of the service's jobs. The two share one service and one notification: notify-kit runs
  * only one, and a vet whose call ends with the screen off could not start another.
  */
-export function setServiceJob(job: Job, notice: OngoingCall | null): Promise<void> {
-  wanted[job] = notice;
+export function setServiceJob(job: Job, notification: OngoingCall | null): Promise<void> {
+  wanted[job] = notification;
   return turns.runExclusive(settle);
 }

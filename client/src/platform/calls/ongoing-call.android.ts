@@ -1,5 +1,5 @@
 import { servicePresses, setServiceJob } from "./foreground-service";
-import type { OngoingCallAction, OngoingCall } from "./notice-types";
+import type { OngoingCallAction, OngoingCall } from "./notification-types";
 
 /** Runs the foreground service without which Android takes the microphone from an app in the background. */
 export function setOngoingCall(call: OngoingCall | null): Promise<void> {

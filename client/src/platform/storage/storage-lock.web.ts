@@ -1,7 +1,7 @@
 const LOCK_NAME = "senior-pet-care-storage";
 
 // A reload can ask before the page that it replaces has let go, which is no reason to alarm anyone.
-const NOTICE_AFTER_MS = 1000;
+const REPORT_AFTER_MS = 1000;
 
 let acquired: Promise<void> | undefined;
 
@@ -13,6 +13,6 @@ export async function acquireStorage(onWait: () => void): Promise<void> {
   acquired ??= new Promise((resolve, reject) => {
     navigator.locks.request(LOCK_NAME, () => new Promise<never>(() => resolve())).catch(reject);
   });
-  const notice = setTimeout(onWait, NOTICE_AFTER_MS);
-  await acquired.finally(() => clearTimeout(notice));
+  const timer = setTimeout(onWait, REPORT_AFTER_MS);
+  await acquired.finally(() => clearTimeout(timer));
 }

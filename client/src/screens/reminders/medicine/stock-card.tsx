@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { parseDecimal, REFILL_NOTICE_DAYS, stockLevel, unitOf, type Reminder } from "@senior-pet-care/core";
+import { parseDecimal, REFILL_ALERT_DAYS, stockLevel, unitOf, type Reminder } from "@senior-pet-care/core";
 import { useState, type ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { z } from "zod";
@@ -73,7 +73,7 @@ export function StockCard({ reminder }: { reminder: Reminder }): ReactElement {
       <Text variant="caption">
         {reminder.stock
           ? "Each dose that is recorded as given comes off the count."
-          : `Count what is left, and get an alert ${REFILL_NOTICE_DAYS} days before it runs out.`}
+          : `Count what is left, and get an alert ${REFILL_ALERT_DAYS} days before it runs out.`}
       </Text>
       <Button
         label={reminder.stock ? "Refill or recount" : "Count the stock"}

@@ -1,6 +1,6 @@
 /** A notification about a consultation. It never holds health data: a locked screen shows it to anyone. */
-export interface Notice {
-  /** A later notice with the same id replaces this one. */
+export interface CallNotification {
+  /** A later notification with the same id replaces this one. */
   id: `consult-${string}`;
   title: string;
   body: string;
@@ -23,6 +23,6 @@ export interface Duty {
   /** When a request can reach this device. */
   reach: "always" | "in-front" | "tab-open";
   /** Null ends the duty. Call it again whenever the app is opened, as it can begin only in front. */
-  set(notice: OngoingCall | null): Promise<void>;
+  set(notification: OngoingCall | null): Promise<void>;
   onGoOffDuty(listener: () => void): () => void;
 }

@@ -2,12 +2,12 @@ import { Mutex } from "async-mutex";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { openChannel } from "../alerts/channels";
-import type { Notice } from "./notice-types";
+import type { CallNotification } from "./notification-types";
 
 // A dismissal must not overtake the posting that it undoes.
 const turns = new Mutex();
 
-export function showNotice({ id, title, body, href, silent = false }: Notice): Promise<void> {
+export function showNotification({ id, title, body, href, silent = false }: CallNotification): Promise<void> {
   return turns.runExclusive(async () => {
     if (!(await Notifications.getPermissionsAsync()).granted) return;
     await Notifications.scheduleNotificationAsync({
@@ -18,6 +18,6 @@ export function showNotice({ id, title, body, href, silent = false }: Notice): P
   });
 }
 
-export function clearNotice(id: Notice["id"]): Promise<void> {
+export function clearNotification(id: CallNotification["id"]): Promise<void> {
   return turns.runExclusive(() => Notifications.dismissNotificationAsync(id));
 }
