@@ -3,7 +3,7 @@ import {
   dosesOfDays,
   inOrderOfDay,
   nextDoses,
-  settledDoses,
+  spentDoses,
   wallClockAt,
   type CalendarDate,
   type Days,
@@ -63,18 +63,18 @@ export function useDosesOfDay(day: CalendarDate, petId?: string): DosesOfDay {
 }
 
 /** The keys of the recent and coming doses that will not alert: those recorded, and those that came due already. */
-export function useSettledDoses(): ReadonlySet<string> | undefined {
+export function useSpentDoses(): ReadonlySet<string> | undefined {
   const { nowMs } = useNow();
   const { data: household } = useHousehold();
   const [memory] = usePreference(alertMemoryPreference);
-  return useMemo(() => household && settledDoses(household, dosesComeDue(memory, nowMs)), [household, memory, nowMs]);
+  return useMemo(() => household && spentDoses(household, dosesComeDue(memory, nowMs)), [household, memory, nowMs]);
 }
 
 /** Gives the function that finds the dose for which a reminder will next alert. Undefined while loading. */
 export function useNextDose(): ((reminder: Reminder) => PlannedDose | undefined) | undefined {
   const now = useNow();
-  const settled = useSettledDoses();
-  return settled && ((reminder) => nextDoses(reminder, settled, now, 1)[0]);
+  const spent = useSpentDoses();
+  return spent && ((reminder) => nextDoses(reminder, spent, now, 1)[0]);
 }
 
 /** Null until the device has answered. It is read again on each return to the app. */

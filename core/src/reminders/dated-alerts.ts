@@ -15,7 +15,7 @@ export interface Reach {
 export interface PlanContext extends Now {
   slots: number;
   /** The `doseKey`s that must stay silent. */
-  settled: ReadonlySet<string>;
+  spent: ReadonlySet<string>;
 }
 
 type DatedItem = AlertItem & { atMs: number };
@@ -52,7 +52,7 @@ function* itemsOf(source: PetReminder, isLead: boolean, context: PlanContext): G
           ? atMs - HOUR_MS
           : instantOf(addCalendarDays(dose.date, -1), dose.time, dose.timeZone);
     }
-    if (atMs > context.nowMs && !context.settled.has(doseKey(dose))) {
+    if (atMs > context.nowMs && !context.spent.has(doseKey(dose))) {
       yield { ...source, dose, atMs, purpose: isLead ? "lead" : "dose" };
     }
   }

@@ -38,7 +38,7 @@ export interface AlertPlan {
 const MAX_SHARES = { snoozes: 1 / 4, followUps: 1 / 2, refills: 1 / 20, careAlerts: 1 / 20 };
 
 /** The keys of the doses that must not alert at their time: those recorded, and those that came due once already. */
-export function settledDoses(history: DoseHistory, cameDue: readonly DoseRef[]): Set<string> {
+export function spentDoses(history: DoseHistory, cameDue: readonly DoseRef[]): Set<string> {
   return new Set([...recordsByDose(history).keys(), ...cameDue.map(doseKey)]);
 }
 
@@ -79,7 +79,7 @@ export function planAlerts(input: PlanInput): AlertPlan {
   const snoozed = capped(snoozes, MAX_SHARES.snoozes);
 
   const slots = limits.slots - snoozed.length - extras.length;
-  const context = { ...now, slots, settled: settledDoses(input, memory.cameDue) };
+  const context = { ...now, slots, spent: spentDoses(input, memory.cameDue) };
   const unfinished = sources.filter(({ reminder }) => !upcomingDoses(reminder, now).next().done);
   const repeating = limits.canRepeat ? planRepeating(unfinished, context) : { alerts: [], rest: unfinished };
   const dated = planDated(repeating.rest, { ...context, slots: slots - repeating.alerts.length });

@@ -134,16 +134,16 @@ export function* upcomingDoses(reminder: Reminder, now: Now): Generator<PlannedD
   }
 }
 
-/** The next `count` doses whose keys are not in `settled`. */
+/** The next `count` doses whose keys are not in `spent`. */
 export function nextDoses(
   reminder: Reminder,
-  settled: { has(key: string): boolean },
+  spent: { has(key: string): boolean },
   now: Now,
   count: number,
 ): PlannedDose[] {
   const doses: PlannedDose[] = [];
   for (const dose of upcomingDoses(reminder, now)) {
-    if (!settled.has(doseKey(dose)) && doses.push(dose) === count) break;
+    if (!spent.has(doseKey(dose)) && doses.push(dose) === count) break;
   }
   return doses;
 }

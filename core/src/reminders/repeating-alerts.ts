@@ -27,7 +27,7 @@ function weekdaysOf(step: Step): number[] {
 function exactlyRepeating(source: PetReminder, context: PlanContext): PlannedDose[] {
   if (delayOf(source) > 0 || endOf(source) < Infinity) return [];
   const { reminder } = source;
-  const { nowMs, deviceZone, settled } = context;
+  const { nowMs, deviceZone, spent } = context;
   const step = reminder.regimen.at(-1)!;
   if (step.endDate || (reminder.type === "appointment" && reminder.leadMinutes)) return [];
   const timeZone = reminder.timeZone ?? deviceZone;
@@ -38,10 +38,10 @@ function exactlyRepeating(source: PetReminder, context: PlanContext): PlannedDos
     .sort((a, b) => +a.at - +b.at);
   const last = firings.at(-1);
   if (!last) return [];
-  const doses = nextDoses(reminder, settled, context, firings.length);
+  const doses = nextDoses(reminder, spent, context, firings.length);
   const isExact =
     firings.every(({ at, date }, index) => +at === doses[index]?.atMs && date >= step.startDate) &&
-    ![...settled].some((key) => key.startsWith(reminder.id) && key > `${reminder.id}/${last.date}`) &&
+    ![...spent].some((key) => key.startsWith(reminder.id) && key > `${reminder.id}/${last.date}`) &&
     !times.some((time) => meetsClockChange(time, timeZone, nowMs));
   return isExact ? times.map((time) => ({ ...doses.find((dose) => dose.time === time)!, atMs: nowMs })) : [];
 }

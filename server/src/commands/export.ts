@@ -14,7 +14,7 @@ interface Table {
   name: string;
   columns: { name: string; isBinary: boolean }[];
   /** Its foreign keys. */
-  links: { columns: string; to: string; keys: string }[] | null;
+  foreignKeys: { columns: string; to: string; keys: string }[] | null;
 }
 
 const columnList = (table: string, numbers: string): string =>
@@ -27,16 +27,16 @@ const TABLES = `select relname as name,
     from pg_attribute where attrelid = pg_class.oid and attnum > 0 and not attisdropped) as columns,
   (select json_agg(json_build_object(
       'columns', ${columnList("conrelid", "conkey")}, 'to', confrelid::regclass, 'keys', ${columnList("confrelid", "confkey")}))
-    from pg_constraint where conrelid = pg_class.oid and contype = 'f' and confrelid <> conrelid) as links
+    from pg_constraint where conrelid = pg_class.oid and contype = 'f' and confrelid <> conrelid) as "foreignKeys"
   from pg_class where relkind = 'r' and relnamespace = current_schema::regnamespace order by relname`;
 
 /** A row is the person's if it refers to their user, or to another row of theirs. Empty for a table with no such row. */
 function conditionFor(tables: Table[], name: string, account: Account): string {
   if (name === "users") return `id = ${pg.escapeLiteral(account.id)}`;
-  const links = tables.find((table) => table.name === name)?.links ?? [];
+  const foreignKeys = tables.find((table) => table.name === name)?.foreignKeys ?? [];
   // An invitation names its reader by address until they accept.
   const invited = name === "carers" ? [`email = ${pg.escapeLiteral(account.email)}`] : [];
-  return links
+  return foreignKeys
     .filter(({ to }) => to !== "consultations" || account.role === "owner")
     .flatMap(({ columns, to, keys }) => {
       const parents = conditionFor(tables, to, account);

@@ -18,10 +18,10 @@ export const documents: Documents = {
   },
   sharePdf: null,
   async shareFile({ name, mimeType, text }) {
-    const link = document.createElement("a");
-    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    link.download = name;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), MINUTE_MS);
+    const anchor = document.createElement("a");
+    anchor.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    anchor.download = name;
+    anchor.click();
+    setTimeout(() => URL.revokeObjectURL(anchor.href), MINUTE_MS);
   },
 };

@@ -3,7 +3,7 @@ import { NameSetting } from "../settings/owner-details";
 import { useProfile, useSharing } from "@/store";
 import { Card, Screen } from "@/ui";
 import { AlertChoiceField } from "./alert-choice";
-import { CareNotices } from "./care-notices";
+import { CareBanners } from "./care-banners";
 import { CarersCard } from "./carers-card";
 import { HouseholdCard } from "./household-card";
 import { InvitationBanners } from "./invitation-banners";
@@ -14,7 +14,7 @@ export function CarersScreen(): ReactElement {
   return (
     <Screen title="Carers" back="/settings">
       <InvitationBanners />
-      <CareNotices asksForChoice={false} />
+      <CareBanners asksForChoice={false} />
       {shared.map((household) => (
         <HouseholdCard key={household.id} household={household} />
       ))}

@@ -4,7 +4,7 @@ import { alertDevice } from "@/platform/alerts";
 import { CHECK_ALERT_ID, type TestArrival } from "@/platform/alerts/types";
 import { openSystemSettings } from "@/platform/system-settings";
 import { requestNotificationPermission } from "@/reminders";
-import { settingsLink, type Finding } from "./finding";
+import { settingsRemedy, type Finding } from "./finding";
 
 const LEAD_MS = 20 * SECOND_MS;
 const ON_TIME_MS = 5 * SECOND_MS;
@@ -43,7 +43,7 @@ export async function lookForArrival(): Promise<void> {
 }
 
 export function alertFinding({ dueAtMs, arrival }: AlertTrial, nowMs: number): Finding {
-  const remedy = settingsLink(openSystemSettings);
+  const remedy = settingsRemedy(openSystemSettings);
   if (arrival) {
     const lateMs = Math.max(arrival.shownAtMs - arrival.dueAtMs, 0);
     const came = `It came ${(lateMs / SECOND_MS).toFixed(1)} seconds after its time`;

@@ -21,7 +21,7 @@ export interface Finding {
   remedy?: Remedy;
 }
 
-export const settingsLink = (open: (() => Promise<void>) | null): Remedy | undefined =>
+export const settingsRemedy = (open: (() => Promise<void>) | null): Remedy | undefined =>
   open ? { label: "Open settings", run: open } : undefined;
 
 /** For a permission that was refused. A browser's settings cannot be opened, so it gets directions. */
@@ -31,7 +31,7 @@ export function refused(label: string): Finding {
     label,
     status: "fail",
     detail: `Not allowed. Allow it in ${where}.`,
-    remedy: settingsLink(openSystemSettings),
+    remedy: settingsRemedy(openSystemSettings),
   };
 }
 

@@ -3,7 +3,7 @@ import { alertDevice } from "@/platform/alerts";
 import { SYSTEM_SWITCHES } from "@/platform/alerts/system-switches";
 import type { NotificationPermission } from "@/platform/alerts/types";
 import { requestNotificationPermission } from "@/reminders";
-import { refused, settingsLink, type Finding } from "./finding";
+import { refused, settingsRemedy, type Finding } from "./finding";
 
 function permissionFinding(permission: NotificationPermission): Finding {
   const label = "Notifications";
@@ -32,7 +32,7 @@ export async function readSettingsFindings(role: Role): Promise<Finding[]> {
   const switches = SYSTEM_SWITCHES.filter(({ onlyFor = role }) => onlyFor === role);
   const findings = switches.map(async ({ label, isRight, whenRight, whenWrong, open }): Promise<Finding> => {
     if (await isRight()) return { label, status: "pass", detail: whenRight };
-    return { label, status: "fail", detail: whenWrong, remedy: settingsLink(open) };
+    return { label, status: "fail", detail: whenWrong, remedy: settingsRemedy(open) };
   });
   return [permissionFinding(permission), ...(await Promise.all(findings))];
 }

@@ -1,7 +1,7 @@
 import { describeTime, HOUR_MS, isTimeZone, MINUTE_MS, wallClockAt } from "@senior-pet-care/core";
 import { format } from "date-fns";
 import { openDateSettings } from "@/platform/system-settings";
-import { settingsLink, type Finding } from "./finding";
+import { settingsRemedy, type Finding } from "./finding";
 
 const TOLERANCE_MS = 2 * MINUTE_MS;
 const SET_AUTOMATICALLY = "Turn on automatic date and time in the system's settings.";
@@ -18,7 +18,7 @@ const wrong = (label: string, detail: string): Finding => ({
   label,
   status: "fail",
   detail,
-  remedy: settingsLink(openDateSettings),
+  remedy: settingsRemedy(openDateSettings),
 });
 
 /** Reminders reckon with the zone's name, so their reading is held against the engine's own, morning and evening. */

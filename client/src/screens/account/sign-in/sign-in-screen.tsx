@@ -11,7 +11,7 @@ import { setPageTitle } from "@/ui/page";
 import { PrivacyLink } from "./privacy-link";
 import { CodeStep } from "./code-step";
 import { EmailStep } from "./email-step";
-import { Notices } from "./notices";
+import { SignInBanners } from "./sign-in-banners";
 
 export function SignInScreen(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
@@ -53,7 +53,7 @@ export function SignInScreen(): ReactElement {
                 Daily health logs, medication reminders and a vet to call, for your old friend.
               </Text>
             </View>
-            <Notices />
+            <SignInBanners />
             <Card>
               {awaitsCode ? (
                 <CodeStep email={email} firstOutcome={request} onBack={askForAddress} />

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useToday, useWeightUnit } from "@/store";
 import { Button, Card, formatDay, formatTime, ListRow } from "@/ui";
-import { entryHref, newEntryHref } from "./entry-links";
+import { entryHref, newEntryHref } from "./entry-routes";
 import { useLatestEntries } from "./use-latest-entries";
 
 /** A button for each type of entry that this pet has had in the past year, and the latest entry. */

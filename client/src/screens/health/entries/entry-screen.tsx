@@ -5,7 +5,7 @@ import { PetGate } from "@/screens/pets/profile/pet-gate";
 import { useStoreQuery, useWeightUnit } from "@/store";
 import { Card, EmptyState, ErrorState, ListRow, LoadingState, Screen } from "@/ui";
 import { EntryEditor } from "./entry-editor";
-import { ENTRY_ICONS } from "./entry-links";
+import { ENTRY_ICONS } from "./entry-routes";
 import { useLatestEntries } from "./use-latest-entries";
 
 function Unread({ pet, query }: { pet: Pet; query: { isError: boolean; refetch(): unknown } }): ReactElement {

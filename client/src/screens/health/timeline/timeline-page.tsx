@@ -18,7 +18,7 @@ import {
   Text,
   type IconName,
 } from "@/ui";
-import { ENTRY_ICONS, entryHref } from "../entries/entry-links";
+import { ENTRY_ICONS, entryHref } from "../entries/entry-routes";
 import { readTimeline, type TimelineQuery } from "./read-timeline";
 import type { TimelineItem } from "./timeline-items";
 

@@ -9,7 +9,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Card, colors, formatShortDate, IconDisc, metricTones, Text, type IconName } from "@/ui";
-import { ENTRY_ICONS } from "../entries/entry-links";
+import { ENTRY_ICONS } from "../entries/entry-routes";
 import { describeLimitLines, describeValue, roundedValue, type Chart } from "./chart";
 import { daysWithValues, DayValues } from "./day-values";
 import { TrendChart } from "./trend-chart";

@@ -7,7 +7,7 @@ import { TodayCard } from "@/screens/reminders/today/today-card";
 import { useLogs, usePets, useToday } from "@/store";
 import { useIsAwaitingFirstPull } from "@/sync";
 import { Button, EmptyState, ErrorState, LoadingState, Screen } from "@/ui";
-import { CareNotices } from "@/screens/account/carers/care-notices";
+import { CareBanners } from "@/screens/account/carers/care-banners";
 import { InvitationBanners } from "@/screens/account/carers/invitation-banners";
 import { useWarnings } from "../shared/health-hooks";
 import { PetCard } from "./pet-card";
@@ -65,7 +65,7 @@ export function PetListScreen(): ReactElement {
       <SyncLine />
       <RefusedChanges />
       <InvitationBanners most={1} />
-      <CareNotices />
+      <CareBanners />
       <PetCards />
       {(!hasOwnButton || isAwaitingFirstPull) && (
         <Button label="Add pet" icon="add" variant="outline" onPress={addPet} />

@@ -57,7 +57,7 @@ function InMemory({ pet, diedOn }: { pet: Pet; diedOn: string }): ReactElement {
   );
 }
 
-function RecordLinks({ pet }: { pet: Pet }): ReactElement {
+function RecordRows({ pet }: { pet: Pet }): ReactElement {
   const open = (page: "timeline" | "trends" | "report" | "history") => () => router.push(`/pets/${pet.id}/${page}`);
   return (
     <Card flush eyebrow="Health record">
@@ -89,7 +89,7 @@ function Profile({ pet }: { pet: Pet }): ReactElement {
       <OwnerBadge petId={pet.id} />
       <RefusedChanges />
       {pet.diedOn === null ? <DailyCare pet={pet} /> : <InMemory pet={pet} diedOn={pet.diedOn} />}
-      <RecordLinks pet={pet} />
+      <RecordRows pet={pet} />
       <Card eyebrow="Details">
         <Fact label="Breed" value={pet.breed} />
         <Fact label="Born" value={pet.birthDate && formatDate(pet.birthDate)} />

@@ -4,9 +4,9 @@ import { aReminder, MISO, NEW_YORK, nowAt, testId } from "../../../../../core/sr
 import { reminderFormSchema } from "./form-schema";
 import { newValues, nextStepValues, valuesOf, type ReminderValues } from "./form-values";
 
-const blank = (link = {}) =>
+const blank = (params = {}) =>
   newValues(
-    { title: "Insulin", ...link },
+    { title: "Insulin", ...params },
     { id: testId(1), petId: MISO.id, today: "2027-01-11", deviceZone: NEW_YORK },
   );
 

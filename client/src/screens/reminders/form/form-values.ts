@@ -102,12 +102,12 @@ export interface Start {
 }
 
 /** A link, such as a vet's follow-up, may fill the form in. What makes no sense in it is left out. */
-export function newValues(link: Record<string, unknown>, { id, petId, today, deviceZone }: Start): ReminderValues {
+export function newValues(params: Record<string, unknown>, { id, petId, today, deviceZone }: Start): ReminderValues {
   const text = z.string().catch("");
-  const type = z.enum(REMINDER_TYPES).catch("medication").parse(link.type);
+  const type = z.enum(REMINDER_TYPES).catch("medication").parse(params.type);
   const step = {
-    repeat: z.enum(REPEAT_KINDS).catch(usualRepeatOf(type)).parse(link.repeat),
-    startDate: dateField.catch(today).parse(link.startDate),
+    repeat: z.enum(REPEAT_KINDS).catch(usualRepeatOf(type)).parse(params.repeat),
+    startDate: dateField.catch(today).parse(params.startDate),
     follows: false,
     endDate: "",
     weekdays: [],
@@ -115,17 +115,17 @@ export function newValues(link: Record<string, unknown>, { id, petId, today, dev
     intervalMonths: "1",
     minGapHours: "",
     isUniform: true,
-    amount: text.parse(link.dose),
+    amount: text.parse(params.dose),
     doses: {},
   };
   return {
     id,
     petId,
     type,
-    title: text.parse(link.title),
+    title: text.parse(params.title),
     asksFor: READING_TYPES[0],
     instructions: "",
-    times: [{ name: rowNameOf(FIRST_SLOT), time: wallTimeField.catch("08:00").parse(link.time) }],
+    times: [{ name: rowNameOf(FIRST_SLOT), time: wallTimeField.catch("08:00").parse(params.time) }],
     steps: [step],
     timeZone: deviceZone,
     leadMinutes: 0,

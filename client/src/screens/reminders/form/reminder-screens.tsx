@@ -14,17 +14,17 @@ const EDIT_TITLE = "Edit reminder";
 
 /** Parameters fill in the fields of the same name. */
 export function NewReminderScreen(): ReactElement {
-  const link = useLocalSearchParams();
+  const params = useLocalSearchParams();
   const { deviceZone } = useNow();
   const today = useToday();
   const { data: pets, error, refetch } = useLivingPets();
   if (pets?.length) {
-    const petId = (pets.length === 1 ? pets[0] : pets.find(({ id }) => id === link.petId))?.id ?? "";
+    const petId = (pets.length === 1 ? pets[0] : pets.find(({ id }) => id === params.petId))?.id ?? "";
     return (
       <ReminderForm
         title={NEW_TITLE}
         pets={pets}
-        initialValues={() => newValues(link, { id: newUuid(), petId, today, deviceZone })}
+        initialValues={() => newValues(params, { id: newUuid(), petId, today, deviceZone })}
       />
     );
   }

@@ -2,7 +2,7 @@ import { clocksAgree, nextDoses, wallClockAt, type Reminder } from "@senior-pet-
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
-import { useNow, useSettledDoses } from "@/reminders";
+import { useNow, useSpentDoses } from "@/reminders";
 import { useToday } from "@/store";
 import { Card, formatDay, Text } from "@/ui";
 import { timeHere } from "../today/dose-words";
@@ -15,9 +15,9 @@ const PREVIEW_COUNT = 4;
 export function SchedulePreview({ control, opened }: FieldsProps & { opened: Reminder | null }): ReactElement {
   const now = useNow();
   const today = useToday();
-  const settled = useSettledDoses() ?? new Set();
+  const spent = useSpentDoses() ?? new Set();
   const reminder = previewOf(useWatch({ control }) as ReminderValues, opened, now);
-  const doses = reminder ? nextDoses(reminder, settled, now, PREVIEW_COUNT) : [];
+  const doses = reminder ? nextDoses(reminder, spent, now, PREVIEW_COUNT) : [];
   const whyNone = reminder?.enabled ? "None: no dose is left." : "None while this reminder is paused.";
   return (
     <Card eyebrow="Next alerts">

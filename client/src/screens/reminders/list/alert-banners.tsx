@@ -5,7 +5,7 @@ import { openSystemSettings } from "@/platform/system-settings";
 import { reminders } from "@/reminders/service";
 import { Banner, type ButtonProps } from "@/ui";
 
-const linkTo = (open: (() => Promise<void>) | null, label: string): ButtonProps | undefined =>
+const buttonFor = (open: (() => Promise<void>) | null, label: string): ButtonProps | undefined =>
   open ? { label, onPress: open } : undefined;
 
 /** The gravest reason why alerts would not arrive on time, with the way to mend it. */
@@ -42,7 +42,9 @@ export function AlertProblemBanner(): ReactElement | null {
         icon="notifications-off-outline"
         title="Notifications are off"
         message={`Reminders cannot alert you. ${steps}`}
-        action={linkTo(openSystemSettings, "Open Settings") ?? { label: "Check again", onPress: reminders.reconcile }}
+        action={
+          buttonFor(openSystemSettings, "Open Settings") ?? { label: "Check again", onPress: reminders.reconcile }
+        }
       />
     );
   }
@@ -53,7 +55,7 @@ export function AlertProblemBanner(): ReactElement | null {
         icon="notifications-off-outline"
         title="Reminder alerts are off"
         message="A category for reminders is off or silent in this phone's notification settings."
-        action={linkTo(openAlertChannelSettings, "Open notification settings")}
+        action={buttonFor(openAlertChannelSettings, "Open notification settings")}
       />
     );
   }
@@ -74,7 +76,7 @@ export function AlertProblemBanner(): ReactElement | null {
         icon="alarm-outline"
         title="Alerts may be up to an hour late"
         message="Allow “Alarms & reminders” for this app, and they will come on time."
-        action={linkTo(openExactAlarmSettings, "Open alarm settings")}
+        action={buttonFor(openExactAlarmSettings, "Open alarm settings")}
       />
     );
   }

@@ -5,7 +5,7 @@ import { useHousehold, useNextDose, useNow } from "@/reminders";
 import { SyncLine } from "@/screens/sync/sync-line";
 import { usePetLabel, useReminders } from "@/store";
 import { Button, Card, EmptyState, ErrorState, ListRow, LoadingState, Screen, Screenful } from "@/ui";
-import { CareNotices } from "@/screens/account/carers/care-notices";
+import { CareBanners } from "@/screens/account/carers/care-banners";
 import { useLivingPets } from "@/screens/pets/shared/living-pets";
 import { AlertProblemBanner } from "./alert-banners";
 import { ReachNote, TestAlertCard } from "./alerts-card";
@@ -90,7 +90,7 @@ export function RemindersScreen(): ReactElement {
   return (
     <Screen title="Reminders" subtitle={only && `For ${only.name}`} action={pets.data?.length ? add : undefined}>
       <SyncLine />
-      <CareNotices />
+      <CareBanners />
       <AlertProblemBanner />
       <TravelPrompt canReopen />
       <ReachNote />

@@ -2,11 +2,11 @@ import { doseState, isLateRecord, MINUTE_MS, wallClockAt, type Dose } from "@sen
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
+import { useDosesOfDay, useNow, useSpentDoses } from "@/reminders";
 import { useNameOf } from "@/reminders/people";
 import { usePetLabel, usePets, useReminders, useToday } from "@/store";
 import { Badge, Button, Card, formatDay, Icon, ListRow, Text } from "@/ui";
-import { ReminderNotices } from "../list/reminder-notices";
+import { ReminderBanners } from "../list/reminder-banners";
 import { countedDoses, describeProgress, describeRecord, doseWords } from "./dose-words";
 import { GivenTwiceBanner } from "./given-twice-banner";
 import { useDoseActions } from "./use-dose-actions";
@@ -22,7 +22,7 @@ function DoseLine({ dose, petName }: { dose: Dose; petName: string }): ReactElem
   const today = useToday();
   const nameOf = useNameOf();
   const { give, feedback } = useDoseActions();
-  const { time, details, action, state, status } = doseWords(dose, now, useSettledDoses()?.has(dose.key));
+  const { time, details, action, state, status } = doseWords(dose, now, useSpentDoses()?.has(dose.key));
   const { date } = wallClockAt(dose.atMs, now.deviceZone);
   const record = dose.records.find(({ status }) => status === "given") ?? dose.records[0];
   const when = date === today ? time : `${formatDay(date, today)}, ${time}`;
@@ -89,7 +89,7 @@ export function TodayCard(): ReactElement | null {
         .map((dose) => (
           <GivenTwiceBanner key={dose.key} dose={dose} subject={`${nameOfPet(dose)}'s ${dose.title}`} />
         ))}
-      <ReminderNotices />
+      <ReminderBanners />
       <Card flush eyebrow="Today" aside={progress}>
         {current
           .filter((dose) => !hidden.includes(dose))

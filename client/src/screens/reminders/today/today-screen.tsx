@@ -13,7 +13,7 @@ import {
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useDosesOfDay, useNow, useSettledDoses } from "@/reminders";
+import { useDosesOfDay, useNow, useSpentDoses } from "@/reminders";
 import { SyncLine } from "@/screens/sync/sync-line";
 import { usePetLabel, usePets, useReminders, useToday } from "@/store";
 import {
@@ -29,8 +29,8 @@ import {
   Screen,
   Screenful,
 } from "@/ui";
-import { CareNotices } from "@/screens/account/carers/care-notices";
-import { ReminderNotices } from "../list/reminder-notices";
+import { CareBanners } from "@/screens/account/carers/care-banners";
+import { ReminderBanners } from "../list/reminder-banners";
 import { AsNeededRow } from "./as-needed-row";
 import { CheckFirst } from "./check-first";
 import { DoseRow } from "./dose-row";
@@ -43,7 +43,7 @@ const showDay = (date: CalendarDate | undefined): void =>
 function DoseCard({ eyebrow, doses }: { eyebrow?: string; doses: Dose[] }): ReactElement | null {
   const pets = usePets().data;
   const labelOf = usePetLabel();
-  const settled = useSettledDoses();
+  const spent = useSpentDoses();
   if (doses.length === 0 || !pets) return null;
   return (
     <Card flush eyebrow={eyebrow}>
@@ -51,7 +51,7 @@ function DoseCard({ eyebrow, doses }: { eyebrow?: string; doses: Dose[] }): Reac
         {doses.flatMap((dose) => {
           const pet = pets.find(({ id }) => id === dose.petId);
           return pet ? (
-            <DoseRow key={dose.key} dose={dose} petName={labelOf(pet.id)} cameDue={settled?.has(dose.key)} />
+            <DoseRow key={dose.key} dose={dose} petName={labelOf(pet.id)} cameDue={spent?.has(dose.key)} />
           ) : (
             []
           );
@@ -131,8 +131,8 @@ export function TodayScreen(): ReactElement {
         <SyncLine />
         {params.opened && <CheckFirst key={params.opened} dose={fromAlert[0]} />}
         <DoseCard eyebrow="From your alert" doses={fromAlert} />
-        <CareNotices />
-        <ReminderNotices />
+        <CareBanners />
+        <ReminderBanners />
         {error && <ErrorState message="The doses could not be read." onRetry={retry} />}
         {!doses && !error && <LoadingState />}
         <EarlierCards doses={earlier} />

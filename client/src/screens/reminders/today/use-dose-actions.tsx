@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState, type ReactNode } from "react";
 import { useNameOf } from "@/reminders/people";
 import { ErrorState, useAttempt } from "@/ui";
-import { askedEntryHref } from "@/screens/health/entries/entry-links";
+import { askedEntryHref } from "@/screens/health/entries/entry-routes";
 import { WhenGivenDialog } from "./dose-dialogs";
 import { giveDose } from "./record-dose";
 

@@ -5,7 +5,7 @@ import { ClashBanner } from "./clash-banner";
 import { TravelPrompt } from "./travel-prompt";
 
 /** All that stands between the owner and the right alerts, for the screens that show the day's doses. */
-export function ReminderNotices(): ReactElement {
+export function ReminderBanners(): ReactElement {
   const reminders = useReminders().data ?? [];
   return (
     <>

@@ -7,7 +7,7 @@ import { useOnline } from "@/platform/network";
 import { Banner } from "@/ui/banner";
 
 /** It is meant for one person, so it goes when they leave the app, or have had time to read it. */
-function DeletedNotice(): ReactElement {
+function DeletedBanner(): ReactElement {
   useEffect(() => {
     const timer = setTimeout(account.dismissDeleted, MINUTE_MS);
     const unsubscribe = onVisibilityChange((inFront) => inFront || account.dismissDeleted());
@@ -19,7 +19,7 @@ function DeletedNotice(): ReactElement {
   return <Banner tone="success" message="Your account and its data have been deleted." />;
 }
 
-export function Notices(): ReactElement {
+export function SignInBanners(): ReactElement {
   const { resident, kept, signedIn, deleted } = useStore(account.state);
   const isOnline = useOnline();
   const keptFor = kept.filter(({ user }) => user.role === "owner").map(({ email }) => email);
@@ -28,7 +28,7 @@ export function Notices(): ReactElement {
       {!isOnline && (
         <Banner tone="warning" icon="cloud-offline-outline" title="You're offline" message="Connect to sign in." />
       )}
-      {deleted && <DeletedNotice />}
+      {deleted && <DeletedBanner />}
       {resident && !signedIn && (
         <Banner title="Please sign in again" message="Everything that you saved is still on this device." />
       )}

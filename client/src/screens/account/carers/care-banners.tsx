@@ -8,7 +8,7 @@ import { alertGap } from "./alert-cover";
 import { EndedCareBanner } from "./ended-care-banner";
 
 /** How many days ahead the end of someone's alerts is announced. */
-const NOTICE_DAYS = 1;
+const WARNING_DAYS = 1;
 
 function AlertQuestion({ household }: { household: Sharing }): ReactElement {
   const { failure, attempt } = useAttempt();
@@ -32,10 +32,10 @@ function AlertQuestion({ household }: { household: Sharing }): ReactElement {
   );
 }
 
-function LastDayNotice({ household }: { household: Sharing }): ReactElement | null {
+function LastDayBanner({ household }: { household: Sharing }): ReactElement | null {
   const today = useToday();
   const until = household.details?.invitation?.until;
-  if (!until || calendarDaysBetween(today, until) > NOTICE_DAYS) return null;
+  if (!until || calendarDaysBetween(today, until) > WARNING_DAYS) return null;
   return (
     <Banner
       title={`Your last day with ${ownerNameOf(household)}'s pets is ${formatDate(until)}`}
@@ -51,7 +51,7 @@ function UnalertedCourses({ household }: { household: Sharing }): ReactElement |
   const [pets, reminders] = [usePets().data ?? [], useReminders().data ?? []];
   const { failure, attempt } = useAttempt();
   const gap = alertGap(household);
-  if (gap === null || (gap !== "none" && calendarDaysBetween(today, gap) > NOTICE_DAYS)) return null;
+  if (gap === null || (gap !== "none" && calendarDaysBetween(today, gap) > WARNING_DAYS)) return null;
   const courses = pets.flatMap((pet) =>
     reminders
       .filter((it) => it.petId === pet.id && !pet.sharedBy && isLiving(pet) && !upcomingDoses(it, now).next().done)
@@ -72,7 +72,7 @@ function UnalertedCourses({ household }: { household: Sharing }): ReactElement |
 }
 
 /** What anyone who shares the care of a pet must know before they rely on their alerts. */
-export function CareNotices({ asksForChoice = true }: { asksForChoice?: boolean }): ReactElement {
+export function CareBanners({ asksForChoice = true }: { asksForChoice?: boolean }): ReactElement {
   const [own, ...shared] = useSharing();
   return (
     <>
@@ -83,7 +83,7 @@ export function CareNotices({ asksForChoice = true }: { asksForChoice?: boolean 
         household.alerts === null && asksForChoice ? (
           <AlertQuestion key={household.id} household={household} />
         ) : (
-          <LastDayNotice key={household.id} household={household} />
+          <LastDayBanner key={household.id} household={household} />
         ),
       )}
       {own && <UnalertedCourses household={own} />}
