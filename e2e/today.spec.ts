@@ -95,6 +95,7 @@ test("an undone dose of a paused or deleted reminder can be recorded again", asy
   await page.getByText("Every day at 23:30").click();
   await button(page, "Delete Carprofen").click();
   await button(page, "Delete reminder").click();
+  await expect(page.getByRole("switch", { name: "Insulin" })).not.toBeChecked();
   await expect(page.getByRole("switch")).toHaveCount(1);
   await button(page, "Open Today").click();
 

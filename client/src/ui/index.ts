@@ -28,3 +28,4 @@ export { colors, metricTones } from "./tokens";
 export type { Tone } from "./tones";
 export { useAnnouncement } from "./use-announcement";
 export { useAttempt } from "./use-attempt";
+export { useLeave } from "./use-leave";

@@ -3,6 +3,7 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Picker } from "@react-native-picker/picker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getCalendars } from "expo-localization";
+import { router } from "expo-router";
 import { useForm } from "react-hook-form";
 import { Platform } from "react-native";
 import { z } from "zod";
@@ -27,8 +28,8 @@ function Form() {
     defaultValues: { name: "", day: "2026-03-08", time: "02:30", species: "dog" },
   });
   const leave = useLeaveGuard(formState.isDirty);
-  const save = handleSubmit((values) => {
-    onSave(values);
+  const save = handleSubmit(async (values) => {
+    await onSave(values);
     leave(() => goBack());
   });
   return (
@@ -77,6 +78,20 @@ test("the phone's own pickers fill the form with plain values, also in a zone th
   expect(dayPicker).toMatchObject({ value: there("2026-03-08T12:00"), maximumDate: there("2026-03-31T23:59") });
   expect(timePicker.value).toEqual(there("2025-01-15T02:30"));
   expect(onSave).toHaveBeenCalledWith({ name: "Biscuit", day: "2026-03-09", time: "20:05", species: "cat" });
+  await waitFor(() => expect(screen).toHavePathname("/"));
+});
+
+test("a slow save closes its own form, and never a screen that was opened meanwhile", async () => {
+  let endSave;
+  onSave.mockReturnValueOnce(new Promise((resolve) => (endSave = resolve)));
+  fireEvent.changeText(screen.getByLabelText("Name"), "Biscuit");
+  await press("Save");
+  act(() => router.push("/today"));
+
+  await act(async () => endSave());
+  expect(screen).toHavePathname("/today");
+
+  await act(async () => router.back());
   await waitFor(() => expect(screen).toHavePathname("/"));
 });
 

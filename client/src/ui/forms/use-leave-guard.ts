@@ -3,6 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useCallback, useEffect, useRef } from "react";
 import { confirm } from "../confirm";
 import { guardPage } from "../page";
+import { useLeave, type Leave } from "../use-leave";
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
@@ -15,8 +16,9 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 /** Asks before a screen with unsaved changes is left. After a save, navigate inside the returned `leave`. */
-export function useLeaveGuard(isDirty: boolean): (navigate: () => void) => void {
+export function useLeaveGuard(isDirty: boolean): Leave {
   const navigation = useNavigation();
+  const leave = useLeave();
   const isReleased = useRef(false);
 
   const mayLeave = useCallback(async () => {
@@ -35,6 +37,6 @@ export function useLeaveGuard(isDirty: boolean): (navigate: () => void) => void 
 
   return (navigate) => {
     isReleased.current = true;
-    navigate();
+    leave(navigate);
   };
 }

@@ -85,7 +85,7 @@ function PetForm({ pet }: { pet: HeldPet | null }): ReactElement {
         basis={basis}
         photo={<PhotoField jpeg={photo === undefined ? savedPhoto : photo} species={species} onChange={setPhoto} />}
       />
-      {pet?.sharedBy === null && <DeathRow pet={pet} onDone={() => goBack(`/pets/${pet.id}`)} />}
+      {pet?.sharedBy === null && <DeathRow pet={pet} onDone={() => leave(() => goBack(`/pets/${pet.id}`))} />}
       {pet?.sharedBy === null && (
         <Button
           label="Delete this pet"

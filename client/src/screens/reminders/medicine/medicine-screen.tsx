@@ -6,7 +6,7 @@ import { unplannedDose } from "@/reminders/dose-records";
 import { useNameOf } from "@/reminders/people";
 import { SyncLine } from "@/screens/sync/sync-line";
 import { currentStore } from "@/store";
-import { Button, Card, confirm, ErrorState, goBack, Screen, useAttempt } from "@/ui";
+import { Button, Card, confirm, ErrorState, goBack, Screen, useAttempt, useLeave } from "@/ui";
 import { ClashBanner } from "../list/clash-banner";
 import { ReminderGate } from "../list/reminder-gate";
 import { AsNeededRow } from "../today/as-needed-row";
@@ -45,6 +45,7 @@ function UnplannedDoseButton({ reminder, label }: { reminder: Reminder; label: s
 
 function DeleteButton({ reminder: { id, petId, title } }: { reminder: Reminder }): ReactElement {
   const { failure, attempt } = useAttempt();
+  const leave = useLeave();
   async function remove(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete ${title}?`,
@@ -54,7 +55,7 @@ function DeleteButton({ reminder: { id, petId, title } }: { reminder: Reminder }
     });
     if (!isConfirmed) return;
     await currentStore().save("reminders", { id, petId, deleted: true });
-    goBack("/reminders");
+    leave(() => goBack("/reminders"));
   }
   return (
     <>
