@@ -1,7 +1,7 @@
 import type { Database, Transaction } from "./database";
 
 /** How far this device has synced one owner's records. */
-export interface Household {
+export interface SyncPosition {
   id: string;
   /** See `series` and `receipt` in the sync protocol. */
   series: string;
@@ -14,7 +14,7 @@ export interface Household {
 
 export interface Households {
   /** The user's own comes first. */
-  households(): Promise<Household[]>;
+  households(): Promise<SyncPosition[]>;
   /** For a server that has gone back: compares every record with the server's, and sends those that it lacks. */
   compareAgain(householdId: string): Promise<void>;
 }
@@ -35,7 +35,7 @@ export function createHouseholds({ read, write }: Database, newUuid: () => strin
     async households() {
       // Some drivers give only 32 bits of an integer, and a cursor can be longer.
       const columns = "id, series, receipt, cursor * 1.0 AS cursor, checked_at * 1.0 AS checkedAtMs";
-      return read((sql) => sql.all<Household>(`SELECT ${columns} FROM households ORDER BY id`, []));
+      return read((sql) => sql.all<SyncPosition>(`SELECT ${columns} FROM households ORDER BY id`, []));
     },
     compareAgain: (householdId) => write((tx) => compareAgain(tx, householdId, newUuid()), "server"),
   };

@@ -59,7 +59,7 @@ export class Hub {
   async tick(): Promise<void> {
     try {
       await this.recordPresence();
-      await this.signOuts.settle();
+      await this.signOuts.sweep();
       if (this.monotonicNow() - this.tickedAtMs > LONGEST_GAP_MS) this.listeningSinceMs = this.context.now();
       await endLapsedCare(this.context);
       await sweepDeadlines(this.context, this.context.now() - this.listeningSinceMs);

@@ -19,7 +19,7 @@ export class VetSignOuts {
     this.signedOutAtMs.set(vetId, this.context.now());
   }
 
-  async settle(): Promise<void> {
+  async sweep(): Promise<void> {
     const { context } = this;
     for (const [vetId, atMs] of this.signedOutAtMs) {
       if (context.now() - atMs < WAIT_MS) continue;

@@ -7,7 +7,7 @@ import { ALERT_ID_PREFIX, type AlertAnswer, type AlertDevice, type HeldAlert, ty
 // iOS rejects a date that has just passed, after cutting it to whole seconds, and Android drops one in silence.
 const MIN_LEAD_MS = 2 * SECOND_MS;
 // A trigger can fire a moment early, when a new plan would still want it.
-const SETTLE_MS = 5 * SECOND_MS;
+const REPLAN_AFTER_MS = 5 * SECOND_MS;
 
 export interface NativeAlertDependencies {
   expo: typeof Expo;
@@ -152,7 +152,7 @@ export function createNativeAlerts({ expo, os, allowsExactAlarms, now }: NativeA
       // Both systems report this only to an app that is in front.
       expo.addNotificationReceivedListener((notification) => {
         noteArrival(notification, true);
-        setTimeout(onShown, SETTLE_MS);
+        setTimeout(onShown, REPLAN_AFTER_MS);
       });
       expo.addNotificationResponseReceivedListener(deliver);
       const atLaunch = expo.getLastNotificationResponse();

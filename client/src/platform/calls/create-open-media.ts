@@ -77,12 +77,12 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
     return track;
   }
 
-  async function settleMicrophone(): Promise<void> {
+  async function applyMicrophone(): Promise<void> {
     if (!isOpen(microphone)) microphone = adopt(await devices.openMicrophone());
     if (!released) microphone.enabled = !wanted.muted;
   }
 
-  async function settleCamera(): Promise<void> {
+  async function applyCamera(): Promise<void> {
     if (wanted.cameraOn && !isOpen(camera)) {
       camera = null;
       camera = adopt(await devices.openCamera());
@@ -101,7 +101,7 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
 
   /** A device that stays away shows in `capture`, and is tried again when the OS reports a change. */
   function recover(): Promise<void> {
-    return change(() => Promise.allSettled([settleMicrophone(), settleCamera()]));
+    return change(() => Promise.allSettled([applyMicrophone(), applyCamera()]));
   }
 
   const stopWatching = devices.watch((next) => {
@@ -117,7 +117,7 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
     },
     async open(onChange) {
       await change(async () => {
-        const [sound] = await Promise.allSettled([settleMicrophone(), settleCamera()]);
+        const [sound] = await Promise.allSettled([applyMicrophone(), applyCamera()]);
         if (sound.status === "rejected") throw sound.reason;
         // A camera that did not open must not come on by itself later.
         wanted.cameraOn = camera !== null;
@@ -131,7 +131,7 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
     async setCameraOn(on) {
       wanted.cameraOn = on;
       try {
-        await change(settleCamera);
+        await change(applyCamera);
       } catch (error) {
         wanted.cameraOn = false;
         throw error;
@@ -143,7 +143,7 @@ function holdDevices(devices: Devices, choices: MediaChoices): HeldDevices {
         try {
           camera = adopt(await devices.turnCamera(camera));
         } finally {
-          if (!released) await settleCamera();
+          if (!released) await applyCamera();
         }
       }),
     release() {

@@ -76,7 +76,7 @@ async function stop(): Promise<void> {
   await notifyKit.stopForegroundService();
 }
 
-async function settle(): Promise<void> {
+async function applyJobs(): Promise<void> {
   const job = wanted.call ? "call" : "duty";
   const notification = wanted[job];
   if (!notification) return stop();
@@ -109,5 +109,5 @@ async function settle(): Promise<void> {
  */
 export function setServiceJob(job: Job, notification: OngoingCall | null): Promise<void> {
   wanted[job] = notification;
-  return turns.runExclusive(settle);
+  return turns.runExclusive(applyJobs);
 }
