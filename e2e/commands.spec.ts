@@ -5,7 +5,12 @@ import { createDataDir, freePort, spawnServer, startProgram } from "../server/sr
 import { callFromScratch, hangUpAndClose, installTarball, ROOT } from "./harness/installed";
 
 test("npm start serves an owner and a vet in one browser, and a second start says why it cannot", async ({ page }) => {
-  const env = { ...process.env, FORCE_COLOR: undefined, PORT: String(await freePort()), DATA_DIR: await createDataDir() };
+  const env = {
+    ...process.env,
+    FORCE_COLOR: undefined,
+    PORT: String(await freePort()),
+    DATA_DIR: await createDataDir(),
+  };
   const start = () => startProgram(process.execPath, [join(ROOT, "scripts/start.js")], { env });
   const first = start();
   await first.until(() => first.output().includes("000000"));

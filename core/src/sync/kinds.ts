@@ -43,7 +43,7 @@ function kind<Schema extends z.ZodObject, const Entry extends KindEntry<Schema>>
   return entry;
 }
 
-export function futureDayProblem({ date }: { date: CalendarDate }, latestDate: CalendarDate): RowProblem | null {
+function futureDayProblem({ date }: { date: CalendarDate }, latestDate: CalendarDate): RowProblem | null {
   return date > latestDate ? { field: "date", message: "That day is in the future" } : null;
 }
 

@@ -22,9 +22,8 @@ import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
 import { registerReminderRoutes } from "./reminder-routes";
-import { UNCHECKED_REPLY } from "./sync-routes";
+import { OWNER_RECORDS } from "./sync-routes";
 
-const OWNER_RECORDS = { ...UNCHECKED_REPLY, config: { access: "owner" } } as const;
 const idParams = z.object({ id: idField });
 const dayRange = z.object({ from: dateField.default("1900-01-01"), to: dateField.default("2999-12-31") });
 
