@@ -6,8 +6,7 @@ import { openBus, type Bus } from "./db/bus";
 import type { Db, Driver } from "./db/driver";
 import { createMailer, type Mailer } from "./gateways/mail";
 import { createRelay, type Relay } from "./gateways/relay";
-import { countingFailures } from "./metrics/count-mail";
-import { createMetrics, type Metrics } from "./metrics/metrics";
+import { countingFailures, createMetrics, type Metrics } from "./metrics/metrics";
 
 export interface Context extends Authenticator {
   config: Config;

@@ -1,18 +1,30 @@
 import "@/ui/global.css";
-import { ThemeProvider } from "expo-router";
+import { DarkTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useUser } from "@/account";
 import { RootStack } from "@/navigation/root-stack";
-import { navigationTheme } from "@/navigation/theme";
 import { CallBar } from "@/screens/calls/call/call-bar";
 import { ClinicAlert } from "@/screens/calls/referral/clinic-alert";
 import { StartupGate } from "@/startup";
-import { ConfirmHost } from "@/ui";
+import { colors, ConfirmHost } from "@/ui";
 
 export { CrashScreen as ErrorBoundary } from "@/navigation/crash-screen";
+
+/** What the navigator paints behind and between screens. */
+const navigationTheme: typeof DarkTheme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.teal,
+    background: colors.page,
+    card: colors.card,
+    text: colors.main,
+    border: colors.line,
+    notification: colors.danger,
+  },
+};
 
 export default function RootLayout(): ReactElement {
   const user = useUser();

@@ -1,4 +1,5 @@
 import { Counter, Histogram, Registry } from "prom-client";
+import { type Mailer, UnknownMailbox } from "../gateways/mail";
 
 export interface Metrics {
   registry: Registry;
@@ -36,5 +37,17 @@ export function createMetrics(): Metrics {
       labelNames: ["scope", "error"],
     }),
     mailFailures: new Counter(named("mail_failures_total", "Messages that the mail server did not take.")),
+  };
+}
+
+/** A mistyped address is not counted: it is no fault of the service. */
+export function countingFailures(mailer: Mailer, { mailFailures }: Metrics): Mailer {
+  return {
+    ...mailer,
+    send: (mail) =>
+      mailer.send(mail).catch((error: unknown) => {
+        if (!(error instanceof UnknownMailbox)) mailFailures.inc();
+        throw error;
+      }),
   };
 }
