@@ -3,7 +3,7 @@ import { Semaphore } from "async-mutex";
 import { createListeners } from "@/lib/listeners";
 import type { SqlDriver } from "@/platform/storage/sql-driver";
 
-/** What a write can touch: a kind of record, the queue and cursor of `sync`, or who shares the `households`. */
+/** What a write can touch: a kind of record, the outbox and cursor of `sync`, or who shares the `households`. */
 export type Topic = RecordKind | "sync" | "households";
 
 export interface StoreChange {

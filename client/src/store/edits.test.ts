@@ -11,7 +11,7 @@ import { openTestStore, TEST_USER_ID } from "./testing/test-store";
 const openOn = (driver: SqlDriver) => createStore({ driver, userId: TEST_USER_ID, now: Date.now, newUuid: randomUUID });
 
 describe("saving on the device", () => {
-  it("edits a day's log rather than adding a second, and queues it once", async () => {
+  it("edits a day's log rather than adding a second, and sends it once", async () => {
     const store = await openTestStore();
     const pet = await store.save("pets", petDraft());
     const first = await store.save("logs", logDraft(pet.id));
@@ -31,7 +31,7 @@ describe("saving on the device", () => {
     });
   });
 
-  it("keeps no row whose queue entry could not be written", async () => {
+  it("keeps no row whose outbox entry could not be written", async () => {
     const driver = openNodeDriver();
     const store = await openOn(driver);
     await driver.exec("CREATE TRIGGER full BEFORE INSERT ON outbox BEGIN SELECT RAISE(ROLLBACK, 'disk is full'); END");
@@ -142,7 +142,7 @@ describe("reading days", () => {
 describe("preferences", () => {
   const unit = definePreference("unit", z.enum(["kg", "lb"]), "kg");
 
-  it("last, stay out of the queue, and fall back when the stored value no longer fits", async () => {
+  it("last, stay out of the outbox, and fall back when the stored value no longer fits", async () => {
     const driver = openNodeDriver();
     await (await openOn(driver)).setPreference(unit, "lb");
     const reopened = await openOn(driver);

@@ -33,7 +33,7 @@ export interface Editor {
   remove<Kind extends RecordKind>(kind: Kind, row: Draft<Kind>): Promise<void>;
 }
 
-/** Each call is one transaction that holds the records and their queue entries. Bad input throws a `Refusal`. */
+/** Each call is one transaction that holds the records and their outbox entries. Bad input throws a `Refusal`. */
 export interface Edits extends Editor {
   /** Keeps all that `work` saves and removes, or none of it. It must not call the store itself, which would wait. */
   saveAll<Result>(work: (editor: Editor) => Promise<Result>): Promise<Result>;

@@ -1,7 +1,7 @@
 export type { Store } from "./create-store";
 export { clearStore, closeStore, currentStore, openStore } from "./current-store";
 export * from "./hooks";
-export type { QueuedRow, RefusedChange } from "./outbox";
+export type { UnsentRow, RefusedChange } from "./outbox";
 export type { HeldPet } from "./reads";
 export { householdOf, isShared, ownerNameOf, type EndedCare, type Sharing } from "./sharing";
 export * from "./sharing-hooks";

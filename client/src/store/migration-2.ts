@@ -66,7 +66,7 @@ async function insert(tx: Transaction, records: StoredRecord[]): Promise<void> {
   );
 }
 
-async function queue(
+async function insertUnsent(
   tx: Transaction,
   record: StoredRecord,
   onServer?: StoredRecord,
@@ -105,10 +105,10 @@ async function copyUnsent(tx: Transaction, deviceId: string): Promise<void> {
   );
   for (const { kind, key, petId, body, serverBody, refusal } of unsent) {
     const onServer = serverBody === null ? null : parse(serverBody);
-    if (body === null) await queue(tx, { kind, key, petId, edits: null });
+    if (body === null) await insertUnsent(tx, { kind, key, petId, edits: null });
     else {
       const record = fromUnsentVersion1(kind, parse(body), onServer, deviceId);
-      await queue(tx, record, onServer ? fromVersion1(kind, onServer) : undefined, refusal);
+      await insertUnsent(tx, record, onServer ? fromVersion1(kind, onServer) : undefined, refusal);
     }
   }
 }
@@ -118,7 +118,7 @@ async function movePreferences(tx: Transaction, userId: string, deviceId: string
   const moved = "FROM preferences WHERE key IN ('weight-unit', 'clinic-phone')";
   const rows = await tx.all<{ key: string; value: string }>(`SELECT key, value ${moved} AND value <> '""'`, []);
   const values = Object.fromEntries(rows.map(({ key, value }) => [fields[key]!, JSON.parse(value) as unknown]));
-  if (rows.length > 0) await queue(tx, profileFromVersion1(userId, values, deviceId));
+  if (rows.length > 0) await insertUnsent(tx, profileFromVersion1(userId, values, deviceId));
   await tx.run(`DELETE ${moved}`, []);
 }
 

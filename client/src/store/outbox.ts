@@ -23,10 +23,10 @@ import {
 // At four bytes a character, a request stays under the megabyte that servers and proxies commonly allow.
 const MAX_BATCH_CHARACTERS = 200_000;
 
-export type QueuedRow = { [Kind in RecordKind]: RecordAddress<Kind> & { row: RowOf<Kind> } }[RecordKind];
+export type UnsentRow = { [Kind in RecordKind]: RecordAddress<Kind> & { row: RowOf<Kind> } }[RecordKind];
 
 /** `message` is the server's reason, fit to show. */
-export type RefusedChange = QueuedRow & { message: string };
+export type RefusedChange = UnsentRow & { message: string };
 
 export interface Outbox {
   /** Records of which the server may lack something: those waiting, those it refused, and those not yet compared. */
@@ -36,16 +36,16 @@ export interface Outbox {
   /** A household's next records to send, pets first. */
   nextBatch(householdId: string): Promise<StoredRecord[]>;
   refusedChanges(): Promise<RefusedChange[]>;
-  /** Queues every refused change again, since one may have been refused only for the want of another. */
+  /** Lets every refused change be sent again, since one may have been refused only for the want of another. */
   retryRefused(): Promise<void>;
   /** Returns the record to what the server has, which may be nothing. */
   discardRefused(address: RecordAddress): Promise<void>;
 }
 
-export const QUEUED = "outbox CROSS JOIN records USING (kind, key)";
+export const UNSENT = "outbox CROSS JOIN records USING (kind, key)";
 const SEND_ORDER = `CASE kind ${RECORD_KINDS.map((kind, rank) => `WHEN '${kind}' THEN ${rank}`).join(" ")} END`;
 
-/** Queues a record that has just been edited. `previous` is what it was, which is the server's unless it is queued. */
+/** For a record that has just been edited. `previous` is what it was, which is the server's unless it was unsent. */
 export async function enqueue(tx: Transaction, previous: HeldRecord): Promise<void> {
   const { kind, key, petId, household, edits } = previous;
   await tx.run(
@@ -89,10 +89,10 @@ export function createOutbox({ read, write }: Database): Outbox {
     waitingCount: () => count("WHERE refusal IS NULL AND NOT is_unchecked"),
     async nextBatch(householdId) {
       // Years of history wait to be compared. Pets and reminders go at once, as new logs and doses may need them.
-      const queued = await read((sql) =>
+      const waiting = await read((sql) =>
         selectRecords(
           sql,
-          `${QUEUED} WHERE outbox.household = ? AND refusal IS NULL AND NOT (is_unchecked AND instr(key, '/'))
+          `${UNSENT} WHERE outbox.household = ? AND refusal IS NULL AND NOT (is_unchecked AND instr(key, '/'))
            ORDER BY ${SEND_ORDER}, outbox.rowid LIMIT ${MAX_RECORDS_PER_PUSH}`,
           [householdId],
         ),
@@ -107,7 +107,7 @@ export function createOutbox({ read, write }: Database): Outbox {
     async refusedChanges() {
       const refused = await read((sql) =>
         sql.all<RecordAddress & { edits: string | null; message: string }>(
-          `SELECT ${RECORD_COLUMNS}, refusal AS message FROM ${QUEUED} WHERE refusal IS NOT NULL
+          `SELECT ${RECORD_COLUMNS}, refusal AS message FROM ${UNSENT} WHERE refusal IS NOT NULL
            ORDER BY ${SEND_ORDER}, key`,
           [],
         ),

@@ -1,7 +1,7 @@
 import { rowOf, type AlertChoice, type HouseholdDetails, type RecordKind } from "@senior-pet-care/core";
 import type { Database, Sql, Transaction } from "./database";
 import { renameDevice } from "./identity";
-import { QUEUED, type QueuedRow } from "./outbox";
+import { UNSENT, type UnsentRow } from "./outbox";
 import { OWN_HOUSEHOLD, selectRecords } from "./stored-records";
 
 /** Who is in a household, and how this device alerts for it. */
@@ -24,7 +24,7 @@ export interface EndedCare {
   wasLastDay: boolean;
   /** Whether this device was alerting for it. */
   hadAlerts: boolean;
-  unsent: QueuedRow[];
+  unsent: UnsentRow[];
   /** Deletions that were not sent. They hold nothing to show. */
   unsentDeletions: number;
 }
@@ -79,11 +79,11 @@ function hasLapsed(details: HouseholdDetails | null, nowMs: number): boolean {
 
 async function leave(tx: Transaction, household: Sharing, nowMs: number): Promise<void> {
   const { id } = household;
-  const queued = await selectRecords(tx, `${QUEUED} WHERE outbox.household = ? AND NOT is_unchecked`, [id]);
+  const waiting = await selectRecords(tx, `${UNSENT} WHERE outbox.household = ? AND NOT is_unchecked`, [id]);
   const pets = await selectRecords<"pets">(tx, "records WHERE kind = 'pets' AND household = ?", [id]);
-  const unsent = queued.flatMap((record) => {
+  const unsent = waiting.flatMap((record) => {
     const [{ kind, key, petId }, row] = [record, rowOf(record)];
-    return row ? ({ kind, key, petId, row } as QueuedRow) : [];
+    return row ? ({ kind, key, petId, row } as UnsentRow) : [];
   });
   const notice: Omit<EndedCare, "id"> = {
     ownerName: ownerNameOf(household),
@@ -92,7 +92,7 @@ async function leave(tx: Transaction, household: Sharing, nowMs: number): Promis
     wasLastDay: hasLapsed(household.details, nowMs),
     hadAlerts: (household.alerts ?? "off") !== "off",
     unsent,
-    unsentDeletions: queued.length - unsent.length,
+    unsentDeletions: waiting.length - unsent.length,
   };
   await tx.run("INSERT INTO ended_care (notice) VALUES (?)", [JSON.stringify(notice)]);
 

@@ -140,7 +140,7 @@ describe("an exchange", () => {
   it.each([
     [-1, "Update the app"],
     [1, "The server needs an update"],
-  ])("keeps its queue and its place when its format is %i from the server's", async (step, message) => {
+  ])("keeps its outbox and its place when its format is %i from the server's", async (step, message) => {
     const { store, http, exchange, sync } = await device();
     await store.save("pets", petDraft());
     const before = await store.households();

@@ -21,7 +21,7 @@ const MIN_RECORDS_PER_PULL = 50;
 const SHRINK_BY = 4;
 
 export interface Exchange {
-  /** Resolves when every queued change has been taken or refused. */
+  /** Resolves when every change in the outbox has been taken or refused. */
   push(): Promise<void>;
   /** Fetches and stores the next page of each household, and says whether sync has more to do. */
   pullPage(): Promise<boolean>;

@@ -11,7 +11,7 @@ import {
 } from "@senior-pet-care/core";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentNow } from "@/reminders/use-now";
-import type { QueuedRow } from "@/store";
+import type { UnsentRow } from "@/store";
 import { formatDate, formatDateTime, formatTime } from "@/ui";
 
 function labelled(label: string, value: string | number | null): string[] {
@@ -20,7 +20,7 @@ function labelled(label: string, value: string | number | null): string[] {
 
 /** All that the owner entered in a record, so that a refused change can be read, and copied, before it is discarded. */
 export function describeRow(
-  { kind, row }: QueuedRow,
+  { kind, row }: UnsentRow,
   petName: string,
   unit: WeightUnit,
 ): { title: string; lines: string[] } {
