@@ -98,7 +98,7 @@ export function createOutbox({ read, write }: Database): Outbox {
         ),
       );
       let characters = 0;
-      return queued
+      return waiting
         .filter(
           (record, index) => (characters += editsText(record)?.length ?? 0) <= MAX_BATCH_CHARACTERS || index === 0,
         )

@@ -12,7 +12,7 @@ import { Mutex } from "async-mutex";
 import type { AxiosInstance } from "axios";
 import { TimedOut, Unreachable } from "@/api/errors";
 import type { Store } from "@/store/create-store";
-import type { Household } from "@/store/households";
+import type { SyncPosition } from "@/store/households";
 import { createHouseholdList } from "./household-list";
 
 const MIN_RECORDS_PER_PUSH = 5;
@@ -29,7 +29,7 @@ export interface Exchange {
   askForHouseholds(): void;
 }
 
-function requestFor({ id, series, receipt }: Household): SyncRequest {
+function requestFor({ id, series, receipt }: SyncPosition): SyncRequest {
   return { format: SYNC_FORMAT, household: id || undefined, series, receipt };
 }
 
@@ -57,7 +57,7 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
   /** The page after the one that is being stored, by the request that asked for it. */
   let fetchedAhead: { request: string; page: Promise<PullPage> } | null = null;
 
-  async function send(household: Household, records: StoredRecord[]): Promise<PushReply> {
+  async function send(household: SyncPosition, records: StoredRecord[]): Promise<PushReply> {
     try {
       const { data } = await http.post<PushReply>("/sync", { ...requestFor(household), records });
       // A captive portal answers with a page of its own.
@@ -72,14 +72,14 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
     }
   }
 
-  async function pushBatch(household: Household): Promise<boolean> {
+  async function pushBatch(household: SyncPosition): Promise<boolean> {
     const batch = (await store.nextBatch(household.id)).slice(0, pushLimit);
     if (batch.length === 0) return false;
     await store.applyOutcomes(household.id, batch, await send(household, batch));
     return true;
   }
 
-  async function fetchPage(household: Household): Promise<PullPage> {
+  async function fetchPage(household: SyncPosition): Promise<PullPage> {
     const params = { ...requestFor(household), cursor: household.cursor ?? undefined, limit: pullLimit };
     const { data } = await http.get<PullPage>("/sync", { params }).catch((error: unknown) => {
       if (error instanceof TimedOut) pullLimit = Math.max(MIN_RECORDS_PER_PULL, Math.floor(pullLimit / SHRINK_BY));
@@ -90,8 +90,8 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
   }
 
   /** In a long history, the network fetches one page while SQLite stores the last. */
-  async function pullOne(household: Household): Promise<boolean> {
-    const nameOf = ({ series, receipt, cursor }: Household): string => `${series} ${receipt} ${cursor}`;
+  async function pullOne(household: SyncPosition): Promise<boolean> {
+    const nameOf = ({ series, receipt, cursor }: SyncPosition): string => `${series} ${receipt} ${cursor}`;
     const ahead = fetchedAhead?.request === nameOf(household) ? fetchedAhead.page : null;
     if (ahead) fetchedAhead = null;
     const page = await (ahead ?? fetchPage(household));
@@ -107,7 +107,7 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
   }
 
   /** Throws the error again unless it can be cured. Says whether the household has more to do. */
-  async function recover({ id }: Household, error: unknown): Promise<boolean> {
+  async function recover({ id }: SyncPosition, error: unknown): Promise<boolean> {
     fetchedAhead = null;
     if (isRefusal(error, "went-back")) {
       await store.compareAgain(id);
@@ -122,7 +122,7 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
   }
 
   /** Takes one step in each household, and says whether any has more to do. */
-  async function inEachHousehold(step: (household: Household) => Promise<boolean>): Promise<boolean> {
+  async function inEachHousehold(step: (household: SyncPosition) => Promise<boolean>): Promise<boolean> {
     const steps = (await store.households()).map(
       (household) => () => step(household).catch((error: unknown) => recover(household, error)),
     );

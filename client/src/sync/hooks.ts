@@ -1,7 +1,7 @@
 import { useStoreQuery } from "@/store";
-import type { Household } from "@/store/households";
+import type { SyncPosition } from "@/store/households";
 
-function useHouseholds(): Household[] | undefined {
+function useHouseholds(): SyncPosition[] | undefined {
   return useStoreQuery(["sync"], ["households"], (store) => store.households()).data;
 }
 
