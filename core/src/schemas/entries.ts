@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { dateField, idField, instantField, optional, textField, wallTimeField } from "./fields";
+import { dateField, idField, instantField, joinedText, optional, wallTimeField } from "./fields";
 
 /** The entries that hold a number. */
 export const READING_TYPES = ["breaths", "glucose", "weight"] as const;
@@ -30,7 +30,7 @@ export const entrySchema = z.object({
   /** Breaths a minute, glucose in `unit`, or kilograms. Null unless it is a reading. */
   value: optional(readingField),
   unit: optional(z.enum(GLUCOSE_UNITS)),
-  note: optional(textField(1000)),
+  note: joinedText("note"),
   updatedAt: instantField,
 });
 

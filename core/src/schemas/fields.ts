@@ -41,13 +41,25 @@ export const instantField = z.iso
 
 export const timeZoneField = z.string().max(64, { abort: true }).refine(isTimeZone, "Use an IANA time zone name");
 
-/**
- * A form's optional text: empty gives null. Text that still reads as `saved` passes unchecked, since two people's texts
- * together may be longer than `field` allows.
- */
-export function optionalText(field: z.ZodType<string | null>, saved?: string | null): z.ZodType<string | null, string> {
+/** The most that can be typed in each text that several people may write at once. */
+const TYPED_LENGTHS = { note: 1000, conditions: 500, carePlan: 2000 };
+const MAX_TEXTS_JOINED = 10;
+
+type JoinedTextName = keyof typeof TYPED_LENGTHS;
+
+/** As it is stored. Everyone's text is kept, so the whole may be longer than one person can type. */
+export function joinedText(name: JoinedTextName): z.ZodDefault<z.ZodNullable<z.ZodString>> {
+  return optional(textField(TYPED_LENGTHS[name] * MAX_TEXTS_JOINED));
+}
+
+/** As it is entered. One that is `saved` at more than can be typed may be kept or corrected, but not lengthened. */
+export function typedText(name: JoinedTextName, saved?: string | null): z.ZodDefault<z.ZodNullable<z.ZodString>> {
+  return optional(textField(Math.max(TYPED_LENGTHS[name], [...(saved ?? "")].length)));
+}
+
+/** A form's optional text: empty gives null. */
+export function optionalText(field: z.ZodType<string | null>): z.ZodType<string | null, string> {
   return z.string().transform((typed, context) => {
-    if (typed === saved) return saved;
     if (typed.trim() === "") return null;
     const { data = null, error } = field.safeParse(typed.trim());
     if (error) context.addIssue(error.issues[0]!.message);

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { glucoseLimitsSchema } from "./entries";
-import { dateField, idField, instantField, optional, requiredText, textField } from "./fields";
+import { dateField, idField, instantField, joinedText, optional, requiredText, textField } from "./fields";
 
 export const SPECIES = ["dog", "cat", "other"] as const;
 
@@ -27,8 +27,8 @@ export const petSchema = z.object({
   weightKg: optional(weightKgField),
   /** The day on which that weight was entered. If null, the day of `createdAt`. */
   weighedOn: optional(dateField),
-  conditions: optional(textField(500)),
-  carePlan: optional(textField(2000)),
+  conditions: joinedText("conditions"),
+  carePlan: joinedText("carePlan"),
   /** From the pet's own vet. No limit suits every pet, so the app has none. */
   glucoseLimits: optional(glucoseLimitsSchema),
   /** From this day on, nothing is due. */
@@ -47,7 +47,7 @@ export const healthLogSchema = z.object({
   mood: scoreField,
   medsGiven: z.array(medicationLabelField).max(100, "List at most 100 medications").default([]),
   weightKg: optional(weightKgField),
-  note: optional(textField(1000)),
+  note: joinedText("note"),
   updatedAt: instantField,
 });
 
@@ -55,12 +55,19 @@ export type Pet = z.output<typeof petSchema>;
 export type Species = Pet["species"];
 export type HealthLog = z.output<typeof healthLogSchema>;
 
+/** How long it may be depends on what is saved, so the route checks it with `typedText`. */
+const sentText = optional(z.string("Enter some text"));
+
 /** The bodies and replies of the one-row routes. */
 export const petBody = petSchema.extend({
   createdAt: optional(instantField),
+  conditions: sentText,
+  carePlan: sentText,
   // A client that does not know of these must not clear them by leaving them out.
   glucoseLimits: glucoseLimitsSchema.nullish(),
   diedOn: dateField.nullish(),
 });
 export const ownedPetSchema = petSchema.extend({ ownerId: idField });
-export const logBody = healthLogSchema.omit({ petId: true, date: true }).extend({ id: optional(idField) });
+export const logBody = healthLogSchema
+  .omit({ petId: true, date: true })
+  .extend({ id: optional(idField), note: sentText });

@@ -7,7 +7,9 @@ import {
   logBody,
   medsGivenOn,
   ownedPetSchema,
+  parseField,
   petBody,
+  typedText,
   withoutRecordedDoses,
   type Pet,
 } from "@senior-pet-care/core";
@@ -25,6 +27,7 @@ import { registerReminderRoutes } from "./reminder-routes";
 import { OWNER_RECORDS } from "./sync-routes";
 
 const idParams = z.object({ id: idField });
+const TYPED_NOTE = typedText("note");
 const dayRange = z.object({ from: dateField.default("1900-01-01"), to: dateField.default("2999-12-31") });
 
 /** A client that does not know of `weighedOn` leaves it out, or sends it back as it was beside a new weight. */
@@ -55,8 +58,10 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     async ({ user, body }) => {
       const access = await accessToPet(context, user, body.id);
       const now = toInstant(context.now());
-      const weighedOn = weighingDay(body, await readPet(db, body.id), now);
-      const pet = { ...body, weighedOn, createdAt: body.createdAt ?? now };
+      const held = await readPet(db, body.id);
+      for (const name of ["conditions", "carePlan"] as const)
+        parseField(name, typedText(name, held?.[name]), body[name]);
+      const pet = { ...body, weighedOn: weighingDay(body, held, now), createdAt: body.createdAt ?? now };
       return { ...(await records.put(access, "pets", pet)), ownerId: access.ownerId };
     },
   );
@@ -95,8 +100,13 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
     async ({ user, params, body }) => {
       const log = { ...body, id: body.id ?? randomUUID(), petId: params.id, date: params.date };
       const access = await accessToPet(context, user, log.petId);
+      const day = { from: log.date, to: log.date };
+      if (!TYPED_NOTE.safeParse(log.note).success) {
+        const [held] = await readDays(db, "logs", log.petId, day);
+        parseField("note", typedText("note", held?.note), log.note);
+      }
       // The list that `GET` gives takes in the day's doses. Sent back, they must not become doses of their own.
-      const doses = await readDays(db, "doses", log.petId, { from: log.date, to: log.date });
+      const doses = await readDays(db, "doses", log.petId, day);
       const saved = await records.put(access, "logs", { ...log, medsGiven: withoutRecordedDoses(log, doses) });
       return { ...saved, medsGiven: medsGivenOn(saved, doses) };
     },

@@ -6,6 +6,7 @@ import {
   optionalText,
   SCORE_METRICS,
   textField,
+  typedText,
   weightInput,
   weightText,
   type CalendarDate,
@@ -32,7 +33,7 @@ interface Medications {
 export type LogValues = Record<ScoreMetric, number | null> & Medications & { weight: string; note: string };
 export type CheckedLog = Record<ScoreMetric, number> & Medications & { weight: number | null; note: string | null };
 
-const { appetite, mobility, mood, note } = healthLogSchema.shape;
+const { appetite, mobility, mood } = healthLogSchema.shape;
 
 export function logFormSchema(unit: WeightUnit, seen: Draft<"logs"> | null): z.ZodType<CheckedLog, LogValues> {
   const chosen = z.number().nullable();
@@ -43,7 +44,7 @@ export function logFormSchema(unit: WeightUnit, seen: Draft<"logs"> | null): z.Z
     additions: z.array(z.object({ label: z.string(), isGiven: z.boolean() })),
     newMedication: textField(MEDICATION_MAX_LENGTH),
     weight: weightInput(unit, seen?.weightKg ?? null),
-    note: optionalText(note, seen?.note),
+    note: optionalText(typedText("note", seen?.note)),
   });
 }
 

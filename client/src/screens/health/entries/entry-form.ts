@@ -1,7 +1,7 @@
 import {
-  entrySchema,
   GLUCOSE_UNITS,
   optionalText,
+  typedText,
   parseDecimal,
   readingField,
   wallTimeField,
@@ -84,7 +84,7 @@ export function entryFormSchema(basis: EntryBasis, now: () => Moment): z.ZodType
       time: wallTimeField,
       value: valueInput(basis),
       unit: type === "glucose" ? glucoseUnitInput : unused,
-      note: optionalText(entrySchema.shape.note, entry?.note).refine(
+      note: optionalText(typedText("note", entry?.note)).refine(
         (note) => type !== "note" || note !== null,
         "Write the note",
       ),

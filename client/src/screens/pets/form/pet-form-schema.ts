@@ -6,6 +6,7 @@ import {
   parseDecimal,
   petAge,
   petSchema,
+  typedText,
   weightDoubt,
   weightInput,
   weightText,
@@ -98,8 +99,8 @@ export function petFormSchema(basis: PetFormBasis): z.ZodType<PetDetails, PetFor
         z.object({ given: z.literal("years"), birthDate: z.string(), years: estimateInput(basis) }),
       ]),
       weightKg: weightInput(basis.unit, basis.pet?.weightKg ?? null),
-      conditions: optionalText(shape.conditions, basis.pet?.conditions),
-      carePlan: optionalText(shape.carePlan, basis.pet?.carePlan),
+      conditions: optionalText(typedText("conditions", basis.pet?.conditions)),
+      carePlan: optionalText(typedText("carePlan", basis.pet?.carePlan)),
     })
     .transform(({ age, ...details }) => ({ ...details, ...(age.given === "years" ? age.years : age.birthDate) }));
 }
