@@ -1,7 +1,7 @@
 import { editRecord, rowOf } from "@senior-pet-care/core";
 import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
-import { deletion, logRow, petRow, pull, reminderRow, save, syncFields } from "../records/testing/rows";
+import { deletion, logRow, petRow, pull, push, reminderRow, save, syncFields } from "../records/testing/rows";
 import { openSocket } from "../socket/testing/test-socket";
 import { startPostgres, startTestServer, type TestServer } from "../testing";
 import { letCarersRelay } from "./ending";
@@ -75,6 +75,31 @@ it("lets a carer save a whole pet without being taken to say that it lives, and 
   expect((await put(carer, { breed: "Beagle" }, "09")).body).toMatchObject({ breed: "Beagle", ownerId: owner.id });
   await put(owner, { diedOn: "2026-03-09" }, "10");
   expect((await put(carer, { diedOn: null }, "11")).status).toBe(403);
+});
+
+it("lets no carer's edit beat a death that the owner has yet to send", async () => {
+  const { owner, carer, pet, refusalOf } = await scene();
+  const [held] = (await pull(owner)).body.records;
+  const by = (person, time) => ({ device: person.id, userId: person.id, nowMs: Date.parse(`2026-03-10T${time}Z`) });
+  const unsent = editRecord(held, { after: { diedOn: "2026-03-09" } }, by(owner, "10:00"));
+
+  const lives = editRecord(held, { before: {}, after: { diedOn: null } }, by(carer, "11:00"));
+  expect(await refusalOf(lives)).toBe("Only the owner can say whether a pet has died.");
+  const [row] = (await carer.call("GET", "/pets")).body;
+  expect((await carer.call("PUT", "/pets", { ...row, updatedAt: "2026-03-10T11:00:00Z" })).status).toBe(200);
+
+  await push(owner, unsent);
+  expect((await owner.call("GET", "/pets")).body).toMatchObject([{ id: pet.id, diedOn: "2026-03-09" }]);
+});
+
+it("lets a carer delete a reminder, but not erase its past", async () => {
+  const { owner, carer, pet, refusalOf } = await scene();
+  const reminder = reminderRow(pet.id);
+  await owner.call("PUT", "/reminders", reminder);
+  expect(await refusalOf(deletion("reminders", reminder.id))).toBe("Only the owner can erase a reminder and its past.");
+  expect((await carer.call("DELETE", `/reminders/${reminder.id}`)).status).toBe(204);
+  const { records } = (await pull(owner)).body;
+  expect(rowOf(records.find(({ key }) => key === reminder.id))).toMatchObject({ deleted: true, updatedBy: carer.id });
 });
 
 it("takes someone else's edit from a carer only if it is known already, or after a restore", async () => {

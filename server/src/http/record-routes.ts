@@ -62,6 +62,8 @@ export function registerRecordRoutes(app: App, context: Context, records: Record
       for (const name of ["conditions", "carePlan"] as const)
         parseField(name, typedText(name, held?.[name]), body[name]);
       const pet = { ...body, weighedOn: weighingDay(body, held, now), createdAt: body.createdAt ?? now };
+      // A carer who sends back what `GET` gave says nothing of whether the pet lives.
+      if (access.carer && pet.diedOn === held?.diedOn) delete pet.diedOn;
       return { ...(await records.put(access, "pets", pet)), ownerId: access.ownerId };
     },
   );

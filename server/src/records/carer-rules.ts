@@ -1,4 +1,4 @@
-import { editName, Refusal, rowOf, type StoredRecord } from "@senior-pet-care/core";
+import { editName, fieldsSetBy, Refusal, rowOf, type StoredRecord } from "@senior-pet-care/core";
 import type { Access } from "./access";
 
 const diedOn = (pet: StoredRecord): string | null => rowOf(pet as StoredRecord<"pets">)?.diedOn ?? null;
@@ -10,6 +10,8 @@ export function checkCarerMay({ user, carer }: Access, held: StoredRecord, next:
   if (!carer) return;
   const { kind, edits } = next;
   if (kind === "pets" && edits === null) throw onlyTheOwner("delete a pet");
+  // The app deletes a reminder by an edit, which names its maker and keeps the past. This would erase both.
+  if (edits === null && !carer.mayRelay) throw onlyTheOwner("erase a reminder and its past");
 
   const known = new Set(held.edits?.map(editName));
   const added = (edits ?? []).filter((edit) => !known.has(editName(edit)));
@@ -20,9 +22,9 @@ export function checkCarerMay({ user, carer }: Access, held: StoredRecord, next:
   if (kind === "profiles" && (own.length > 0 || !carer.mayRelay)) throw onlyTheOwner("change their details");
   if (kind !== "pets") return;
   if (known.size === 0 && own.length === added.length) throw onlyTheOwner("add a pet");
-  // A whole-row PUT sets every field, so what counts is whether the answer changes.
-  const hasChanged = diedOn(held) !== diedOn(next);
-  if (hasChanged && (!carer.mayRelay || own.some(({ values }) => "diedOn" in values))) {
+  // Even an edit that leaves the answer as it is would beat one that the owner has not sent yet.
+  const setsDeath = own.some((edit) => fieldsSetBy(edit).includes("diedOn"));
+  if (setsDeath || (!carer.mayRelay && diedOn(held) !== diedOn(next))) {
     throw onlyTheOwner("say whether a pet has died");
   }
 }
