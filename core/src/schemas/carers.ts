@@ -39,7 +39,7 @@ export const householdSchema = z.object({
   ownerId: idField,
   /** The caller's accepted invitation. Null in their own household. */
   invitation: invitationSchema.pick({ id: true, until: true, endsAt: true }).nullable(),
-  /** All who can have made its records, except those who have deleted their accounts. */
+  /** Those who can have made its records: the owner, the carers, and the latest past carers who have an account. */
   people: z.array(
     z.object({
       id: idField,
@@ -48,7 +48,7 @@ export const householdSchema = z.object({
       until: dateField.nullable(),
     }),
   ),
-  /** Their signed-in phones and browsers, as far as each has said how it alerts. */
+  /** Their signed-in phones and browsers, as far as each has said how it alerts. A person's like ones count as one. */
   phones: z.array(z.object({ userId: idField, alerts: z.enum(ALERT_CHOICES), isThis: z.boolean() })),
 });
 

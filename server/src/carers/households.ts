@@ -7,6 +7,7 @@ import { signIns, users } from "../db/schema/accounts";
 import { alertChoices, carers } from "../db/schema/carers";
 import { accessTo, everyAccess, isStanding, peopleAround } from "../records/access";
 import { announceHouseholds } from "../records/events";
+import { MAX_PAST_CARERS_NAMED } from "./limits";
 import { HOUSEHOLD_NAME } from "./names";
 
 /** The person's own household first. */
@@ -22,18 +23,25 @@ export async function listHouseholds(context: Context, user: SignedInUser): Prom
         ownerId,
         invitation: { id, until, endsAt },
         person: { id: users.id, name: HOUSEHOLD_NAME },
+        acceptedAt: carers.acceptedAt,
         isCurrent: sql<boolean>`${isStanding(context.now())}`,
       })
       .from(carers)
       .innerJoin(users, eq(users.id, carers.carerId))
       .where(inArray(ownerId, ownerIds))
       .orderBy(ownerId, users.id, desc(carers.endedAt)),
+    // A person can sign in any number of times, so those of their phones that alert alike are listed as one.
     db
-      .select({ choice: alertChoices, userId: signIns.userId })
+      .selectDistinct({
+        household: alertChoices.household,
+        userId: signIns.userId,
+        alerts: alertChoices.alerts,
+        isThis: sql<boolean>`${eq(signIns.id, user.signInId)}`,
+      })
       .from(alertChoices)
       .innerJoin(signIns, eq(signIns.id, alertChoices.signInId))
       .where(inArray(alertChoices.household, ownerIds))
-      .orderBy(signIns.id),
+      .orderBy(signIns.userId, alertChoices.alerts),
   ]);
 
   return ownerIds.flatMap((household): HouseholdDetails[] => {
@@ -43,18 +51,19 @@ export async function listHouseholds(context: Context, user: SignedInUser): Prom
     const invitation = current.find(({ person }) => person.id === user.id)?.invitation ?? null;
     // It has ended between the queries.
     if (!owner || (household !== user.id && !invitation)) return [];
+    const past = its
+      .filter(({ isCurrent }) => !isCurrent)
+      .sort((a, b) => b.acceptedAt!.localeCompare(a.acceptedAt!))
+      .slice(0, MAX_PAST_CARERS_NAMED);
     const people: HouseholdDetails["people"] = [
       { ...owner, role: "owner", until: null },
-      ...its.map((each) =>
-        each.isCurrent
-          ? { ...each.person, role: "carer" as const, until: each.invitation.until }
-          : { ...each.person, role: "past-carer" as const, until: null },
-      ),
+      ...current.map((each) => ({ ...each.person, role: "carer" as const, until: each.invitation.until })),
+      ...past.map((each) => ({ ...each.person, role: "past-carer" as const, until: null })),
     ];
     const hasAccess = (userId: string): boolean => userId === household || current.some((c) => c.person.id === userId);
     const itsPhones = phones
-      .filter(({ choice, userId }) => choice.household === household && hasAccess(userId))
-      .map(({ choice, userId }) => ({ userId, alerts: choice.alerts, isThis: choice.signInId === user.signInId }));
+      .filter((phone) => phone.household === household && hasAccess(phone.userId))
+      .map(({ userId, alerts, isThis }) => ({ userId, alerts, isThis }));
     return [{ ownerId: household, invitation, people, phones: itsPhones }];
   });
 }

@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
 import { DAY_MS } from "@senior-pet-care/core";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { users } from "../db/schema/accounts";
+import { carers } from "../db/schema/carers";
 import { UnknownMailbox } from "../gateways/mail";
 import { openSocket } from "../socket/testing/test-socket";
 import { readAllTables, startTestServer, type TestServer } from "../testing";
-import { INVITATIONS_PER_OWNER, MAILS_PER_ADDRESS, MAX_CARERS } from "./limits";
+import { INVITATIONS_PER_OWNER, MAILS_PER_ADDRESS, MAX_CARERS, MAX_PAST_CARERS_NAMED } from "./limits";
 import { addCarer } from "./testing/add-carer";
 
 let server: TestServer;
@@ -103,4 +106,28 @@ it("names past carers until they delete their account, which leaves nothing of t
   await anna.call("DELETE", "/account");
   expect((await household()).people).toHaveLength(1);
   expect(JSON.stringify(await readAllTables(server.context.db))).not.toMatch(new RegExp(`${anna.email}|${anna.id}`));
+});
+
+it("keeps the list of households short, however many sign-ins and past carers there have been", async () => {
+  const owner = await server.signIn();
+  for (const phone of [owner, await server.signIn(owner.email), await server.signIn(owner.email)]) {
+    await phone.call("PUT", `/households/${owner.id}/alerts`, { alerts: "on-time" });
+  }
+  const past = Array.from({ length: MAX_PAST_CARERS_NAMED + 1 }, (_, days) => ({
+    id: randomUUID(),
+    at: new Date(server.clock.now() - days * DAY_MS).toISOString(),
+  }));
+  const { db } = server.context;
+  await db
+    .insert(users)
+    .values(past.map(({ id, at }) => ({ id, email: `${id}@x.test`, role: "owner", createdAt: at })));
+  await db
+    .insert(carers)
+    .values(
+      past.map(({ id, at }) => ({ id, ownerId: owner.id, carerId: id, invitedAt: at, acceptedAt: at, endedAt: at })),
+    );
+
+  const [{ people, phones }] = (await owner.call("GET", "/households")).body;
+  expect(people.slice(1).map(({ id }) => id)).toEqual(past.slice(0, -1).map(({ id }) => id));
+  expect(phones.map(({ isThis }) => isThis).sort()).toEqual([false, true]);
 });

@@ -5,6 +5,8 @@ import type { Quota } from "../limits";
 export const MAX_CARERS = 10;
 export const MAX_HOUSEHOLDS_CARED_FOR = 20;
 export const MAX_INVITATIONS_LISTED = 50;
+/** The latest to have joined. Earlier ones read as "Former carer". */
+export const MAX_PAST_CARERS_NAMED = 100;
 
 export const INVITATIONS_PER_OWNER: Quota = { name: "invitations-per-owner", max: 20, windowMs: DAY_MS };
 export const INVITATIONS_PER_CLIENT: Quota = { name: "invitations-per-client", max: 300, windowMs: DAY_MS };
