@@ -110,7 +110,7 @@ describe("restore", () => {
     expect(await verifiedVets(target)).toContain(pastVet.id);
   });
 
-  it("without the log, or with one older than the backup, leaves every vet unverified and says so", async () => {
+  it("without the log, or with one older than the backup, stops until told to go on, and then leaves every vet unverified", async () => {
     const { env, server, file, pastVet } = await backedUpService();
     const [name] = await readdir(env.DATA_DIR);
     const [lost, stale] = [await newMachine(), await newMachine()];
@@ -119,7 +119,12 @@ describe("restore", () => {
     await command(env, "backup", `${file}.2`);
 
     for (const target of [lost, stale]) {
-      expect((await command(target, "restore", `${file}.2`)).output).toContain("Every vet is unverified");
+      expect(await command(target, "restore", `${file}.2`)).toEqual(
+        refusal(/deleted or blocked since would come back/),
+      );
+      await expect(startTestServer({ env: target })).rejects.toThrow("has not finished");
+      const restore = async () => (await command(target, "restore", `${file}.2`, "--without-log")).output;
+      await expect.poll(restore, { timeout: 30_000 }).toContain("Every vet is unverified");
       expect(await verifiedVets(target)).toEqual([]);
     }
   });
@@ -138,7 +143,9 @@ describe("restore", () => {
     const [target, lost] = [{ ...env, DATABASE_URL: await postgres.createDatabase() }, await newMachine()];
     expect(await command(target, "restore", `${file}.2`)).toMatchObject(OK);
     expect(await carersIn(target)).toEqual([{ email: kept.email }]);
-    expect((await command(lost, "restore", `${file}.2`)).output).toContain("Tell owners to invite theirs again");
+    expect((await command(lost, "restore", `${file}.2`, "--without-log")).output).toContain(
+      "Tell owners to invite theirs again",
+    );
     expect(await carersIn(lost)).toEqual([]);
   });
 
@@ -192,7 +199,7 @@ describe("restore", () => {
     );
     execFileSync("pg_dump", ["--format=custom", `--file=${file}`, old.DATABASE_URL]);
 
-    expect(await command(target, "restore", file)).toMatchObject(OK);
+    expect(await command(target, "restore", file, "--without-log")).toMatchObject(OK);
     const owner = await (await serve(target)).signIn("owner-kept@example.com");
     expect((await owner.call("GET", "/pets")).body).toHaveLength(1);
   });

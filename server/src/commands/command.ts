@@ -7,6 +7,7 @@ export const OPTIONS = {
   licence: { type: "string" },
   region: { type: "string" },
   replace: { type: "boolean" },
+  "without-log": { type: "boolean" },
   yes: { type: "boolean" },
   help: { type: "boolean", short: "h" },
   version: { type: "boolean", short: "v" },

@@ -64,10 +64,10 @@ async function load(url: string, file: string): Promise<void> {
 }
 
 /** Gives what is left for the operator to do. Until the last statement, no server will start on the database. */
-async function finish(config: Config, driver: Driver): Promise<string[]> {
+async function finish(config: Config, driver: Driver, mayLackLog: boolean): Promise<string[]> {
   await migrate(driver);
   const context = await createContext(config, driver, SILENT_LOG, Date.now);
-  const steps = await replayAfterRestore(context);
+  const steps = await replayAfterRestore(context, mayLackLog);
   await signOutEverywhere(context);
   await driver.inScriptTransaction((run) => run("analyze"));
   await driver.db.execute(sql`drop table ${sql.identifier(UNFINISHED_RESTORE)}`);
@@ -77,7 +77,7 @@ async function finish(config: Config, driver: Driver): Promise<string[]> {
 export const restoreCommand: Command = {
   name: "restore",
   operands: ["<file>"],
-  options: { replace: "[--replace]" },
+  options: { replace: "[--replace]", "without-log": "[--without-log]" },
   async run({ operands: [file = ""], options, env }) {
     const config = loadCommandConfig(env);
     const url = requirePostgres(config);
@@ -91,7 +91,7 @@ export const restoreCommand: Command = {
       }
       await load(url, file);
       requireSameRows(dumped, await driver.inScriptTransaction(countStoredRows));
-      const steps = await finish(config, driver);
+      const steps = await finish(config, driver, options["without-log"] === true);
       return [
         `Restored and checked ${file} (${describeRows(dumped)}). Everyone must sign in again.`,
         steps.length === 0

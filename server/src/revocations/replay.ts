@@ -4,6 +4,7 @@ import { letCarersRelay } from "../carers/ending";
 import type { Context } from "../context";
 import { revocations } from "../db/schema/operator";
 import { readService } from "../db/service";
+import { OperatorError } from "../operator-error";
 import { REVOCATION_KINDS } from "./kinds";
 import { appendToLog, listLogs, logPath, readLog, type Revocation } from "./log-file";
 
@@ -50,10 +51,17 @@ export async function reconcile(context: Context): Promise<number> {
  * For a database that has just been restored. Gives what the operator must do, which is nothing if the log was there.
  * A log that lacks something that even the backup knew is too old to count.
  */
-export async function replayAfterRestore(context: Context): Promise<string[]> {
+export async function replayAfterRestore(context: Context, mayLackLog: boolean): Promise<string[]> {
   const path = await ownLogPath(context);
   const inBackup = await context.db.select().from(revocations);
   const hasLog = existsSync(path) && without(inBackup, await readLog(path)).length === 0;
+  if (!hasLog && !mayLackLog) {
+    throw new OperatorError(
+      `${context.config.dataDir} has no revocation log for this backup, or only an older one, so accounts that were ` +
+        "deleted or blocked since would come back. The restore is not finished. Copy revocations-*.log there from a " +
+        "server's DATA_DIR, and run it again. If no copy is left, or the backup is from 0.1.0, add --without-log.",
+    );
+  }
 
   // A backup from 0.1.0 has no service id of its own, so the entries that apply to it are under another name.
   for (const each of await listLogs(context.config.dataDir)) await replay(context, await readLog(each));
