@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { plannedOn } from "@senior-pet-care/core";
 import { describe, expect, it } from "vitest";
 import { z } from "zod";
 import type { SqlDriver } from "@/platform/storage/sql-driver";
@@ -18,6 +19,18 @@ describe("saving on the device", () => {
     await store.save("logs", logDraft(pet.id, { mood: 1 }));
     expect(await store.logs(ALL_DAYS)).toMatchObject([{ id: first.id, mood: 1 }]);
     expect(await store.unsentCount()).toBe(2);
+  });
+
+  it("changes no past dose of a course when the clock is days slow, once it has heard the server's", async () => {
+    const store = await openTestStore({ now: () => Date.parse("2026-03-07T12:00:00Z") });
+    const pet = await store.save("pets", petDraft());
+    const course = await store.save("reminders", reminderDraft(pet.id));
+    const present = { nowMs: Date.parse("2026-03-10T12:00:00Z"), deviceZone: "UTC" };
+    store.noteServerTime(present.nowMs);
+    const regimen = [{ ...course.regimen[0], doses: [{ slot: "1", amount: "1 unit" }] }];
+    const edited = await store.save("reminders", { ...course, regimen });
+    const amounts = ["2026-03-08", "2026-03-10", "2026-03-11"].map((day) => plannedOn(edited, day, present)[0].amount);
+    expect(amounts).toEqual(["2 units", "2 units", "1 unit"]);
   });
 
   it("stamps an edit later than its row when the clock has gone back", async () => {

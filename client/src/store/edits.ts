@@ -37,6 +37,8 @@ export interface Editor {
 export interface Edits extends Editor {
   /** Keeps all that `work` saves and removes, or none of it. It must not call the store itself, which would wait. */
   saveAll<Result>(work: (editor: Editor) => Promise<Result>): Promise<Result>;
+  /** The present is no earlier than this, so no edit is stamped earlier, however slow the device's clock is. */
+  noteServerTime(nowMs: number): void;
 }
 
 export interface EditDependencies {
@@ -66,12 +68,15 @@ async function keep(tx: Transaction, held: HeldRecord, edited: StoredRecord): Pr
 }
 
 export function createEdits({ write }: Database, { userId, now, newUuid }: EditDependencies): Edits {
+  let serverMs = -Infinity;
   const editorIn = (tx: Transaction): Editor => ({
     async save(kind, draft, before) {
-      const nowMs = now();
       const { id = kind === "profiles" ? userId : newUuid() } = draft as { id?: string };
-      const after = { createdAt: new Date(nowMs).toISOString(), ...draft, id };
+      const after = { createdAt: new Date(now()).toISOString(), ...draft, id };
       const held = await openRecord(tx, addressOf(kind, after));
+      // A reminder has no doses before the day that it was added, which on this device must be today.
+      const isNewReminder = kind === "reminders" && held.edits?.length === 0;
+      const nowMs = isNewReminder ? now() : Math.max(now(), serverMs);
       const edited = editRecord(held, { before, after }, { device: await deviceName(tx), userId, nowMs });
       await keep(tx, held, edited);
       return rowOf(edited)!;
@@ -85,6 +90,7 @@ export function createEdits({ write }: Database, { userId, now, newUuid }: EditD
   const saveAll: Edits["saveAll"] = (work) => write((tx) => work(editorIn(tx)));
   return {
     saveAll,
+    noteServerTime: (nowMs) => void (serverMs = nowMs),
     save: (kind, after, before) => saveAll(({ save }) => save(kind, after, before)),
     remove: (kind, row) => saveAll(({ remove }) => remove(kind, row)),
   };

@@ -66,7 +66,9 @@ export async function syncHouseholds(): Promise<void> {
  */
 export function followChanges(socket: Pick<ServerSocket, "onFrame" | "onOpenChange">): () => void {
   const stops = [
-    socket.onFrame(({ type }) => {
+    socket.onFrame((frame) => {
+      const { type } = frame;
+      if (type === "ready" || type === "pong") currentStore().noteServerTime(frame.now);
       if (type === "records:changed") scheduler?.syncNow();
       if (type === "households:changed" || type === "ready") void syncHouseholds();
     }),
