@@ -1,4 +1,5 @@
 import {
+  addressOf,
   fromUnsentVersion1,
   fromVersion1,
   profileFromVersion1,
@@ -7,6 +8,12 @@ import {
   type Version1Row,
 } from "@senior-pet-care/core";
 import type { Transaction } from "./database";
+
+export interface MigrationInputs {
+  userId: string;
+  now: () => number;
+  newUuid: () => string;
+}
 
 const ROWS_AT_ONCE = 2000;
 
@@ -97,7 +104,26 @@ async function copyRows(tx: Transaction): Promise<void> {
   }
 }
 
-async function copyUnsent(tx: Transaction, deviceId: string): Promise<void> {
+/**
+ * Version 1 had one record for a dose, so an unsent answer would now compete with another phone's. A skip becomes a
+ * record of its own. A giving counts as saved at the upgrade, which is after any skip that the server holds.
+ */
+function fromUnsentDose(
+  row: Version1Row,
+  onServer: Version1Row | null,
+  deviceId: string,
+  { now, newUuid }: MigrationInputs,
+): [StoredRecord, ...StoredRecord[]] {
+  const convert = (fields: object, base = onServer): StoredRecord =>
+    fromUnsentVersion1("doses", { ...row, ...fields }, base, deviceId);
+  if (row.status !== "skipped") return [convert({ updatedAt: new Date(now()).toISOString() })];
+  return [
+    convert({ status: "unrecorded" }),
+    { ...convert({}, null), ...addressOf("doses", { ...row, id: newUuid() }) },
+  ];
+}
+
+async function copyUnsent(tx: Transaction, deviceId: string, inputs: MigrationInputs): Promise<void> {
   const unsent = await tx.all<Unsent>(
     `SELECT kind, key, old_outbox.pet_id AS petId, body, server_body AS serverBody, refusal
      FROM old_outbox LEFT JOIN old_records USING (kind, key) ORDER BY old_outbox.rowid`,
@@ -105,11 +131,16 @@ async function copyUnsent(tx: Transaction, deviceId: string): Promise<void> {
   );
   for (const { kind, key, petId, body, serverBody, refusal } of unsent) {
     const onServer = serverBody === null ? null : parse(serverBody);
-    if (body === null) await insertUnsent(tx, { kind, key, petId, edits: null });
-    else {
-      const record = fromUnsentVersion1(kind, parse(body), onServer, deviceId);
-      await insertUnsent(tx, record, onServer ? fromVersion1(kind, onServer) : undefined, refusal);
+    if (body === null) {
+      await insertUnsent(tx, { kind, key, petId, edits: null });
+      continue;
     }
+    const [record, ...added] =
+      kind === "doses"
+        ? fromUnsentDose(parse(body), onServer, deviceId, inputs)
+        : [fromUnsentVersion1(kind, parse(body), onServer, deviceId)];
+    await insertUnsent(tx, record, onServer ? fromVersion1(kind, onServer) : undefined, refusal);
+    for (const each of added) await insertUnsent(tx, each, undefined, refusal);
   }
 }
 
@@ -123,17 +154,15 @@ async function movePreferences(tx: Transaction, userId: string, deviceId: string
 }
 
 /** Version 1 kept whole rows. Afterwards the device compares all that it has with the server, as after a restore. */
-export async function storeEditsInPlaceOfRows(
-  tx: Transaction,
-  { userId, newUuid }: { userId: string; newUuid: () => string },
-): Promise<void> {
+export async function storeEditsInPlaceOfRows(tx: Transaction, inputs: MigrationInputs): Promise<void> {
+  const { userId, newUuid } = inputs;
   const deviceId = newUuid().slice(-12);
   await tx.exec(TABLES);
   await tx.run("INSERT INTO device (id, user_id) VALUES (?, ?)", [deviceId, userId]);
   await tx.run("INSERT INTO households (id, series, cursor) VALUES ('', ?, (SELECT 0 FROM sync_cursor))", [newUuid()]);
   await copyRows(tx);
   await tx.exec("INSERT INTO outbox (kind, key, pet_id, is_unchecked) SELECT kind, key, pet_id, 1 FROM records");
-  await copyUnsent(tx, deviceId);
+  await copyUnsent(tx, deviceId, inputs);
   await movePreferences(tx, userId, deviceId);
   await tx.exec("DROP TABLE old_records; DROP TABLE old_outbox; DROP TABLE sync_cursor");
 }

@@ -1,10 +1,10 @@
 import { copyFileSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { doseLabel, flatReminderOf } from "@senior-pet-care/core";
+import { doseLabel, flatReminderOf, fromVersion1 } from "@senior-pet-care/core";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 import { openDevice } from "@/sync/testing/test-device";
-import { pullRows } from "../../../server/src/records/testing/rows";
+import { pullRows, push } from "../../../server/src/records/testing/rows";
 import { startTestServer } from "../../../server/src/testing";
 import { contentsOf, everythingIn, FIXTURES } from "./testing/contents";
 import { openNodeDriver } from "./testing/node-driver";
@@ -55,6 +55,34 @@ it("sends a server all that version 1 held and the server lacks, its unsent dele
   expect(await pullRows(owner)).toMatchObject({ logs: withoutStamps(held.logs), profiles: [{ weightUnit: "lb" }] });
   const deleted = held.waiting.find(({ change }) => change.action === "delete").key;
   expect((await owner.call("PUT", "/reminders", { ...held.reminders[0], id: deleted })).status).toBe(410);
+  await store.close();
+});
+
+it.for([
+  { unsent: "skipped", onServer: "given", kept: ["given", "skipped"] },
+  { unsent: "given", onServer: "skipped", kept: ["given"] },
+])("lets no skip hide a giving, where version 1 had $unsent unsent", async ({ unsent, onServer, kept }) => {
+  const server = await startTestServer();
+  onTestFinished(server.close);
+  const { path, held } = released(1);
+  // The skip is saved later, so it would win a contest of times.
+  const [{ reminderId, petId }, date] = [held.doses[0], "2026-03-09"];
+  const row = (status) => {
+    const at = `${date}T0${status === "given" ? 8 : 9}:00:00.000Z`;
+    return { ...held.doses[0], date, status, at, updatedAt: at };
+  };
+  const driver = openNodeDriver(path);
+  const key = `${date}/${reminderId}`;
+  await driver.run("INSERT INTO records VALUES ('doses', ?, ?, ?)", [key, petId, JSON.stringify(row(unsent))]);
+  await driver.run("INSERT INTO outbox (kind, key, pet_id, change_id) VALUES ('doses', ?, ?, 'dose')", [key, petId]);
+  await driver.close();
+
+  const { owner, store, sync } = await openDevice(server, undefined, { path });
+  await sync();
+  await push(owner, fromVersion1("doses", row(onServer)));
+  await sync();
+  const doses = await store.doses({ from: date, to: date });
+  expect(doses.map(({ status, at }) => [status, at]).sort()).toEqual(kept.map((status) => [status, row(status).at]));
   await store.close();
 });
 

@@ -1,10 +1,5 @@
 import type { Database, Transaction } from "./database";
-import { storeEditsInPlaceOfRows } from "./migration-2";
-
-export interface MigrationInputs {
-  userId: string;
-  newUuid: () => string;
-}
+import { storeEditsInPlaceOfRows, type MigrationInputs } from "./migration-2";
 
 const storeRows = (tx: Transaction): Promise<void> =>
   tx.exec(`
