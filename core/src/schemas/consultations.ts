@@ -160,15 +160,15 @@ const earlierNoteSchema = consultationSchema.pick({
 });
 
 /** Several people's texts are all kept, so together they may be longer than one can be typed. */
-const joinedText = z.string().nullable();
+const textOfAnyLength = z.string().nullable();
 
 /** What the assigned vet sees of the pet during the call. */
 export const petBriefSchema = z.object({
-  pet: petSchema.extend({ conditions: joinedText, carePlan: joinedText }),
+  pet: petSchema.extend({ conditions: textOfAnyLength, carePlan: textOfAnyLength }),
   /** The owner's calendar day. */
   today: dateField,
-  logs: z.array(healthLogSchema.extend({ note: joinedText, medsGiven: z.array(z.string()) })),
-  entries: z.array(entrySchema.extend({ note: joinedText })),
+  logs: z.array(healthLogSchema.extend({ note: textOfAnyLength, medsGiven: z.array(z.string()) })),
+  entries: z.array(entrySchema.extend({ note: textOfAnyLength })),
   /** A JPEG in base64. */
   photo: petPictureField.nullable(),
   medications: z.array(medicineSummarySchema),

@@ -1,7 +1,8 @@
 export * from "./check";
 export * from "./edit";
+export { parseField } from "./fields";
 export * from "./kinds";
-export { editName, hasNews, mergeRecords } from "./merge";
+export { editName, fieldsSetBy, hasNews, mergeRecords } from "./merge";
 export { isSameValue } from "./merge-rules";
 export * from "./protocol";
 export * from "./record";
