@@ -13,7 +13,7 @@ import { followAccount } from "./follow-account";
 /** What the server sent for one user must not be shown to the next. */
 const forgetServerData: Feature = () => () => queryClient.clear();
 
-/** A report or an that was shared must not outlast the sign-in. */
+/** A report or an export that was shared must not outlast the sign-in. */
 const startSharedFiles: Feature = () => eraseSharedFiles;
 
 /** Started in this order once the user's store is open, and stopped in reverse. */
