@@ -2,10 +2,10 @@ import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 import { BaseSequencer } from "vitest/node";
 
-/** The call simulation outlasts all the other files together, so it must not start last. */
-class SimulationFirst extends BaseSequencer {
+/** Files that take minutes start first, the longest before the rest, so that none is left running alone at the end. */
+class SlowFirst extends BaseSequencer {
   async sort(files) {
-    const rank = ({ moduleId }) => (moduleId.includes("call-simulation") ? 0 : 1);
+    const rank = ({ moduleId }) => [/storms\.slow\./, /\.slow\./, /./].findIndex((name) => name.test(moduleId));
     return (await super.sort(files)).sort((a, b) => rank(a) - rank(b));
   }
 }
@@ -16,8 +16,13 @@ export default defineConfig({
     include: ["{core,client,server}/src/**/*.test.ts", "{e2e,scripts}/**/*.test.ts"],
     // jest-expo runs these, once as Android and once as iOS.
     exclude: ["**/*.phone.test.*", "**/node_modules/**"],
-    sequence: { sequencer: SimulationFirst },
+    // Loading the packages and compiling PGlite takes seconds, so a process runs one file after another.
+    isolate: false,
+    setupFiles: ["scripts/lib/fresh-test-file.js"],
+    maxWorkers: "100%",
+    sequence: { sequencer: SlowFirst },
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

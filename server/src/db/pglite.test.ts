@@ -10,7 +10,7 @@ import { openPglite, pgliteFolder } from "./pglite";
 vi.mock("../disk", { spy: true });
 
 it("the embedded database syncs its log to disk before a commit returns", async () => {
-  const dataDir = await createDataDir();
+  const dataDir = await createDataDir({ durable: true });
   const { db, close } = await openPglite(dataDir);
   onTestFinished(() => close().then(() => rm(dataDir, { recursive: true })));
   await db.execute(sql`create table notes (note text)`);

@@ -1,10 +1,10 @@
-import { existsSync, readFileSync } from "node:fs";
-import { cp, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { cpSync, existsSync, readFileSync } from "node:fs";
+import { appendFile, mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { openPglite } from "../db/pglite";
+import { openPglite, pgliteFolder } from "../db/pglite";
 
 const CACHE = fileURLToPath(new URL("../../../node_modules/.cache", import.meta.url));
 
@@ -22,9 +22,13 @@ async function emptyDatabase(): Promise<string> {
   return template;
 }
 
-/** A temporary DATA_DIR, copied from a cached empty database because making one takes seconds. */
-export async function createDataDir(): Promise<string> {
+/**
+ * A temporary DATA_DIR, copied from a cached empty database because making one takes seconds. Without `durable` the
+ * database skips fsync, which only a power cut would show.
+ */
+export async function createDataDir({ durable = false } = {}): Promise<string> {
   const dataDir = await mkdtemp(join(tmpdir(), "senior-pet-care-"));
-  await cp(await emptyDatabase(), dataDir, { recursive: true });
+  cpSync(await emptyDatabase(), dataDir, { recursive: true });
+  if (!durable) await appendFile(join(pgliteFolder(dataDir), "postgresql.auto.conf"), "fsync = off\n");
   return dataDir;
 }
