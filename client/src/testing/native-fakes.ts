@@ -39,6 +39,8 @@ jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {},
 jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
+jest.mock("react-native/Libraries/Modal/Modal", () => require("./simulated-modal"));
+
 // Android's picker dialogs.
 const mockDialog = () => ({ open: jest.fn(() => new Promise(() => {})), dismiss: jest.fn() });
 jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => mockDialog());

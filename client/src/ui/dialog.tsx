@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./button";
+import { Overlay } from "./overlay";
 import { Text } from "./text";
-
-// iOS refuses to present a dialog while another is fading out, and one question can follow another at once.
-const ANIMATION = Platform.OS === "ios" ? "none" : "fade";
 
 interface DialogProps {
   visible: boolean;
@@ -21,13 +19,7 @@ export function Dialog({ visible, title, onClose, busy = false, children }: Dial
   const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      animationType={ANIMATION}
-      aria-label={title}
-      onRequestClose={() => busy || onClose()}
-    >
+    <Overlay transparent label={title} onClose={() => busy || onClose()}>
       <View className="flex-1 bg-shade/60" style={{ paddingTop: top, paddingBottom: bottom }}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-center p-5">
@@ -50,6 +42,6 @@ export function Dialog({ visible, title, onClose, busy = false, children }: Dial
           </ScrollView>
         </KeyboardAvoidingView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

@@ -17,6 +17,7 @@ export { Icon, IconDisc, type IconName } from "./icon";
 export { ListRow } from "./list-row";
 export { Logo } from "./logo";
 export { oncePerTap } from "./once-per-tap";
+export { Overlay } from "./overlay";
 export { HeaderShortcut, Screen } from "./screen";
 export { Screenful } from "./screenful";
 export { Sparkline } from "./sparkline";
