@@ -50,10 +50,18 @@ function LoadFailed(): ReactElement {
 // React.lazy would keep its fallback up for 300 ms at every signed-in start.
 const page = createStore<{ Shown: ComponentType }>(() => ({ Shown: FirstSignIn }));
 
+const importApp = (): Promise<{ App: ComponentType }> => import("expo-router/build/qualified-entry");
+
 function loadAppIfNeeded(): void {
-  if (page.getState().Shown !== FirstSignIn || isDeviceEmpty(account.state.getState())) return;
+  if (page.getState().Shown !== FirstSignIn) return;
+  const state = account.state.getState();
+  if (isDeviceEmpty(state)) {
+    // It loads while the user looks for the mailed code. If that fails, it is tried again once they have signed in.
+    if (state.codeRequest) importApp().catch(console.warn);
+    return;
+  }
   page.setState({ Shown: Loading });
-  import("expo-router/build/qualified-entry").then(
+  importApp().then(
     ({ App }) => page.setState({ Shown: App }),
     (error: unknown) => {
       console.error(error);
