@@ -46,7 +46,7 @@ it("an account full of the largest records is pulled and read within 512 MB", { 
   expect(refusal.message).toBe("This account is full.");
 
   let pulledBytes = 0;
-  for (let page = { cursor: 0, more: true }; page.more;) {
+  for (let page = { cursor: "0", more: true }; page.more;) {
     const { body, headers } = await pull(owner, { cursor: page.cursor });
     expect(Number(headers.get("content-length"))).toBeLessThan(MAX_PAGE_BYTES + MAX_RECORD_BYTES);
     pulledBytes += Number(headers.get("content-length"));

@@ -21,7 +21,7 @@ async function carersPhone(os: "ios" | "android", { endsAtMs = null as number | 
     aReminder({ id: randomUUID(), petId: pet.id, time, followUps }),
   );
   const records = [recordOf("pets", pet, MARIA), ...[morning, night].map((it) => recordOf("reminders", it, MARIA))];
-  await store.applyPage(MARIA, { records, receipt: 1, cursor: 3, more: false });
+  await store.applyPage(MARIA, { records, receipt: 1, cursor: "3", more: false });
   async function choose(alerts) {
     await store.chooseAlerts(MARIA, alerts);
     await phone.settle();

@@ -123,7 +123,7 @@ it("a long history tells subscribers of recent days at once, and of old ones wit
   const heard: boolean[] = [];
   store.subscribe(({ topics }) => heard.push(topics.has("logs")));
   for (const records of [[petRecord, old], [recent], [], []]) {
-    await store.applyPage("", { records, receipt: 1, cursor: 1, more: heard.length < 2 });
+    await store.applyPage("", { records, receipt: 1, cursor: "1", more: heard.length < 2 });
   }
   expect(heard).toEqual([false, true, true, false]);
 });

@@ -1,3 +1,4 @@
+import { FIRST_CURSOR } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
 
 /** How far this device has synced one owner's records. */
@@ -7,7 +8,7 @@ export interface SyncPosition {
   series: string;
   receipt: number;
   /** Null until the first page has arrived. */
-  cursor: number | null;
+  cursor: string | null;
   /** When this device last knew that it had all the server's changes, by its own clock. */
   checkedAtMs: number | null;
 }
@@ -20,7 +21,11 @@ export interface Households {
 }
 
 export async function compareAgain(tx: Transaction, householdId: string, series: string): Promise<void> {
-  await tx.run("UPDATE households SET series = ?, receipt = 0, cursor = 0 WHERE id = ?", [series, householdId]);
+  await tx.run("UPDATE households SET series = ?, receipt = 0, cursor = ? WHERE id = ?", [
+    series,
+    FIRST_CURSOR,
+    householdId,
+  ]);
   await tx.run("UPDATE outbox SET server_edits = NULL WHERE household = ?", [householdId]);
   await tx.run(
     `INSERT INTO outbox (kind, key, pet_id, household, is_unchecked)
@@ -33,8 +38,8 @@ export async function compareAgain(tx: Transaction, householdId: string, series:
 export function createHouseholds({ read, write }: Database, newUuid: () => string): Households {
   return {
     async households() {
-      // Some drivers give only 32 bits of an integer, and a cursor can be longer.
-      const columns = "id, series, receipt, cursor * 1.0 AS cursor, checked_at * 1.0 AS checkedAtMs";
+      // Some drivers give only 32 bits of an integer, and a time is longer.
+      const columns = "id, series, receipt, cursor, checked_at * 1.0 AS checkedAtMs";
       return read((sql) => sql.all<SyncPosition>(`SELECT ${columns} FROM households ORDER BY id`, []));
     },
     compareAgain: (householdId) => write((tx) => compareAgain(tx, householdId, newUuid()), "server"),

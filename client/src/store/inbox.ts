@@ -1,5 +1,5 @@
 import {
-  DAY_MS,
+  firstRecentDays,
   hasNews,
   mergeRecords,
   rowOf,
@@ -11,6 +11,7 @@ import {
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
 import { dequeue, enqueue } from "./outbox";
+import { pack, UNPACKED } from "./packed-records";
 import {
   editsText,
   findRecord,
@@ -27,14 +28,9 @@ export interface Inbox {
   applyOutcomes(householdId: string, sent: StoredRecord[], reply: PushReply): Promise<void>;
 }
 
-const RECENT_MS = 30 * DAY_MS;
-
-// Many records go to SQLite as one parameter, because each call crosses to another thread.
-const listOf = (records: RecordAddress[]): string => JSON.stringify(records.map(({ kind, key }) => [kind, key]));
-const LISTED = "(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
 const nameOf = ({ kind, key }: RecordAddress): string => `${kind} ${key}`;
 
-/** Joins the server's copy with the device's, and leaves the record queued only if the server still lacks something. */
+/** Joins the server's copy with the device's. The record stays in the outbox only if the server lacks something. */
 async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord): Promise<void> {
   await putRecord(tx, { ...mergeRecords(onServer, held), household: held.household });
   if (!hasNews(held, onServer)) return dequeue(tx, held);
@@ -46,37 +42,36 @@ async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord
   if (updated === 0) await enqueue(tx, { ...onServer, household: held.household });
 }
 
-/** `announce` is given the records if any of them is new to this device. */
-async function takeRecords(
-  tx: Transaction,
-  household: string,
-  arrived: StoredRecord[],
-  announce = (records: StoredRecord[]): void => tx.touch(...records.map(({ kind }) => kind)),
-): Promise<void> {
-  if (arrived.length === 0) return;
+/** Says whether any of the records was new to this device. It leaves announcing those to the caller. */
+async function addOrMerge(tx: Transaction, household: string, records: StoredRecord[]): Promise<boolean> {
+  if (records.length === 0) return false;
+  const packed = pack(records);
+  const added = await tx.run(
+    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household) SELECT *, ?2 FROM (${UNPACKED})`,
+    [packed, household],
+  );
+  if (added < records.length) {
+    const arrived = new Map(records.map((record) => [nameOf(record), record]));
+    const differing = await selectRecords(
+      tx,
+      `(${UNPACKED}) AS arrived CROSS JOIN records USING (kind, key) WHERE records.edits IS NOT arrived.edits`,
+      [packed],
+    );
+    await tx.run(
+      `DELETE FROM outbox WHERE (kind, key) IN (
+         SELECT kind, key FROM (${UNPACKED}) AS arrived CROSS JOIN records USING (kind, key)
+         WHERE records.edits IS arrived.edits)`,
+      [packed],
+    );
+    for (const held of differing) await mergeIn(tx, held, arrived.get(nameOf(held))!);
+  }
+  return added > 0;
+}
+
+async function dropThoseOfDeletedPets(tx: Transaction, records: StoredRecord[]): Promise<StoredRecord[]> {
   const deleted = await tx.all<{ key: string }>("SELECT key FROM records WHERE kind = 'pets' AND edits IS NULL", []);
   const deletedPets = new Set<string | null>(deleted.map(({ key }) => key));
-  const records = arrived.filter(({ kind, petId }) => kind === "pets" || !deletedPets.has(petId));
-  const added = await tx.run(
-    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?2 FROM json_each(?1)`,
-    [JSON.stringify(records.map(({ kind, key, petId, edits }) => [kind, key, petId, edits])), household],
-  );
-  if (added > 0) announce(records);
-
-  if (added < records.length) {
-    const held = await selectRecords(tx, `records WHERE ${LISTED}`, [listOf(records)]);
-    const heldByName = new Map(held.map((record) => [nameOf(record), record]));
-    const same: StoredRecord[] = [];
-    for (const record of records) {
-      const own = heldByName.get(nameOf(record))!;
-      if (editsText(own) === editsText(record)) same.push(record);
-      else await mergeIn(tx, own, record);
-    }
-    await tx.run(`DELETE FROM outbox WHERE ${LISTED}`, [listOf(same)]);
-  }
-  // An earlier page, or this one, may have brought what belonged to a pet before the news that it is deleted.
-  for (const { kind, key, edits } of records) if (kind === "pets" && edits === null) await removeBelongings(tx, key);
+  return records.filter(({ kind, petId }) => kind === "pets" || !deletedPets.has(petId));
 }
 
 async function setAside(tx: Transaction, sent: StoredRecord, message: string): Promise<void> {
@@ -109,23 +104,27 @@ export function createInbox({ write }: Database, now: () => number): Inbox {
   // hear of its old days once, with its last page.
   const unannounced = new Set<RecordKind>();
 
-  function announcePage(tx: Transaction, records: StoredRecord[]): void {
-    const recentFrom = new Date(now() - RECENT_MS).toISOString().slice(0, 10);
-    for (const { kind, key } of records) {
-      const [, date = recentFrom] = key.split("/");
-      if (date < recentFrom) unannounced.add(kind);
-      else tx.touch(kind);
+  async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[], more = false): Promise<void> {
+    const records = arrived.length > 0 ? await dropThoseOfDeletedPets(tx, arrived) : [];
+    const recentFrom = firstRecentDays(now());
+    const isOld = ({ kind, key, petId }: StoredRecord): boolean =>
+      recentFrom.has(kind) && key < `${petId}/${recentFrom.get(kind)}`;
+    // A new device has the recent days already. Taken apart from them, the old ones need no comparing.
+    const [old, recent] = [records.filter(isOld), records.filter((record) => !isOld(record))];
+    if (await addOrMerge(tx, household, old)) for (const { kind } of old) unannounced.add(kind);
+    if (await addOrMerge(tx, household, recent)) tx.touch(...new Set(recent.map(({ kind }) => kind)));
+    if (!more) {
+      tx.touch(...unannounced);
+      unannounced.clear();
     }
+    // An earlier page, or this one, may have brought what belonged to a pet before the news that it is deleted.
+    for (const { kind, key, edits } of recent) if (kind === "pets" && edits === null) await removeBelongings(tx, key);
   }
 
   return {
     applyPage: (householdId, { records, receipt, cursor, more }) =>
       inHousehold(householdId, receipt, async (tx) => {
-        await takeRecords(tx, householdId, records, (added) => announcePage(tx, added));
-        if (!more) {
-          tx.touch(...unannounced);
-          unannounced.clear();
-        }
+        await takeRecords(tx, householdId, records, more);
         // After a restore, a carer's change can be refused until its pet, or someone else's edit in it, is back.
         if (householdId !== OWN_HOUSEHOLD && records.length > 0) {
           await tx.run("UPDATE outbox SET refusal = NULL WHERE household = ?", [householdId]);

@@ -46,7 +46,7 @@ const TABLES = `
     id TEXT PRIMARY KEY,
     series TEXT NOT NULL,
     receipt INTEGER NOT NULL DEFAULT 0,
-    cursor INTEGER,
+    cursor TEXT,
     checked_at INTEGER,
     details TEXT, -- JSON: its people and their phones
     alerts TEXT -- this device's choice
@@ -159,7 +159,9 @@ export async function storeEditsInPlaceOfRows(tx: Transaction, inputs: Migration
   const deviceId = newUuid().slice(-12);
   await tx.exec(TABLES);
   await tx.run("INSERT INTO device (id, user_id) VALUES (?, ?)", [deviceId, userId]);
-  await tx.run("INSERT INTO households (id, series, cursor) VALUES ('', ?, (SELECT 0 FROM sync_cursor))", [newUuid()]);
+  await tx.run("INSERT INTO households (id, series, cursor) VALUES ('', ?, (SELECT '0' FROM sync_cursor))", [
+    newUuid(),
+  ]);
   await copyRows(tx);
   await tx.exec("INSERT INTO outbox (kind, key, pet_id, is_unchecked) SELECT kind, key, pet_id, 1 FROM records");
   await copyUnsent(tx, deviceId, inputs);

@@ -1,4 +1,5 @@
 import {
+  FIRST_CURSOR,
   isRefusal,
   MAX_RECORDS_PER_PULL,
   MAX_RECORDS_PER_PUSH,
@@ -68,7 +69,7 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
       if (!isRefusal(error, "invalid", "too-large")) throw error;
       // The whole request was turned down: halving it finds the record at fault, and lets the others through.
       if (records.length > 1) return send(household, records.slice(0, Math.ceil(records.length / 2)));
-      return { outcomes: [{ refusal: error.body }], receipt: household.receipt, from: 0, to: 0 };
+      return { outcomes: [{ refusal: error.body }], receipt: household.receipt, from: FIRST_CURSOR, to: FIRST_CURSOR };
     }
   }
 

@@ -8,6 +8,15 @@ export const MAX_RECORDS_PER_PULL = 5000;
 
 const countField = z.coerce.number().int().nonnegative();
 
+/**
+ * How far a pull has come. Only the server reads it: a version of the household, and during a pull of everything, the
+ * kind and key of the last record sent.
+ */
+const cursorField = z.string().regex(/^\d{1,16}(\/\w{1,40}\/[\w/-]{1,200})?$/, "That is not a cursor");
+
+/** The cursor from which a pull gives everything. */
+export const FIRST_CURSOR = "0";
+
 const syncRequest = z.object({
   format: countField,
   /** The id of the owner whose records these are. Left out, the caller's own. */
@@ -30,21 +39,21 @@ export const pushReplySchema = z.object({
   /** In the order sent. If they would be too large there are fewer, and the other records must be sent again. */
   outcomes: z.array(outcomeSchema),
   receipt: z.number(),
-  /** The household's version before and after. A device whose cursor was `from` has nothing to pull. */
-  from: z.number(),
-  to: z.number(),
+  /** The household's latest cursor before and after. A device whose cursor was `from` has nothing to pull. */
+  from: cursorField,
+  to: cursorField,
 });
 
 /** Without a cursor, the reply holds the pets, the reminders and recent days; the pages after it hold everything. */
 export const pullQuery = syncRequest.extend({
-  cursor: countField.optional(),
+  cursor: cursorField.optional(),
   limit: z.coerce.number().int().min(1).max(MAX_RECORDS_PER_PULL).default(MAX_RECORDS_PER_PULL),
 });
 
 export const pullPageSchema = z.object({
   records: z.array(storedRecordSchema),
   receipt: z.number(),
-  cursor: z.number(),
+  cursor: cursorField,
   more: z.boolean(),
 });
 

@@ -108,7 +108,7 @@ it("takes someone else's edit from a carer only if it is known already, or after
   expect(await refusalOf(asOwner)).toMatch(/someone else's change/);
   expect(await logs()).toEqual([]);
 
-  const [held] = (await pull(carer, { cursor: 0, household: owner.id })).body.records;
+  const [held] = (await pull(carer, { cursor: "0", household: owner.id })).body.records;
   const author = { device: "carer", userId: carer.id, nowMs: server.clock.now() };
   const { record } = (await send(editRecord(held, { after: { breed: "Beagle" } }, author))).body.outcomes[0];
   expect(rowOf(record)).toMatchObject({ breed: "Beagle", createdBy: owner.id, updatedBy: carer.id });
@@ -126,7 +126,7 @@ it("refuses a carer's requests that were waiting their turn when the owner remov
     const waits = sql`select from pg_stat_activity where wait_event_type = 'Lock'`;
     await expect.poll(async () => (await db.execute(waits)).rows.length).toBe(1);
     const checks = vi.spyOn(db, "select");
-    const late = [send(save("logs", logRow(pet.id), carer.id)), pull(carer, { cursor: 0, household: owner.id })];
+    const late = [send(save("logs", logRow(pet.id), carer.id)), pull(carer, { cursor: "0", household: owner.id })];
     await expect.poll(() => checks.mock.calls.filter(([fields]) => fields && "carer" in fields).length).toBe(2);
     checks.mockRestore();
     expect((await carer.remove()).status).toBe(204);

@@ -49,7 +49,7 @@ describe("with two processes on PostgreSQL", () => {
   it("a storm of writes to the same days loses no note, and a device that pulls throughout misses none", async () => {
     const { owner, elsewhere, pet } = await ownerWithPet();
     const seen = new Map<string, StoredRecord>();
-    let [cursor, isWriting] = [0, true];
+    let [cursor, isWriting] = ["0", true];
     async function follow() {
       for (let more = true; more;) {
         const { body } = await pull(owner, { cursor, limit: 7 });

@@ -195,7 +195,7 @@ describe("another owner", () => {
     expect((await other.call("POST", "/sync", { ...syncFields(), household: owner.id, records: [] })).status).toBe(404);
 
     expect(await pullRows(owner)).toEqual(before);
-    for (const query of [{}, { cursor: 0 }]) {
+    for (const query of [{}, { cursor: "0" }]) {
       expect((await pull(other, query)).body.records).toMatchObject([{ key: otherPet.id }]);
     }
   });
@@ -308,4 +308,30 @@ it("a pull starts with pets, reminders and recent days, then pages through every
   }
   expect(sizes).toEqual([4, 2]);
   expect((await pull(owner, { cursor: page.cursor })).body).toMatchObject({ records: [], more: false });
+});
+
+it.each([1, 2, 3, 100])("a pull of everything, %i at a time, misses nothing that changes behind it", async (limit) => {
+  const other = petRow();
+  const logs = [pet, other].flatMap(({ id }) => ["2020-01-01", "2021-01-01"].map((date) => logRow(id, { date })));
+  const reminder = reminderRow(pet.id);
+  const dose = doseRow(reminder);
+  await push(save("pets", other), save("reminders", reminder), save("doses", dose));
+  await push(...logs.map((log) => save("logs", log)));
+
+  const seen = new Map();
+  let page = { cursor: "0", more: true, records: [] };
+  for (let count = 0; page.more || count < 4; count++) {
+    page = (await pull(owner, { cursor: page.cursor, limit })).body;
+    for (const record of page.records) seen.set(`${record.kind} ${record.key}`, record);
+    // Doses come first, so the pull has passed this one's place.
+    if (count === 2) await push(save("doses", doseRow(reminder, { date: "2019-01-01" })));
+  }
+
+  const { records: all } = (await pull(owner)).body;
+  expect(all).toHaveLength(9);
+  expect(seen).toEqual(new Map(all.map((record) => [`${record.kind} ${record.key}`, record])));
+});
+
+it("refuses a cursor that it never gave", async () => {
+  for (const cursor of ["", "-1", '1/logs/"', "x"]) expect((await pull(owner, { cursor })).status).toBe(400);
 });

@@ -80,7 +80,7 @@ export function createRecords(context: Context): Records {
       if (outcome === undefined) break;
       outcomes.push(outcome instanceof Refusal ? { refusal: outcome.body } : { record: outcome });
     }
-    return { outcomes, receipt: written.receipt, from: written.write.from, to: written.write.to };
+    return { outcomes, receipt: written.receipt, from: `${written.write.from}`, to: `${written.write.to}` };
   }
 
   const change: Records["change"] = (access, address, apply) =>

@@ -16,11 +16,16 @@ async function makeFixture(version: string) {
   const reminder = await store.save("reminders", reminderDraft(pet.id));
   await store.save("logs", logDraft(pet.id, { medsGiven: ["Fish oil"], note: "Slept well" }));
   await store.save("doses", doseDraft(reminder));
-  await store.applyPage("", { records: await store.nextBatch(""), receipt: 1, cursor: 1773144000000005, more: false });
+  await store.applyPage("", {
+    records: await store.nextBatch(""),
+    receipt: 1,
+    cursor: "1773144000000005",
+    more: false,
+  });
 
   await store.save("logs", logDraft(pet.id, { mood: 1 }));
   const outcomes = [{ refusal: { error: "invalid", message: "Refused" } } as const];
-  await store.applyOutcomes("", await store.nextBatch(""), { outcomes, receipt: 2, from: 0, to: 0 });
+  await store.applyOutcomes("", await store.nextBatch(""), { outcomes, receipt: 2, from: "0", to: "0" });
   await store.save("logs", logDraft(pet.id, { date: "2026-03-09" }));
   await store.remove("pets", gone);
   await store.save("profiles", { weightUnit: "lb" });

@@ -81,7 +81,7 @@ export async function push(user: { call: Call }, ...records: unknown[]): Promise
   return body.outcomes;
 }
 
-export function pull(user: { call: Call }, query: object = { cursor: 0 }) {
+export function pull(user: { call: Call }, query: object = { cursor: "0" }) {
   const fields = Object.entries({ ...syncFields(), ...query }).map(([name, value]) => `${name}=${value}`);
   return user.call("GET", `/sync?${fields.join("&")}`);
 }
@@ -89,7 +89,7 @@ export function pull(user: { call: Call }, query: object = { cursor: 0 }) {
 /** Every live row that the server has for this user, by kind, in key order. */
 export async function pullRows(user: { call: Call }, query: object = {}): Promise<Record<RecordKind, Json[]>> {
   const records: StoredRecord[] = [];
-  for (let page = { cursor: 0, more: true, records }; page.more; records.push(...page.records)) {
+  for (let page = { cursor: "0", more: true, records }; page.more; records.push(...page.records)) {
     page = (await pull(user, { ...query, cursor: page.cursor })).body;
   }
   const inKeyOrder = records.sort((a, b) => (a.key < b.key ? -1 : 1));

@@ -85,7 +85,7 @@ test("an edit from another device fills the untouched fields and leaves the touc
 
 test("with no pet it offers to add one", async () => {
   const { store } = await signInOnDevice();
-  await store.applyPage("", { records: [], receipt: 0, cursor: 0, more: false });
+  await store.applyPage("", { records: [], receipt: 0, cursor: "0", more: false });
   renderScreen(DailyLogScreen);
 
   await press(await screen.findByRole("button", { name: "Add a pet" }));

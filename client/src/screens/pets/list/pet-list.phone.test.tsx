@@ -10,7 +10,7 @@ test("invites a new owner to add a pet, once the server has said that they have 
   renderScreen(PetListScreen);
   expect(await screen.findByText("Checking…")).toBeOnTheScreen();
   expect(screen.queryByText("Add your first pet")).toBeNull();
-  await store.applyPage("", { records: [], receipt: 0, cursor: 0, more: false });
+  await store.applyPage("", { records: [], receipt: 0, cursor: "0", more: false });
   expect(await screen.findByText("Add your first pet")).toBeOnTheScreen();
   fireEvent.press(screen.getByRole("button", { name: "Add" }));
   expect(screen).toHavePathname("/pets/new");
@@ -20,7 +20,7 @@ test("follows the store: today's log, waiting changes and a refused one", async 
   const { store } = await signInOnDevice();
   const pet = await store.save("pets", petDraft({ estimatedAgeYears: 13, ageEstimatedOn: today() }));
   const outcomes = [{ refusal: { error: "limit-reached", message: "Too many pets" } }];
-  await store.applyOutcomes("", await store.nextBatch(""), { outcomes, receipt: 1, from: 0, to: 0 });
+  await store.applyOutcomes("", await store.nextBatch(""), { outcomes, receipt: 1, from: "0", to: "0" });
   useSyncActivity.setState({ status: "idle" });
   renderScreen(PetListScreen);
   expect(await screen.findByText("Log missing")).toBeOnTheScreen();

@@ -26,6 +26,6 @@ test("says so when another device deletes the pet", async () => {
   renderScreen(PetProfileScreen, { url: `/pets/${pet.id}`, route: "pets/[id]" });
   await screen.findByText("Biscuit");
   const records = [{ kind: "pets", key: pet.id, petId: pet.id, edits: null }];
-  await store.applyPage("", { records, receipt: 0, cursor: 1, more: false });
+  await store.applyPage("", { records, receipt: 0, cursor: "1", more: false });
   expect(await screen.findByText("This pet is not here")).toBeOnTheScreen();
 });

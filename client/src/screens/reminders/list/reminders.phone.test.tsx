@@ -83,7 +83,7 @@ test("shows a lower dose that was saved for a reminder while it was being joined
 
   const author = { device: "other", userId: testId(3), nowMs: Date.now() + 1000 };
   const lowered = editRecord(before!, { after: withAmount(insulin, "1 unit") }, author);
-  await act(() => store.applyPage("", { records: [lowered], receipt: 1, cursor: 1, more: false }));
+  await act(() => store.applyPage("", { records: [lowered], receipt: 1, cursor: "1", more: false }));
   expect(await screen.findByText(/It then read: 1 unit/)).toBeOnTheScreen();
   await act(async () => fireEvent.press(screen.getByRole("button", { name: "I have checked it" })));
   await waitFor(() => expect(screen.queryByText(/not in use/)).toBeNull());
