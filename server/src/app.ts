@@ -73,7 +73,8 @@ async function registerRoutes(app: App, context: Context): Promise<void> {
   await registerOpenApi(app);
   await registerWebApp(app, context.config.webDir);
   registerStatusRoutes(app, context);
-  await registerAuthRoutes(app, context);
+  // In a scope of their own, since only they need cookies parsed.
+  await app.register((scope: App) => registerAuthRoutes(scope, context));
   const records = createRecords(context);
   registerAccountRoutes(app, context, records);
   registerRecordRoutes(app, context, records);

@@ -32,7 +32,7 @@ describe("the bus", () => {
     await Promise.all(
       members.map(async ({ bus }, from) => {
         for (const message of messagesOf(from)) {
-          const sent = bus.publish("topic", message);
+          const sent = message.index % 3 ? bus.publish("topic", message) : bus.publishSoon("topic", message);
           if (message.index % 5 === 0) await sent;
         }
       }),

@@ -6,6 +6,7 @@ import type { Driver } from "./driver";
 const CHANNEL = "senior_pet_care";
 // A NOTIFY payload must be under 8,000 bytes, header included.
 const PIECE_LENGTH = 7900;
+const GATHER_MS = 20;
 
 type Envelope = [topic: string, message: unknown];
 /** `isOwn` is true in the one process that published the message. */
@@ -18,6 +19,8 @@ export interface Bus {
    * what cannot be sent while the database is down is dropped, so publish after the commit, and catch up in `onReconnect`.
    */
   publish(topic: string, message: unknown): Promise<void>;
+  /** As `publish`, but other processes get it a moment later, so that a busy server sends many in one statement. */
+  publishSoon(topic: string, message: unknown): void;
   subscribe<Message>(topic: string, handler: Handler<Message>): () => void;
   onReconnect(handler: Handler<void>): () => void;
 }
@@ -43,6 +46,7 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
 
   /** One statement sends all that has gathered. PostgreSQL delivers a transaction's notifications together, in order. */
   async function sendOutbox(): Promise<void> {
+    if (outbox.length === 0) return;
     const text = Buffer.from(JSON.stringify(outbox)).toString("base64");
     outbox = [];
     const count = Math.ceil(text.length / PIECE_LENGTH);
@@ -51,6 +55,10 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
       (_, index) => `${origin} ${count - 1 - index} ${text.slice(index * PIECE_LENGTH, (index + 1) * PIECE_LENGTH)}`,
     );
     await driver.db.execute(sql`select pg_notify(${CHANNEL}, piece) from unnest(${sql.param(payloads)}::text[]) piece`);
+  }
+
+  function sendInTurn(): Promise<void> {
+    return (lastSend = lastSend.then(sendOutbox).catch((err: unknown) => log.warn({ err }, "bus messages lost")));
   }
 
   function receive(payload: string): void {
@@ -82,11 +90,14 @@ export async function openBus(driver: Driver, log: FastifyBaseLogger): Promise<B
 
   return {
     publish(topic, message) {
-      if (outbox.push([topic, message]) === 1) {
-        lastSend = lastSend.then(sendOutbox).catch((error: unknown) => log.warn({ err: error }, "bus messages lost"));
-      }
+      outbox.push([topic, message]);
+      const sent = sendInTurn();
       deliver([topic, message], true);
-      return lastSend;
+      return sent;
+    },
+    publishSoon(topic, message) {
+      if (outbox.push([topic, message]) === 1) setTimeout(() => void sendInTurn(), GATHER_MS).unref();
+      deliver([topic, message], true);
     },
     subscribe,
     onReconnect: (handler) => subscribe(RECONNECTED, handler),

@@ -1,3 +1,5 @@
+import { IncomingMessage, ServerResponse, type OutgoingHttpHeaders } from "node:http";
+import { Socket } from "node:net";
 import rateLimit from "@fastify/rate-limit";
 import { MINUTE_MS, Refusal } from "@senior-pet-care/core";
 import type { FastifyRequest } from "fastify";
@@ -36,10 +38,9 @@ function foreignRequestRefusal(request: FastifyRequest, config: Config): Refusal
   }
 }
 
-export async function registerProtection(app: App, context: Context): Promise<void> {
-  const { config } = context;
-  // Helmet's Fastify plugin would parse these options again for every request.
-  const setSecurityHeaders = helmet({
+/** They are the same for every request, so Helmet is asked once. */
+function securityHeaders(config: Config): OutgoingHttpHeaders {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -60,9 +61,17 @@ export async function registerProtection(app: App, context: Context): Promise<vo
     xFrameOptions: { action: "deny" },
   });
 
-  app.addHook("onRequest", (request, reply, done) => {
-    reply.header("cache-control", "no-store");
-    setSecurityHeaders(request.raw, reply.raw, () => done());
+  const blank = new ServerResponse(new IncomingMessage(new Socket()));
+  setHeaders(blank.req, blank, () => undefined);
+  return { ...blank.getHeaders(), "cache-control": "no-store" };
+}
+
+export async function registerProtection(app: App, context: Context): Promise<void> {
+  const { config } = context;
+  const headers = securityHeaders(config);
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers(headers);
+    done();
   });
 
   await app.register(rateLimit, {

@@ -37,7 +37,6 @@ export type Counts = Partial<Record<RecordKind, number>>;
 /** A full account can still correct and delete what it has, within this much more. */
 const ROOM_FOR_EDITS = 1.1;
 
-const textOf = ({ edits }: StoredRecord): string | null => edits && JSON.stringify(edits);
 const sizeOf = (text: string | null): number => RECORD_OVERHEAD_BYTES + Buffer.byteLength(text ?? "");
 
 function checkMayWrite({ ownerId, user }: Access, { kind, key }: RecordAddress): void {
@@ -54,7 +53,7 @@ export async function decide(
   nowMs: number,
 ): Promise<Decision> {
   const { ownerId } = access;
-  const changed = new Map<string, StoredRecord>();
+  const changed = new Map<string, { record: StoredRecord; text: string | null }>();
   let { bytes } = snapshot;
 
   function takeRoom(kind: RecordKind, before: string | null | undefined, after: string | null): void {
@@ -82,22 +81,23 @@ export async function decide(
     if (kind !== "pets" && petId !== null) {
       const petHere = changed.get(`pets ${petId}`);
       if (!petHere && pet?.ownerId !== ownerId) throw notFound();
-      if (petHere ? petHere.edits === null : pet?.isDeleted) return { kind: "pets", key: petId, petId, edits: null };
+      if (petHere ? petHere.text === null : pet?.isDeleted) return { kind: "pets", key: petId, petId, edits: null };
     }
 
+    const earlier = changed.get(`${kind} ${key}`);
     const known =
-      changed.get(`${kind} ${key}`) ??
+      earlier?.record ??
       (record && { kind, key, petId: record.petId, edits: JSON.parse(record.edits ?? "null") as Edit[] | null });
     if (known?.edits === null) return known;
     if (known && petId !== null && known.petId !== petId) throw movedToAnotherPet();
     const held = known ?? { ...address, edits: [] };
     const next = apply(held);
-    const [before, after] = [known ? textOf(known) : undefined, textOf(next)];
+    const [before, after] = [earlier?.text ?? record?.edits, next.edits && JSON.stringify(next.edits)];
     if (after === before || next.edits?.length === 0) return next;
     checkCarerMay(access, held, next);
     checkRecord(next, latestDateOnEarth(nowMs));
     takeRoom(kind, before, after);
-    changed.set(`${kind} ${key}`, next);
+    changed.set(`${kind} ${key}`, { record: next, text: after });
     return next;
   }
 
@@ -105,14 +105,16 @@ export async function decide(
     orRefusal(() => applyOne(changes[index]!, found)),
   );
   const from = snapshot.version;
-  const records = [...changed.values()].map((record, index) => ({
-    ...record,
-    edits: textOf(record),
+  const records = [...changed.values()].map(({ record: { kind, key, petId }, text }, index) => ({
+    kind,
+    key,
+    petId,
+    edits: text,
     version: from + index + 1,
   }));
   return {
     outcomes,
-    changed: [...changed.values()],
+    changed: [...changed.values()].map(({ record }) => record),
     write: { ownerId, from, to: from + records.length, bytes, records },
   };
 }

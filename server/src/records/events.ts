@@ -13,7 +13,7 @@ export const HOUSEHOLDS_CHANGED = "households";
 
 /** Call it after the commit. If the event is lost, devices learn of the change at their next pull. */
 export function announceRecords({ bus }: WithBus, event: RecordsChanged): void {
-  void bus.publish(RECORDS, event);
+  bus.publishSoon(RECORDS, event);
 }
 
 export function onRecordsChanged({ bus }: WithBus, listener: (event: RecordsChanged) => unknown): () => void {
