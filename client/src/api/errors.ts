@@ -14,10 +14,11 @@ export class TimedOut extends Unreachable {
   }
 }
 
-/** A request that asked for bytes gets its refusal as bytes too. */
+/** A request that asked for bytes or text gets its refusal that way too. */
 function bodyOf({ data, config, headers }: AxiosResponse): unknown {
-  const isUndecoded = config.responseType === "arraybuffer" && String(headers["content-type"]).includes("json");
-  return isUndecoded ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data;
+  if (!String(headers["content-type"]).includes("json")) return data;
+  if (config.responseType === "arraybuffer") return JSON.parse(new TextDecoder().decode(data as ArrayBuffer));
+  return config.responseType === "text" ? JSON.parse(data as string) : data;
 }
 
 /** Only our server's own 4xx is a refusal. A proxy's or a captive portal's page decides nothing. */

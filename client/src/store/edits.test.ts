@@ -114,18 +114,18 @@ describe("saving on the device", () => {
   });
 });
 
-it("a long history tells subscribers of recent days at once, and of old ones with its last page", async () => {
-  const now = () => Date.parse("2026-03-10T12:00:00Z");
-  const [source, store] = [await openTestStore({ now }), await openTestStore({ now })];
+it("subscribers hear of a long history once, with its last page", async () => {
+  const [source, store] = [await openTestStore(), await openTestStore()];
   const pet = await source.save("pets", petDraft());
-  for (const date of ["2020-01-01", "2026-03-09"]) await source.save("logs", logDraft(pet.id, { date }));
-  const [petRecord, old, recent] = await source.nextBatch("");
+  const log = await source.save("logs", logDraft(pet.id, { date: "2020-01-01", note: 'Said "ミャー"\n' }));
+  const [petRecord, { kind, key, edits }] = await source.nextBatch("");
   const heard: boolean[] = [];
   store.subscribe(({ topics }) => heard.push(topics.has("logs")));
-  for (const records of [[petRecord, old], [recent], [], []]) {
-    await store.applyPage("", { records, receipt: 1, cursor: "1", more: heard.length < 2 });
+  for (const page of [{ records: [petRecord] }, { history: JSON.stringify({ [`${kind}/${key}`]: edits }) }, {}, {}]) {
+    await store.applyPage("", { records: [], ...page, receipt: 1, cursor: "1", more: heard.length < 2 });
   }
-  expect(heard).toEqual([false, true, true, false]);
+  expect(heard).toEqual([false, false, true, false]);
+  expect(await store.log(pet.id, "2020-01-01")).toEqual(log);
 });
 
 describe("reading days", () => {

@@ -1,17 +1,16 @@
 import {
-  firstRecentDays,
+  DATED_KINDS,
   hasNews,
   mergeRecords,
+  recordsOfHistory,
   rowOf,
   type PullPage,
   type PushReply,
   type RecordAddress,
-  type RecordKind,
   type StoredRecord,
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
 import { dequeue, enqueue } from "./outbox";
-import { pack, UNPACKED } from "./packed-records";
 import {
   editsText,
   findRecord,
@@ -28,9 +27,12 @@ export interface Inbox {
   applyOutcomes(householdId: string, sent: StoredRecord[], reply: PushReply): Promise<void>;
 }
 
+// Many records go to SQLite as one parameter, because each call crosses to another thread.
+const listOf = (records: RecordAddress[]): string => JSON.stringify(records.map(({ kind, key }) => [kind, key]));
+const LISTED = "(kind, key) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))";
 const nameOf = ({ kind, key }: RecordAddress): string => `${kind} ${key}`;
 
-/** Joins the server's copy with the device's. The record stays in the outbox only if the server lacks something. */
+/** Joins the server's copy with the device's, and leaves the record queued only if the server still lacks something. */
 async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord): Promise<void> {
   await putRecord(tx, { ...mergeRecords(onServer, held), household: held.household });
   if (!hasNews(held, onServer)) return dequeue(tx, held);
@@ -42,36 +44,46 @@ async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord
   if (updated === 0) await enqueue(tx, { ...onServer, household: held.household });
 }
 
-/** Says whether any of the records was new to this device. It leaves announcing those to the caller. */
-async function addOrMerge(tx: Transaction, household: string, records: StoredRecord[]): Promise<boolean> {
-  if (records.length === 0) return false;
-  const packed = pack(records);
-  const added = await tx.run(
-    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household) SELECT *, ?2 FROM (${UNPACKED})`,
-    [packed, household],
-  );
-  if (added < records.length) {
-    const arrived = new Map(records.map((record) => [nameOf(record), record]));
-    const differing = await selectRecords(
-      tx,
-      `(${UNPACKED}) AS arrived CROSS JOIN records USING (kind, key) WHERE records.edits IS NOT arrived.edits`,
-      [packed],
-    );
-    await tx.run(
-      `DELETE FROM outbox WHERE (kind, key) IN (
-         SELECT kind, key FROM (${UNPACKED}) AS arrived CROSS JOIN records USING (kind, key)
-         WHERE records.edits IS arrived.edits)`,
-      [packed],
-    );
-    for (const held of differing) await mergeIn(tx, held, arrived.get(nameOf(held))!);
-  }
-  return added > 0;
-}
-
-async function dropThoseOfDeletedPets(tx: Transaction, records: StoredRecord[]): Promise<StoredRecord[]> {
+async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[]): Promise<void> {
+  if (arrived.length === 0) return;
   const deleted = await tx.all<{ key: string }>("SELECT key FROM records WHERE kind = 'pets' AND edits IS NULL", []);
   const deletedPets = new Set<string | null>(deleted.map(({ key }) => key));
-  return records.filter(({ kind, petId }) => kind === "pets" || !deletedPets.has(petId));
+  const records = arrived.filter(({ kind, petId }) => kind === "pets" || !deletedPets.has(petId));
+  const added = await tx.run(
+    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ?2 FROM json_each(?1)`,
+    [JSON.stringify(records.map(({ kind, key, petId, edits }) => [kind, key, petId, edits])), household],
+  );
+  if (added > 0) tx.touch(...new Set(records.map(({ kind }) => kind)));
+
+  if (added < records.length) {
+    const held = await selectRecords(tx, `records WHERE ${LISTED}`, [listOf(records)]);
+    const heldByName = new Map(held.map((record) => [nameOf(record), record]));
+    const same: StoredRecord[] = [];
+    for (const record of records) {
+      const own = heldByName.get(nameOf(record))!;
+      if (editsText(own) === editsText(record)) same.push(record);
+      else await mergeIn(tx, own, record);
+    }
+    await tx.run(`DELETE FROM outbox WHERE ${LISTED}`, [listOf(same)]);
+  }
+  // An earlier page, or this one, may have brought what belonged to a pet before the news that it is deleted.
+  for (const { kind, key, edits } of records) if (kind === "pets" && edits === null) await removeBelongings(tx, key);
+}
+
+/**
+ * Years of records pass straight to SQLite, and their kinds are not touched. A copy that the device holds already is the
+ * server's own, unless it has been edited here: only then must they be read and merged.
+ */
+async function takeHistory(tx: Transaction, household: string, history: string): Promise<void> {
+  const unsent = await tx.all("SELECT 1 FROM outbox WHERE household = ? AND pet_id IS NOT NULL LIMIT 1", [household]);
+  if (unsent.length > 0) return takeRecords(tx, household, recordsOfHistory(history));
+  await tx.run(
+    `INSERT OR IGNORE INTO records (kind, key, pet_id, edits, household)
+     SELECT substr(key, 1, instr(key, '/') - 1), substr(key, instr(key, '/') + 1), substr(key, instr(key, '/') + 1, 36),
+       value, ?2 FROM json_each(?1)`,
+    [history, household],
+  );
 }
 
 async function setAside(tx: Transaction, sent: StoredRecord, message: string): Promise<void> {
@@ -101,30 +113,19 @@ export function createInbox({ write }: Database, now: () => number): Inbox {
   }
 
   // Screens and alerts read again after each change, which would take longer than a long history itself does. So they
-  // hear of its old days once, with its last page.
-  const unannounced = new Set<RecordKind>();
-
-  async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[], more = false): Promise<void> {
-    const records = arrived.length > 0 ? await dropThoseOfDeletedPets(tx, arrived) : [];
-    const recentFrom = firstRecentDays(now());
-    const isOld = ({ kind, key, petId }: StoredRecord): boolean =>
-      recentFrom.has(kind) && key < `${petId}/${recentFrom.get(kind)}`;
-    // A new device has the recent days already. Taken apart from them, the old ones need no comparing.
-    const [old, recent] = [records.filter(isOld), records.filter((record) => !isOld(record))];
-    if (await addOrMerge(tx, household, old)) for (const { kind } of old) unannounced.add(kind);
-    if (await addOrMerge(tx, household, recent)) tx.touch(...new Set(recent.map(({ kind }) => kind)));
-    if (!more) {
-      tx.touch(...unannounced);
-      unannounced.clear();
-    }
-    // An earlier page, or this one, may have brought what belonged to a pet before the news that it is deleted.
-    for (const { kind, key, edits } of recent) if (kind === "pets" && edits === null) await removeBelongings(tx, key);
-  }
+  // hear of it once, with its last page.
+  let isHistoryUnannounced = false;
 
   return {
-    applyPage: (householdId, { records, receipt, cursor, more }) =>
+    applyPage: (householdId, { records, history, receipt, cursor, more }) =>
       inHousehold(householdId, receipt, async (tx) => {
-        await takeRecords(tx, householdId, records, more);
+        if (history) await takeHistory(tx, householdId, history);
+        await takeRecords(tx, householdId, records);
+        isHistoryUnannounced ||= Boolean(history);
+        if (isHistoryUnannounced && !more) {
+          tx.touch(...DATED_KINDS);
+          isHistoryUnannounced = false;
+        }
         // After a restore, a carer's change can be refused until its pet, or someone else's edit in it, is back.
         if (householdId !== OWN_HOUSEHOLD && records.length > 0) {
           await tx.run("UPDATE outbox SET refusal = NULL WHERE household = ?", [householdId]);

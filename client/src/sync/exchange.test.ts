@@ -111,6 +111,20 @@ describe("an exchange", () => {
     expect(post.mock.settledResults.filter(({ type }) => type === "rejected")).toEqual([]);
   });
 
+  it("merges a day that a new device logged before its history arrived", async () => {
+    const first = await device();
+    const pet = await first.store.save("pets", petDraft());
+    await first.store.save("logs", logDraft(pet.id, { date: "2020-01-01", note: "Limping" }));
+    await first.sync();
+    const { store, exchange } = await device(first.owner);
+    await exchange.pullPage();
+    await store.save("logs", logDraft(pet.id, { date: "2020-01-01", note: "Sick" }));
+
+    while (await store.households().then(([{ checkedAtMs }]) => checkedAtMs === null)) await exchange.pullPage();
+
+    expect((await store.log(pet.id, "2020-01-01")).note).toMatch(/Limping\s+Sick/);
+  });
+
   it("asks for a smaller page after one takes too long", async () => {
     const { http, exchange } = await device();
     await exchange.pullPage();

@@ -3,6 +3,7 @@ import {
   isRefusal,
   MAX_RECORDS_PER_PULL,
   MAX_RECORDS_PER_PUSH,
+  parsePullPage,
   SYNC_FORMAT,
   type PullPage,
   type PushReply,
@@ -82,12 +83,13 @@ export function createExchange(store: Store, http: Pick<AxiosInstance, "get" | "
 
   async function fetchPage(household: SyncPosition): Promise<PullPage> {
     const params = { ...requestFor(household), cursor: household.cursor ?? undefined, limit: pullLimit };
-    const { data } = await http.get<PullPage>("/sync", { params }).catch((error: unknown) => {
+    const { data } = await http.get<string>("/sync", { params, responseType: "text" }).catch((error: unknown) => {
       if (error instanceof TimedOut) pullLimit = Math.max(MIN_RECORDS_PER_PULL, Math.floor(pullLimit / SHRINK_BY));
       throw error;
     });
-    if (!Array.isArray(data.records)) throw new Unreachable();
-    return data;
+    const page = parsePullPage(data);
+    if (!page) throw new Unreachable();
+    return page;
   }
 
   /** In a long history, the network fetches one page while SQLite stores the last. */

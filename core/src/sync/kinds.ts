@@ -142,3 +142,6 @@ export type RowOf<Kind extends RecordKind> = {
 export type Draft<Kind extends RecordKind> = Partial<z.input<Kinds[Kind]["schema"]>>;
 
 export type DatedKind = { [Kind in RecordKind]: Kinds[Kind] extends { recentDays: number } ? Kind : never }[RecordKind];
+
+/** The kinds that are read by day. */
+export const DATED_KINDS = RECORD_KINDS.filter((kind): kind is DatedKind => "recentDays" in KINDS[kind]);

@@ -2,17 +2,16 @@ import { z } from "zod";
 import { errorBodySchema } from "../schemas/errors";
 import { idField } from "../schemas/fields";
 import { storedRecordSchema } from "./check";
+import type { RecordKind } from "./kinds";
+import type { StoredRecord } from "./record";
 
 export const MAX_RECORDS_PER_PUSH = 200;
 export const MAX_RECORDS_PER_PULL = 5000;
 
 const countField = z.coerce.number().int().nonnegative();
 
-/**
- * How far a pull has come. Only the server reads it: a version of the household, and during a pull of everything, the
- * kind and key of the last record sent.
- */
-const cursorField = z.string().regex(/^\d{1,16}(\/\w{1,40}\/[\w/-]{1,200})?$/, "That is not a cursor");
+/** How far a pull has come. Only the server reads it. */
+const cursorField = z.string().regex(/^\d{1,16}(\/[\w/-]{0,240})?$/, "That is not a cursor");
 
 /** The cursor from which a pull gives everything. */
 export const FIRST_CURSOR = "0";
@@ -44,7 +43,7 @@ export const pushReplySchema = z.object({
   to: cursorField,
 });
 
-/** Without a cursor, the reply holds the pets, the reminders and recent days; the pages after it hold everything. */
+/** Without a cursor, the reply holds the pets, the reminders and recent days; the pages after it hold the history. */
 export const pullQuery = syncRequest.extend({
   cursor: cursorField.optional(),
   limit: z.coerce.number().int().min(1).max(MAX_RECORDS_PER_PULL).default(MAX_RECORDS_PER_PULL),
@@ -52,6 +51,11 @@ export const pullQuery = syncRequest.extend({
 
 export const pullPageSchema = z.object({
   records: z.array(storedRecordSchema),
+  /**
+   * Only on the pages that follow a pull without a cursor: logs, doses and entries, as `edits` by `kind/key`. It has the
+   * reply's second line to itself, so that a device can hand it to its database unread.
+   */
+  history: z.record(z.string(), storedRecordSchema.shape.edits).optional(),
   receipt: z.number(),
   cursor: cursorField,
   more: z.boolean(),
@@ -61,4 +65,19 @@ export type SyncRequest = z.output<typeof syncRequest>;
 export type Outcome = z.output<typeof outcomeSchema>;
 export type PushReply = z.output<typeof pushReplySchema>;
 export type PullQuery = z.output<typeof pullQuery>;
-export type PullPage = z.output<typeof pullPageSchema>;
+/** `history` is left as JSON text. */
+export type PullPage = Omit<z.output<typeof pullPageSchema>, "history"> & { history?: string };
+
+/** Null if the text is not a page, as when a captive portal answers in the server's place. */
+export function parsePullPage(text: string): PullPage | null {
+  if (!text.startsWith('{"records":[')) return null;
+  const [start = "", history, end] = text.split("\n");
+  return { ...(JSON.parse(history === undefined ? start : `${start}null${end}`) as PullPage), history };
+}
+
+export function recordsOfHistory(history: string): StoredRecord[] {
+  return Object.entries(JSON.parse(history) as Record<string, StoredRecord["edits"]>).map(([name, edits]) => {
+    const [kind, petId, ...rest] = name.split("/") as [RecordKind, string, ...string[]];
+    return { kind, key: [petId, ...rest].join("/"), petId, edits };
+  });
+}

@@ -1,8 +1,7 @@
 import type { z } from "zod";
 import type { Edit, Revision } from "../schemas/edits";
-import { addCalendarDays, latestDateOnEarth, type CalendarDate } from "../time/calendar";
 import { fieldsOf, parseField } from "./fields";
-import { entryOf, RECORD_KINDS, type RecordKind, type RowOf } from "./kinds";
+import { entryOf, type RecordKind, type RowOf } from "./kinds";
 
 /** Where a record is. */
 export interface RecordAddress<Kind extends RecordKind = RecordKind> {
@@ -29,16 +28,6 @@ export function addressOf<Kind extends RecordKind>(kind: Kind, row: object): Rec
 /** The first and last key that one pet's records of these days can have. */
 export function keyRange(petId: string, { from, to }: { from: string; to: string }): [string, string] {
   return [`${petId}/${from}`, `${petId}/${to}~`];
-}
-
-/** For each kind that is read by day, the first of the recent days, which a new device fetches ahead of the rest. */
-export function firstRecentDays(nowMs: number): Map<RecordKind, CalendarDate> {
-  return new Map(
-    RECORD_KINDS.flatMap((kind) => {
-      const { recentDays } = entryOf(kind);
-      return recentDays ? [[kind, addCalendarDays(latestDateOnEarth(nowMs), -recentDays)] as const] : [];
-    }),
-  );
 }
 
 export function keyFields({ kind, key, petId }: RecordAddress): Record<string, unknown> {

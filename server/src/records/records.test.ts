@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { addCalendarDays, deleteRecord, KINDS, rowOf } from "@senior-pet-care/core";
+import { addCalendarDays, deleteRecord, KINDS, recordsOfHistory, rowOf } from "@senior-pet-care/core";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { ledgers, pets, records } from "../db/schema/records";
@@ -284,7 +284,9 @@ it("replies are bounded in bytes, however large the records", async () => {
   const dates = Array.from({ length: 90 }, (_, day) => addCalendarDays("2025-12-01", day));
   for (const date of dates) await putLog({ medsGiven: Array(100).fill("💊".repeat(250)) }, date);
   const smallCopies = dates.map((date) => save("logs", logRow(pet.id, { date })));
-  for (const body of [(await pull(owner)).body, (await pull(owner, {})).body, await push(...smallCopies)]) {
+  const first = (await pull(owner, {})).body;
+  const history = (await pull(owner, { cursor: first.cursor })).body;
+  for (const body of [(await pull(owner)).body, first, history, await push(...smallCopies)]) {
     expect(Buffer.byteLength(JSON.stringify(body))).toBeLessThan(MAX_PAGE_BYTES * 1.1);
   }
   expect((await pullRows(owner)).logs).toHaveLength(90);
@@ -292,7 +294,9 @@ it("replies are bounded in bytes, however large the records", async () => {
   expect(await getLogs("?from=2026-02-01")).toHaveLength(28);
 });
 
-it("a pull starts with pets, reminders and recent days, then pages through everything once", async () => {
+const recordsIn = ({ records, history = {} }) => [...records, ...recordsOfHistory(JSON.stringify(history))];
+
+it("a pull starts with pets, reminders and recent days, then pages through the history once", async () => {
   const dates = ["2016-01-01", "2020-01-01", "2025-01-01", "2026-03-01"];
   await push(save("reminders", reminderRow(pet.id)), ...dates.map((date) => save("logs", logRow(pet.id, { date }))));
   let page = (await pull(owner, {})).body;
@@ -304,13 +308,13 @@ it("a pull starts with pets, reminders and recent days, then pages through every
   const sizes = [];
   while (page.more) {
     page = (await pull(owner, { cursor: page.cursor, limit: 4 })).body;
-    sizes.push(page.records.length);
+    sizes.push(recordsIn(page).length);
   }
-  expect(sizes).toEqual([4, 2]);
+  expect(sizes).toEqual([4, 0]);
   expect((await pull(owner, { cursor: page.cursor })).body).toMatchObject({ records: [], more: false });
 });
 
-it.each([1, 2, 3, 100])("a pull of everything, %i at a time, misses nothing that changes behind it", async (limit) => {
+it.each([1, 2, 3, 100])("a first pull, %i at a time, misses nothing that changes behind it", async (limit) => {
   const other = petRow();
   const logs = [pet, other].flatMap(({ id }) => ["2020-01-01", "2021-01-01"].map((date) => logRow(id, { date })));
   const reminder = reminderRow(pet.id);
@@ -318,11 +322,11 @@ it.each([1, 2, 3, 100])("a pull of everything, %i at a time, misses nothing that
   await push(save("pets", other), save("reminders", reminder), save("doses", dose));
   await push(...logs.map((log) => save("logs", log)));
 
-  const seen = new Map();
-  let page = { cursor: "0", more: true, records: [] };
+  let page = (await pull(owner, {})).body;
+  const seen = new Map(page.records.map((record) => [`${record.kind} ${record.key}`, record]));
   for (let count = 0; page.more || count < 4; count++) {
     page = (await pull(owner, { cursor: page.cursor, limit })).body;
-    for (const record of page.records) seen.set(`${record.kind} ${record.key}`, record);
+    for (const record of recordsIn(page)) seen.set(`${record.kind} ${record.key}`, record);
     // Doses come first, so the pull has passed this one's place.
     if (count === 2) await push(save("doses", doseRow(reminder, { date: "2019-01-01" })));
   }
@@ -330,6 +334,12 @@ it.each([1, 2, 3, 100])("a pull of everything, %i at a time, misses nothing that
   const { records: all } = (await pull(owner)).body;
   expect(all).toHaveLength(9);
   expect(seen).toEqual(new Map(all.map((record) => [`${record.kind} ${record.key}`, record])));
+});
+
+it("a first page that cannot hold every pet and reminder is followed by everything", async () => {
+  await push(save("reminders", reminderRow(pet.id)));
+  const first = (await pull(owner, { limit: 1 })).body;
+  expect((await pull(owner, { cursor: first.cursor })).body.records).toMatchObject([{}, { kind: "reminders" }]);
 });
 
 it("refuses a cursor that it never gave", async () => {

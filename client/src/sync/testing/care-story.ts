@@ -110,8 +110,7 @@ export class CareStory {
       ...DATES.map(log),
     ];
     const seldom = [
-      ...(isOwner ? [remove("pets", pet)] : []),
-      remove("reminders", reminder),
+      ...(isOwner ? [remove("pets", pet), remove("reminders", reminder)] : []),
       log(MISTAKEN_DATE),
       (on: Store) => on.remove("logs", { petId: pet.id, date: MISTAKEN_DATE }),
       ...(dose ? [remove("doses", dose), remove("doses", dose)] : []),

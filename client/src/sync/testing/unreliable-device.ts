@@ -56,8 +56,13 @@ export async function openUnreliableDevice(path: string, http: AxiosInstance, us
     device.exchange = createExchange(device.store, {
       post: (url, body) => overNetwork(() => http.post(url, body)),
       put: (url, body) => overNetwork(() => http.put(url, body)),
-      // Small pages put edits and faults between the pages of one pull.
-      get: (url, config) => overNetwork(() => http.get(url, { params: { ...(config?.params as object), limit: 5 } })),
+      // Small pages put edits and faults between the pages of one pull. A first page that is whole leads to the history.
+      get(url, config) {
+        const params = { ...(config?.params as { cursor?: string }) };
+        return overNetwork(() =>
+          http.get(url, { ...config, params: params.cursor ? { ...params, limit: 5 } : params }),
+        );
+      },
     } as Pick<AxiosInstance, "get" | "post" | "put">);
   }
 
