@@ -32,6 +32,18 @@ test("a question comes before a dose that is given already, too close to another
   expect(concern(1, "11 20:00", { ...morning, at: iso("11 15:00"), status: "skipped" })).toBeNull();
 });
 
+test("a taper's first dose on alternate days brings no question when it is given as planned", () => {
+  const daily = aReminder({ endDate: "2027-01-10" }).regimen[0]!;
+  const alternate = { ...daily, repeat: "everyN", intervalDays: 2, startDate: "2027-01-11", endDate: null } as const;
+  const taper = aReminder({ regimen: [daily, alternate] });
+  const concern = (...records: DoseRecord[]) =>
+    concernAbout(doseOf(taper, records, 0), at("11 08:00"), { reminders: [taper], records }, NEW_YORK);
+  const last = aRecord(taper, "2027-01-10");
+  expect(concern(last)).toBeNull();
+  expect(concern({ ...last, at: iso("10 22:00") })?.kind).toBe("close");
+  expect(concern({ ...last, slot: null, time: null })?.kind).toBe("close");
+});
+
 test("a dose that is given as needed keeps the owner's own gap", () => {
   const pill = aReminder({ repeat: "asNeeded", minGapHours: 8 });
   const records = [{ ...aRecord(insulin, "2027-01-11"), reminderId: pill.id, slot: null, time: null }];

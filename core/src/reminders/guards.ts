@@ -49,6 +49,12 @@ export function leastGapMs({ reminder, date }: Pick<Dose, "reminder" | "date">):
   return (shortestGapMs(step, reminder.times) ?? 0) * (step.repeat === "asNeeded" ? 1 : SHORT_SHARE);
 }
 
+/** Where a course changes its rhythm, the gap across the change may be as short as either step's. */
+function leastGapFromMs({ record }: Giving, dose: Dose): number {
+  const otherMs = record.slot !== null && dose.planned && leastGapMs({ reminder: dose.reminder, date: record.date });
+  return Math.min(leastGapMs(dose), otherMs || Infinity);
+}
+
 export interface Concern {
   /** This very dose is given already, another was given too near in time, or it is not due yet. */
   kind: "given" | "close" | "early";
@@ -62,7 +68,7 @@ export function concernAbout(dose: Dose, atMs: number, history: DoseHistory, dev
   const ownIds = (recordsByDose(history).get(dose.key) ?? []).map(({ id }) => id);
   const same = givings.findLast(({ record }) => ownIds.includes(record.id));
   if (same) return { kind: "given", other: same };
-  const near = givings.findLast((giving) => Math.abs(atMs - giving.atMs) < leastGapMs(dose));
+  const near = givings.findLast((giving) => Math.abs(atMs - giving.atMs) < leastGapFromMs(giving, dose));
   if (near) return { kind: "close", other: near };
   if (dose.atMs - atMs <= DUE_WINDOW_MS) return null;
   return { kind: "early", other: givings.findLast((giving) => giving.atMs <= atMs) ?? null };
