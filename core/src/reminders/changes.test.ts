@@ -26,6 +26,11 @@ test("a course lists its steps and its edits as they came", () => {
   expect(changesOf(resumed, nowAt("09 12:00"))).toHaveLength(4);
 });
 
+test("a step keeps its date on a device that has travelled west", () => {
+  const days = changesOf(taper, nowAt("20 12:00", "America/Los_Angeles")).map(({ day }) => day);
+  expect(days).toEqual(["2027-01-05", "2027-01-10", "2027-01-15"]);
+});
+
 test("a summary has each dose of its days, their changes, and nothing from before them", () => {
   const records = [
     aRecord(taper, "2027-01-10"),

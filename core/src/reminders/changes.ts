@@ -11,7 +11,7 @@ export interface CourseChange {
   /** The first five change what the pet gets. */
   kind: "started" | "dosing" | "ended" | "paused" | "resumed" | "times" | "renamed";
   atMs: number;
-  /** On the device's calendar. */
+  /** A step's own date, wherever the device is. An edit's is on the device's calendar. */
   day: CalendarDate;
   /** Who made the edit. Null for a step that came in its turn. */
   by: string | null;
@@ -70,7 +70,7 @@ export function changesOf(reminder: Reminder, now: Now): CourseChange[] {
       const current = dosingOn(version, wallClockAt(atMs, zone).date);
       const next: string | null = current === undefined ? dosing : current;
       const found = [...dosingChange(dosing, next), ...(isEdit ? editChanges(previous, version, now) : [])];
-      const day = wallClockAt(atMs, now.deviceZone).date;
+      const day = wallClockAt(atMs, isEdit ? now.deviceZone : zone).date;
       changes.push(...found.map((change) => ({ ...change, atMs, day, by: isEdit ? version.by : null })));
       dosing = next;
     }
