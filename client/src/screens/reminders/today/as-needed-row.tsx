@@ -39,7 +39,7 @@ export function AsNeededRow({ reminder, step, petName }: AsNeededRowProps): Reac
           : history && `None recorded in the last ${RECENT_DAYS} days`}
       </Text>
       {gapEndsAtMs > now.nowMs && (
-        <Text variant="caption" tone="warning">{`The gap that you set ends ${describeInstant(gapEndsAtMs, now)}`}</Text>
+        <Text variant="caption" tone="warning">{`The gap set for it ends ${describeInstant(gapEndsAtMs, now)}`}</Text>
       )}
       {feedback}
       <Button

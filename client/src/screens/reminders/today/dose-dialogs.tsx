@@ -62,7 +62,8 @@ interface DoseFormProps {
 }
 
 function DoseForm({ title, dose, record, onSave, onClose, children }: DoseFormProps): ReactElement {
-  const { deviceZone } = useNow();
+  const now = useNow();
+  const { deviceZone } = now;
   const { date, time } = wallClockAt(record?.at ? Date.parse(record.at) : dose.atMs, deviceZone);
   const amount = (record ?? dose).amount ?? "";
   const opened = { date, time: record?.at ? time : "", amount, reason: record?.reason ?? "" };
@@ -72,6 +73,9 @@ function DoseForm({ title, dose, record, onSave, onClose, children }: DoseFormPr
   });
   return (
     <Dialog visible title={title} onClose={onClose}>
+      <Text tone="secondary">
+        {dose.planned ? `${dose.title}, planned for ${describeInstant(dose.atMs, now)}` : dose.title}
+      </Text>
       {children(control)}
       <Button label="Save" onPress={handleSubmit(onSave)} />
     </Dialog>

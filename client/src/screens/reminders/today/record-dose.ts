@@ -50,7 +50,7 @@ function describeConcern({ kind, other }: Concern, dose: Dose, atMs: number, now
     lines.push(`${what} was given${byWhom(nameOf(record.createdBy, dose.petId))} ${when}${gap}.`);
   }
   const minGapHours = !dose.planned && dose.reminder && stepOn(dose.reminder.regimen, dose.date).minGapHours;
-  if (minGapHours) lines.push(`The gap that you set is at least ${minGapHours} h.`);
+  if (minGapHours) lines.push(`The gap set for it is at least ${minGapHours} h.`);
   if (dose.planned && dose.atMs > now.nowMs) {
     lines.push(`This dose is planned for ${describeInstant(dose.atMs, now)}. Once it is recorded, it will not alert.`);
   }

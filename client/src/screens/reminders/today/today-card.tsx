@@ -7,6 +7,7 @@ import { useNameOf } from "@/reminders/people";
 import { usePetLabel, usePets, useReminders, useToday } from "@/store";
 import { Badge, Button, Card, formatDay, Icon, ListRow, Text } from "@/ui";
 import { ReminderBanners } from "../list/reminder-banners";
+import { LowStockRows, UnrecordedYesterdayRow } from "./attention-rows";
 import { countedDoses, describeProgress, describeRecord, doseWords } from "./dose-words";
 import { GivenTwiceBanner } from "./given-twice-banner";
 import { useDoseActions } from "./use-dose-actions";
@@ -24,29 +25,33 @@ function DoseLine({ dose, petName }: { dose: Dose; petName: string }): ReactElem
   const { give, feedback } = useDoseActions();
   const { time, details, action, state, status } = doseWords(dose, now, useSpentDoses()?.has(dose.key));
   const { date } = wallClockAt(dose.atMs, now.deviceZone);
-  const record = dose.records.find(({ status }) => status === "given") ?? dose.records[0];
+  const recorded = dose.records.map((record) => describeRecord(dose, record, now, nameOf)).join("\n");
   const when = date === today ? time : `${formatDay(date, today)}, ${time}`;
-  const name = `${petName}, ${dose.title}, ${time}`;
+  const name = `${petName}, ${dose.title}, ${when}`;
   return (
     <View role="group" aria-label={name} className="gap-2 border-b border-line px-4 py-3">
       <View className="min-h-12 flex-row flex-wrap items-center gap-x-3 gap-y-2">
-        <Icon name={status.icon} tone={status.tone} size={24} />
-        <View className="shrink grow basis-28">
-          <Text variant="label">{`${petName}: ${dose.title}`}</Text>
-          {details.length > 0 && <Text>{details.join(" · ")}</Text>}
-          {state !== "later" && Boolean(dose.reminder?.instructions) && (
-            <Text variant="caption">{dose.reminder?.instructions}</Text>
-          )}
-          <Text variant="caption" tone={status.tone} role="status">
-            {record ? describeRecord(dose, record, now, nameOf) : `${when} · ${status.label}`}
-          </Text>
+        {/* The words take the spare width, so the button fills a row only when it has one to itself. */}
+        <View className="shrink grow-[999] basis-36 flex-row items-center gap-3">
+          <Icon name={status.icon} tone={status.tone} size={24} />
+          <View className="flex-1">
+            <Text variant="label">{`${petName}: ${dose.title}`}</Text>
+            {details.length > 0 && <Text>{details.join(" · ")}</Text>}
+            {state !== "later" && Boolean(dose.reminder?.instructions) && (
+              <Text variant="caption">{dose.reminder?.instructions}</Text>
+            )}
+            <Text variant="caption" tone={status.tone} role="status">
+              {recorded || `${when} · ${status.label}`}
+            </Text>
+          </View>
         </View>
-        {!record && state !== "later" && (
+        {!recorded && state !== "later" && (
           <Button
             label={action}
             accessibilityLabel={`${action}: ${name}`}
             variant={state === "due" ? "teal" : "outline"}
             onPress={() => give(dose)}
+            className="grow"
           />
         )}
       </View>
@@ -101,6 +106,8 @@ export function TodayCard(): ReactElement | null {
           hint={isDone ? "Every dose is recorded." : current.length === 0 ? "Nothing is due today." : undefined}
           onPress={() => router.push("/today")}
         />
+        <UnrecordedYesterdayRow listed={earlier} />
+        <LowStockRows />
       </Card>
     </>
   );

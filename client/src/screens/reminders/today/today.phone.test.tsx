@@ -7,6 +7,7 @@ import { startWithInsulin } from "@/reminders/testing/jest-scene";
 import { notificationOf, TAP } from "@/reminders/testing/simulated-expo";
 import { currentNow } from "@/reminders/use-now";
 import { renderScreen } from "@/testing/render-screen";
+import { aRecord } from "../../../../../core/src/reminders/testing/household";
 import { giveDose } from "./record-dose";
 import { TodayCard } from "./today-card";
 import { TodayScreen } from "./today-screen";
@@ -57,6 +58,41 @@ test.each([
   await waitFor(() => expect(done).toHaveBeenCalled());
   const { startDate } = (await store.reminders())[0]!.regimen[0]!;
   expect(startDate).toBe(isOffered ? "2027-01-11" : "2027-01-07");
+});
+
+test("the first screen tells of yesterday's unrecorded dose, and leads to that day", async () => {
+  await startWithInsulin();
+  jest.setSystemTime(Date.parse("2027-01-12T07:00:00Z"));
+  renderScreen(TodayCard);
+  await press(/1 dose not recorded yesterday/);
+  expect(screen).toHaveSearchParams(expect.objectContaining({ date: "2027-01-11" }));
+});
+
+test("the first screen shows a low stock until it is refilled", async () => {
+  const count = (quantity: number) => ({ quantity, unit: null, countedAt: "2027-01-11T06:00:00.000Z" });
+  const { store, insulin } = await startWithInsulin({ stock: count(3) });
+  renderScreen(TodayCard);
+  expect(await screen.findByText("3 doses left: runs out in 3 days")).toBeOnTheScreen();
+  await act(() => store.save("reminders", { ...insulin, stock: count(30) }));
+  await waitFor(() => expect(screen.queryByText(/doses left/)).toBeNull());
+});
+
+test("the first screen lists both records of a dose that was given twice", async () => {
+  const { store, insulin } = await startWithInsulin();
+  jest.setSystemTime(Date.parse("2027-01-11T08:30:00Z"));
+  for (const time of ["08:01", "08:20"]) {
+    await store.save("doses", aRecord(insulin, "2027-01-11", { at: `2027-01-11T${time}:00.000Z` }));
+  }
+  renderScreen(TodayCard);
+  expect(await screen.findByRole("status")).toHaveTextContent(/8:01.*8:20/s);
+});
+
+test("a question about a late dose says which dose it is", async () => {
+  await startWithInsulin();
+  jest.setSystemTime(Date.parse("2027-01-11T12:00:00Z"));
+  renderScreen(TodayCard);
+  await press(/^Mark given/);
+  expect(screen.getByText(/^Insulin, planned for today at/)).toBeOnTheScreen();
 });
 
 test("the first screen shows an unanswered dose, and a tap on its alert leads to it", async () => {
