@@ -153,4 +153,7 @@ test("long names and doubled text fit every reminder screen, on the 12-hour cloc
     await expect(page.getByText(/8:00\sPM/).last()).toBeVisible();
     await expectFitsLargeText(page);
   }
+  await goto(`/reminders/${id}`);
+  await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
+  await expect(button(page, /^11 Jan 2027/).getByText("11")).toHaveCSS("font-size", "28px");
 });

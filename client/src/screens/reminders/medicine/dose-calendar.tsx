@@ -19,11 +19,13 @@ import { useDoseHistory, useNow } from "@/reminders";
 import { useToday } from "@/store";
 import { Card, ErrorState, formatDate, formatDay, IconButton, oncePerTap, Text } from "@/ui";
 import { DoseRow } from "../today/dose-row";
-import { describeStates, DoseMark, FIXED_TEXT, MarkLegend } from "./dose-marks";
+import { describeStates, DoseMark, MarkLegend } from "./dose-marks";
 
 const COLUMN = { width: `${100 / 7}%` } as const;
 /** A day with more doses than this shows each kind of mark once. */
 const MAX_MARKS = 2;
+/** The largest at which two digits fit a seventh of a small phone. */
+const MAX_TEXT_SCALE = 2;
 
 interface DayCellProps {
   day: CalendarDate;
@@ -43,7 +45,12 @@ function DayCell({ day, states, isChosen, onPress }: DayCellProps): ReactElement
       style={COLUMN}
       className={`min-h-[52px] items-center gap-0.5 rounded-lg border-2 py-1 active:bg-pressed ${isChosen ? "border-teal" : "border-transparent"}`}
     >
-      <Text variant="caption" tone={isToday ? "teal" : "main"} className={isToday ? "font-bold" : ""} {...FIXED_TEXT}>
+      <Text
+        variant="caption"
+        tone={isToday ? "teal" : "main"}
+        className={isToday ? "font-bold" : ""}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      >
         {Number(day.slice(8))}
       </Text>
       <View className="flex-row flex-wrap justify-center">
@@ -86,8 +93,8 @@ export function DoseCalendar({ reminder, petName }: { reminder: Reminder; petNam
       <View className="flex-row flex-wrap px-1">
         {WEEK_FROM_MONDAY.map((weekday) => (
           <View key={weekday} aria-hidden style={COLUMN} className="items-center pb-1">
-            <Text variant="caption" {...FIXED_TEXT}>
-              {WEEKDAY_NAMES[weekday].slice(0, 3)}
+            <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+              {WEEKDAY_NAMES[weekday].charAt(0)}
             </Text>
           </View>
         ))}

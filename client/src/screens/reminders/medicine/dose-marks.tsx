@@ -6,7 +6,7 @@ import { STATE_LOOKS } from "../today/dose-words";
 
 const MARK_PX = 16;
 
-/** Many days share a phone's width, so their numbers do not grow with other text. */
+/** For a fortnight in one row: its days share a phone's width, so their numbers cannot grow with other text. */
 export const FIXED_TEXT = { maxFontSizeMultiplier: 1.1, style: { fontSize: 14, lineHeight: 20 } };
 
 export function DoseMark({ state }: { state: DoseState }): ReactElement {
