@@ -56,6 +56,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await expectAccessible(owner.page);
     await carer.goto("/carers");
     await expect(text(carer, "Maria's phone alerts on time.")).toBeVisible();
+    await expect(text(carer, /your (own )?pets/i)).toHaveCount(0);
     await screenshot(carer.page, "carers-carer");
     for (const device of [owner, carer]) {
       await device.goto("/reminders");

@@ -1,4 +1,4 @@
-import { calendarDaysBetween, isLiving, listInWords, upcomingDoses } from "@senior-pet-care/core";
+import { calendarDaysBetween, describeDay, isLiving, listInWords, upcomingDoses } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useNow } from "@/reminders";
 import { ownerNameOf, useEndedCare, usePets, useReminders, useSharing, useToday, type Sharing } from "@/store";
@@ -38,7 +38,7 @@ function LastDayBanner({ household }: { household: Sharing }): ReactElement | nu
   if (!until || calendarDaysBetween(today, until) > WARNING_DAYS) return null;
   return (
     <Banner
-      title={`Your last day with ${ownerNameOf(household)}'s pets is ${formatDate(until)}`}
+      title={`Your last day with ${ownerNameOf(household)}'s pets is ${describeDay(until, today)}`}
       message="After it, they and their alerts leave this phone. Be online before it ends, so that all you record is sent."
     />
   );
