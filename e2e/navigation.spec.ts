@@ -49,15 +49,16 @@ test.describe("with text at 200% on a small phone", () => {
           sizes: [...new Set(labels.map((label) => getComputedStyle(label).fontSize))],
           rows: new Set(boxes.map(({ bottom }) => bottom)).size,
           icons: buttons.filter((button) => button.childElementCount > 1).length,
+          touches: boxes.some((box, index) => Math.abs(box.left - boxes[index - 1]?.right) < 3),
           spills: labels.some((label, index) => label.scrollWidth > Math.ceil(boxes[index].width)),
         };
       });
-    const ordinary = { sizes: ["14px"], rows: 1, icons: 5, spills: false };
+    const ordinary = { sizes: ["14px"], rows: 1, icons: 5, touches: false, spills: false };
     await expect.poll(layout).toEqual(ordinary);
     await screenshot(page, "tabs-small");
 
     await page.evaluate(() => (document.documentElement.style.fontSize = "200%"));
-    await expect.poll(layout).toEqual({ sizes: ["28px"], rows: 2, icons: 0, spills: false });
+    await expect.poll(layout).toEqual({ sizes: ["28px"], rows: 2, icons: 0, touches: false, spills: false });
     await tabs.last().click();
     await expect(tabs.last()).toHaveAttribute("aria-current", "page");
     await screenshot(page, "tabs-large-text");

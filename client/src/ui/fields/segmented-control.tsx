@@ -51,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
                 // In a browser the group is one tab stop, and arrow keys move within it.
                 tabIndex={Platform.OS === "web" && option !== entry ? -1 : 0}
                 onPress={oncePerTap(() => onChange(option.value))}
-                className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${inPairs ? "min-w-[45%]" : "min-w-[48px]"} ${isChosen ? "border-teal bg-teal/[.12]" : "border-transparent"}`}
+                className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-2 rounded-md border-2 px-0.5 active:bg-pressed ${inPairs ? "min-w-[45%]" : "min-w-[48px]"} ${isChosen ? "border-teal bg-teal/[.12]" : "border-line-strong"}`}
               >
                 {option.icon && <Icon name={option.icon} tone={tone} />}
                 <Text variant="label" tone={tone} className="shrink text-center">

@@ -26,12 +26,14 @@ export const PetCard = memo(function PetCard({ pet, today, isLogged, warnings = 
   return (
     <Card onPress={() => router.push(`/pets/${pet.id}`)}>
       <View className="flex-row items-center gap-3">
-        <PetPicture pet={pet} size={56} />
-        <View className="flex-1 gap-1">
-          <Text variant="title">{pet.name}</Text>
-          <Text tone="secondary">{describePet(pet, today)}</Text>
-          <OwnerBadge petId={pet.id} />
-          <Status pet={pet} isLogged={isLogged} />
+        <View className="flex-1 flex-row flex-wrap items-center gap-3">
+          <PetPicture pet={pet} size={56} />
+          <View className="shrink grow basis-32 gap-1">
+            <Text variant="title">{pet.name}</Text>
+            <Text tone="secondary">{describePet(pet, today)}</Text>
+            <OwnerBadge petId={pet.id} />
+            <Status pet={pet} isLogged={isLogged} />
+          </View>
         </View>
         <Icon name="chevron-forward" tone="muted" />
       </View>
