@@ -103,8 +103,10 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await carer.context.setOffline(false);
     await expect(text(carer, "You no longer care for Maria's pets")).toBeVisible();
     await expect(text(carer, /Drops/)).toHaveCount(1);
-    await runUntil(carer.page, "2026-06-10T08:30:00Z");
-    await expect.poll(() => titlesShown(carer)).toEqual(["Alerts for Maria's pets have stopped"]);
+    // In small steps, since one jump could pass the alert's time before it is set.
+    await expect
+      .poll(() => carer.page.clock.fastForward(1000).then(() => titlesShown(carer)))
+      .toEqual(["Alerts for Maria's pets have stopped"]);
     await carer.goto("/pets");
     await expect(text(carer, "Add your first pet")).toBeVisible();
     await expect(text(carer, /This may not have reached Maria/)).toBeVisible();

@@ -48,7 +48,7 @@ function TabButton({ entry, isCurrent, hasIcon, onPress, onLayout }: TabButtonPr
       onPress={oncePerTap(onPress)}
       onLayout={onLayout}
       // The width is the same with and without the icon, or the bar could flicker between one row and two.
-      className={`min-h-12 min-w-[17%] grow items-center px-px active:opacity-60 web:focus-visible:-outline-offset-2 ${look}`}
+      className={`min-h-12 min-w-[17%] grow items-center active:opacity-60 web:focus-visible:-outline-offset-2 ${look}`}
     >
       {hasIcon && <TabIcon entry={entry} isCurrent={isCurrent} />}
       <Text variant="caption" tone={isFilled ? "page" : isCurrent ? "teal" : "secondary"} className="font-medium">
@@ -81,7 +81,7 @@ export function TabBar({
       <View className="absolute inset-x-0 bottom-0 border-t border-line bg-card" style={{ top: overhang }} />
       <View
         pointerEvents="box-none"
-        className={`w-full max-w-column flex-row flex-wrap items-end gap-1 px-1 ${isOneRow ? "py-0" : "py-1"}`}
+        className={`w-full max-w-column flex-row flex-wrap items-end gap-1 px-0.5 ${isOneRow ? "py-0" : "py-1"}`}
       >
         {entries.map((entry) => (
           <TabButton
