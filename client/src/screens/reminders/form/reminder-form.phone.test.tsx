@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { system } from "@/reminders/testing/jest-expo";
 import { startWithInsulin } from "@/reminders/testing/jest-scene";
 import { renderScreen } from "@/testing/render-screen";
+import { aReminder } from "../../../../../core/src/reminders/testing/household";
 import { EditReminderScreen, NewReminderScreen } from "./reminder-screens";
 
 const press = async (name: string) => {
@@ -35,6 +36,17 @@ test("an edit without a title is refused beside the field", async () => {
   await press("Save");
   expect(await screen.findByText("Enter a title")).toBeOnTheScreen();
   expect(await store.reminders()).toEqual([insulin]);
+});
+
+test("a taper's form marks the step that is over, and no other", async () => {
+  const steps = [
+    { startDate: "2027-01-01", endDate: "2027-01-10" },
+    { startDate: "2027-01-11", endDate: "2027-01-11" },
+    { startDate: "2027-01-12" },
+  ];
+  const { insulin } = await startWithInsulin({ regimen: steps.flatMap((dates) => aReminder(dates).regimen) });
+  renderScreen(EditReminderScreen, { url: `/reminders/${insulin.id}`, route: "reminders/[id]" });
+  expect(await screen.findAllByText(/^This step is over/)).toHaveLength(1);
 });
 
 test("Android can ring when silent, and iOS says that it cannot", async () => {

@@ -1,4 +1,4 @@
-import { describeTime, isMedicine, WEEK_FROM_MONDAY, WEEKDAY_NAMES } from "@senior-pet-care/core";
+import { describeTime, hasEnded, isMedicine, WEEK_FROM_MONDAY, WEEKDAY_NAMES } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { Pressable, View } from "react-native";
@@ -127,11 +127,15 @@ export function StepFields({ control, index }: StepProps): ReactElement | null {
   const step = steps[index];
   if (!step) return null;
   const { repeat, follows } = step;
-  const { startDate } = rulesOf(steps)[index]!;
+  const rule = rulesOf(steps)[index]!;
+  const { startDate } = rule;
   const isLast = index === steps.length - 1;
   const name = `steps.${index}` as const;
   return (
     <>
+      {!isLast && startDate !== "" && hasEnded(rule, today) && (
+        <Text tone="warning">This step is over. To change what is given now, edit a later one.</Text>
+      )}
       <Amounts control={control} index={index} />
       <FormSelectField
         control={control}
