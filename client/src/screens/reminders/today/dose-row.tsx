@@ -1,5 +1,5 @@
 import type { Dose, DoseRecord } from "@senior-pet-care/core";
-import { useState, type ReactElement } from "react";
+import { memo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useNow } from "@/reminders";
 import { useNameOf } from "@/reminders/people";
@@ -79,7 +79,7 @@ interface DoseRowProps {
 // Only a dose whose time is about now stands out. An overdue one is marked, and never urged.
 const EDGES: Record<string, string> = { due: "border-l-teal bg-teal/[.06]", missed: "border-l-warning" };
 
-export function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): ReactElement {
+export const DoseRow = memo(function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): ReactElement {
   const now = useNow();
   const { give, run, feedback } = useDoseActions();
   const { time, details, action, state, status } = doseWords(dose, now, cameDue);
@@ -132,4 +132,4 @@ export function DoseRow({ dose, petName, cameDue = false }: DoseRowProps): React
       </View>
     </View>
   );
-}
+});
