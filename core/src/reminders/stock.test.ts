@@ -35,6 +35,15 @@ test("stock follows from the records, so Undo, a skip and a correction all leave
   expect(level({ ...given, amount: "0.1 ml" })).toBe("unknown");
 });
 
+test("a stock that cannot cover the dose now due runs out at that dose, until it is missed", () => {
+  const insulin = aReminder({ evening: "20:00", stock: { quantity: 1, unit: "units", countedAt } });
+  const level = (when: string) => stockLevel(insulin, { reminders: [insulin], records: [] }, nowAt(when));
+  for (const time of ["19:59", "20:00", "20:30"]) {
+    expect(level(`10 ${time}`)).toMatchObject({ runsOutAtMs: at("10 20:00") });
+  }
+  expect(level("10 21:01")).toMatchObject({ runsOutAtMs: at("11 08:00") });
+});
+
 test("one refill alert comes a week before the stock runs out, and no other until it is counted again", () => {
   let memory = EMPTY_ALERT_MEMORY;
   function refills(when: string, counted = countedAt) {

@@ -1,9 +1,9 @@
 import type { Regimen, Reminder } from "../schemas/reminders";
 import { addCalendarDays, DAY_MS, type CalendarDate } from "../time/calendar";
 import { parseDecimal, withPlainDigits } from "../schemas/numbers";
-import { recordsByDose, type DoseHistory } from "./doses";
+import { DUE_WINDOW_MS, recordsByDose, type DoseHistory } from "./doses";
 import { GAP_LOOKBACK_DAYS, givingsOf } from "./guards";
-import { doseKey, upcomingDoses } from "./planned-doses";
+import { doseKey, plannedBetween, upcomingDoses, type PlannedDose } from "./planned-doses";
 import { stepOn } from "./regimen";
 import { todayOf } from "./overlaps";
 import type { Now } from "./wording";
@@ -45,6 +45,12 @@ export function stockRecordsFrom({ countedAt }: NonNullable<Reminder["stock"]>):
   return addCalendarDays(countedAt.slice(0, 10), -GAP_LOOKBACK_DAYS);
 }
 
+/** A dose whose time has just gone is still due, so the stock must cover it too. */
+function* dosesToCover(reminder: Reminder, now: Now): Generator<PlannedDose, void> {
+  yield* plannedBetween(reminder, now.nowMs - DUE_WINDOW_MS, now.nowMs + 1, now).filter(({ isPaused }) => !isPaused);
+  yield* upcomingDoses(reminder, now);
+}
+
 export interface StockLevel {
   left: number;
   unit: string | null;
@@ -69,7 +75,7 @@ export function stockLevel(reminder: Reminder, history: DoseHistory, now: Now): 
 
   const recorded = recordsByDose(history);
   let [rest, runsOutAtMs] = [left, null as number | null];
-  for (const dose of upcomingDoses(reminder, now)) {
+  for (const dose of dosesToCover(reminder, now)) {
     const needed = recorded.has(doseKey(dose)) ? 0 : quantityOf(dose.amount, unit);
     if (needed === null) return "unknown";
     rest -= needed;
