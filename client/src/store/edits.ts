@@ -14,7 +14,7 @@ import {
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
 import { deviceName } from "./identity";
-import { enqueue } from "./outbox";
+import { addToOutbox } from "./outbox";
 import { editsText, findRecord, OWN_HOUSEHOLD, putRecord, type HeldRecord } from "./stored-records";
 
 /**
@@ -64,7 +64,7 @@ async function openRecord<Kind extends RecordKind>(
 async function keep(tx: Transaction, held: HeldRecord, edited: StoredRecord): Promise<void> {
   if (editsText(edited) === editsText(held)) return;
   await putRecord(tx, { ...edited, household: held.household });
-  await enqueue(tx, held);
+  await addToOutbox(tx, held);
 }
 
 export function createEdits({ write }: Database, { userId, now, newUuid }: EditDependencies): Edits {

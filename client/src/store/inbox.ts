@@ -10,7 +10,7 @@ import {
   type StoredRecord,
 } from "@senior-pet-care/core";
 import type { Database, Transaction } from "./database";
-import { dequeue, enqueue } from "./outbox";
+import { addToOutbox, removeFromOutbox } from "./outbox";
 import {
   editsText,
   findRecord,
@@ -35,13 +35,13 @@ const nameOf = ({ kind, key }: RecordAddress): string => `${kind} ${key}`;
 /** Joins the server's copy with the device's, and leaves the record queued only if the server still lacks something. */
 async function mergeIn(tx: Transaction, held: HeldRecord, onServer: StoredRecord): Promise<void> {
   await putRecord(tx, { ...mergeRecords(onServer, held), household: held.household });
-  if (!hasNews(held, onServer)) return dequeue(tx, held);
+  if (!hasNews(held, onServer)) return removeFromOutbox(tx, held);
   const updated = await tx.run("UPDATE outbox SET server_edits = ?, is_unchecked = 0 WHERE kind = ? AND key = ?", [
     editsText(onServer),
     held.kind,
     held.key,
   ]);
-  if (updated === 0) await enqueue(tx, { ...onServer, household: held.household });
+  if (updated === 0) await addToOutbox(tx, { ...onServer, household: held.household });
 }
 
 async function takeRecords(tx: Transaction, household: string, arrived: StoredRecord[]): Promise<void> {
@@ -91,7 +91,7 @@ async function setAside(tx: Transaction, sent: StoredRecord, message: string): P
   // An edit made while the request was under way may have cured it.
   if (!held || editsText(held) !== editsText(sent)) return;
   // A refused deletion holds nothing to show or to keep.
-  if (rowOf(held) === null) return dequeue(tx, held);
+  if (rowOf(held) === null) return removeFromOutbox(tx, held);
   await tx.run("UPDATE outbox SET refusal = ?, is_unchecked = 0 WHERE kind = ? AND key = ?", [
     message,
     held.kind,

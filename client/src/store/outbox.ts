@@ -46,7 +46,7 @@ export const UNSENT = "outbox CROSS JOIN records USING (kind, key)";
 const SEND_ORDER = `CASE kind ${RECORD_KINDS.map((kind, rank) => `WHEN '${kind}' THEN ${rank}`).join(" ")} END`;
 
 /** For a record that has just been edited. `previous` is what it was, which is the server's unless it was unsent. */
-export async function enqueue(tx: Transaction, previous: HeldRecord): Promise<void> {
+export async function addToOutbox(tx: Transaction, previous: HeldRecord): Promise<void> {
   const { kind, key, petId, household, edits } = previous;
   await tx.run(
     `INSERT INTO outbox (kind, key, pet_id, household, server_edits) VALUES (?, ?, ?, ?, ?)
@@ -58,7 +58,7 @@ export async function enqueue(tx: Transaction, previous: HeldRecord): Promise<vo
   tx.touch("sync");
 }
 
-export async function dequeue(tx: Transaction, { kind, key }: RecordAddress): Promise<void> {
+export async function removeFromOutbox(tx: Transaction, { kind, key }: RecordAddress): Promise<void> {
   if ((await tx.run("DELETE FROM outbox WHERE kind = ? AND key = ?", [kind, key])) > 0) tx.touch("sync");
 }
 
@@ -70,7 +70,7 @@ async function discardRefused(tx: Transaction, address: RecordAddress): Promise<
   );
   const held = await findRecord(tx, address);
   if (!entry || !held) return;
-  await dequeue(tx, address);
+  await removeFromOutbox(tx, address);
   await renameDevice(tx);
   if (entry.serverEdits !== null) return putRecord(tx, { ...held, edits: parseEdits(entry.serverEdits) });
   await tx.run("DELETE FROM records WHERE kind = ? AND key = ?", [kind, key]);
