@@ -55,7 +55,7 @@ async function takeRecords(page: Page): Promise<void> {
   await take(page, "log", "Other medication");
   await button(page, "Save").click();
   await button(page, "Trends").click();
-  await page.locator("circle").first().waitFor();
+  await page.getByRole("img", { name: /^Appetite over/ }).waitFor();
   await take(page, "trends", "worth discussing with a vet");
   await button(page, "Talk to a vet about appetite").click();
 }
