@@ -70,7 +70,8 @@ export function readingFlag(entry: Measurement, limits: GlucoseLimits | null): s
 
 /** Oldest first. */
 export function byEntryTime(a: Pick<Entry, "date" | "time" | "updatedAt">, b: typeof a): number {
-  return `${a.date}${a.time}${a.updatedAt}` < `${b.date}${b.time}${b.updatedAt}` ? -1 : 1;
+  const field = a.date !== b.date ? "date" : a.time !== b.time ? "time" : "updatedAt";
+  return a[field] < b[field] ? -1 : 1;
 }
 
 /** "5 to 15 mmol/L" */

@@ -103,8 +103,11 @@ export function trendLine(
   const line = Array<number | null>(calendarDaysBetween(from, to) + 1).fill(null);
   const points = readings.map(({ date, value }) => ({ day: calendarDaysBetween(from, date), value }));
   let previous: { day: number; value: number } | undefined;
-  for (const day of new Set(points.map((point) => point.day).filter((each) => each >= 0 && each < line.length))) {
-    const value = meanOf(points.filter((point) => point.day <= day && point.day > day - meanDays));
+  let first = 0;
+  for (const [last, { day }] of points.entries()) {
+    if (day < 0 || day >= line.length || points[last + 1]?.day === day) continue;
+    while (points[first]!.day <= day - meanDays) first++;
+    const value = meanOf(points.slice(first, last + 1));
     if (previous && day - previous.day <= joinDays) {
       const slope = (value - previous.value) / (day - previous.day);
       for (let gap = previous.day + 1; gap < day; gap++) line[gap] = value - slope * (day - gap);
