@@ -15,6 +15,7 @@ import {
   Icon,
   LoadingState,
   oncePerTap,
+  Screenful,
   Text,
   type IconName,
 } from "@/ui";
@@ -96,13 +97,15 @@ export function TimelinePage({ query, isFirst = false }: { query: TimelineQuery;
   for (const item of data.items) days.set(item.date, [...(days.get(item.date) ?? []), item]);
   return (
     <>
-      {[...days].map(([date, items]) => (
-        <Card key={date} flush eyebrow={formatDay(date, today)}>
-          {items.map((item) => (
-            <Row key={item.source.row.id} item={item} makers={makersOf(item.source.row)} />
-          ))}
-        </Card>
-      ))}
+      <Screenful count={3}>
+        {[...days].map(([date, items]) => (
+          <Card key={date} flush eyebrow={formatDay(date, today)}>
+            {items.map((item) => (
+              <Row key={item.source.row.id} item={item} makers={makersOf(item.source.row)} />
+            ))}
+          </Card>
+        ))}
+      </Screenful>
       {data.from &&
         (showsEarlier ? (
           <TimelinePage query={{ ...query, to: addCalendarDays(data.from, -1), size: LATER_PAGE_SIZE }} />

@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate } from "@senior-pet-care/core";
-import { useState, type ReactElement } from "react";
+import { useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import Svg, { Path } from "react-native-svg";
@@ -57,6 +57,9 @@ function Line({
 
 export function TrendChart({ chart, color, chosenDay, onTap }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
+  const box = useRef<View>(null);
+  // `onLayout` tells only after a frame, which would show the card without its line.
+  useLayoutEffect(() => setWidth(box.current?.getBoundingClientRect().width ?? 0), []);
   const plotWidth = width - 2 * INSET;
   const plot = plotOf(chart, { left: INSET, top: TOP_GAP, width: plotWidth, height: PLOT_HEIGHT });
   const sectionHeight = PLOT_HEIGHT / chart.axis.sections;
@@ -79,6 +82,7 @@ export function TrendChart({ chart, color, chosenDay, onTap }: TrendChartProps):
       </View>
       <View className="flex-1">
         <View
+          ref={box}
           testID={`plot-${chart.metric}`}
           pointerEvents="box-only"
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}

@@ -31,6 +31,7 @@ import {
   ListRow,
   LoadingState,
   Screen,
+  Screenful,
   SegmentedControl,
   Text,
 } from "@/ui";
@@ -81,9 +82,11 @@ function Charts({ record, changes, days, to }: ChartsProps): ReactElement {
       <Text variant="caption">
         {charts.length > 0 ? key.filter(Boolean).join(" ") : "Nothing to chart in these days. Try a longer range."}
       </Text>
-      {charts.map((chart) => (
-        <TrendCard key={`${chart.metric} ${days}`} chart={chart} days={days} />
-      ))}
+      <Screenful key={days} count={3}>
+        {charts.map((chart) => (
+          <TrendCard key={chart.metric} chart={chart} days={days} />
+        ))}
+      </Screenful>
       {symptoms.length > 0 && (
         <Card flush eyebrow="Symptoms">
           {symptoms.map(({ type, count, lastOn }) => (

@@ -1,9 +1,13 @@
 import { addCalendarDays } from "@senior-pet-care/core";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 import { today } from "@/store";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
 import { TrendsScreen } from "./trends-screen";
+
+// Jest's views have no layout.
+View.prototype.getBoundingClientRect = () => ({ width: 302 });
 
 test("draws four charts, and words a weight warning in the owner's unit", async () => {
   const { store } = await signInOnDevice();
@@ -29,7 +33,6 @@ test("draws four charts, and words a weight warning in the owner's unit", async 
   expect(screen.getByRole("img", { name: /^Weight over 30 days: from 22.05 lb/ })).toBeOnTheScreen();
 
   const plots = screen.getAllByTestId(/^plot-/, { includeHiddenElements: true });
-  for (const plot of plots) act(() => plot.props.onLayout({ nativeEvent: { layout: { width: 302 } } }));
   expect(screen.UNSAFE_getAllByType(LineChart)).toHaveLength(4);
 
   act(() => plots[1].props.onResponderRelease({ nativeEvent: { locationX: 80 } }));
