@@ -5,6 +5,7 @@ import {
   nextDoses,
   spentDoses,
   wallClockAt,
+  type AlertMemory,
   type CalendarDate,
   type Days,
   type Dose,
@@ -14,7 +15,6 @@ import {
   type Reminder,
 } from "@senior-pet-care/core";
 import type { UseQueryResult } from "@tanstack/react-query";
-import { useMemo } from "react";
 import { useStore } from "zustand";
 import type { NotificationPermission } from "@/platform/alerts/types";
 import { usePreference, useStoreQuery, useToday } from "@/store";
@@ -26,8 +26,12 @@ import { useNow } from "./use-now";
 
 const TOPICS = ["reminders", "doses", "pets"] as const;
 
-export function useDoseHistory(days: Days, petId?: string): UseQueryResult<DoseHistory> {
-  return useStoreQuery([...TOPICS], ["dose-history", days, petId], (store) => readHistory(store, days, petId));
+export function useDoseHistory<Part = DoseHistory>(
+  days: Days,
+  petId?: string,
+  select?: (history: DoseHistory) => Part,
+): UseQueryResult<Part> {
+  return useStoreQuery([...TOPICS], ["dose-history", days, petId], (store) => readHistory(store, days, petId), select);
 }
 
 export function useHousehold(): UseQueryResult<Household> {
@@ -46,9 +50,12 @@ export interface DosesOfDay {
 export function useDosesOfDay(day: CalendarDate, petId?: string): DosesOfDay {
   const now = useNow();
   const undone = useStore(undoneDoses);
-  const { data: history, error, refetch } = useDoseHistory({ from: day, to: day }, petId);
-  const doses = useMemo(() => {
-    if (!history) return undefined;
+  // Selected, so that a dose which has not changed stays the same object and its row is not drawn again.
+  const {
+    data: doses,
+    error,
+    refetch,
+  } = useDoseHistory({ from: day, to: day }, petId, (history) => {
     const listed = dosesOfDays(history, { from: day, to: day }, now);
     const gone = Object.values(undone).filter(
       (dose) =>
@@ -58,8 +65,19 @@ export function useDosesOfDay(day: CalendarDate, petId?: string): DosesOfDay {
         !listed.some(({ key }) => key === dose.key),
     );
     return [...listed, ...gone].sort(inOrderOfDay);
-  }, [history, undone, day, petId, now]);
+  });
   return { doses, error, retry: () => void refetch() };
+}
+
+const lastSpent = new WeakMap<Household, { memory: AlertMemory; nowMs: number; keys: ReadonlySet<string> }>();
+
+/** Each row of a list asks, so it is worked out once for all. */
+function sharedSpentDoses(household: Household, memory: AlertMemory, nowMs: number): ReadonlySet<string> {
+  const last = lastSpent.get(household);
+  if (last?.memory === memory && last.nowMs === nowMs) return last.keys;
+  const keys = spentDoses(household, dosesComeDue(memory, nowMs));
+  lastSpent.set(household, { memory, nowMs, keys });
+  return keys;
 }
 
 /** The keys of the recent and coming doses that will not alert: those recorded, and those that came due already. */
@@ -67,7 +85,7 @@ export function useSpentDoses(): ReadonlySet<string> | undefined {
   const { nowMs } = useNow();
   const { data: household } = useHousehold();
   const [memory] = usePreference(alertMemoryPreference);
-  return useMemo(() => household && spentDoses(household, dosesComeDue(memory, nowMs)), [household, memory, nowMs]);
+  return household && sharedSpentDoses(household, memory, nowMs);
 }
 
 /** Gives the function that finds the dose for which a reminder will next alert. Undefined while loading. */

@@ -10,6 +10,7 @@ import { useStore } from "zustand";
 import type { Store } from "./create-store";
 import { storeState } from "./current-store";
 import type { StoreChange, Topic } from "./database";
+import { withRememberedReads } from "./remembered-reads";
 
 // Apart from the server's queries: these never wait for the network, and only a change makes them stale.
 const queries = new QueryClient({
@@ -24,9 +25,13 @@ async function refresh({ topics }: StoreChange): Promise<void> {
   await queries.invalidateQueries({ predicate });
 }
 
+const shownStores = new WeakMap<Store, Store>();
+
 storeState.subscribe((state) => {
   queries.clear();
-  if (state.status === "open") state.store.subscribe((change) => void refresh(change));
+  if (state.status !== "open") return;
+  shownStores.set(state.store, withRememberedReads(state.store));
+  state.store.subscribe((change) => void refresh(change));
 });
 
 /** Reads the current store, and again whenever one of `topics` changes. `key` must hold all that `read` depends on. */
@@ -41,7 +46,7 @@ export function useStoreQuery<Data, Part = Data>(
   return useQuery(
     {
       queryKey: [topics, open?.userId, ...key],
-      queryFn: open ? (context) => read(open.store, context) : skipToken,
+      queryFn: open ? (context) => read(shownStores.get(open.store)!, context) : skipToken,
       select,
     },
     queries,
