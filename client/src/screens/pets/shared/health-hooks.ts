@@ -11,12 +11,16 @@ import { useStoreQuery, useToday, type Store } from "@/store";
 import { readHealthRecord, type PetRecord } from "./pet-record";
 
 export function useHealthRecord(pet: Pet, days: Days): UseQueryResult<PetRecord> {
-  return useStoreQuery(["logs", "entries"], ["health-record", pet, days], (store) =>
-    readHealthRecord(store, pet, days),
+  // An edit of the pet changes none of its days, so what shows them stays up.
+  return useStoreQuery(
+    ["logs", "entries"],
+    ["health-record", pet.id, days],
+    (store) => readHealthRecord(store, pet, days),
+    (record) => ({ ...record, pet }),
   );
 }
 
-/** One pet at a time, so that no screen's own read waits behind a year of every pet. */
+/** One pet at a time, so that no screen's own read or drawing waits behind a year of every pet. */
 async function readWarnings(
   store: Store,
   today: CalendarDate,
@@ -27,6 +31,7 @@ async function readWarnings(
     if (signal.aborted) break;
     if (pet.diedOn === null)
       warnings[pet.id] = trendWarnings(await readHealthRecord(store, pet, healthDays(today)), today);
+    await new Promise((resolve) => setTimeout(resolve));
   }
   return warnings;
 }
