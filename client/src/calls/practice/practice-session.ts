@@ -8,6 +8,7 @@ import {
 } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
 import type { LocalMedia, OpenMedia } from "@/platform/calls/media-types";
+import { BLANK_CONSULTATION } from "../blank-consultation";
 import type { CallSession, CallView, LinkView } from "../call-types";
 import { NO_CALL } from "../shown-call";
 
@@ -28,35 +29,14 @@ const instant = (afterMs = 0): string => new Date(Date.now() + afterMs).toISOStr
 
 function practiceConsultation(): Consultation {
   return {
+    ...BLANK_CONSULTATION,
     id: "practice",
-    petId: null,
-    ownerId: null,
-    vetId: null,
     mode: "video",
-    reason: null,
     status: "requested",
     roomName: "practice",
     requestedAt: instant(),
-    acceptedAt: null,
-    startedAt: null,
-    endedAt: null,
-    endReason: null,
     deadlineAt: instant(REQUEST_EXPIRY_MS),
-    vetNote: null,
-    followUp: null,
-    notedAt: null,
-    urgentSigns: [],
-    needsText: false,
-    followUpOn: null,
-    noteVersions: [],
-    referredAt: null,
-    handBackReason: null,
-    messageCount: 0,
-    vetLicenceNumber: null,
-    vetLicenceRegion: null,
-    petName: null,
     ownerName: "You",
-    callerId: null,
     callerName: "You",
     vetName: "Practice vet",
   };

@@ -1,5 +1,6 @@
 import type { Consultation, QueueEntry } from "@senior-pet-care/core";
 import { createStore } from "zustand/vanilla";
+import { BLANK_CONSULTATION } from "../blank-consultation";
 import type { CallView, LobbyView } from "../call-types";
 import { callServices } from "../services";
 import { NO_CALL, shownCall } from "../shown-call";
@@ -10,10 +11,10 @@ export const secondsFromNow = (seconds: number) => new Date(NOW_MS + seconds * 1
 const USUAL_REASONS = { ended: "hung-up", failed: "connection-lost", expired: "unanswered", cancelled: "cancelled" };
 
 export const consultation = (change: Partial<Consultation> = {}): Consultation => ({
+  ...BLANK_CONSULTATION,
   id: "0b6f3c1e-5a52-4d0b-9d57-3f1c2a7e8b10",
   petId: "7c1d9e52-1f0a-4c3b-8e6d-2a9b4f5c6d70",
   ownerId: "3e8a1b64-9c2d-4f70-a5b1-6d4c2e9f8a30",
-  vetId: null,
   mode: "video",
   reason: "Off his food",
   status: "active",
@@ -21,21 +22,7 @@ export const consultation = (change: Partial<Consultation> = {}): Consultation =
   requestedAt: secondsFromNow(-100),
   acceptedAt: secondsFromNow(-66),
   startedAt: secondsFromNow(-65),
-  endedAt: null,
   endReason: USUAL_REASONS[change.status] ?? null,
-  deadlineAt: null,
-  vetNote: null,
-  followUp: null,
-  notedAt: null,
-  urgentSigns: [],
-  needsText: false,
-  followUpOn: null,
-  noteVersions: [],
-  referredAt: null,
-  handBackReason: null,
-  messageCount: 0,
-  vetLicenceNumber: null,
-  vetLicenceRegion: null,
   petName: "Biscuit",
   ownerName: "Biscuit's owner",
   callerId: "3e8a1b64-9c2d-4f70-a5b1-6d4c2e9f8a30",
