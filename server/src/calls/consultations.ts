@@ -126,11 +126,12 @@ export async function openConsultationOf(db: Db, party: Party): Promise<Consulta
   return (await openQuery(db).execute({ userId: party.id }))[0] ?? null;
 }
 
-/** A vet took it, it is over, and its owner still has an account to read a note in. */
+/** A vet took it, it connected, it is over, and its owner still has an account to read a note in. */
 const awaitsNote = and(
   isNotNull(consultations.acceptedAt),
   isNotNull(consultations.ownerId),
   isNull(consultations.notedAt),
+  sql`${consultations.endReason} is distinct from 'not-connected'`,
   not(hasStatus(OPEN_STATUSES)),
 );
 

@@ -117,8 +117,15 @@ test("the assigned vet reads the owner's last 14 days and medications, and only 
   expect(await reads(vet)).toMatchObject(refused);
 });
 
-test("a failed call is listed until its note is written, and the owner is told of the note", async () => {
+test("a call that never connected awaits no note", async () => {
+  const { owner, vet, path } = await acceptedCall(server);
+  expect((await owner.call("POST", `${path}/fail`)).body.endReason).toBe("not-connected");
+  expect((await vet.call("GET", "/consultations?unwritten=true")).body).toEqual([]);
+});
+
+test("a call that dropped is listed until its note is written, and the owner is told of the note", async () => {
   const { owner, vet, id, path } = await acceptedCall(server);
+  await vet.call("POST", `${path}/messages`, { id: randomUUID(), text: "Can you hear me?" });
   await owner.call("POST", `${path}/fail`);
   expect((await vet.call("GET", "/consultations?unwritten=true")).body).toMatchObject([{ id }]);
   expect((await vet.call("POST", `${path}/note`, { vetNote: "  " })).body.field).toBe("vetNote");

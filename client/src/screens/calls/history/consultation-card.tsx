@@ -21,6 +21,9 @@ interface ConsultationCardProps {
 function whyNoNote(consultation: Consultation): string {
   if (consultation.acceptedAt === null) return "None, as no vet took this request.";
   if (consultation.endReason === "not-connected") return "None, as the call did not connect.";
+  if (consultation.endReason === "server-fault" || consultation.endReason === "vet-withdrawn") {
+    return "None, as the call was cut short.";
+  }
   return "Not written yet. You'll be told when it arrives.";
 }
 

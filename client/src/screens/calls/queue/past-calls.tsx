@@ -5,7 +5,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { describeError } from "@/api";
 import { callsQuery } from "@/calls/notes/vet-queries";
-import { OFFLINE, petNameOf } from "@/calls/wording";
+import { OFFLINE, outcomeTitle, petNameOf } from "@/calls/wording";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { Badge, Button, Card, DateField, ErrorState, formatDateTime, LoadingState, Text } from "@/ui";
 import { TextField } from "@/ui/fields/text-field";
@@ -21,9 +21,13 @@ function boundsOf(date: string): { from?: string; before?: string } {
   return { from: startOf(date), before: startOf(addCalendarDays(date, 1)) };
 }
 
+function whyNoNote(call: Consultation): string {
+  if (call.ownerId === null) return "The owner has deleted their account.";
+  return call.endReason === "not-connected" ? outcomeTitle(call) : "No note yet";
+}
+
 function PastCall({ call }: { call: Consultation }): ReactElement {
-  const { id, ownerId, vetNote, noteVersions, referredAt, endReason } = call;
-  const noNote = ownerId === null ? "The owner has deleted their account." : "No note yet";
+  const { id, vetNote, noteVersions, referredAt, endReason } = call;
   return (
     <Card onPress={() => router.push(`/notes/${id}`)}>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -33,7 +37,7 @@ function PastCall({ call }: { call: Consultation }): ReactElement {
         <Text variant="caption">{whenRequested(call)}</Text>
       </View>
       <Text numberOfLines={3} tone={vetNote ? "main" : "secondary"}>
-        {vetNote ?? noNote}
+        {vetNote ?? whyNoNote(call)}
       </Text>
       {(noteVersions.length > 0 || referredAt !== null || endReason === "handed-back") && (
         <View className="flex-row flex-wrap gap-2">
