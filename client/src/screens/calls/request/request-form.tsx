@@ -99,7 +99,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
 
   return (
     <Screen
-      // The next request starts at the top again, with the urgent signs.
+      // The next request starts at the top again.
       key={callCount}
       title="Talk to a vet"
       subtitle={`About ${pet.name}`}
@@ -115,16 +115,16 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
       )}
       {isStuck && <PracticeButton />}
       <PetField pets={pets} petId={pet.id} onChange={(id) => setValue("petId", id)} />
-      <UrgentSigns petName={pet.name} value={urgentSigns} onChange={setUrgentSigns} />
       <FormTextField
         control={control}
         name="reason"
         label="What is worrying you?"
         placeholder="Hasn't eaten since yesterday…"
         multiline
-        numberOfLines={3}
+        numberOfLines={2}
       />
       <FormSegmentedControl control={control} name="mode" label="Kind of call" hideLabel options={MODES} />
+      <UrgentSigns petName={pet.name} value={urgentSigns} onChange={setUrgentSigns} />
       <SwitchRow
         label="I need text"
         hint="The vet is asked to type, as well as talk."
