@@ -36,20 +36,25 @@ export function ComparedText({ text, other = text, isReplaced = false }: Compare
   );
 }
 
-/** What the note said before each correction, newest first, with the words that were then replaced struck out. */
+/**
+ * What each correction replaced, newest first, with the changed words struck out. A summary or a follow-up that it left
+ * alone still applies, so it is not shown here.
+ */
 export function EarlierVersions({ consultation }: { consultation: Consultation }): ReactElement[] {
   const { noteVersions } = consultation;
   const versions = noteVersions.map((version, index) => {
     const next = noteVersions[index + 1] ?? consultation;
-    const followUp = describeFollowUp(version);
+    const [followUp, nextFollowUp] = [describeFollowUp(version), describeFollowUp(next)];
     return (
       <View key={version.notedAt} className="gap-1 border-l-2 border-line-strong pl-3">
         <Text variant="caption" tone="warning">
           No longer applies. Written {formatDateTime(version.notedAt, deviceTimeZone())}
         </Text>
-        <ComparedText text={version.vetNote} other={next.vetNote ?? ""} isReplaced />
-        {followUp !== "" && (
-          <ComparedText text={`Follow-up: ${followUp}`} other={`Follow-up: ${describeFollowUp(next)}`} isReplaced />
+        {version.vetNote !== next.vetNote && (
+          <ComparedText text={version.vetNote} other={next.vetNote ?? ""} isReplaced />
+        )}
+        {followUp !== nextFollowUp && (
+          <ComparedText text={`Follow-up: ${followUp || "none"}`} other={`Follow-up: ${nextFollowUp}`} isReplaced />
         )}
       </View>
     );
