@@ -26,7 +26,7 @@ export function RequestCard({ entry, isAccepting, disabled, onAccept }: RequestC
         <UrgentSignList signs={urgentSigns} />
         <View className="flex-row flex-wrap items-start gap-x-3 gap-y-2">
           <SpeciesDisc species={species} size={44} />
-          <View className="shrink grow">
+          <View className="shrink grow basis-24">
             <Text variant="title" heading={3}>
               {petName}
             </Text>

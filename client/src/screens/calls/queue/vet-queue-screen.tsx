@@ -23,7 +23,7 @@ const REACH_HINTS: Record<typeof duty.reach, string> = {
   "tab-open": "Owners can call you. Keep this open.",
 };
 
-function Availability({ available }: { available: boolean }): ReactElement {
+function Availability({ available, isReachable }: { available: boolean; isReachable: boolean }): ReactElement {
   const lobby = useLobby();
   const isBusy = useCall(hasOpenCall);
   const { start, cancel, problem } = useCallStart();
@@ -39,7 +39,7 @@ function Availability({ available }: { available: boolean }): ReactElement {
       <Card>
         <SwitchRow
           label="Available"
-          hint={available ? hint : "Owners cannot call you."}
+          hint={available && isReachable ? hint : "Owners cannot call you."}
           value={available}
           onChange={change}
         />
@@ -69,11 +69,17 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
   return (
     <>
       {queue.length === 0 ? (
-        <EmptyState icon="checkmark-done" title="Nobody is waiting" message="A new request will ring and show here." />
+        isReachable && (
+          <EmptyState
+            icon="checkmark-done"
+            title="Nobody is waiting"
+            message="A new request will ring and show here."
+          />
+        )
       ) : (
         <>
           <Text variant="eyebrow" heading={2}>
-            {queue.length} waiting, urgent first
+            {queue.length} waiting
           </Text>
           <View role="list" className="gap-3">
             {queue.map((entry) => (
@@ -130,18 +136,19 @@ export function VetQueueScreen(): ReactElement {
       {presence?.verified && (
         <View className={isWide ? "flex-row gap-8" : "gap-8"}>
           <View className={column}>
-            <Availability available={presence.available} />
-            {!presence.available && <FirstShiftOffer />}
-            {presence.available ? (
-              <Requests isReachable={isReachable} />
-            ) : (
-              <EmptyState
-                icon="moon-outline"
-                title="You are off duty"
-                message="Turn on Available to see and take requests."
-              />
-            )}
+            <Availability available={presence.available} isReachable={isReachable} />
+            {presence.available && <Requests isReachable={isReachable} />}
             <UnwrittenNotes />
+            {!presence.available && (
+              <>
+                <FirstShiftOffer />
+                <EmptyState
+                  icon="moon-outline"
+                  title="You are off duty"
+                  message="Turn on Available to see and take requests."
+                />
+              </>
+            )}
           </View>
           <View className={column}>
             <PastCalls />
