@@ -62,22 +62,32 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
   }
 
   const askAgain = request && (
-    <Button
-      label="Ask again"
-      icon="refresh"
-      variant={urgesRetry ? "teal" : "outline"}
-      busy={starter.isStarting}
-      onPress={() => ask(request)}
-    />
-  );
-  const footer = (
     <>
-      {notedAt && <Button label="Read the note" onPress={() => router.dismissTo(historyHref(consultation))} />}
-      {request && hasMessages && (
+      {hasMessages && (
         <CheckboxRow label="Show the next vet these messages and photos" value={carries} onChange={setCarryChoice} />
       )}
-      {askAgain}
-      <Button label="Done" variant={urgesRetry || notedAt ? "outline" : "teal"} onPress={() => goBack()} />
+      <Button
+        label="Ask again"
+        icon="refresh"
+        variant={urgesRetry ? "teal" : "outline"}
+        busy={starter.isStarting}
+        onPress={() => ask(request)}
+      />
+    </>
+  );
+  const readNote = notedAt && (
+    <Button
+      label="Read the note"
+      variant={urgesRetry ? "outline" : "teal"}
+      onPress={() => router.dismissTo(historyHref(consultation))}
+    />
+  );
+  // The footer has room for one action beside Done. The other scrolls with the page.
+  const [likely, other] = urgesRetry ? [askAgain, readNote] : [readNote, askAgain];
+  const footer = (
+    <>
+      {likely}
+      <Button label="Done" variant={likely ? "outline" : "teal"} onPress={() => goBack()} />
     </>
   );
 
@@ -87,8 +97,11 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
         problem={starter.problem}
         onVoice={request ? () => ask({ ...request, mode: "voice" }) : undefined}
       />
+      {isUrgent && <ClinicAdvice petId={petId} isUrgent />}
       <View className="grow items-center justify-center gap-3 py-2">
-        <IconDisc name={icon} tone={wentWell ? "success" : urgesRetry ? "warning" : "secondary"} size={88} />
+        {!isUrgent && (
+          <IconDisc name={icon} tone={wentWell ? "success" : urgesRetry ? "warning" : "secondary"} size={88} />
+        )}
         <Text variant="headline" heading={2} className="text-center">
           {outcomeTitle(consultation)}
         </Text>
@@ -106,7 +119,8 @@ export function OwnerOutcome({ consultation, starter, onAskAgain }: OwnerOutcome
           <Text>{handBackReason}</Text>
         </Card>
       )}
-      {(isUrgent || !wentWell) && !isPractice && <ClinicAdvice petId={petId} isUrgent={isUrgent} />}
+      {!isUrgent && !wentWell && !isPractice && <ClinicAdvice petId={petId} />}
+      {other}
       <Transcript consultation={consultation} role="owner" />
       {Boolean(urgesRetry && reason) && (
         <Card eyebrow="Your reason">

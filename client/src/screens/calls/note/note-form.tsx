@@ -85,7 +85,7 @@ export function NoteForm({ consultation, onSaved }: NoteFormProps): ReactElement
         control={control}
         name="vetNote"
         label="Summary"
-        hint={notedAt ? correctionHint : undefined}
+        hint={notedAt ? correctionHint : "Your note of the call, which the owner will read."}
         multiline
         numberOfLines={6}
       />

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useLobbyView } from "@/calls/hooks";
 import { consultationQuery } from "@/calls/notes/vet-queries";
 import { describeWaiting, outcomeTitle, talkTimeMs } from "@/calls/wording";
-import { Button, formatDuration, Screen, useAnnouncement } from "@/ui";
+import { Button, formatDuration, Screen, useAnnouncement, useLeave } from "@/ui";
 import { AfterCall } from "./after-call";
 
 /** A vet goes straight on to the note. The draft is kept, so a request that comes meanwhile can be taken at once. */
@@ -14,6 +14,7 @@ export function VetOutcome({ consultation: ended }: { consultation: Consultation
   const { data: read } = useQuery(consultationQuery(ended.id));
   const consultation = read?.ownerId === null ? read : ended;
   const waiting = useLobbyView(({ queue }) => describeWaiting(queue));
+  const leave = useLeave();
   useAnnouncement(waiting ?? undefined);
 
   const talkedMs = talkTimeMs(consultation);
@@ -21,14 +22,12 @@ export function VetOutcome({ consultation: ended }: { consultation: Consultation
   const title = consultation.endReason === "handed-back" ? "Call handed back" : outcomeTitle(consultation);
   const isDone = consultation.notedAt !== null || consultation.ownerId === null;
   const toQueue = (): void => router.dismissTo("/queue");
-  const footer = waiting ? (
-    <Button label={`${waiting}: view`} icon="people" variant="warm" onPress={toQueue} />
-  ) : (
-    <Button label={isDone ? "Back to the queue" : "Write it later"} variant="ghost" onPress={toQueue} />
-  );
+  const footer = waiting && <Button label={`${waiting}: view`} icon="people" variant="warm" onPress={toQueue} />;
   return (
-    <Screen title={title} subtitle={subtitle} footer={footer}>
-      <AfterCall consultation={consultation} onSaved={toQueue} />
+    <Screen title={title} subtitle={subtitle} back="/queue" footer={footer}>
+      <AfterCall consultation={consultation} onSaved={() => leave(toQueue)}>
+        <Button label={isDone ? "Back to the queue" : "Write it later"} variant="ghost" onPress={toQueue} />
+      </AfterCall>
     </Screen>
   );
 }
