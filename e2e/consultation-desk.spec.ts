@@ -1,6 +1,6 @@
 import { addCalendarDays } from "@senior-pet-care/core";
 import { button, DESKTOP, expect, screenshot, seedLog, seedPet, test } from "./harness";
-import { connect, heading, openParties, requestCall } from "./harness/call-steps";
+import { connect, goAvailable, heading, openParties, requestCall } from "./harness/call-steps";
 import { look } from "./harness/looks";
 
 const today = () => new Date().toISOString().slice(0, 10);
@@ -13,6 +13,23 @@ async function askAs(server, name: string) {
     reason: "Refill",
   });
 }
+
+test("a call about a second pet is three taps from Pets", async ({ open, server }) => {
+  const user = await server.signIn();
+  for (const name of ["Biscuit", "Miso"]) await seedPet(user, { name });
+  const [{ page }, vet] = await Promise.all([open.as(user, { locale: "en-US" }), open.vet()]);
+  await goAvailable(vet.page);
+
+  await button(page, "Consult").click();
+  await page.getByRole("radio", { name: "Miso" }).click();
+  await expect(page.getByRole("checkbox", { name: /^Trouble breathing/ })).toBeInViewport({ ratio: 1 });
+  await button(page, "Call").click();
+  await expect(button(vet.page, "Accept Miso")).toBeVisible();
+
+  await page.getByRole("textbox", { name: "Message" }).fill("She is hiding");
+  await button(page, "Send").click();
+  await expect(page.getByRole("log", { name: "Messages" })).toContainText(/You · \d+:\d\d\s[AP]M/);
+});
 
 test("an urgent request goes first, and its owner is told as soon as no vet can answer", async ({ open, server }) => {
   const { owner, vet } = await openParties(open, server, { pet: { birthDate: null, estimatedAgeYears: 12 } });

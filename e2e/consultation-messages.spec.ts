@@ -86,6 +86,7 @@ test("messages and photos pass a cut link and a server restart, with none lost o
     await expect(log(page)).not.toContainText(/Sending|Not sent/);
   }
   await look(owner.page, "call-messages-owner");
+  await expect(vet.page.getByText("This owner needs text")).toBeInViewport();
   await look(vet.page, "call-messages-vet");
 
   await test.step("a message shows over the call", async () => {

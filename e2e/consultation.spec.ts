@@ -149,7 +149,9 @@ test("a voice call opens no camera until one is turned on, and each side sees th
   await expect(vet.page.getByTestId("remote-video")).toBeVisible();
   await button(owner.page, "Turn camera off").click();
   await expect.poll(() => liveTracks(owner.page)).toEqual(["audio live"]);
-  await expect(vet.page.getByTestId("avatar")).toBeVisible();
+  await expect(vet.page.getByTestId("remote-video")).toBeHidden();
+  // With no picture to show, the record gets the room.
+  await expect(vet.page.getByTestId("avatar")).toBeHidden();
 
   await test.step("a microphone that is unplugged is opened again", async () => {
     await owner.page.evaluate(() => {

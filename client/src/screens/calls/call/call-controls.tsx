@@ -34,7 +34,7 @@ export function CallControls({ session, compact = false, children }: CallControl
     <View
       role="toolbar"
       aria-label="Call controls"
-      className="w-full max-w-dialog flex-row flex-wrap justify-evenly gap-y-2 self-center"
+      className="w-full max-w-dialog flex-row flex-wrap justify-evenly gap-x-0.5 gap-y-2 self-center"
     >
       <CallButton
         icon={muted ? "mic-off" : "mic"}

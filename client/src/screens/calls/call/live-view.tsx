@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { KeyboardAvoidingView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { CallSession } from "@/calls/call-types";
-import { useIsPractice } from "@/calls/hooks";
+import { useCall, useIsPractice } from "@/calls/hooks";
 import { useThread } from "@/calls/messages/hooks";
 import { useIsKeyboardOpen } from "@/platform/keyboard";
 import { IconButton } from "@/ui";
@@ -30,6 +30,7 @@ export function LiveView({ session, consultation, role }: LiveViewProps): ReactE
   const isPractice = useIsPractice();
   const isKeyboardOpen = useIsKeyboardOpen();
   const isTyping = useThread(consultation.id).draft !== "";
+  const isSoundOnly = useCall(({ link, capture }) => !link.other?.sendingVideo && !capture?.cameraLive);
   const isVet = role === "vet";
   const [tab, setTab] = useState<PanelTab>(isVet && !consultation.needsText ? "record" : "messages");
   const [isPanelOpen, setIsPanelOpen] = useState(isVet || consultation.needsText || isTyping);
@@ -38,7 +39,8 @@ export function LiveView({ session, consultation, role }: LiveViewProps): ReactE
   const isStacked = isPanelOpen && !isWide;
   const isBeside = isPanelOpen && isWide;
   const showsMessages = isBeside || (isStacked && tab === "messages");
-  const stackedSize = tab === "note" || isKeyboardOpen ? "strip" : "half";
+  const isVoice = consultation.mode === "voice" && isSoundOnly;
+  const stackedSize = isVoice || tab === "note" || isKeyboardOpen ? "strip" : "half";
   const messages = <MessagesPanel consultation={consultation} role={role} />;
 
   function openMessages(): void {

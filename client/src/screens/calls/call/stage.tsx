@@ -7,14 +7,14 @@ import { VideoView } from "@/platform/calls/video-view";
 import { Badge, formatTimer, goBack, Icon, IconButton, Text } from "@/ui";
 import { ClockText } from "../shared/clock-text";
 import { Avatar } from "./avatar";
-import { LinkChips, Reconnecting } from "./link-notices";
+import { LinkChips, Reconnecting } from "./link-status";
 import { OwnPicture } from "./own-picture";
 import { PracticePicture } from "./practice-picture";
 
 interface StageProps {
   consultation: Consultation;
   role: Role;
-  /** `strip` is only the name and the timer, to leave room for a keyboard. */
+  /** `strip` is only the name and the timer, to leave room for a keyboard or a panel. */
   size: "wide" | "full" | "half" | "strip";
   topInset: number;
   /** Sits at the top right. */
@@ -24,7 +24,7 @@ interface StageProps {
 }
 
 const PREVIEW_SIZES = {
-  wide: "h-[150px] w-[200px]",
+  wide: "h-[96px] w-[128px]",
   full: "h-[144px] w-[108px]",
   half: "h-[96px] w-[72px]",
   strip: "hidden",

@@ -6,7 +6,7 @@ import { useMessenger, useUnsent, useWatchedThread } from "@/calls/messages/hook
 import { shownMessages, type Unsent } from "@/calls/messages/thread";
 import { otherName } from "@/calls/wording";
 import { deviceTimeZone } from "@/platform/time-zone";
-import { Button, Text } from "@/ui";
+import { Button, formatTime, Text } from "@/ui";
 import { MessagePhoto } from "./message-photo";
 import { Thumbnail } from "./thumbnail";
 
@@ -45,7 +45,7 @@ function StoredMessage({ message, consultation, role }: SideProps & { message: M
       {photo && isClosed && <Text tone="secondary">A photo, closed when the call ended</Text>}
       {text === null && !photo && <Text tone="secondary">A photo, since deleted</Text>}
       <Text variant="caption">
-        {name} · {wallClockAt(Date.parse(sentAt), deviceTimeZone()).time}
+        {name} · {formatTime(wallClockAt(Date.parse(sentAt), deviceTimeZone()).time)}
       </Text>
     </Bubble>
   );

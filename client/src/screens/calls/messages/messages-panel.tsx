@@ -7,10 +7,10 @@ import { Text, useAnnouncement } from "@/ui";
 import { Composer } from "./composer";
 import { MessageList, type SideProps } from "./message-list";
 
-function introduction({ consultation, role }: SideProps): string {
-  if (role === "owner") return "Type, or send a photo of anything that the camera cannot show well.";
-  return consultation.needsText ? "This owner needs text: type what you say." : "The owner can type and send photos.";
-}
+const INTRODUCTIONS = {
+  owner: "Type, or send a photo of anything that the camera cannot show well.",
+  vet: "The owner can type and send photos.",
+};
 
 /** The messages of a live call. While it is on screen, they count as read. */
 export function MessagesPanel(side: SideProps): ReactElement {
@@ -37,16 +37,17 @@ export function MessagesPanel(side: SideProps): ReactElement {
         onLayout={toEnd}
         contentContainerClassName="grow justify-end gap-2 px-[16px] py-[8px]"
       >
-        <Text
-          variant="caption"
-          tone={needsText && side.role === "vet" ? "warning" : "secondary"}
-          className="text-center"
-        >
-          {introduction(side)}
+        <Text variant="caption" className="text-center">
+          {INTRODUCTIONS[side.role]}
         </Text>
         <MessageList {...side} />
       </ScrollView>
-      <View className="px-[12px] pb-[8px]">
+      <View className="gap-1 px-[12px] pb-[8px]">
+        {needsText && side.role === "vet" && (
+          <Text variant="caption" tone="warning">
+            This owner needs text: type what you say.
+          </Text>
+        )}
         <Composer {...side} />
       </View>
     </View>

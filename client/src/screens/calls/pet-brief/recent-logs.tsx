@@ -11,7 +11,7 @@ import {
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useWeightUnit } from "@/store";
-import { Card, formatDay, Text } from "@/ui";
+import { Card, formatDay, formatTime, Text } from "@/ui";
 
 const LOW_SCORE = 2;
 // With large text the scores drop below their day.
@@ -33,10 +33,14 @@ function Score({ metric, value }: { metric: ScoreMetric; value: number }): React
   );
 }
 
+/** The server lists a dose as "Insulin · 2 units · 20:00", whatever clock this device uses. */
+const onDeviceClock = (dose: string): string => dose.replace(/(?<= · )\d\d:\d\d$/, formatTime);
+
 function Day({ day, log }: { day: string; log: HealthLog | undefined }): ReactElement {
   const unit = useWeightUnit();
   const details =
-    log && [log.weightKg && formatWeight(log.weightKg, unit), ...log.medsGiven].filter(Boolean).join(" · ");
+    log &&
+    [log.weightKg && formatWeight(log.weightKg, unit), ...log.medsGiven.map(onDeviceClock)].filter(Boolean).join("\n");
   return (
     <View role="listitem" className="gap-1 border-b border-line px-[16px] py-2">
       <View className="flex-row flex-wrap items-center">

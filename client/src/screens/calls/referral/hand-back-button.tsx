@@ -17,13 +17,7 @@ export function HandBackButton({ consultationId }: { consultationId: string }): 
   });
   return (
     <>
-      <Button
-        label="Hand back"
-        icon="swap-horizontal"
-        variant="outline"
-        onPress={() => setIsAsking(true)}
-        className="grow"
-      />
+      <Button label="Hand back" variant="outline" onPress={() => setIsAsking(true)} className="grow" />
       <Dialog visible={isAsking} title="Hand this call back?" onClose={() => setIsAsking(false)}>
         <FormTextField
           control={control}

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { describeError } from "@/api";
 import { consultationsApi } from "@/calls/services";
 import { deviceTimeZone } from "@/platform/time-zone";
-import { Badge, Button, confirm, Text } from "@/ui";
+import { Badge, Button, confirm, formatTime, Text } from "@/ui";
 
 /** A vet's "Go to a clinic now". */
 export function ReferButton({ consultation }: { consultation: Consultation }): ReactElement {
@@ -19,18 +19,11 @@ export function ReferButton({ consultation }: { consultation: Consultation }): R
 
   if (referredAt) {
     const { time } = wallClockAt(Date.parse(referredAt), deviceTimeZone());
-    return <Badge icon="medkit" tone="danger" label={`Sent to a clinic at ${time}`} />;
+    return <Badge icon="medkit" tone="danger" label={`Sent to a clinic at ${formatTime(time)}`} />;
   }
   return (
     <>
-      <Button
-        label="Send to a clinic"
-        icon="medkit"
-        variant="outline"
-        busy={referral.isPending}
-        onPress={refer}
-        className="grow"
-      />
+      <Button label="Send to a clinic" variant="outline" busy={referral.isPending} onPress={refer} className="grow" />
       {referral.isError && (
         <Text role="alert" tone="danger" className="w-full">
           The owner may not have been told. {describeError(referral.error)}

@@ -1,10 +1,10 @@
-import type { LinkHealth } from "@senior-pet-care/core";
+import type { LinkHealth, QueueEntry } from "@senior-pet-care/core";
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
 import type { CallView } from "@/calls/call-types";
-import { useCall } from "@/calls/hooks";
+import { useCall, useLobbyView } from "@/calls/hooks";
 import { useOnline } from "@/platform/network";
-import { OFFLINE } from "@/calls/wording";
+import { describeWaiting, OFFLINE } from "@/calls/wording";
 import { colors, formatTimer, Icon, Text, useAnnouncement, type IconName } from "@/ui";
 import { ClockText } from "../shared/clock-text";
 
@@ -34,13 +34,17 @@ function chipsFor({ link, capture, cameraUnavailable }: CallView, name: string, 
   return chips.filter((chip) => typeof chip === "object");
 }
 
-/** What each side should know of the other, and of the connection between them. */
+/** Nothing rings during a call, so this is how a vet learns that someone else needs them. */
+function queueChips(queue: QueueEntry[]): Chip[] {
+  const text = describeWaiting(queue);
+  return text ? [{ icon: "people", text, warns: queue.some(({ urgentSigns }) => urgentSigns.length > 0) }] : [];
+}
+
+/** What each side should know of the other and of the connection between them, and a vet of the queue. */
 export function LinkChips({ name, expectsVideo }: { name: string; expectsVideo: boolean }): ReactElement {
-  const chips = chipsFor(
-    useCall((view) => view),
-    name,
-    expectsVideo,
-  );
+  const call = useCall((view) => view);
+  const queue = useLobbyView((view) => view.queue);
+  const chips = [...chipsFor(call, name, expectsVideo), ...queueChips(queue)];
   useAnnouncement(chips.map(({ text }) => text).join(". "));
   return (
     <View role="status" className="flex-1 items-start justify-end gap-[6px]">
