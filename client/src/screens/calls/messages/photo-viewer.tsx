@@ -1,8 +1,8 @@
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
-import { Image, Modal, ScrollView, View } from "react-native";
+import { Image, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { jpegUri, type Photo } from "@/platform/photos";
-import { IconButton, Text } from "@/ui";
+import { IconButton, Overlay, Text } from "@/ui";
 
 const MOST_ZOOM = 8;
 
@@ -32,7 +32,7 @@ export function PhotoViewer({ photo, onClose, action }: PhotoViewerProps): React
   }
 
   return (
-    <Modal statusBarTranslucent aria-label="Photo" onRequestClose={onClose}>
+    <Overlay label="Photo" onClose={onClose}>
       <View className="flex-1 bg-shade" style={{ paddingTop: top, paddingBottom: bottom }}>
         <View className="flex-row items-center gap-1 bg-page px-2 py-1">
           <View className="flex-1 flex-row">{action}</View>
@@ -80,6 +80,6 @@ export function PhotoViewer({ photo, onClose, action }: PhotoViewerProps): React
           </ScrollView>
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }

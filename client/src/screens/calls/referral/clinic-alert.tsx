@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCall } from "@/calls/hooks";
 import { dismissReferral } from "@/calls/notes/follow-notes";
 import { unreadReferralPreference } from "@/calls/notes/history";
 import { deviceTimeZone } from "@/platform/time-zone";
 import { currentStore, usePreference } from "@/store";
-import { Button, formatDateTime, IconDisc, Text, useAnnouncement } from "@/ui";
+import { Button, formatDateTime, IconDisc, Overlay, Text, useAnnouncement } from "@/ui";
 import { ClinicActions, GO_NOW } from "../shared/clinic-advice";
 
 /** Covers whichever screen is open when a vet says to go to a clinic, until the owner puts it away. A call goes on. */
@@ -19,7 +19,7 @@ export function ClinicAlert(): ReactElement | null {
   const { vetName, petName, referredAt } = referral;
   const dismiss = (): void => void dismissReferral(currentStore());
   return (
-    <Modal statusBarTranslucent aria-label={GO_NOW} onRequestClose={dismiss}>
+    <Overlay label={GO_NOW} onClose={dismiss}>
       <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
         <ScrollView contentContainerClassName="grow justify-center bg-danger/[.12] p-5">
           <View className="w-full max-w-dialog gap-4 self-center">
@@ -38,6 +38,6 @@ export function ClinicAlert(): ReactElement | null {
           </View>
         </ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
