@@ -1,6 +1,6 @@
 import type { QueueEntry } from "@senior-pet-care/core";
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import { startTransition, useState, type ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useUser } from "@/account";
 import { useCall, useLobby, useLobbyView, useSession } from "@/calls/hooks";
@@ -57,7 +57,8 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
   const [chosenId, setChosenId] = useState<string | null>(null);
 
   async function accept(entry: QueueEntry): Promise<void> {
-    setChosenId(entry.id);
+    // Drawn a moment later, so that the request leaves first.
+    startTransition(() => setChosenId(entry.id));
     // Call opens as soon as the request is won. The camera may take much longer than the server.
     const stop = session?.store.subscribe(({ call }, before) => {
       if (call.phase === "live" && before.call.phase === "starting") router.navigate("/call");
