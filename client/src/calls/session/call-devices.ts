@@ -6,7 +6,7 @@ export type DevicesView = Pick<CallView, "capture" | "choices" | "cameraUnavaila
 /** The microphone and camera of one call. The controls work while the devices are still opening. */
 export class CallDevices {
   private media: LocalMedia | null = null;
-  private camera: "settled" | "opening" | "failed" = "settled";
+  private camera: "idle" | "opening" | "failed" = "idle";
   private isReleased = false;
 
   constructor(
@@ -18,7 +18,7 @@ export class CallDevices {
   get view(): DevicesView {
     const { choices, camera } = this;
     const capture = this.media?.capture ?? null;
-    const isTaken = camera === "settled" && choices.cameraOn && capture?.cameraLive === false;
+    const isTaken = camera === "idle" && choices.cameraOn && capture?.cameraLive === false;
     return { capture, choices, cameraUnavailable: camera === "failed" || isTaken };
   }
 
@@ -45,7 +45,7 @@ export class CallDevices {
     this.choose({ cameraOn });
     try {
       await this.media?.setCameraOn(cameraOn);
-      this.camera = "settled";
+      this.camera = "idle";
       this.choose({});
     } catch (error) {
       this.camera = "failed";

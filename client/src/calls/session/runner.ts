@@ -7,7 +7,7 @@ import { Standbys } from "../connection/standbys";
 import type { ConsultationsApi } from "../consultations-api";
 import { NO_CALL } from "../shown-call";
 import { ActiveCall, type CallDependencies } from "./active-call";
-import { createExitQueue, type ExitQueue } from "./exit-queue";
+import { createExitOutbox, type ExitOutbox } from "./exit-outbox";
 import { type Effect, initialState, reduce, type SessionEvent, type SessionState } from "./reducer";
 
 const FETCH_AGAIN_MS = 2 * SECOND_MS;
@@ -34,7 +34,7 @@ function describe({ call }: SessionState): string {
 export class SessionRunner {
   readonly store = createStore<CallView>(() => NO_CALL);
   readonly standbys: Standbys;
-  readonly exits: ExitQueue;
+  readonly exits: ExitOutbox;
   /** What the reducer's `acquire` took, until its `release`. */
   active: ActiveCall | null = null;
   /** Null once stopped. */
@@ -44,7 +44,7 @@ export class SessionRunner {
     const { role, memory, socket, lobby } = dependencies;
     this.state = initialState(role, memory.departures(), memory.currentId());
     this.standbys = new Standbys(dependencies);
-    this.exits = createExitQueue(dependencies, (consultation) => this.hear(consultation));
+    this.exits = createExitOutbox(dependencies, (consultation) => this.hear(consultation));
     socket.onFrame((frame) => this.receive(frame));
     socket.onOpenChange((isOpen) => this.socketChanged(isOpen));
     lobby.store.subscribe(() => this.followStandbys());

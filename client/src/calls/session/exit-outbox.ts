@@ -7,7 +7,7 @@ import type { CallMemory, Departure } from "./call-memory";
 const RETRY_MS = 3 * SECOND_MS;
 
 /** Tells the server that this user is out of a consultation, however long that takes. */
-export interface ExitQueue {
+export interface ExitOutbox {
   add(id: string, departure: Departure): void;
   /** Rejects if the server could not be told. */
   deliver(): Promise<void>;
@@ -22,10 +22,10 @@ interface ExitDependencies {
   log: Log;
 }
 
-export function createExitQueue(
+export function createExitOutbox(
   { api, memory, clock, log }: ExitDependencies,
   onFinished: (consultation: Consultation) => void,
-): ExitQueue {
+): ExitOutbox {
   let cancelRetry = (): void => undefined;
   let isStopped = false;
 
@@ -44,7 +44,7 @@ export function createExitQueue(
 
   async function deliverOne([id, departure]: [string, Departure]): Promise<void> {
     const finished = await send(id, departure);
-    // If it was queued again meanwhile, "not found" is a reply from before the consultation existed.
+    // If it was added again meanwhile, "not found" is a reply from before the consultation existed.
     if (finished || memory.departures()[id] === departure) memory.keepDeparture(id, null);
     if (finished) onFinished(finished);
   }
