@@ -1,5 +1,5 @@
 import { SECOND_MS } from "@senior-pet-care/core";
-import { useEffect, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { createStore, useStore } from "zustand";
 import type { CallSession, CallView, Lobby, LobbyView } from "./call-types";
 import { callServices } from "./services";
@@ -17,8 +17,22 @@ export function useIsPractice(): boolean {
   return useStore(shownCall, ({ isPractice }) => isPractice);
 }
 
+/** Screens hear that a call is starting a moment later, so that its request leaves before they are drawn again. */
+function yieldingToRequests(store: CallSession["store"]): CallSession["store"] {
+  return {
+    ...store,
+    subscribe: (listener) =>
+      store.subscribe((view, before) => {
+        if (view.call.phase === "starting") setTimeout(() => listener(view, before));
+        else listener(view, before);
+      }),
+  };
+}
+
 export function useCall<Part>(select: (view: CallView) => Part): Part {
-  return useStore(useSession()?.store ?? noCall, select);
+  const store = useSession()?.store ?? noCall;
+  const yielding = useMemo(() => yieldingToRequests(store), [store]);
+  return useStore(yielding, select);
 }
 
 export function useLobby(): Lobby | null {

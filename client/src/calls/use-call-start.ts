@@ -1,6 +1,6 @@
 import { Refusal } from "@senior-pet-care/core";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { startTransition, useCallback, useEffect, useRef, useState } from "react";
 import { Unreachable } from "@/api";
 import type { Access } from "@/platform/calls/call-access-types";
 import { isOnline } from "@/platform/network";
@@ -80,7 +80,8 @@ export function useCallStart(): CallStart {
     if (current.current) return false;
     const mine = { hasBegun: false };
     current.current = mine;
-    setState({ isStarting: true, problem: null });
+    // Drawn a moment later, so that the request leaves first.
+    startTransition(() => setState({ isStarting: true, problem: null }));
     const { ran, problem } = await attempt(camera, action, () => (mine.hasBegun = current.current === mine));
     if (current.current !== mine) return false;
     current.current = null;
