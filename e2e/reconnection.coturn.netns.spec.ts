@@ -190,6 +190,21 @@ test("on a weak link sound wins over picture, and the picture returns by itself"
   await expectPicture(vet.page);
 });
 
+test("when bursts of loss chop the sound, both sides send longer packets on the same connection", async ({ call }) => {
+  const { lab, pages } = call;
+  const packetMs = async (page: Page) => {
+    const sound = async () => (await statistics(page, "outbound-rtp")).find(({ kind }) => kind === "audio");
+    const before = await sound();
+    await expectMore(page, "audioPackets", 15);
+    const after = await sound();
+    return (after.timestamp - before.timestamp) / (after.packetsSent - before.packetsSent);
+  };
+  lab.setLoss("owner", { media: 0.25, burstMs: 100 });
+  await Promise.all(pages.map((page) => expect.poll(() => packetMs(page), { timeout: 60_000 }).toBeGreaterThan(50)));
+  lab.setLoss("owner", {});
+  await expectSameCallBack(call);
+});
+
 test("on a link too narrow for both, the picture pauses and the sound then arrives whole", async ({ call }) => {
   const { lab, owner, vet, pages, statuses } = call;
   lab.setLoss("owner", { kbitPerSecond: 80 });

@@ -104,6 +104,7 @@ export function createPeers({ time }: World) {
       setIce: (fresh) => void (peer.ice = fresh),
       playSound: () => void (peer.isPlaying = true),
       sendMedia: async (stream) => void (peer.stream = stream),
+      setPacketLength: async () => undefined,
       sendKeyFrame: async () => undefined,
       sendMessage(text: string) {
         const other = flowsTo(peer);
@@ -115,7 +116,12 @@ export function createPeers({ time }: World) {
         if (!other) peer.wasCut = true;
         else if (peer.hasBegun) peer.bytes++;
         if (other?.stream) peer.sounds += 8;
-        return { bytesReceived: peer.bytes, checksAnswered: 0, sound: { received: peer.sounds, lost: 0 } };
+        return {
+          bytesReceived: peer.bytes,
+          checksAnswered: 0,
+          sound: { received: peer.sounds, lost: 0 },
+          soundGaps: { count: 0, totalMs: 0 },
+        };
       },
       close() {
         peer.closed = true;

@@ -119,7 +119,7 @@ describe("a weak link", () => {
   test("takes two bad seconds to declare, and two good ones to clear", () =>
     expect(verdicts([2, 15, 15, 15, 0, 0])).toEqual([false, false, true, true, true, false]));
 
-  test("is judged as quickly from the fewer packets of redundant sound, which hides the loss of one in eight", () =>
+  test("is not declared for one packet in eight, which redundant sound hides", () =>
     expect(verdicts([3, 3, 3, 8, 8, 0, 0], 25)).toEqual([false, false, false, false, true, true, false]));
 
   test("is not declared for one outage", () => expect(verdicts([0, 250, 0, 0])).toEqual([false, false, false, false]));

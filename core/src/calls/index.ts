@@ -2,6 +2,7 @@ export * from "../schemas/consultations";
 export * from "../schemas/frames";
 export * from "../schemas/messages";
 export * from "../schemas/signals";
+export * from "./choppy-sound";
 export * from "./deadlines";
 export * from "./link-health";
 export * from "./link-quality";

@@ -1,8 +1,8 @@
 import { SECOND_MS } from "../time/calendar";
 
-/** A second holds 25 packets of redundant sound, or 50 of plain. */
 const VERDICT_EVERY_MS = SECOND_MS;
-const FEWEST_PACKETS = 20;
+/** Long packets of sound take a second and a half to reach this. */
+const FEWEST_PACKETS = 25;
 /** Four of 25. Fewer happen by chance on a link that sounds fine. */
 const BAD_LOSS_SHARE = 0.15;
 const VERDICTS_TO_CHANGE = 2;

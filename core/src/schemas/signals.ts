@@ -40,6 +40,8 @@ export const peerStatusSchema = z.object({
   onHold: z.boolean(),
   /** What this side receives is breaking up. */
   poorReception: z.boolean(),
+  /** What this side plays has gaps, which longer packets of sound would bridge. */
+  choppySound: z.boolean().optional(),
 });
 
 /** What the two apps tell each other. Any of it may be lost, late or repeated. */

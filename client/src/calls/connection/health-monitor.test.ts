@@ -14,7 +14,12 @@ async function healthyCall() {
   monitor.watch({
     async sample() {
       for (const kind of ["bytes", "sound"]) totals[kind] += Number(arriving[kind]);
-      return { bytesReceived: totals.bytes, checksAnswered: 0, sound: { received: totals.sound, lost: 0 } };
+      return {
+        bytesReceived: totals.bytes,
+        checksAnswered: 0,
+        sound: { received: totals.sound, lost: 0 },
+        soundGaps: { count: 0, totalMs: 0 },
+      };
     },
   });
   await clock.pass(1500);

@@ -5,7 +5,6 @@ import {
   type ServerFrame,
   shiftLinkHealth,
   type Signal,
-  signalSchema,
 } from "@senior-pet-care/core";
 import type { ServerSocket } from "@/api/socket";
 import type { LinkView } from "../call-types";
@@ -13,6 +12,7 @@ import { createNegotiation } from "./create-negotiation";
 import { HealthMonitor } from "./health-monitor";
 import type { Negotiation, NegotiationDependencies, NegotiationListener } from "./negotiation";
 import { OutgoingMedia } from "./outgoing-media";
+import { readSignal } from "./read-signal";
 import type { Room, RoomGrant } from "./room";
 import { type OwnStatus, StatusExchange } from "./status-exchange";
 
@@ -29,7 +29,7 @@ export interface LinkEvents {
   onOver(exit: "end" | "drop" | "fail"): void;
 }
 
-export type DeviceStatus = Omit<OwnStatus, "poorReception">;
+export type DeviceStatus = Omit<OwnStatus, "poorReception" | "choppySound">;
 
 /** The live connection to the other side. It passes events between its parts, which do the work. */
 export class Link {
@@ -123,6 +123,7 @@ export class Link {
     if (!receiving && socket.isOpen && clock.now() - socket.heardAtMs > PROBE_MS) socket.probe(PROBE_MS);
     this.negotiation.repair({ receiving, steady, canSignal: socket.isOpen && this.monitor.isOtherReachable });
     this.outgoing.fitPicture({ steady, otherHearsPoorly: this.status.other?.poorReception ?? false });
+    this.outgoing.fitSound(this.status.other?.choppySound ?? false);
     if (before.kind === "up" && !receiving) this.status.forgetSent();
     this.publishStatus();
     this.show();
@@ -133,7 +134,8 @@ export class Link {
     const { reading } = this.monitor;
     if (!devices) return;
     const sendingVideo = devices.sendingVideo && !outgoing.isPicturePaused;
-    this.status.publish({ ...devices, sendingVideo, poorReception: reading.poorReception }, reading);
+    const { poorReception, choppySound } = reading;
+    this.status.publish({ ...devices, sendingVideo, poorReception, choppySound }, reading);
   }
 
   private sendOnDataChannel(signal: Signal): void {
@@ -141,7 +143,7 @@ export class Link {
   }
 
   private receiveOnDataChannel(text: string): void {
-    const signal = signalSchema.safeParse(JSON.parse(text)).data;
+    const signal = readSignal(text, this.dependencies.log);
     if (signal?.kind === "bye") this.events.onOver("end");
     if (signal?.kind !== "status") return;
     this.status.receive(signal);

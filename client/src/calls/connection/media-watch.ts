@@ -1,4 +1,11 @@
-import { GOOD_RECEPTION, nextReception, SECOND_MS, STALL_MS } from "@senior-pet-care/core";
+import {
+  GOOD_RECEPTION,
+  nextChoppiness,
+  nextReception,
+  SECOND_MS,
+  SMOOTH_SOUND,
+  STALL_MS,
+} from "@senior-pet-care/core";
 import type { PeerSample } from "./peer";
 
 /** A phone call on the other side stops its sound, while the connection lives on. */
@@ -16,6 +23,7 @@ export interface MediaReading {
   steady: boolean;
   soundStopped: boolean;
   poorReception: boolean;
+  choppySound: boolean;
 }
 
 export const NOTHING_RECEIVED: MediaReading = {
@@ -25,6 +33,7 @@ export const NOTHING_RECEIVED: MediaReading = {
   steady: false,
   soundStopped: false,
   poorReception: false,
+  choppySound: false,
 };
 
 /**
@@ -32,11 +41,12 @@ export const NOTHING_RECEIVED: MediaReading = {
  * connection that received anything meanwhile counts as healthy.
  */
 export function createMediaWatch(): (sample: PeerSample, nowMs: number) => MediaReading {
-  let last: PeerSample = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0, lost: 0 } };
+  let last = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0 } };
   let bytesAtMs = -Infinity;
   let soundAtMs = -Infinity;
   let receivingSinceMs = Infinity;
   let reception = GOOD_RECEPTION;
+  let choppiness = SMOOTH_SOUND;
 
   return (sample, nowMs) => {
     const wasStalled = last.bytesReceived > 0 && receivingSinceMs === Infinity;
@@ -48,6 +58,7 @@ export function createMediaWatch(): (sample: PeerSample, nowMs: number) => Media
     const receiving = nowMs - bytesAtMs < STALL_MS;
     receivingSinceMs = receiving ? Math.min(receivingSinceMs, nowMs) : Infinity;
     reception = receiving ? nextReception(reception, sample.sound, nowMs) : GOOD_RECEPTION;
+    choppiness = nextChoppiness(choppiness, sample.soundGaps, nowMs);
     return {
       receiving,
       pathReturned,
@@ -55,6 +66,7 @@ export function createMediaWatch(): (sample: PeerSample, nowMs: number) => Media
       steady: nowMs - receivingSinceMs > STEADY_MS,
       soundStopped: nowMs - Math.max(soundAtMs, receivingSinceMs) > ON_HOLD_MS,
       poorReception: reception.poor,
+      choppySound: choppiness.isChoppy,
     };
   };
 }

@@ -2,16 +2,17 @@ import { nextVideoPause, VIDEO_RUNNING } from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
 import type { Log } from "./connection-log";
 import type { Handshake } from "./handshake";
-import type { Picture } from "./peer";
+import type { PacketLength, Picture } from "./peer";
 
 /** Our own path may come back a little after the other side's. */
 const SECOND_KEY_FRAME_MS = 300;
 
-/** Puts the microphone and camera on the connection, and decides how much picture it carries. */
+/** Puts the microphone and camera on the connection, and fits what it sends to what the other side receives. */
 export class OutgoingMedia {
   private handshake: Handshake | null = null;
   private stream: MediaStream | null = null;
   private picture: Picture = "small";
+  private packetLength: PacketLength = "short";
   private pause = VIDEO_RUNNING;
   private cancelKeyFrame = (): void => undefined;
 
@@ -43,6 +44,14 @@ export class OutgoingMedia {
     this.send();
   }
 
+  fitSound(otherHearsGaps: boolean): void {
+    const packetLength = otherHearsGaps ? "long" : "short";
+    if (packetLength === this.packetLength) return;
+    this.dependencies.log(`sending sound in ${packetLength} packets`);
+    this.packetLength = packetLength;
+    this.send();
+  }
+
   /** After an outage, the other side can show nothing until it has a key frame. */
   refreshPicture(): void {
     const { handshake } = this;
@@ -54,8 +63,9 @@ export class OutgoingMedia {
 
   private send(): void {
     const { handshake } = this;
-    handshake?.step("attaching tracks", async () => {
+    handshake?.step("sending media", async () => {
       if (this.stream) await handshake.peer.sendMedia(this.stream, this.picture);
+      await handshake.peer.setPacketLength(this.packetLength);
     });
   }
 }

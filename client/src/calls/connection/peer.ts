@@ -1,4 +1,4 @@
-import type { Candidate, IceConfig, PacketCounts } from "@senior-pet-care/core";
+import type { Candidate, IceConfig, PacketCounts, SoundGaps } from "@senior-pet-care/core";
 
 export interface PeerEvents {
   onCandidate(candidate: Candidate): void;
@@ -10,12 +10,16 @@ export interface PeerSample {
   /** Everything that the other side sent during the call, so a muted microphone and a closed camera still count. */
   bytesReceived: number;
   sound: PacketCounts;
+  soundGaps: SoundGaps;
   /** ICE checks that were answered. Each shows that what we send arrives, a little before media comes back. */
   checksAnswered: number;
 }
 
 /** `small` is half the width and height. */
 export type Picture = "none" | "small" | "full";
+
+/** Of sound. Long packets survive longer bursts of loss and take less of the link, but play later. */
+export type PacketLength = "short" | "long";
 
 /**
  * One WebRTC connection, with sound, picture and a small data channel always negotiated. It sends nothing until
@@ -35,6 +39,7 @@ export interface Peer {
   setIce(ice: IceConfig): void;
   playSound(): void;
   sendMedia(stream: MediaStream, picture: Picture): Promise<void>;
+  setPacketLength(length: PacketLength): Promise<void>;
   sendKeyFrame(): Promise<void>;
   /** May be lost. */
   sendMessage(text: string): void;

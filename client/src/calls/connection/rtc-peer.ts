@@ -1,35 +1,14 @@
 import type { IceConfig } from "@senior-pet-care/core";
 import { createConnection, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
-import { systemClock } from "@/platform/clock";
-import type { CreatePeer, PeerSample } from "./peer";
-import { withRedundantAudio } from "./redundant-audio";
-
-/**
- * A connection's first packet sets off a burst that measures the link. If sound sets it off, the burst is padding, and
- * the first frame waits 140 ms behind it. If the frame comes first, it is the burst.
- */
-const PICTURE_LEAD_MS = 80;
+import type { CreatePeer, PacketLength } from "./peer";
+import { sampleOf } from "./peer-sample";
+import { editRemoteDescription, hasRedundantAudio } from "./remote-description";
 
 const configOf = (ice: IceConfig): RTCConfiguration => ({
   ...ice,
   bundlePolicy: "max-bundle",
   rtcpMuxPolicy: "require",
 });
-
-function sampleOf(report: RTCStatsReport, messages: number): PeerSample {
-  const sample = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0, lost: 0 } };
-  report.forEach((entry: RTCInboundRtpStreamStats & Partial<RTCIceCandidatePairStats>) => {
-    const isSound = entry.type === "inbound-rtp" && entry.kind === "audio";
-    if (isSound) sample.sound = { received: entry.packetsReceived ?? 0, lost: entry.packetsLost ?? 0 };
-    sample.checksAnswered += Number(entry.responsesReceived ?? 0);
-    // Not every browser reports the transport, whose total alone includes the message channel.
-    if (entry.type === "transport" || entry.type === "inbound-rtp")
-      sample.bytesReceived += Number(entry.bytesReceived ?? 0);
-  });
-  // Until the other side has sent media or a message, the transport's bytes are only those of setting it up.
-  const hasBegun = messages > 0 || sample.sound.received > 0;
-  return { ...sample, bytesReceived: hasBegun ? sample.bytesReceived + messages : 0 };
-}
 
 export const createRtcPeer: CreatePeer = (ice, events) => {
   const connection = createConnection(configOf(ice));
@@ -40,6 +19,9 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     maxRetransmits: 0,
   });
   let remoteStream: MediaStream | null = null;
+  /** As the other side sent it, before our edits. */
+  let remote: { type: "offer" | "answer"; sdp: string } | null = null;
+  let packetLength: PacketLength = "short";
   let messages = 0;
   let playsSound = false;
   let isClosed = false;
@@ -68,7 +50,8 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
   }
 
   async function setRemote(type: "offer" | "answer", sdp: string): Promise<void> {
-    await connection.setRemoteDescription({ type, sdp: withRedundantAudio(sdp) });
+    await connection.setRemoteDescription({ type, sdp: editRemoteDescription(sdp, packetLength) });
+    remote = { type, sdp };
     // A browser drops the steps of a closed connection, but a phone finishes them.
     if (isClosed) throw new Error("The connection is closed");
     remoteStream ??= streamOf(connection.getReceivers().map(({ track }) => track));
@@ -119,10 +102,23 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     },
     async sendMedia(stream, picture) {
       const video = picture === "none" ? null : (stream.getVideoTracks()[0] ?? null);
-      const startsOnStandby = video && connection.connectionState === "connected" && !senderOf("audio")?.track;
-      await Promise.all([sendTrack("video", video), scalePicture(picture === "small" ? 2 : 1)]);
-      if (startsOnStandby) await new Promise<void>((resolve) => systemClock.after(PICTURE_LEAD_MS, resolve));
-      if (!isClosed) await sendTrack("audio", stream.getAudioTracks()[0] ?? null);
+      await Promise.all([
+        sendTrack("video", video),
+        scalePicture(picture === "small" ? 2 : 1),
+        sendTrack("audio", stream.getAudioTracks()[0] ?? null),
+      ]);
+    },
+    async setPacketLength(length) {
+      if (length === packetLength) return;
+      packetLength = length;
+      // A round that is under way takes the new length with its answer.
+      if (!remote || connection.signalingState !== "stable") return;
+      const { type, sdp } = remote;
+      if (![sdp, connection.localDescription?.sdp ?? ""].every(hasRedundantAudio)) return;
+      // Only a description can set the length, so the last round is repeated here. The other side need not know.
+      if (type === "answer") await connection.setLocalDescription();
+      await setRemote(type, sdp);
+      if (type === "offer") await connection.setLocalDescription();
     },
     async sendKeyFrame() {
       const sender = senderOf("video");
