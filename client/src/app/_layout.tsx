@@ -7,7 +7,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useUser } from "@/account";
 import { RootStack } from "@/navigation/root-stack";
 import { CallBar } from "@/screens/calls/call/call-bar";
-import { ClinicAlert } from "@/screens/calls/referral/clinic-alert";
+import { ReferralCover } from "@/screens/calls/referral/referral-cover";
 import { StartupGate } from "@/startup";
 import { colors, ConfirmHost } from "@/ui";
 
@@ -34,7 +34,7 @@ export default function RootLayout(): ReactElement {
       <View className="flex-1 bg-page">
         <StartupGate>
           <CallBar />
-          <ClinicAlert />
+          <ReferralCover />
           {/* The bar clears the status bar itself, so the screens below measure their safe area anew. */}
           <SafeAreaProvider>
             <RootStack />

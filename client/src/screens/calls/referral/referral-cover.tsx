@@ -10,7 +10,7 @@ import { Button, formatDateTime, IconDisc, Overlay, Text, useAnnouncement } from
 import { ClinicActions, GO_NOW } from "../shared/clinic-advice";
 
 /** Covers whichever screen is open when a vet says to go to a clinic, until the owner puts it away. A call goes on. */
-export function ClinicAlert(): ReactElement | null {
+export function ReferralCover(): ReactElement | null {
   const [referral] = usePreference(unreadReferralPreference);
   const isInCall = useCall(({ call }) => call.phase === "live");
   const { top, bottom } = useSafeAreaInsets();
