@@ -9,7 +9,7 @@ import { useCallStart } from "@/calls/use-call-start";
 import { OFFLINE } from "@/calls/wording";
 import { duty } from "@/platform/calls/duty";
 import { useOnline } from "@/platform/network";
-import { Banner, Card, EmptyState, LoadingState, Screen, SwitchRow, Text } from "@/ui";
+import { Banner, Card, EmptyState, LoadingState, Screen, Screenful, SwitchRow, Text } from "@/ui";
 import { StartProblemBanner, StartProblemDialog } from "../shared/start-problem";
 import { WIDE_PX } from "../shared/wide";
 import { FirstShiftOffer } from "@/screens/account/phone-check/first-shift-offer";
@@ -83,15 +83,17 @@ function Requests({ isReachable }: { isReachable: boolean }): ReactElement {
             {queue.length} waiting
           </Text>
           <View role="list" className="gap-3">
-            {queue.map((entry) => (
-              <RequestCard
-                key={entry.id}
-                entry={entry}
-                isAccepting={isStarting && entry.id === chosenId}
-                disabled={!isReachable || isBusy || isStarting}
-                onAccept={() => void accept(entry)}
-              />
-            ))}
+            <Screenful count={4}>
+              {queue.map((entry) => (
+                <RequestCard
+                  key={entry.id}
+                  entry={entry}
+                  isAccepting={isStarting && entry.id === chosenId}
+                  disabled={!isReachable || isBusy || isStarting}
+                  onAccept={() => void accept(entry)}
+                />
+              ))}
+            </Screenful>
           </View>
         </>
       )}
