@@ -1,4 +1,5 @@
 import type { FastifyRequest, FastifyServerOptions } from "fastify";
+import { destination } from "pino";
 import type { Config } from "./config";
 import { OperatorError } from "./operator-error";
 
@@ -34,9 +35,13 @@ function describeError(error: unknown): LoggedError {
   };
 }
 
+const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
+
 export function loggerOptions(config: Config): FastifyServerOptions["logger"] {
   return {
     level: config.logLevel,
+    // Lines gather while a write is under way, so requests never wait for the log. Pino writes the rest at exit.
+    stream: destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES }),
     // The WebSocket plugin logs the whole URL of a stray upgrade under this key.
     redact: { paths: ["path"], remove: true },
     serializers: {

@@ -17,11 +17,9 @@ function checkEdit(kind: RecordKind, edit: Edit): Edit {
   const fields = fieldsOf(kind);
   const unknown = [...Object.keys(edit.values), ...(edit.replaced ?? [])].find((name) => !fields.has(name));
   if (unknown !== undefined) throw new Refusal("invalid", "This record has a field that is not known", "edits");
-  const values = Object.entries(edit.values).map(([name, value]) => [
-    name,
-    parseField(name, fields.get(name)!.storedSchema, value),
-  ]);
-  return { ...edit, values: Object.fromEntries(values) as Edit["values"] };
+  const values: Edit["values"] = {};
+  for (const name in edit.values) values[name] = parseField(name, fields.get(name)!.storedSchema, edit.values[name]);
+  return { ...edit, values };
 }
 
 /** Checks a record that came over the network, value by value. Throws a refusal that names the first bad field. */
@@ -34,7 +32,8 @@ export function parseRecord(input: unknown): StoredRecord {
   const address = addressOf(kind, keyFields(isBare ? { kind, key, petId: key } : record));
   if (address.key !== key) throw new Refusal("invalid", "This record's key is not well formed", "key");
   return {
-    ...address,
+    kind,
+    key,
     petId: isBare && kind !== "pets" ? null : address.petId,
     edits: edits && edits.map((edit) => checkEdit(kind, edit)),
   };

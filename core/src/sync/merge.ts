@@ -9,16 +9,17 @@ export function editName({ device, count }: Pick<Edit, "device" | "count">): str
 
 /** Every field that an edit set, replaced since or not. */
 export function fieldsSetBy({ values, replaced = [] }: Edit): string[] {
-  return [...new Set([...Object.keys(values), ...replaced])];
+  return [...Object.keys(values), ...new Set(replaced.filter((field) => !(field in values)))];
 }
 
 /** One copy of each edit, with all that either copy knows of it. */
 function joinCopies(edits: Edit[]): Edit[] {
   const byName = new Map<string, Edit>();
   for (const edit of edits) {
-    const known = byName.get(editName(edit));
+    const name = editName(edit);
+    const known = byName.get(name);
     const replaced = [...(known?.replaced ?? []), ...(edit.replaced ?? [])];
-    byName.set(editName(edit), known ? { ...known, at: Math.min(known.at, edit.at), replaced } : edit);
+    byName.set(name, known ? { ...known, at: Math.min(known.at, edit.at), replaced } : edit);
   }
   return [...byName.values()];
 }
@@ -29,33 +30,28 @@ function joinCopies(edits: Edit[]): Edit[] {
  */
 function dropReplaced(kind: RecordKind, edits: Edit[]): Edit[] {
   const fields = fieldsOf(kind);
-  const setLater = new Set<string>();
+  const setLaterBy = new Map<string, Set<string>>();
   return edits
     .sort((a, b) => b.count - a.count)
     .flatMap((edit): Edit[] => {
       const values: Edit["values"] = {};
       const replaced: string[] = [];
+      const setLater = setLaterBy.get(edit.device) ?? new Set();
+      setLaterBy.set(edit.device, setLater);
       for (const field of fieldsSetBy(edit)) {
-        const isSetLater = setLater.has(`${edit.device} ${field}`);
+        const isSetLater = setLater.has(field);
         const isReplaced = isSetLater || edit.replaced?.includes(field);
         const keepsValue = field in edit.values && (!isReplaced || fields.get(field)?.rule.keepsHistory);
         if (keepsValue) values[field] = edit.values[field];
         if (isReplaced && (keepsValue || !isSetLater)) replaced.push(field);
-        setLater.add(`${edit.device} ${field}`);
+        setLater.add(field);
       }
       const { device, count, at, by, futureStamps } = edit;
       if (replaced.length === 0 && Object.keys(values).length === 0) return [];
-      return [
-        {
-          device,
-          count,
-          at,
-          by,
-          values,
-          ...(replaced.length > 0 && { replaced: replaced.sort() }),
-          ...(futureStamps && { futureStamps }),
-        },
-      ];
+      const kept: Edit = { device, count, at, by, values };
+      if (replaced.length > 0) kept.replaced = replaced.sort();
+      if (futureStamps) kept.futureStamps = futureStamps;
+      return [kept];
     });
 }
 

@@ -80,6 +80,8 @@ export async function registerProtection(app: App, context: Context): Promise<vo
     max: config.requestsPerMinute,
     timeWindow: MINUTE_MS,
     cache: 50_000,
+    // Clients go by Retry-After alone.
+    addHeadersOnExceeding: { "x-ratelimit-limit": false, "x-ratelimit-remaining": false, "x-ratelimit-reset": false },
     // Each signed-in user has an allowance of their own, so a clinic behind one address does not share one.
     async keyGenerator(request) {
       const token = bearerToken(request);

@@ -22,13 +22,14 @@ type Part = Room & { members: string; last: string };
 
 /** One pet's records of one kind that follow a key. The last may overstep the room's bytes. */
 async function readPart(db: Db, kind: string, petId: string, afterKey: string, room: Room): Promise<Part | undefined> {
+  // With the limit in a subquery, PostgreSQL walks the index, and does not fetch and sort the whole range.
   const { rows } = await db.execute<Pick<Part, keyof Part>>(sql`
     select string_agg(concat('"', kind, '/', key, '":', edits), ',') as members, max(key) as last,
       count(*)::int as count, max(bytes_so_far)::int as bytes
     from (
       select *, sum(size) over (order by key rows unbounded preceding) as bytes_so_far from (
         select kind, key, edits, octet_length(key) + octet_length(edits) as size from records
-        where kind = ${kind} and key > ${afterKey} and key < ${`${petId}/~`} order by key limit ${room.count}
+        where kind = ${kind} and key > ${afterKey} and key < ${`${petId}/~`} order by key limit (select ${room.count}::int)
       ) sized
     ) summed where bytes_so_far - size < ${room.bytes} having count(*) > 0`);
   return rows[0];

@@ -58,10 +58,15 @@ function liveRow<Kind extends RecordKind>(record: StoredRecord<Kind>): RowOf<Kin
 }
 
 function mergeFromDevice(input: unknown, nowMs: number): Change {
-  const { edits, ...address } = parseRecord(input);
+  const { kind, key, petId, edits } = parseRecord(input);
   // A clock that is ahead must not let an edit beat those that are made after it arrives.
-  const sent = { ...address, edits: edits && edits.map((edit) => ({ ...edit, at: Math.min(edit.at, nowMs) })) };
-  return { address, apply: (held) => mergeRecords(held, sent) };
+  const sent = {
+    kind,
+    key,
+    petId,
+    edits: edits && edits.map((edit) => (edit.at > nowMs ? { ...edit, at: nowMs } : edit)),
+  };
+  return { address: { kind, key, petId }, apply: (held) => mergeRecords(held, sent) };
 }
 
 export function createRecords(context: Context): Records {

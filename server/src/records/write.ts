@@ -20,7 +20,7 @@ const MOST_CHANGES_SHARED = 8;
 /** Well under the pool's size, so that large writes never take every connection. */
 const MOST_TRANSACTIONS = 3;
 
-type Receipt = Pick<SyncRequest, "series" | "receipt">;
+type Receipt = Pick<Wanted, "series"> & Pick<SyncRequest, "receipt">;
 type Written = Decision & Pick<Snapshot, "receipt" | "carerIds">;
 
 /** The one way in which records are written. Call it in the household's turn. */
@@ -60,17 +60,17 @@ export function createWriter(context: Context): WriteRecords {
   const shared: Statements = { load: batched(storage.load), commit: batched(storage.commit) };
   const transactions = new Semaphore(MOST_TRANSACTIONS);
 
-  return async (asked, changes, { series, receipt } = { series: "", receipt: 0 }) => {
+  return async (asked, changes, { series, receipt } = { series: null, receipt: 0 }) => {
     const { ownerId } = asked;
 
     async function attempt(access: Access, { load, commit }: Statements, counts: Counts): Promise<Written | null> {
-      const household = { ownerId, series: series || null };
-      const snapshot = await load({ ...household, addresses: changes.map(({ address }) => address) });
+      const snapshot = await load({ ownerId, series, addresses: changes.map(({ address }) => address) });
       if (!snapshot) return null;
       if (snapshot.receipt < receipt) throw wentBack();
-      const decision = await decide(access, changes, snapshot, counts, context.now());
-      const newReceipt = await commit({ ...decision.write, ...household });
-      return typeof newReceipt === "number" ? { ...decision, receipt: newReceipt, carerIds: snapshot.carerIds } : null;
+      const { outcomes, changed, write } = await decide(access, changes, snapshot, counts, context.now());
+      const newReceipt = await commit({ series, ...write });
+      if (typeof newReceipt !== "number") return null;
+      return { outcomes, changed, write, receipt: newReceipt, carerIds: snapshot.carerIds };
     }
 
     async function attemptAlone(tx: Db): Promise<Written> {
