@@ -117,6 +117,7 @@ test("every other screen and state is accessible, and fits a small phone with la
   await goAvailable(vet);
   await expect(page.getByText("1 vet online")).toBeVisible();
   await expect(page.getByText("In an emergency, go to a clinic now")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("checkbox", { name: /^Trouble breathing/ })).toBeInViewport({ ratio: 1 });
   await button(page, "What vets can see").click();
   await expectUsable(page, "Vets on duty see");
   await button(page, "Close").click();

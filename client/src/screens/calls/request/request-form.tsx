@@ -99,7 +99,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
 
   return (
     <Screen
-      // The next request starts at the top again.
+      // The next request starts at the top again, with the urgent signs.
       key={callCount}
       title="Talk to a vet"
       subtitle={`About ${pet.name}`}
@@ -115,6 +115,7 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
       )}
       {isStuck && <PracticeButton />}
       <PetField pets={pets} petId={pet.id} onChange={(id) => setValue("petId", id)} />
+      <UrgentSigns petName={pet.name} value={urgentSigns} onChange={setUrgentSigns} />
       <FormTextField
         control={control}
         name="reason"
@@ -124,7 +125,6 @@ export function RequestForm({ pets, suggested }: { pets: Pet[]; suggested: Pet }
         numberOfLines={2}
       />
       <FormSegmentedControl control={control} name="mode" label="Kind of call" hideLabel options={MODES} />
-      <UrgentSigns petName={pet.name} value={urgentSigns} onChange={setUrgentSigns} />
       <SwitchRow
         label="I need text"
         hint="The vet is asked to type, as well as talk."
