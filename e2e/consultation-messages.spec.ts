@@ -149,6 +149,13 @@ test("a call that is handed back is asked again in one tap, first in the queue a
 
   await button(vet.page, "Hand back").click();
   await vet.page.getByRole("textbox", { name: "Reason" }).fill("Called into surgery");
+  // A narrow window lays the panes out anew, which must not drop what was typed.
+  const desk = vet.page.viewportSize();
+  await vet.page.setViewportSize({ width: 800, height: 1100 });
+  await expect(vet.page.getByRole("region", { name: "Note", includeHidden: true })).toHaveCount(0);
+  await expect(vet.page.getByRole("textbox", { name: "Reason" })).toHaveValue("Called into surgery");
+  await vet.page.setViewportSize(desk);
+  await expect(vet.page.getByRole("region", { name: "Note", includeHidden: true })).toHaveCount(1);
   await button(vet.page, "End and hand back").click();
   await expect(heading(owner.page, "The vet handed your call back")).toBeVisible();
   await expect(owner.page.getByText("Called into surgery")).toBeVisible();
