@@ -14,6 +14,8 @@ export const MAX_RECORD_BYTES = 512 * 1024;
 export const RECORD_OVERHEAD_BYTES = 200;
 /** A sync reply ends with the record that takes it past this. */
 export const MAX_PAGE_BYTES = 2 * 1024 * 1024;
+/** Larger, because a device pays for each page as well as for each byte, and neither side parses this one. */
+export const MAX_HISTORY_PAGE_BYTES = 4 * 1024 * 1024;
 /** For a list that comes in one reply. */
 export const MAX_LIST_BYTES = 8 * 1024 * 1024;
 /** One user's requests to one route that a process works on at once. The others wait in line. */

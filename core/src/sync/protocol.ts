@@ -6,7 +6,7 @@ import type { RecordKind } from "./kinds";
 import type { StoredRecord } from "./record";
 
 export const MAX_RECORDS_PER_PUSH = 200;
-export const MAX_RECORDS_PER_PULL = 5000;
+export const MAX_RECORDS_PER_PULL = 10_000;
 
 const countField = z.coerce.number().int().nonnegative();
 

@@ -3,7 +3,7 @@ import { DATED_KINDS } from "@senior-pet-care/core";
 import { eq, sql } from "drizzle-orm";
 import type { Db } from "../db/driver";
 import { pets } from "../db/schema/records";
-import { MAX_PAGE_BYTES } from "../limits";
+import { MAX_HISTORY_PAGE_BYTES } from "../limits";
 
 export interface HistoryPage {
   /** An object from `kind/key` to `edits`, on one line. */
@@ -39,7 +39,7 @@ async function readPart(db: Db, kind: string, petId: string, afterKey: string, r
 export async function readHistory(db: Db, ownerId: string, after: string, limit: number): Promise<HistoryPage> {
   const owned = await db.select({ id: pets.id }).from(pets).where(eq(pets.ownerId, ownerId)).orderBy(pets.id);
   const ranges = DATED_KINDS.toSorted().flatMap((kind) => owned.map(({ id }) => ({ kind, petId: id })));
-  const room = { count: limit, bytes: MAX_PAGE_BYTES };
+  const room = { count: limit, bytes: MAX_HISTORY_PAGE_BYTES };
   const members: string[] = [];
   let stoppedAt: string | null = null;
 

@@ -3,7 +3,7 @@ import { addCalendarDays, deleteRecord, KINDS, recordsOfHistory, rowOf } from "@
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 import { ledgers, pets, records } from "../db/schema/records";
-import { MAX_ACCOUNT_BYTES, MAX_PAGE_BYTES } from "../limits";
+import { MAX_ACCOUNT_BYTES, MAX_HISTORY_PAGE_BYTES, MAX_PAGE_BYTES } from "../limits";
 import { openSocket } from "../socket/testing/test-socket";
 import { startTestServer, type TestServer, type TestUser } from "../testing";
 import {
@@ -284,11 +284,11 @@ it("replies are bounded in bytes, however large the records", async () => {
   const dates = Array.from({ length: 90 }, (_, day) => addCalendarDays("2025-12-01", day));
   for (const date of dates) await putLog({ medsGiven: Array(100).fill("💊".repeat(250)) }, date);
   const smallCopies = dates.map((date) => save("logs", logRow(pet.id, { date })));
-  const first = (await pull(owner, {})).body;
-  const history = (await pull(owner, { cursor: first.cursor })).body;
-  for (const body of [(await pull(owner)).body, first, history, await push(...smallCopies)]) {
+  for (const body of [(await pull(owner)).body, (await pull(owner, {})).body, await push(...smallCopies)]) {
     expect(Buffer.byteLength(JSON.stringify(body))).toBeLessThan(MAX_PAGE_BYTES * 1.1);
   }
+  const history = (await pull(owner, { cursor: "0/" })).body;
+  expect(Buffer.byteLength(JSON.stringify(history)) / MAX_HISTORY_PAGE_BYTES).toBeCloseTo(1, 1);
   expect((await pullRows(owner)).logs).toHaveLength(90);
   expect((await owner.call("GET", `/pets/${pet.id}/logs`)).status).toBe(413);
   expect(await getLogs("?from=2026-02-01")).toHaveLength(28);
