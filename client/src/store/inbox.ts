@@ -114,18 +114,15 @@ export function createInbox({ write }: Database, now: () => number): Inbox {
 
   // Screens and alerts read again after each change, which would take longer than a long history itself does. So they
   // hear of it once, with its last page.
-  let isHistoryUnannounced = false;
+  const withUnannouncedHistory = new Set<string>();
 
   return {
     applyPage: (householdId, { records, history, receipt, cursor, more }) =>
       inHousehold(householdId, receipt, async (tx) => {
         if (history) await takeHistory(tx, householdId, history);
         await takeRecords(tx, householdId, records);
-        isHistoryUnannounced ||= Boolean(history);
-        if (isHistoryUnannounced && !more) {
-          tx.touch(...DATED_KINDS);
-          isHistoryUnannounced = false;
-        }
+        if (history) withUnannouncedHistory.add(householdId);
+        if (!more && withUnannouncedHistory.delete(householdId)) tx.touch(...DATED_KINDS);
         // After a restore, a carer's change can be refused until its pet, or someone else's edit in it, is back.
         if (householdId !== OWN_HOUSEHOLD && records.length > 0) {
           await tx.run("UPDATE outbox SET refusal = NULL WHERE household = ?", [householdId]);
