@@ -8,7 +8,17 @@ import { useForm } from "react-hook-form";
 import { Platform } from "react-native";
 import { z } from "zod";
 import { renderScreen, signInOnDevice } from "@/testing/render-screen";
-import { Button, FormDateField, FormSelectField, FormTextField, FormTimeField, goBack, Screen, useLeaveGuard } from ".";
+import {
+  Button,
+  DateField,
+  FormDateField,
+  FormSelectField,
+  FormTextField,
+  FormTimeField,
+  goBack,
+  Screen,
+  useLeaveGuard,
+} from ".";
 
 const schema = z.object({
   name: z.string().min(1, "Enter a name"),
@@ -36,6 +46,7 @@ function Form() {
     <Screen title="Form" back footer={<Button label="Save" onPress={save} />}>
       <FormTextField control={control} name="name" label="Name" />
       <FormDateField control={control} name="day" label="Day" max="2026-03-31" />
+      <DateField label="End" value="2026-03-01" min="2026-03-10" onChange={() => {}} />
       <FormTimeField control={control} name="time" label="Time" />
       <FormSelectField control={control} name="species" label="Species" options={SPECIES} />
     </Screen>
@@ -79,6 +90,14 @@ test("the phone's own pickers fill the form with plain values, also in a zone th
   expect(timePicker.value).toEqual(there("2025-01-15T02:30"));
   expect(onSave).toHaveBeenCalledWith({ name: "Biscuit", day: "2026-03-09", time: "20:05", species: "cat" });
   await waitFor(() => expect(screen).toHavePathname("/"));
+});
+
+test("a picker opens on the nearest day that it allows, when the field's own is outside its limits", async () => {
+  jest.mocked(getCalendars).mockReturnValue([{ timeZone: "UTC" }]);
+
+  const { value } = await pickMoment("End", new Date("2026-03-11T12:00Z"));
+
+  expect(value).toEqual(new Date("2026-03-10T00:00Z"));
 });
 
 test("a slow save closes its own form, and never a screen that was opened meanwhile", async () => {

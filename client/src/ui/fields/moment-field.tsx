@@ -35,7 +35,9 @@ export function MomentField({ mode, value, onChange, min, max, clearable, ...fra
       maximumDate: max ? momentAt(max, "23:59") : undefined,
     };
     const chosen = value && (mode === "date" ? momentAt(value, "12:00") : momentAt(PLAIN_DAY, value));
-    const start = chosen || new Date(Math.max(Date.now(), +(limits.minimumDate ?? 0)));
+    // iOS's wheel shows the nearest day within the limits, and reports nothing until it is turned.
+    const [earliest, latest] = [+(limits.minimumDate ?? -Infinity), +(limits.maximumDate ?? Infinity)];
+    const start = new Date(Math.min(Math.max(+(chosen || Date.now()), earliest), latest));
     if (Platform.OS === "ios") return setDraft({ value: start, ...limits });
     DateTimePickerAndroid.open({
       mode,

@@ -57,9 +57,11 @@ function DropdownField<Value extends string | number>({
       {(access) => (
         <View className={`${fieldBox(frame.error)} justify-center`}>
           <Picker<Value | null>
+            // When "Choose" goes, the chosen index stays the same, and the system's list would not follow.
+            key={String(isChosen)}
             mode="dropdown"
-            accessibilityLabel={frame.label}
-            accessibilityHint={access.accessibilityHint}
+            // The library drops a hint.
+            accessibilityLabel={[frame.label, access.accessibilityHint].filter(Boolean).join(". ")}
             selectedValue={isChosen ? value : null}
             onValueChange={(next) => next !== null && onChange(next)}
             dropdownIconColor={colors.secondary}

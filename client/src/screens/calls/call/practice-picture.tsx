@@ -1,5 +1,6 @@
 import { useVideoPlayer, VideoView } from "expo-video";
 import { useEffect, type ReactElement } from "react";
+import { onForeground } from "@/platform/foreground";
 import clip from "../../../../assets/practice-call.mp4";
 
 export function PracticePicture(): ReactElement {
@@ -8,8 +9,11 @@ export function PracticePicture(): ReactElement {
     created.muted = true;
     created.audioMixingMode = "mixWithOthers";
   });
-  // On the web a player has nothing to play until its view is mounted.
-  useEffect(() => player.play(), [player]);
+  // On the web a player has nothing to play until its view is mounted. A phone pauses it in the background.
+  useEffect(() => {
+    player.play();
+    return onForeground(() => player.play());
+  }, [player]);
   return (
     <VideoView
       player={player}
