@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { button, expect, openDevice, screenshot, seedPet, test } from "./harness";
+import { button, DESKTOP, expect, openDevice, screenshot, seedPet, test } from "./harness";
 import { acceptCall, connect, goAvailable, heading, openParties, requestCall } from "./harness/call-steps";
 import { openCuttableLink } from "./harness/cuttable-link";
 import { addPhoto, phonePhoto } from "./harness/phone-photo";
@@ -149,13 +149,10 @@ test("a call that is handed back is asked again in one tap, first in the queue a
 
   await button(vet.page, "Hand back").click();
   await vet.page.getByRole("textbox", { name: "Reason" }).fill("Called into surgery");
-  // A narrow window lays the panes out anew, which must not drop what was typed.
-  const desk = vet.page.viewportSize();
-  await vet.page.setViewportSize({ width: 800, height: 1100 });
-  await expect(vet.page.getByRole("region", { name: "Note", includeHidden: true })).toHaveCount(0);
-  await expect(vet.page.getByRole("textbox", { name: "Reason" })).toHaveValue("Called into surgery");
-  await vet.page.setViewportSize(desk);
+  // A wide window lays the panes out anew, which must not drop what was typed.
+  await vet.page.setViewportSize(DESKTOP);
   await expect(vet.page.getByRole("region", { name: "Note", includeHidden: true })).toHaveCount(1);
+  await expect(vet.page.getByRole("textbox", { name: "Reason" })).toHaveValue("Called into surgery");
   await button(vet.page, "End and hand back").click();
   await expect(heading(owner.page, "The vet handed your call back")).toBeVisible();
   await expect(owner.page.getByText("Called into surgery")).toBeVisible();

@@ -73,6 +73,7 @@ test("reminders of one name are joined only if the owner says so", async ({ open
   const { page } = await open.as(user, { path: "/reminders" });
   await expect(page.getByRole("switch")).toHaveCount(2);
   await screenshot(page, "reminders-join");
+  await expectAccessible(page);
   await button(page, "Join them").click();
   await expect(page.getByRole("switch")).toHaveCount(1);
   await page.getByText("Every day at 08:00 and 20:00").click();
