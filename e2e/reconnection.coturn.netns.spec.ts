@@ -82,6 +82,25 @@ test("the call survives the loss of media, of signalling and of both, on either 
   }
 });
 
+test("a call that ICE has given up on comes back with its network, even while the server cannot be reached", async ({
+  call,
+}) => {
+  const { lab, pages } = call;
+  await Promise.all([
+    ...pages.map((page) =>
+      page.evaluate(async () => {
+        const peer = window.openedPeers.find(({ connectionState }) => connectionState === "connected");
+        while (peer.connectionState !== "failed") {
+          await new Promise((resolve) => peer.addEventListener("connectionstatechange", resolve, { once: true }));
+        }
+      }),
+    ),
+    sleep(1000).then(() => lab.setLoss("owner", BOTH)),
+  ]);
+  lab.setLoss("owner", { signalling: 1 });
+  await expectSameCallBack(call);
+});
+
 test("C4: after 10 s without a network, either side comes back on a new address with sound and picture", async ({
   call,
 }) => {

@@ -12,6 +12,14 @@ import type { CreatePeer, Peer } from "./peer";
 
 type Candidates = Extract<Signal, { kind: "candidates" }>;
 
+/** Each lasts about 15 s, so together they outlast the longest loss that a call survives. */
+const MOST_RECHECKS = 6;
+
+/** The same address under another foundation, which is a candidate's first word. ICE ignores one that it has seen. */
+function renamed(candidate: Candidate, suffix: string): Candidate {
+  return { ...candidate, candidate: candidate.candidate.replace(/^candidate:\w+/, (start) => start + suffix) };
+}
+
 export interface HandshakeEvents {
   /** There is a new description, or a new candidate, for the other side. */
   send(signal: Signal): void;
@@ -34,6 +42,7 @@ export class Handshake {
   private localCandidates: Candidate[] = [];
   private remoteCandidates: Candidates | null = null;
   private readonly added = new Set<string>();
+  private rechecks = 0;
   private readonly steps = new Mutex();
   private isClosed = false;
 
@@ -53,6 +62,7 @@ export class Handshake {
         dependencies.log(`connection ${state}`);
         this.isConnected = state === "connected";
         if (this.isConnected) events.onConnected();
+        if (state === "failed") this.recheck();
       },
       onMessage: events.onMessage,
     });
@@ -144,9 +154,20 @@ export class Handshake {
 
   private described(round: number): void {
     this.describedRound = round;
+    this.rechecks = 0;
     this.added.clear();
     this.addCandidates();
     this.events.onDescribed();
+  }
+
+  /**
+   * ICE stops trying after 15 s without an answer. Given the other side's candidates again, it goes on. So a call comes
+   * back as soon as its network does, without waiting for the server and a new round.
+   */
+  private recheck(): void {
+    if (this.rechecks++ >= MOST_RECHECKS) return;
+    this.added.clear();
+    this.addCandidates();
   }
 
   private addCandidates(): void {
@@ -155,10 +176,12 @@ export class Handshake {
       if (this.added.has(candidate.candidate)) continue;
       this.added.add(candidate.candidate);
       // One that a restart has outdated is refused. The others still count, and it is tried again if it is resent.
-      this.peer.addCandidate(candidate).catch((error: unknown) => {
-        this.added.delete(candidate.candidate);
-        this.dependencies.log("a candidate was refused", error);
-      });
+      this.peer
+        .addCandidate(this.rechecks > 0 ? renamed(candidate, `r${this.rechecks}`) : candidate)
+        .catch((error: unknown) => {
+          this.added.delete(candidate.candidate);
+          this.dependencies.log("a candidate was refused", error);
+        });
     }
   }
 }
