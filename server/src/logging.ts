@@ -40,8 +40,8 @@ const MAX_UNWRITTEN_BYTES = 16 * 1024 * 1024;
 export function loggerOptions(config: Config): FastifyServerOptions["logger"] {
   return {
     level: config.logLevel,
-    // Lines gather while a write is under way, so requests never wait for the log. Pino writes the rest at exit.
-    stream: destination({ sync: false, maxLength: MAX_UNWRITTEN_BYTES }),
+    // Lines gather for a tenth of a second at most, so requests never wait for the log. Pino writes the rest at exit.
+    stream: destination({ sync: false, minLength: 8192, periodicFlush: 100, maxLength: MAX_UNWRITTEN_BYTES }),
     // The WebSocket plugin logs the whole URL of a stray upgrade under this key.
     redact: { paths: ["path"], remove: true },
     serializers: {
