@@ -1,6 +1,5 @@
 import { MINUTE_MS } from "@senior-pet-care/core";
 import type { TestUser } from "../server/src/testing";
-import { clickAlert } from "./harness/reminder-steps";
 import { button, expect, screenshot, seedPet, test as base } from "./harness";
 import {
   acceptCall,
@@ -10,12 +9,12 @@ import {
   goAvailable,
   heading,
   liveTracks,
-  notificationTitles,
   observeMedia,
   received,
   requestCall,
 } from "./harness/call-steps";
 import { openHideableDevice, type HideableDevice } from "./harness/hideable-device";
+import { clickNotification, notificationTitles } from "./harness/notifications";
 
 const test = base.extend<{ user: TestUser; owner: HideableDevice }>({
   user: async ({ server }, use) => use(await server.signIn()),
@@ -43,7 +42,7 @@ test("Acceptance 9: Background call", async ({ user, owner, open }) => {
     expect(await liveTracks(owner.page)).toEqual([]);
     expect(await received(vet.page)).toEqual({ frames: 0, soundEnergy: 0, audioPackets: 0 });
     await screenshot(vet.page, "call-connecting");
-    await clickAlert(owner, "A vet is ready");
+    await clickNotification(owner, "A vet is ready");
     await owner.setHidden(false);
     await expect(heading(owner.page, "Dr Test is ready")).toBeVisible();
     await screenshot(owner.page, "call-vet-ready");
@@ -75,7 +74,7 @@ test("Acceptance 9: Background call", async ({ user, owner, open }) => {
   });
 
   await test.step("the notification returns to Call", async () => {
-    await clickAlert(owner, "Call with Dr Test");
+    await clickNotification(owner, "Call with Dr Test");
     await owner.setHidden(false);
     await expect(owner.page).toHaveURL(/\/call$/);
     await expect(owner.page.getByRole("timer").first()).toHaveText(/^[1-9]:\d\d/);

@@ -10,13 +10,13 @@ import {
   goAvailable,
   heading,
   liveTracks,
-  notificationTitles,
   observeMedia,
   openParties,
   received,
   requestCall,
   tracksOpened,
 } from "./harness/call-steps";
+import { notificationTitles } from "./harness/notifications";
 
 const EMERGENCY = "In an emergency, go to a clinic now";
 

@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
-import { clickAlert, doseRow, goOffline, runUntil, shownAlerts } from "./harness/reminder-steps";
+import { doseRow, goOffline, runUntil } from "./harness/reminder-steps";
+import { clickNotification, shownNotifications } from "./harness/notifications";
 
 const START = "2026-06-10T07:50:00Z";
 test.use({ serverOptions: { now: START } });
@@ -19,7 +20,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
   const carer = await open.as(anna, { path: "/pets", clock: START });
   // The screens behind the one in front stay in the page.
   const text = ({ page }: typeof owner, words: string | RegExp) => page.getByRole("main").getByText(words);
-  const titlesShown = async ({ page }: typeof owner) => (await shownAlerts(page)).map(({ title }) => title);
+  const titlesShown = async ({ page }: typeof owner) => (await shownNotifications(page)).map(({ title }) => title);
   const give = ({ page }: typeof owner, title: string) =>
     doseRow(page, title)
       .getByRole("button", { name: /^Mark given/ })
@@ -66,11 +67,13 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
 
   await test.step("both are alerted, the carer checks and gives, and the owner's alert is withdrawn", async () => {
     await passTimeUntil("2026-06-10T08:02:00Z");
-    await expect.poll(() => shownAlerts(owner.page)).toMatchObject([{ body: expect.stringContaining("check first") }]);
+    await expect
+      .poll(() => shownNotifications(owner.page))
+      .toMatchObject([{ body: expect.stringContaining("check first") }]);
     await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Insulin"]);
     await owner.goto("/today");
     await expect(text(owner, /up to date/i)).toBeVisible();
-    await clickAlert(carer, "Biscuit (Maria's): Insulin");
+    await clickNotification(carer, "Biscuit (Maria's): Insulin");
     await expect(text(carer, /Nobody has sent a record of this dose/)).toBeVisible();
     await screenshot(carer.page, "carers-checked");
     await give(carer, "Insulin");
@@ -83,7 +86,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await passTimeUntil("2026-06-10T08:21:00Z");
     await give(owner, "Fluids");
     await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Fluids"]);
-    await clickAlert(carer, "Biscuit (Maria's): Fluids");
+    await clickNotification(carer, "Biscuit (Maria's): Fluids");
     await expect(text(carer, "Could not check")).toBeVisible();
     await give(carer, "Fluids");
     await carer.context.setOffline(false);

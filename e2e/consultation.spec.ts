@@ -9,13 +9,13 @@ import {
   expectSound,
   heading,
   liveTracks,
-  notificationTitles,
   openParties,
   received,
   requestCall,
   tracksOpened,
   type Parties,
 } from "./harness/call-steps";
+import { notificationTitles } from "./harness/notifications";
 
 const today = () => new Date().toISOString().slice(0, 10);
 

@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, screenshot, seedCourse, seedPet, seedReminder, test } from "./harness";
-import { clickAlert, doseRow, goOffline, runUntil, shownAlerts, waitUntilSetFor } from "./harness/reminder-steps";
+import { doseRow, goOffline, runUntil, waitUntilSetFor } from "./harness/reminder-steps";
+import { clickNotification, notificationTitles, shownNotifications } from "./harness/notifications";
 
 test.use({ serverOptions: { now: "2027-01-11T07:00:00Z" } });
 
@@ -20,21 +21,21 @@ test("Acceptance 6: Daily reminder", async ({ open, server }) => {
   await waitUntilSetFor(page, "today at 08:00");
 
   await runUntil(page, "2027-01-11T07:58:00Z");
-  expect(await shownAlerts(page)).toEqual([]);
+  expect(await shownNotifications(page)).toEqual([]);
   await runUntil(page, "2027-01-11T08:00:00Z");
-  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+  await expect.poll(() => shownNotifications(page)).toEqual([INSULIN]);
 
   await test.step("unanswered, it comes once more", async () => {
     await runUntil(page, "2027-01-11T08:30:00Z");
     const again = { ...INSULIN, body: `Not recorded on this phone: check before giving\n${INSULIN.body}` };
-    await expect.poll(() => shownAlerts(page)).toEqual(expect.arrayContaining([INSULIN, again]));
+    await expect.poll(() => shownNotifications(page)).toEqual(expect.arrayContaining([INSULIN, again]));
   });
 
   await test.step("the next day too, after a reload that is still offline", async () => {
     await page.reload();
     await waitUntilSetFor(page, "tomorrow at 08:00");
     await runUntil(page, "2027-01-12T08:00:00Z");
-    await expect.poll(() => shownAlerts(page)).toHaveLength(3);
+    await expect.poll(() => shownNotifications(page)).toHaveLength(3);
   });
 });
 
@@ -52,7 +53,7 @@ test("Acceptance 7: Disabled reminder", async ({ open, server }) => {
 
   // The later alert shows that the time has passed and that alerts work.
   await runUntil(page, "2027-01-11T08:05:00Z");
-  await expect.poll(async () => (await shownAlerts(page)).map(({ title }) => title)).toEqual(["Miso: Eye drops"]);
+  await expect.poll(() => notificationTitles(page)).toEqual(["Miso: Eye drops"]);
 });
 
 test("an alert snoozes for ten minutes, opens its dose, and records it", async ({ open, server }) => {
@@ -64,18 +65,18 @@ test("an alert snoozes for ten minutes, opens its dose, and records it", async (
   await waitUntilSetFor(page, "today at 08:00");
   await goOffline(device);
   await runUntil(page, "2027-01-11T08:00:00Z");
-  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+  await expect.poll(() => shownNotifications(page)).toEqual([INSULIN]);
 
-  await clickAlert(device, INSULIN.title, "snooze");
+  await clickNotification(device, INSULIN.title, "snooze");
   await waitUntilSetFor(page, "today at 08:1");
   await runUntil(page, "2027-01-11T08:09:00Z");
-  expect(await shownAlerts(page)).toEqual([]);
+  expect(await shownNotifications(page)).toEqual([]);
   await runUntil(page, "2027-01-11T08:15:00Z");
-  await expect.poll(() => shownAlerts(page)).toEqual([INSULIN]);
+  await expect.poll(() => shownNotifications(page)).toEqual([INSULIN]);
 
   await test.step("a tap while the app is closed opens the dose at the next start, and only then", async () => {
     await page.goto("about:blank");
-    await clickAlert(device, INSULIN.title);
+    await clickNotification(device, INSULIN.title);
     await device.goto("/");
     await expect(page.getByRole("heading", { name: "From your alert" })).toBeVisible();
     await expect(doseRow(page, "Miso, Insulin, 08:00")).toContainText("Due now");
@@ -86,10 +87,25 @@ test("an alert snoozes for ten minutes, opens its dose, and records it", async (
   });
 
   await runUntil(page, "2027-01-11T20:00:00Z");
-  await expect.poll(() => shownAlerts(page)).toHaveLength(1);
-  await clickAlert(device, INSULIN.title, "given");
+  await expect.poll(() => shownNotifications(page)).toHaveLength(1);
+  await clickNotification(device, INSULIN.title, "given");
   await expect(doseRow(page, "Miso, Insulin, 20:00")).toContainText(/Given at 20:0\d/);
   await expect(doseRow(page, "Miso, Insulin, 08:00")).toContainText("Not recorded");
+});
+
+test("no alert is forgotten when the app checks what is shown just as they come", async ({ open, server }) => {
+  const user = await server.signIn();
+  const pet = await seedPet(user, { name: "Miso" });
+  const medicines = [..."ABCDEFGHIJKLMNOPQRST"].map((letter) => `Tablet ${letter}`);
+  for (const title of medicines) await seedReminder(user, pet.id, { title });
+  const { page } = await open.as(user, { path: "/reminders" });
+  await expect(page.getByRole("switch")).toHaveCount(medicines.length);
+  await waitUntilSetFor(page, "today at 08:00");
+
+  // The app checks each time that it comes to the front.
+  await page.evaluate(() => setInterval(() => document.dispatchEvent(new Event("visibilitychange")), 5));
+  await runUntil(page, "2027-01-11T08:00:00Z");
+  await expect.poll(() => notificationTitles(page)).toEqual(medicines.map((title) => `Miso: ${title}`));
 });
 
 test("the test alert arrives, and signing out takes every alert away", async ({ open, server }) => {
@@ -100,7 +116,7 @@ test("the test alert arrives, and signing out takes every alert away", async ({ 
   await button(page, "Send a test alert").click();
   await expect(page.getByText("It will arrive in 5 seconds")).toBeVisible();
   await runUntil(page, "2027-01-11T08:00:00Z");
-  const titles = async () => (await shownAlerts(page)).map(({ title }) => title).sort();
+  const titles = () => notificationTitles(page);
   await expect.poll(titles).toEqual(["Biscuit: Insulin", "Test alert"]);
 
   await page.getByRole("button", { name: "Settings" }).click();

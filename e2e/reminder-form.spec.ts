@@ -1,5 +1,6 @@
 import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
-import { pressOnDose, runUntil, shownAlerts, waitUntilSetFor } from "./harness/reminder-steps";
+import { pressOnDose, runUntil, waitUntilSetFor } from "./harness/reminder-steps";
+import { shownNotifications } from "./harness/notifications";
 
 test.use({ serverOptions: { now: "2027-01-11T07:00:00Z" } });
 
@@ -128,7 +129,7 @@ test("a follow-up's link fills the form in, and the appointment alerts a day ahe
   await waitUntilSetFor(page, "tomorrow at 08:00");
   await runUntil(page, "2027-01-12T08:00:00Z");
   await expect
-    .poll(() => shownAlerts(page))
+    .poll(() => shownNotifications(page))
     .toEqual([{ title: "Biscuit: Bloods & <urine>", body: "Tomorrow at 08:00", buttons: [] }]);
 });
 

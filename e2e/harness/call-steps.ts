@@ -3,6 +3,7 @@ import type { CallMode, Pet } from "@senior-pet-care/core";
 import type { TestServer } from "../../server/src/testing";
 import type { Device, DeviceOptions } from "./device";
 import type { Open, Person } from "./fixtures";
+import { notificationTitles } from "./notifications";
 import { seedPet } from "./seed";
 import { button } from "./steps";
 
@@ -89,13 +90,6 @@ export function tracksOpened(page: Page): Promise<string[]> {
 }
 
 export const liveTracks = async (page: Page) => (await tracksOpened(page)).filter((it) => it.endsWith("live")).sort();
-
-export function notificationTitles(page: Page, tag?: string): Promise<string[]> {
-  return page.evaluate(
-    async (tag) => (await (await navigator.serviceWorker.ready).getNotifications({ tag })).map(({ title }) => title),
-    tag,
-  );
-}
 
 /** No microphone, camera, connection, sound or call notification is left. */
 export async function expectAllReleased(page: Page): Promise<void> {

@@ -1,6 +1,6 @@
 import { LATE_ALERT_MS, SECOND_MS, type Alert } from "@senior-pet-care/core";
 import { z } from "zod";
-import { canNotify, closeInBrowser, showInBrowser } from "../browser-notifications";
+import { canNotify, closeInBrowser, showInBrowser, shownInBrowser } from "../browser-notifications";
 import { ALERT_BUTTONS, arrivalOf, readAction, readNotificationData } from "./content";
 import {
   ALERT_ID_PREFIX,
@@ -58,12 +58,6 @@ function wakeForNext(): void {
   timer = setTimeout(showDue, Math.min(nextAtMs - Date.now(), MAX_WAIT_MS));
 }
 
-async function ownNotifications(): Promise<Notification[]> {
-  const registration = canNotify ? await navigator.serviceWorker.getRegistration() : undefined;
-  const all = registration?.active ? await registration.getNotifications() : [];
-  return all.filter(({ tag }) => tag.startsWith(ALERT_ID_PREFIX));
-}
-
 async function deliverClicks({ onAnswer }: AlertListeners): Promise<void> {
   const cache = await caches.open(CLICKS);
   for (const request of await cache.keys()) {
@@ -101,12 +95,14 @@ export const alertDevice: AlertDevice = {
     pending.delete(id);
   },
   shown: async () =>
-    (await ownNotifications()).map(({ tag, data }) => ({
-      id: tag.slice(ALERT_ID_PREFIX.length),
-      alert: readNotificationData(data).alert,
-      // Only a repeating trigger's doses depend on this.
-      shownAtMs: 0,
-    })),
+    (await shownInBrowser())
+      .filter(({ tag }) => tag.startsWith(ALERT_ID_PREFIX))
+      .map(({ tag, data }) => ({
+        id: tag.slice(ALERT_ID_PREFIX.length),
+        alert: readNotificationData(data).alert,
+        // Only a repeating trigger's doses depend on this.
+        shownAtMs: 0,
+      })),
   dismiss: (id) => closeInBrowser(ALERT_ID_PREFIX + id),
   testArrival: async (id) => arrivals.get(id) ?? null,
   listen(next) {
