@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { button, DESKTOP, expect, expectAccessible, expectFitsLargeText, test } from "./harness";
-import { acceptCall, goAvailable, heading, requestCall } from "./harness/call-steps";
+import { acceptCall, callTimer, goAvailable, heading, requestCall } from "./harness/call-steps";
 import { HOUSEHOLD_NOW, seedHousehold } from "./harness/household";
 
 test.use({ serverOptions: { now: HOUSEHOLD_NOW } });
@@ -66,7 +66,7 @@ test("an owner and a vet do the day's work by keyboard alone", async ({ open }) 
   await choose(page, "Call");
   await expect(heading(page, "Waiting for a vet")).toBeVisible();
   await choose(vet, "Accept Miso");
-  await expect(page.getByRole("timer")).toHaveText(/^0:\d\d · Miso/);
+  await expect(callTimer(page)).toHaveText(/^0:\d\d · Miso/);
   await choose(page, "Hang up");
   await expect(heading(vet, "Call ended")).toBeVisible();
   await type(vet, "Summary", "Check her glucose");

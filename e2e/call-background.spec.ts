@@ -3,6 +3,7 @@ import type { TestUser } from "../server/src/testing";
 import { button, expect, screenshot, seedPet, test as base } from "./harness";
 import {
   acceptCall,
+  callTimer,
   expectAllReleased,
   expectBothWays,
   expectSound,
@@ -77,7 +78,7 @@ test("Acceptance 9: Background call", async ({ user, owner, open }) => {
     await clickNotification(owner, "Call with Dr Test");
     await owner.setHidden(false);
     await expect(owner.page).toHaveURL(/\/call$/);
-    await expect(owner.page.getByRole("timer").first()).toHaveText(/^[1-9]:\d\d/);
+    await expect(callTimer(owner.page)).toHaveText(/^[1-9]:\d\d/);
     await expectBothWays([owner.page, vet.page]);
     await expect.poll(() => notificationTitles(owner.page)).toEqual(["Call with Dr Test"]);
   });

@@ -1,5 +1,13 @@
 import { button, expect, test } from "./harness";
-import { connect, expectAllReleased, expectBothWays, expectMore, heading, openParties } from "./harness/call-steps";
+import {
+  callTimer,
+  connect,
+  expectAllReleased,
+  expectBothWays,
+  expectMore,
+  heading,
+  openParties,
+} from "./harness/call-steps";
 
 const statusOf = async ({ user }) => (await user.call("GET", "/consultations")).body[0].status;
 
@@ -85,7 +93,7 @@ test("C3: three minutes of frozen timers neither end a healthy call nor put its 
   }
   await owner.page.evaluate("thaw()");
 
-  await expect(owner.page.getByRole("timer")).toContainText(/^0?3:\d\d/);
+  await expect(callTimer(owner.page)).toContainText(/^0?3:\d\d/);
   await expectBothWays([owner.page, vet.page], "voice");
   await expect(owner.page.getByText("Reconnecting…")).toBeHidden();
   expect(await statusOf(owner)).toBe("active");

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { button, expect } from "./harness";
 import {
   acceptCall,
+  callTimer,
   expectAllReleased,
   expectBothWays,
   goAvailable,
@@ -94,7 +95,7 @@ test("an owner who has left the waiting screen sends nothing until Join", async 
   await expectStates(owner.page, "closed");
   expect((await tracksOpened(owner.page)).filter((track) => track.endsWith("live"))).toEqual([]);
   expect((await statistics(vet.page, "inbound-rtp")).filter(({ packetsReceived }) => packetsReceived > 0)).toEqual([]);
-  await expect(vet.page.getByRole("timer")).toContainText("Connecting…");
+  await expect(callTimer(vet.page)).toContainText("Connecting…");
 
   await button(owner.page, /^Join/).click();
   await expectBothWays([owner.page, vet.page]);

@@ -6,6 +6,7 @@ import { button, expect, openDevice, screenshot, test as base } from "./harness"
 import {
   acceptCall,
   AUDIBLE,
+  callTimer,
   connect,
   expectAllReleased,
   expectBothWays,
@@ -14,8 +15,8 @@ import {
   expectSound,
   heading,
   openParties,
-  type Parties,
   received,
+  type Parties,
 } from "./harness/call-steps";
 import { statistics } from "./harness/relay";
 import { type Lab, type Loss, startLab } from "./network-lab/lab";
@@ -112,7 +113,7 @@ test("C4: after 10 s without a network, either side comes back on a new address 
     call.lab.joinOtherNetwork(side);
     await expectSameCallBack(call);
   }
-  await expect(call.owner.page.getByRole("timer").filter({ hasText: "Biscuit" })).not.toContainText(/^0?0:0\d/);
+  await expect(callTimer(call.owner.page)).not.toContainText(/^0?0:0\d/);
 });
 
 test("C5: a rebuilt connection stays muted and dark until the owner chooses", async ({ call }) => {

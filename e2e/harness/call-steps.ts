@@ -84,6 +84,9 @@ export async function expectBothWays(pages: Page[], mode: CallMode = "video"): P
   await Promise.all(pages.flatMap((page) => [expectSound(page), mode === "video" && expectPicture(page)]));
 }
 
+/** The call's length. "Reconnecting…" has a timer too, of the time left. */
+export const callTimer = (page: Page) => page.getByRole("timer").filter({ hasNotText: /left$/ });
+
 /** Every track since the page loaded, such as "audio live" or "video ended". */
 export function tracksOpened(page: Page): Promise<string[]> {
   return page.evaluate(() => window.openedTracks.map(({ kind, readyState }) => `${kind} ${readyState}`));

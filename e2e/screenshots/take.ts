@@ -6,7 +6,7 @@ import { fileURLToPath } from "node:url";
 import { chromium, expect, type Browser, type Page } from "@playwright/test";
 import { SAMPLE_VETS } from "../../server/src/account/sample-vets";
 import { startTestServer } from "../../server/src/testing";
-import { acceptCall, expectBothWays, goAvailable, observeMedia } from "../harness/call-steps";
+import { acceptCall, callTimer, expectBothWays, goAvailable, observeMedia } from "../harness/call-steps";
 import { launchOptions } from "../harness/chromium";
 import { openDevice } from "../harness/device";
 import { HOUSEHOLD_NOW, seedHousehold } from "../harness/household";
@@ -69,7 +69,7 @@ async function takeCall(owner: Page, vet: Page): Promise<void> {
   await acceptCall(vet, "Miso");
   await expectBothWays([owner, vet]);
   // A call starts with a coarse picture, and sharpens it as the link proves itself.
-  await expect(owner.getByRole("timer")).toHaveText(/0:[2-5]\d/, { timeout: 60_000 });
+  await expect(callTimer(owner)).toHaveText(/0:[2-5]\d/, { timeout: 60_000 });
   await take(owner, "call", "Hang up");
   await take(vet, "vet-call", "Medications");
 }
