@@ -24,7 +24,7 @@ import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
 import { registerReminderRoutes } from "./reminder-routes";
-import { OWNER_RECORDS } from "./sync-routes";
+import { OWNER_RECORDS } from "./route-options";
 
 const idParams = z.object({ id: idField });
 const TYPED_NOTE = typedText("note");

@@ -20,7 +20,7 @@ import { notFound } from "../records/refusals";
 import type { Records } from "../records/service";
 import type { App } from "./app-type";
 import { NO_CONTENT } from "./openapi";
-import { OWNER_RECORDS } from "./sync-routes";
+import { OWNER_RECORDS } from "./route-options";
 
 /** The flat fields show one time of one step. The rest of the course is beside them, to be read only. */
 const replySchema = flatReminderSchema.extend(

@@ -4,12 +4,7 @@ import type { Context } from "../context";
 import { accessTo } from "../records/access";
 import type { Records } from "../records/service";
 import type { App } from "./app-type";
-
-/** Records were checked on their way in. Checking each again on its way out would cost more than reading it. */
-const UNCHECKED_REPLY = { serializerCompiler: () => JSON.stringify } as const;
-
-/** The options of a route by which an owner or a carer reads or writes records. */
-export const OWNER_RECORDS = { ...UNCHECKED_REPLY, config: { access: "owner" } } as const;
+import { UNCHECKED_REPLY } from "./route-options";
 
 /** Comes before the request is checked, since another format's request need not fit this one's schema. */
 async function requireSameFormat({ method, body, query }: FastifyRequest): Promise<void> {
