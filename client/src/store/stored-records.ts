@@ -1,5 +1,6 @@
 import {
   entryOf,
+  isDated,
   keyRange,
   RECORD_KINDS,
   type Edit,
@@ -49,7 +50,7 @@ export async function findRecord<Kind extends RecordKind>(
 /** Removes all that belongs to a pet, with its unsent changes. */
 export async function removeBelongings(tx: Transaction, petId: string): Promise<void> {
   for (const kind of RECORD_KINDS.filter((each) => entryOf(each).parent === "pets")) {
-    const removed = await (entryOf(kind).recentDays
+    const removed = await (isDated(kind)
       ? tx.run("DELETE FROM records WHERE kind = ? AND key BETWEEN ? AND ?", [kind, ...keyRange(petId, ALL_DAYS)])
       : tx.run("DELETE FROM records WHERE kind = ? AND pet_id = ?", [kind, petId]));
     if (removed > 0) tx.touch(kind);

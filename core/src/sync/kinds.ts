@@ -143,5 +143,9 @@ export type Draft<Kind extends RecordKind> = Partial<z.input<Kinds[Kind]["schema
 
 export type DatedKind = { [Kind in RecordKind]: Kinds[Kind] extends { recentDays: number } ? Kind : never }[RecordKind];
 
-/** The kinds that are read by day. */
-export const DATED_KINDS = RECORD_KINDS.filter((kind): kind is DatedKind => "recentDays" in KINDS[kind]);
+/** Whether a kind is read by day. */
+export function isDated(kind: RecordKind): kind is DatedKind {
+  return "recentDays" in KINDS[kind];
+}
+
+export const DATED_KINDS = RECORD_KINDS.filter(isDated);

@@ -1,4 +1,4 @@
-import { entryOf, type SyncRequest } from "@senior-pet-care/core";
+import { isDated, type SyncRequest } from "@senior-pet-care/core";
 import { Semaphore } from "async-mutex";
 import { and, count, eq, isNotNull } from "drizzle-orm";
 import { refusalFor } from "../account/authenticate";
@@ -88,9 +88,7 @@ export function createWriter(context: Context): WriteRecords {
     }
 
     const canShare =
-      !asked.carer &&
-      changes.length <= MOST_CHANGES_SHARED &&
-      changes.every(({ address }) => entryOf(address.kind).recentDays);
+      !asked.carer && changes.length <= MOST_CHANGES_SHARED && changes.every(({ address }) => isDated(address.kind));
     const written =
       (canShare && (await attempt(asked, shared, {}))) ||
       (await transactions.runExclusive(() => context.db.transaction(attemptAlone)));

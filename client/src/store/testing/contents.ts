@@ -1,5 +1,5 @@
 import { join } from "node:path";
-import { entryOf, RECORD_KINDS, type DatedKind, type RecordKind } from "@senior-pet-care/core";
+import { entryOf, isDated, RECORD_KINDS, type RecordKind } from "@senior-pet-care/core";
 import type { Store } from "../create-store";
 import { ALL_DAYS } from "./drafts";
 
@@ -9,8 +9,8 @@ export const FIXTURES = join(__dirname, "released");
 export async function contentsOf(store: Store) {
   const contents = {} as Record<RecordKind, Record<string, unknown>[]>;
   for (const kind of RECORD_KINDS) {
-    const { recentDays, key } = entryOf(kind);
-    const rows = await (recentDays ? store.days(kind as DatedKind, ALL_DAYS) : store.all(kind as "pets"));
+    const { key } = entryOf(kind);
+    const rows = await (isDated(kind) ? store.days(kind, ALL_DAYS) : store.all(kind as "pets"));
     const keyOf = (row: Record<string, unknown>) => key.map((name) => row[name]).join("/");
     contents[kind] = (rows as Record<string, unknown>[]).sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
   }

@@ -1,16 +1,7 @@
-import {
-  entryOf,
-  RECORD_KINDS,
-  type Consultation,
-  type DatedKind,
-  type Message,
-  type RecordKind,
-} from "@senior-pet-care/core";
+import { isDated, RECORD_KINDS, type Consultation, type Message } from "@senior-pet-care/core";
 import type { MessagesApi } from "@/calls/messages/messages-api";
 import type { Store } from "@/store/create-store";
 import { ALL_DAYS } from "@/store/stored-records";
-
-const isDated = (kind: RecordKind): kind is DatedKind => entryOf(kind).recentDays !== undefined;
 
 /** Every record of the account, by kind. Pets that others share with it are theirs to export. */
 export async function exportRecords(store: Store): Promise<Record<string, object[]>> {
