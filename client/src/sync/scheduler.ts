@@ -1,5 +1,5 @@
-import { isRefusal, SECOND_MS } from "@senior-pet-care/core";
-import { describeError } from "@/api/errors";
+import { Refusal, SECOND_MS } from "@senior-pet-care/core";
+import { Unreachable } from "@/api/errors";
 import { syncStep, type Exchange } from "./exchange";
 
 /** The socket tells of changes at once. This is for when it is down, or has died without saying so. */
@@ -7,8 +7,7 @@ export const PULL_INTERVAL_MS = 30 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 
 /** Only "idle" means that the device has all the server's changes. */
-export type SyncActivity =
-  { status: "checking" | "fetching-history" | "idle" } | { status: "failing" | "update-required"; reason: string };
+export type SyncActivity = { status: "checking" | "fetching-history" | "idle" } | { status: "failing"; reason: string };
 
 export interface SchedulerDependencies {
   exchange: Pick<Exchange, "push" | "pullPage">;
@@ -30,6 +29,11 @@ function retryDelayMs(failures: number, random: () => number): number {
   return Math.min(MAX_RETRY_DELAY_MS, SECOND_MS * 2 ** (failures - 1)) * (1 - random() / 2);
 }
 
+function reasonFor(error: unknown): string {
+  if (error instanceof Unreachable) return "Can't reach the server";
+  return error instanceof Refusal ? error.message : "Can't sync: this device's storage may be full";
+}
+
 export function createScheduler({ exchange, isOnline, random, onActivity }: SchedulerDependencies): Scheduler {
   let phase: "waiting" | "running" | "stopped" = "waiting";
   let askedAgain = false;
@@ -45,10 +49,7 @@ export function createScheduler({ exchange, isOnline, random, onActivity }: Sche
       const pullPage = async (): Promise<boolean> => !isStopped() && exchange.pullPage();
       return { status: (await syncStep({ push: exchange.push, pullPage })) ? "fetching-history" : "idle" };
     } catch (error) {
-      return {
-        status: isRefusal(error, "update-required") ? "update-required" : "failing",
-        reason: describeError(error),
-      };
+      return { status: "failing", reason: reasonFor(error) };
     }
   }
 

@@ -27,8 +27,7 @@ export function summarizeSync({ isOnline, activity, waiting, refused, lastChecke
   });
 
   if (!isOnline) return stale("Offline");
-  if (activity.status === "update-required") return stale(activity.reason);
-  if (activity.status === "failing") return stale("Can't reach the server");
+  if (activity.status === "failing") return stale(activity.reason);
   if (activity.status === "checking") {
     const text = lastChecked ? `Checking… ${checked}` : "Checking…";
     return { icon: "sync-outline", text, isStale: false };
