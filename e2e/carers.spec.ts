@@ -1,4 +1,5 @@
 import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
+import { look } from "./harness/looks";
 import { doseRow, goOffline, runUntil } from "./harness/reminder-steps";
 import { clickNotification, shownNotifications } from "./harness/notifications";
 
@@ -88,6 +89,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Fluids"]);
     await clickNotification(carer, "Biscuit (Maria's): Fluids");
     await expect(text(carer, "Could not check")).toBeVisible();
+    await look(carer.page, "carers-could-not-check");
     await give(carer, "Fluids");
     await carer.context.setOffline(false);
     await expect(doseRow(owner.page, "Fluids")).toContainText(/Given twice/);

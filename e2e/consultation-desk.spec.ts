@@ -167,6 +167,7 @@ test("a shift at a wide desk: refer, write, correct, look back, and forget an ow
     await vet.page.getByLabel("Summary").fill("Names Biscuit");
     await owner.user.call("DELETE", "/account");
     await expect(heading(vet.page, "The owner has deleted their account")).toBeVisible();
+    await look(vet.page, "vet-owner-deleted");
     await expect(vet.page.getByLabel("Summary")).toBeHidden();
     await expect.poll(() => vet.page.content()).not.toContain("Biscuit");
     await vet.goto("/queue");
