@@ -111,6 +111,7 @@ export function TodayScreen(): ReactElement {
   const fromAlert = doses?.filter(({ key }) => key === doseKey(ref)) ?? [];
   const earlier = day === today ? stillCurrent : [];
   const counted = countedDoses(doses ?? []);
+  const [title, fullDate] = [formatDay(day, today), formatDate(day)];
   const arrows = (
     <View className="-mr-3 flex-row">
       <IconButton repeats icon="arrow-back" label="Previous day" onPress={() => showDay(addCalendarDays(day, -1))} />
@@ -121,8 +122,8 @@ export function TodayScreen(): ReactElement {
   return (
     <HeaderShortcut value={null}>
       <Screen
-        title={formatDay(day, today)}
-        subtitle={[formatDate(day), counted.length > 0 && day <= today && describeProgress(counted)]
+        title={title}
+        subtitle={[fullDate !== title && fullDate, counted.length > 0 && day <= today && describeProgress(counted)]
           .filter(Boolean)
           .join(" · ")}
         back="/pets"
@@ -137,7 +138,7 @@ export function TodayScreen(): ReactElement {
         {!doses && !error && <LoadingState />}
         <EarlierCards doses={earlier} />
         <DoseCard
-          eyebrow={fromAlert.length + earlier.length > 0 ? formatDay(day, today) : undefined}
+          eyebrow={fromAlert.length + earlier.length > 0 ? title : undefined}
           doses={doses?.filter((dose) => !fromAlert.includes(dose)) ?? []}
         />
         {doses?.length === 0 && (
