@@ -64,4 +64,7 @@ require("@/calls/testing/call-phone").installCallPhone();
 jest.mock("expo-audio", () => require("@/calls/testing/call-phone").expoAudio);
 jest.mock("expo-camera", () => require("@/calls/testing/call-phone").expoCamera);
 jest.mock("expo-keep-awake", () => require("@/calls/testing/call-phone").expoKeepAwake);
-jest.mock("expo-video", () => ({ useVideoPlayer: () => ({ play() {} }), VideoView: "PracticeVideo" }));
+jest.mock("expo-video", () => {
+  const player = { play() {} };
+  return { useVideoPlayer: () => player, VideoView: "PracticeVideo" };
+});

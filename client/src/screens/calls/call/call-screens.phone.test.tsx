@@ -1,6 +1,7 @@
 import { Refusal } from "@senior-pet-care/core";
 import { summariseMedicines } from "@senior-pet-care/core";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { useVideoPlayer as fakePlayer } from "expo-video";
 import { Linking, Platform } from "react-native";
 import { MediaStream } from "react-native-webrtc";
 import { account } from "@/account";
@@ -23,6 +24,7 @@ import { ConsultRequestScreen } from "../request/consult-request-screen";
 import { VetQueueScreen } from "../queue/vet-queue-screen";
 import { CallBar } from "./call-bar";
 import { CallScreen } from "./call-screen";
+import { PracticePicture } from "./practice-picture";
 
 const press = async (name: string | RegExp) => fireEvent.press(await screen.findByRole("button", { name }));
 const live = (link: Partial<CallView["link"]> = {}): Partial<CallView> => ({
@@ -248,6 +250,15 @@ test("a practice call is labelled, plays its script on the real devices, and rel
   await press("Hang up");
   expect(phone.tracks.size).toBe(0);
   act(endPractice);
+});
+
+test("the practice video, which a phone pauses in the background, plays again on return", async () => {
+  await signInOnDevice();
+  renderScreen(PracticePicture);
+  await act(async () => setAppState("background"));
+  const play = jest.spyOn(fakePlayer(null), "play");
+  await act(async () => setAppState("active"));
+  expect(play).toHaveBeenCalledTimes(1);
 });
 
 test("the stand-ins exist only beside a local server", async () => {
