@@ -27,7 +27,8 @@ test("doses that cannot be read are not shown as none, and come back on a retry"
   await look(page, "today-unreadable");
 
   await repair.evaluate((repair) => void repair());
-  await button(page, "Try again").click();
+  // If alerts were being set meanwhile, their banner above has the same button.
+  await button(page, "Try again").last().click();
   await expect(doseRow(page, "Insulin")).toBeVisible();
 });
 
