@@ -1,4 +1,4 @@
-import { button, expect, seedPet, seedReminder, test } from "./harness";
+import { button, expect, retryAfter, seedPet, seedReminder, test } from "./harness";
 import { look } from "./harness/looks";
 import { doseRow } from "./harness/reminder-steps";
 
@@ -26,9 +26,8 @@ test("doses that cannot be read are not shown as none, and come back on a retry"
   await expect(page.getByRole("main").getByText("Can't sync: this device's storage may be full")).toBeVisible();
   await look(page, "today-unreadable");
 
-  await repair.evaluate((repair) => void repair());
   // If alerts were being set meanwhile, their banner above has the same button.
-  await button(page, "Try again").last().click();
+  await retryAfter(() => repair.evaluate((repair) => void repair()), button(page, "Try again").last());
   await expect(doseRow(page, "Insulin")).toBeVisible();
 });
 

@@ -1,4 +1,14 @@
-import { button, expect, expectAccessible, screenshot, seedCourse, seedPet, seedReminder, test } from "./harness";
+import {
+  button,
+  expect,
+  expectAccessible,
+  retryAfter,
+  screenshot,
+  seedCourse,
+  seedPet,
+  seedReminder,
+  test,
+} from "./harness";
 import { doseRow, goOffline, runUntil, waitUntilSetFor } from "./harness/reminder-steps";
 import { clickNotification, notificationTitles, shownNotifications } from "./harness/notifications";
 
@@ -153,7 +163,6 @@ test("Reminders and Today say so when notifications are denied", async ({ open, 
   await button(page, "Open Today").click();
   await expect(page.getByRole("alert")).toContainText("Notifications are off");
 
-  await context.grantPermissions(["notifications"]);
-  await button(page, "Check again").click();
+  await retryAfter(() => context.grantPermissions(["notifications"]), button(page, "Check again"));
   await expect(page.getByText("Notifications are off")).toHaveCount(0);
 });

@@ -3,5 +3,5 @@ export { DESKTOP, openDevice, PHONE, type Device, type DeviceOptions } from "./d
 export { test, type Open, type Person } from "./fixtures";
 export { expectAccessible, expectFitsLargeText, screenshot } from "./looks";
 export { seedCourse, seedLog, seedPet, seedReminder } from "./seed";
-export { addPet, button, enterCode, requestCode, signIn } from "./steps";
+export { addPet, button, enterCode, requestCode, retryAfter, signIn } from "./steps";
 export { readableStorage } from "./storage";

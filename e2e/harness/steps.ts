@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 
@@ -26,4 +26,11 @@ export async function addPet(page: Page, name = "Biscuit"): Promise<void> {
   await page.getByLabel("Born on").fill("2012-06-01");
   await page.getByRole("button", { name: "Save" }).click();
   await page.getByRole("heading", { name, level: 1 }).waitFor();
+}
+
+/** Mends a fault, then presses its retry button by key, which is harmless if the app has noticed and taken it away. */
+export async function retryAfter(mend: () => Promise<void>, retry: Locator): Promise<void> {
+  await retry.focus();
+  await mend();
+  await retry.page().keyboard.press("Enter");
 }
