@@ -1,7 +1,7 @@
 import { button, expect, expectAccessible, screenshot, seedPet, seedReminder, test } from "./harness";
 import { look } from "./harness/looks";
 import { doseRow, goOffline, runUntil } from "./harness/reminder-steps";
-import { clickNotification, shownNotifications } from "./harness/notifications";
+import { clickNotification, notificationTitles, shownNotifications } from "./harness/notifications";
 
 const START = "2026-06-10T07:50:00Z";
 test.use({ serverOptions: { now: START } });
@@ -21,7 +21,6 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
   const carer = await open.as(anna, { path: "/pets", clock: START });
   // The screens behind the one in front stay in the page.
   const text = ({ page }: typeof owner, words: string | RegExp) => page.getByRole("main").getByText(words);
-  const titlesShown = async ({ page }: typeof owner) => (await shownNotifications(page)).map(({ title }) => title);
   const give = ({ page }: typeof owner, title: string) =>
     doseRow(page, title)
       .getByRole("button", { name: /^Mark given/ })
@@ -71,7 +70,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await expect
       .poll(() => shownNotifications(owner.page))
       .toMatchObject([{ body: expect.stringContaining("check first") }]);
-    await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Insulin"]);
+    await expect.poll(() => notificationTitles(carer.page)).toEqual(["Biscuit (Maria's): Insulin"]);
     await owner.goto("/today");
     await expect(text(owner, /up to date/i)).toBeVisible();
     await clickNotification(carer, "Biscuit (Maria's): Insulin");
@@ -79,14 +78,14 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await screenshot(carer.page, "carers-checked");
     await give(carer, "Insulin");
     await expect(doseRow(owner.page, "Insulin")).toContainText("Given by Anna, 08:02");
-    await expect.poll(() => titlesShown(owner)).toEqual([]);
+    await expect.poll(() => notificationTitles(owner.page)).toEqual([]);
   });
 
   await test.step("offline, the carer cannot check, and both records of one dose are kept", async () => {
     await goOffline(carer);
     await passTimeUntil("2026-06-10T08:21:00Z");
     await give(owner, "Fluids");
-    await expect.poll(() => titlesShown(carer)).toEqual(["Biscuit (Maria's): Fluids"]);
+    await expect.poll(() => notificationTitles(carer.page)).toEqual(["Biscuit (Maria's): Fluids"]);
     await clickNotification(carer, "Biscuit (Maria's): Fluids");
     await expect(text(carer, "Could not check")).toBeVisible();
     await look(carer.page, "carers-could-not-check");
@@ -110,7 +109,7 @@ test("two people go from an invitation to a shared dose, a clash made offline, a
     await expect(text(carer, /Drops/)).toHaveCount(1);
     // In small steps, since one jump could pass the alert's time before it is set.
     await expect
-      .poll(() => carer.page.clock.fastForward(1000).then(() => titlesShown(carer)))
+      .poll(() => carer.page.clock.fastForward(1000).then(() => notificationTitles(carer.page)))
       .toEqual(["Alerts for Maria's pets have stopped"]);
     await carer.goto("/pets");
     await expect(text(carer, "Add your first pet")).toBeVisible();
