@@ -54,6 +54,33 @@ test("sound that stops on a living connection is a hold, and no loss", async () 
   expect([monitor.health.kind, monitor.reading.soundStopped]).toEqual(["up", true]);
 });
 
+const SILENT_PEER = {
+  sample: async () => ({
+    bytesReceived: 0,
+    checksAnswered: 0,
+    sound: { received: 0, lost: 0 },
+    soundGaps: { count: 0, totalMs: 0 },
+  }),
+};
+
+test("moving to a new connection is no loss, unless nothing arrives on it", async () => {
+  const { clock, monitor, outcome } = await healthyCall();
+  monitor.watch(SILENT_PEER);
+  await clock.pass(750);
+  expect(outcome.logged).toEqual(["media up"]);
+  await clock.pass(250);
+  expect(monitor.health.kind).toBe("reconnecting");
+});
+
+test("a replaced connection that never gives its statistics does not stop the checks", async () => {
+  const { clock, monitor } = await healthyCall();
+  monitor.watch({ sample: () => new Promise(() => undefined) });
+  await clock.pass(200);
+  monitor.watch(SILENT_PEER);
+  await clock.pass(1000);
+  expect(monitor.health.kind).toBe("reconnecting");
+});
+
 test("minutes of frozen timers are no loss", async () => {
   const { clock, monitor } = await healthyCall();
   clock.jump(180_000);

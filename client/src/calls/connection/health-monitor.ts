@@ -48,7 +48,11 @@ export class HealthMonitor {
   }
 
   watch(peer: Pick<Peer, "sample">): void {
-    this.source = { peer, read: createMediaWatch() };
+    this.source = { peer, read: createMediaWatch(this.reading.receiving ? this.dependencies.clock.now() : -Infinity) };
+    // The last connection is closed, and may never answer a check that is under way.
+    if (this.phase !== "checking") return;
+    this.phase = "waiting";
+    void this.check();
   }
 
   noteBothJoined(): void {
@@ -73,7 +77,7 @@ export class HealthMonitor {
     const { clock, log } = this.dependencies;
     const { source, health: before, reading: readBefore } = this;
     const sample = await source?.peer.sample().catch((error: unknown) => log("reading statistics failed", error));
-    if (this.phase !== "checking") return;
+    if (this.phase !== "checking" || source !== this.source) return;
     this.phase = "waiting";
 
     this.reading = source && sample ? source.read(sample, clock.now()) : NOTHING_RECEIVED;

@@ -139,7 +139,7 @@ export class Link {
   }
 
   private sendOnDataChannel(signal: Signal): void {
-    this.negotiation.current?.peer.sendMessage(JSON.stringify(signal));
+    this.negotiation.inUse?.peer.sendMessage(JSON.stringify(signal));
   }
 
   private receiveOnDataChannel(text: string): void {
@@ -165,7 +165,7 @@ export class Link {
     const { health, reading, isTexting } = this.monitor;
     this.events.onView({
       health: shiftLinkHealth(health, this.dependencies.socket.clockOffsetMs),
-      remoteStream: this.negotiation.current?.peer.remoteStream ?? null,
+      remoteStream: this.negotiation.inUse?.peer.remoteStream ?? null,
       other: other && {
         muted: other.muted,
         sendingVideo: other.sendingVideo,

@@ -38,11 +38,11 @@ export const NOTHING_RECEIVED: MediaReading = {
 
 /**
  * Reads one connection's running totals. It judges only at a fresh sample, so however long timers were frozen, a
- * connection that received anything meanwhile counts as healthy.
+ * connection that received anything meanwhile counts as healthy. `bytesAtMs` carries over from a working connection that
+ * this one replaces, so that the move is no loss.
  */
-export function createMediaWatch(): (sample: PeerSample, nowMs: number) => MediaReading {
+export function createMediaWatch(bytesAtMs: number): (sample: PeerSample, nowMs: number) => MediaReading {
   let last = { bytesReceived: 0, checksAnswered: 0, sound: { received: 0 } };
-  let bytesAtMs = -Infinity;
   let soundAtMs = -Infinity;
   let receivingSinceMs = Infinity;
   let reception = GOOD_RECEPTION;

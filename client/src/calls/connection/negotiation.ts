@@ -13,6 +13,7 @@ export interface NegotiationDependencies {
 
 /** A standby connection only sends signals. A call also listens. */
 export interface NegotiationListener extends Pick<HandshakeEvents, "send">, Partial<Omit<HandshakeEvents, "send">> {
+  /** From now on, this one carries the call. */
   onNewConnection?(handshake: Handshake): void;
 }
 
@@ -27,16 +28,21 @@ export interface Check {
 
 /** One side's connection, and its replacements. The owner is always the `Offerer`, so offers never cross. */
 export abstract class Negotiation {
+  /** The newest connection, which offers and answers are about. */
   current: Handshake | null = null;
   /** The latest relay credentials. */
   ice: IceConfig | null = null;
-  /** Stays open until `current` connects: without a running connection, iOS suspends an app in the background. */
+  /** Stays in use until `current` connects. It may come back first, and iOS suspends a background app without one. */
   private previous: Handshake | null = null;
 
   constructor(
     protected readonly dependencies: NegotiationDependencies,
     protected listener: NegotiationListener,
   ) {}
+
+  get inUse(): Handshake | null {
+    return this.previous ?? this.current;
+  }
 
   /** Asks for a connection, unless one is under way. */
   abstract start(): void;
@@ -49,7 +55,7 @@ export abstract class Negotiation {
   /** Turns a standby connection into the call's. */
   handOver(listener: NegotiationListener): void {
     this.listener = listener;
-    if (this.current) listener.onNewConnection?.(this.current);
+    if (this.inUse) listener.onNewConnection?.(this.inUse);
   }
 
   close(): void {
@@ -67,15 +73,18 @@ export abstract class Negotiation {
     const handshake: Handshake = new Handshake(id, ice, this.dependencies, {
       send: (signal) => listener()?.send(signal),
       onDescribed: () => listener()?.onDescribed?.(),
-      onMessage: (text) => listener()?.onMessage?.(text),
+      onMessage: (text) => (this.inUse === handshake ? this.listener.onMessage?.(text) : undefined),
       onConnected: () => {
-        if (this.current === handshake) this.closePrevious();
+        if (this.current === handshake && this.previous) {
+          this.closePrevious();
+          this.listener.onNewConnection?.(handshake);
+        }
         listener()?.onConnected?.();
       },
     });
     this.current = handshake;
     describe(handshake);
-    this.listener.onNewConnection?.(handshake);
+    if (!this.previous) this.listener.onNewConnection?.(handshake);
   }
 
   private closePrevious(): void {

@@ -32,14 +32,17 @@ export class Offerer extends Negotiation {
     const nowMs = this.dependencies.clock.now();
     // A standby connection always uses the relay. Where the operator allows a direct one, it moves once the call runs.
     if (steady && current?.isRelayOnly && this.ice?.iceTransportPolicy === "all") return this.restartIce();
+    // Media has only just returned, so the vet may have asked before it reached them.
+    if (receiving && !steady) this.requestedAtMs = -Infinity;
     if (nowMs < this.nextRepairAtMs || !(receiving || canSignal)) return;
     const worksBothWays = receiving && nowMs - this.requestedAtMs > REQUEST_LIFE_MS;
     if (worksBothWays) return this.allowRepair();
 
     const { step, waitMs } = repairFor(this.attempt++);
+    const restarts = step === "restart-ice" && current?.everAnswered && !current.isBroken;
     this.repairedAtMs = nowMs;
-    this.nextRepairAtMs = nowMs + waitMs;
-    if (step === "restart-ice" && current?.everAnswered && !current.isBroken) this.restartIce();
+    this.nextRepairAtMs = nowMs + (restarts ? waitMs : Math.max(waitMs, FIRST_TRY_MS));
+    if (restarts) this.restartIce();
     else this.rebuild();
   }
 
