@@ -8,6 +8,7 @@ import {
   AUDIBLE,
   callTimer,
   connect,
+  connectionLog,
   expectAllReleased,
   expectBothWays,
   expectMore,
@@ -31,7 +32,7 @@ interface Scene extends Parties {
 /** A relayed video call between two browsers that are 100 ms apart, on a network that the test controls. */
 const test = base.extend<{ relayOnly: boolean; call: Scene }>({
   relayOnly: [true, { option: true }],
-  call: async ({ relayOnly }, use) => {
+  call: async ({ relayOnly }, use, testInfo) => {
     const lab = await startLab(100);
     const server = await startTestServer({
       env: relayOnly ? { ...(await lab.startRelay()).env, TURN_RELAY_ONLY: "true" } : {},
@@ -47,6 +48,9 @@ const test = base.extend<{ relayOnly: boolean; call: Scene }>({
       const { owner, vet } = parties;
       const statuses = async () => (await owner.user.call("GET", "/consultations")).body.map(({ status }) => status);
       await use({ ...parties, lab, server, statuses, pages: [owner.page, vet.page] });
+      if (testInfo.status !== "passed") {
+        console.log({ owner: await connectionLog(owner.page), vet: await connectionLog(vet.page), exits: lab.exits() });
+      }
       expect([...owner.faults, ...vet.faults]).toEqual([]);
     } finally {
       await lab.close();
@@ -64,6 +68,18 @@ async function expectSameCallBack({ pages, statuses }: Scene) {
   await expectReconnecting(pages, 0);
   await expectBothWays(pages);
   expect(await statuses()).toEqual(["active"]);
+}
+
+async function loseMediaUntilRebuilding({ lab, owner }: Scene) {
+  const connections = () => owner.page.evaluate(() => window.openedPeers.length);
+  const before = await connections();
+  lab.setLoss("owner", { media: 1 });
+  await expect.poll(connections).toBeGreaterThan(before);
+}
+
+async function expectOnNewestConnection(pages: Page[]) {
+  const olderOnesAreClosed = () => window.openedPeers.slice(0, -1).every((peer) => peer.signalingState === "closed");
+  await Promise.all(pages.map((page) => page.waitForFunction(olderOnesAreClosed)));
 }
 
 test("the call survives the loss of media, of signalling and of both, on either side and on both at once", async ({
@@ -102,6 +118,18 @@ test("a call that ICE has given up on comes back with its network, even while th
   await expectSameCallBack(call);
 });
 
+test("a call comes back on its old connection while the new one waits for the server, and then moves over", async ({
+  call,
+}) => {
+  const { lab, pages } = call;
+  await loseMediaUntilRebuilding(call);
+  lab.setLoss("owner", { signalling: 1 });
+  await expectSameCallBack(call);
+  lab.setLoss("owner", {});
+  await expectOnNewestConnection(pages);
+  await expectSameCallBack(call);
+});
+
 test("C4: after 10 s without a network, either side comes back on a new address with sound and picture", async ({
   call,
 }) => {
@@ -116,17 +144,23 @@ test("C4: after 10 s without a network, either side comes back on a new address 
   await expect(callTimer(call.owner.page)).not.toContainText(/^0?0:0\d/);
 });
 
+test("a call comes back on a new address whose round trip is 700 ms", async ({ call }) => {
+  call.lab.leaveNetwork("owner");
+  await expectReconnecting(call.pages, 1);
+  call.lab.setLoss("owner", { delayMs: 300 });
+  call.lab.joinOtherNetwork("owner");
+  await expectSameCallBack(call);
+});
+
 test("C5: a rebuilt connection stays muted and dark until the owner chooses", async ({ call }) => {
   const { lab, owner, vet } = call;
   await button(owner.page, "Mute").click();
   await button(owner.page, "Turn camera off").click();
   await expect(vet.page.getByText("has the camera off")).toBeVisible();
 
-  const connections = () => owner.page.evaluate(() => window.openedPeers.length);
-  const before = await connections();
-  lab.setLoss("owner", { media: 1 });
-  await expect.poll(connections).toBeGreaterThan(before);
+  await loseMediaUntilRebuilding(call);
   lab.setLoss("owner", {});
+  await expectOnNewestConnection(call.pages);
   await expectReconnecting(call.pages, 0);
   await expectMore(vet.page, "audioPackets", 75);
   const heard = await received(vet.page);

@@ -87,6 +87,10 @@ export async function expectBothWays(pages: Page[], mode: CallMode = "video"): P
 /** The call's length. "Reconnecting…" has a timer too, of the time left. */
 export const callTimer = (page: Page) => page.getByRole("timer").filter({ hasNotText: /left$/ });
 
+/** The app's latest connection events, which say why a call failed. */
+export const connectionLog = (page: Page): Promise<string[]> =>
+  page.evaluate(() => JSON.parse(localStorage.getItem("connection-log") ?? "[]").slice(-60));
+
 /** Every track since the page loaded, such as "audio live" or "video ended". */
 export function tracksOpened(page: Page): Promise<string[]> {
   return page.evaluate(() => window.openedTracks.map(({ kind, readyState }) => `${kind} ${readyState}`));

@@ -8,7 +8,7 @@ import { pipeline } from "node:stream";
 import { Worker } from "node:worker_threads";
 import { type Browser, chromium } from "@playwright/test";
 import type { Role } from "@senior-pet-care/core";
-import { startCoturn, startProgram } from "../../server/src/testing";
+import { type Program, startCoturn, startProgram } from "../../server/src/testing";
 import { launchOptions } from "../harness/chromium";
 
 const SERVER_ADDRESS = "10.77.0.1";
@@ -24,6 +24,8 @@ export interface Loss {
   burstMs?: number;
   /** The link's rate in each direction. What does not fit queues for up to 200 ms, and is then lost. */
   kbitPerSecond?: number;
+  /** Added in each direction. */
+  delayMs?: number;
 }
 
 export type Lab = Awaited<ReturnType<typeof startLab>>;
@@ -45,9 +47,11 @@ export async function startLab(roundTripMs: number) {
   const [routerPort] = await once(router, "message");
   const device = (subnet: number) => `eth${subnet}${folder.slice(-6)}`;
   const current = { server: 0, owner: 0, vet: 0 };
+  const programs: Pick<Program, "isRunning" | "output">[] = [];
 
   async function run([command = "", ...args]: string[], readyText: string) {
     const program = startProgram(command, args);
+    programs.push(program);
     undo.push(() => program.stop("SIGKILL"));
     await program.until(() => program.output().includes(readyText));
   }
@@ -97,6 +101,7 @@ export async function startLab(roundTripMs: number) {
 
     async startRelay() {
       const relay = await startCoturn({ address: SERVER_ADDRESS, through: inside("server") });
+      programs.push(relay);
       undo.push(relay.close);
       return relay;
     },
@@ -131,6 +136,9 @@ export async function startLab(roundTripMs: number) {
       current[side] = 1 - current[side];
       takeAddress(side);
     },
+
+    /** The last words of each tunnel or relay that has exited, which none should. */
+    exits: () => programs.filter(({ isRunning }) => !isRunning()).map(({ output }) => output().slice(-500)),
 
     async close() {
       for (const step of undo.reverse()) await step();

@@ -25,13 +25,13 @@ function isInBurst(link, nowMs) {
 /** How long the packet waits on one host's link; Infinity if it is lost. */
 function waitOn(link, direction, packet, nowMs) {
   if (!link) return 0;
-  const { media = 0, signalling = 0, burstMs, kbitPerSecond = Infinity } = link.loss;
+  const { media = 0, signalling = 0, burstMs, kbitPerSecond = Infinity, delayMs = 0 } = link.loss;
   const isMedia = packet[9] === UDP;
   if (isMedia && burstMs ? isInBurst(link, nowMs) : Math.random() < (isMedia ? media : signalling)) return Infinity;
   const queuedMs = Math.max(0, link.freeAtMs[direction] - nowMs);
   if (queuedMs > LONGEST_QUEUE_MS) return Infinity;
   link.freeAtMs[direction] = nowMs + queuedMs + (packet.length * 8) / kbitPerSecond;
-  return link.freeAtMs[direction] - nowMs;
+  return link.freeAtMs[direction] - nowMs + delayMs;
 }
 
 socket.on("message", (packet) => {

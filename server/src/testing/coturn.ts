@@ -43,6 +43,7 @@ export async function startCoturn({ address = "127.0.0.1", through = [] as strin
     secret,
     env: { TURN_URLS: `turn:${address}:${port}`, TURN_SECRET: secret },
     output: program.output,
+    isRunning: program.isRunning,
     async close() {
       await program.stop("SIGKILL");
       await rm(folder, { recursive: true, force: true });
