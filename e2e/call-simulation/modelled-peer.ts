@@ -105,6 +105,7 @@ export function createPeers({ time }: World) {
       playSound: () => void (peer.isPlaying = true),
       sendMedia: async (stream) => void (peer.stream = stream),
       setPacketLength: async () => undefined,
+      hasCheapKeyFrames: false,
       sendKeyFrame: async () => undefined,
       sendMessage(text: string) {
         const other = flowsTo(peer);

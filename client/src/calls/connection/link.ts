@@ -117,12 +117,14 @@ export class Link {
 
   private afterCheck(before: LinkHealth): void {
     const { socket, clock } = this.dependencies;
-    const { receiving, steady, pathReturned } = this.monitor.reading;
+    const { health, reading } = this.monitor;
+    const { receiving, steady, pathReturned } = reading;
     this.room.report(receiving);
     if (pathReturned) this.outgoing.refreshPicture();
     if (!receiving && socket.isOpen && clock.now() - socket.heardAtMs > PROBE_MS) socket.probe(PROBE_MS);
     this.negotiation.repair({ receiving, steady, canSignal: socket.isOpen && this.monitor.isOtherReachable });
     this.outgoing.fitPicture({ steady, otherHearsPoorly: this.status.other?.poorReception ?? false });
+    if ("lostAtMs" in health) this.outgoing.repeatKeyFrame(health.lostAtMs);
     this.outgoing.fitSound(this.status.other?.choppySound ?? false);
     if (before.kind === "up" && !receiving) this.status.forgetSent();
     this.publishStatus();

@@ -1,4 +1,4 @@
-import { nextVideoPause, VIDEO_RUNNING } from "@senior-pet-care/core";
+import { nextVideoPause, SECOND_MS, VIDEO_RUNNING } from "@senior-pet-care/core";
 import type { Clock } from "@/platform/clock";
 import type { Log } from "./connection-log";
 import type { Handshake } from "./handshake";
@@ -6,6 +6,9 @@ import type { PacketLength, Picture } from "./peer";
 
 /** Our own path may come back a little after the other side's. */
 const SECOND_KEY_FRAME_MS = 300;
+const REPEAT_KEY_FRAME_EVERY_MS = 150;
+/** Later in an outage, WebRTC has lowered the bitrate too far to carry so many. */
+const REPEAT_KEY_FRAMES_FOR_MS = 8 * SECOND_MS;
 
 /** Puts the microphone and camera on the connection, and fits what it sends to what the other side receives. */
 export class OutgoingMedia {
@@ -14,6 +17,7 @@ export class OutgoingMedia {
   private picture: Picture = "small";
   private packetLength: PacketLength = "short";
   private pause = VIDEO_RUNNING;
+  private keyFrameAtMs = -Infinity;
   private cancelKeyFrame = (): void => undefined;
 
   constructor(private readonly dependencies: { clock: Clock; log: Log }) {}
@@ -54,11 +58,22 @@ export class OutgoingMedia {
 
   /** After an outage, the other side can show nothing until it has a key frame. */
   refreshPicture(): void {
-    const { handshake } = this;
-    const send = (): void => handshake?.step("sending a key frame", () => handshake.peer.sendKeyFrame());
-    send();
+    this.sendKeyFrame();
     this.cancelKeyFrame();
-    this.cancelKeyFrame = this.dependencies.clock.after(SECOND_KEY_FRAME_MS, send);
+    this.cancelKeyFrame = this.dependencies.clock.after(SECOND_KEY_FRAME_MS, () => this.sendKeyFrame());
+  }
+
+  /** An outage may end at any moment, and a key frame that is already on its way arrives before we could know. */
+  repeatKeyFrame(lostAtMs: number): void {
+    const nowMs = this.dependencies.clock.now();
+    if (!this.handshake?.peer.hasCheapKeyFrames || nowMs - lostAtMs > REPEAT_KEY_FRAMES_FOR_MS) return;
+    if (nowMs - this.keyFrameAtMs >= REPEAT_KEY_FRAME_EVERY_MS) this.sendKeyFrame();
+  }
+
+  private sendKeyFrame(): void {
+    const { handshake } = this;
+    this.keyFrameAtMs = this.dependencies.clock.now();
+    handshake?.step("sending a key frame", () => handshake.peer.sendKeyFrame());
   }
 
   private send(): void {

@@ -30,6 +30,8 @@ export interface Peer {
   readonly localSdp: string;
   /** Null until the other side's description is in. */
   readonly remoteStream: MediaStream | null;
+  /** `sendKeyFrame` may be called several times a second. */
+  readonly hasCheapKeyFrames: boolean;
   /** Every offer after the first restarts ICE. */
   offer(): Promise<void>;
   answer(offerSdp: string): Promise<void>;

@@ -1,5 +1,5 @@
 import type { IceConfig } from "@senior-pet-care/core";
-import { createConnection, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
+import { createConnection, hasCheapKeyFrames, releaseStream, sendKeyFrame, streamOf } from "@/platform/calls/webrtc";
 import type { CreatePeer, PacketLength } from "./peer";
 import { sampleOf } from "./peer-sample";
 import { editRemoteDescription, hasRedundantAudio } from "./remote-description";
@@ -82,6 +82,7 @@ export const createRtcPeer: CreatePeer = (ice, events) => {
     get remoteStream() {
       return remoteStream;
     },
+    hasCheapKeyFrames,
     async offer() {
       if (connection.localDescription) connection.restartIce();
       else for (const kind of ["audio", "video"]) connection.addTransceiver(kind, { direction: "sendrecv" });

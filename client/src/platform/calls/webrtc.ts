@@ -16,6 +16,9 @@ export function releaseStream(stream: MediaStream): void {
   (stream as unknown as native.MediaStream).release(false);
 }
 
+/** Each one reconfigures the encoder. */
+export const hasCheapKeyFrames = false;
+
 /** The library cannot ask for one, but an encoding that is switched back on starts with a key frame. */
 export async function sendKeyFrame(sender: RTCRtpSender): Promise<void> {
   for (const active of [false, true]) {
